@@ -1,0 +1,52 @@
+import { FIELDS, MAX_PHOTOS, MAX_TAGS, MAX_TAG_LENGTH, applies } from './fields.js';
+import { formatValue } from './format.js';
+
+const CONTROL_CHARACTER = /\p{Cc}/u;
+const characterCount = (text) => [...text].length;
+
+const CHECKS = {
+  choice: ({ label, options }, value) =>
+    options.some((option) => option.value === value) ? null : `${label} must be one of the listed choices.`,
+
+  number({ id, label, min, max, step }, value) {
+    if (!Number.isFinite(value)) return `${label} must be a number.`;
+    if (value < min || value > max) return `${label} must be from ${formatValue(id, min)} to ${formatValue(id, max)}.`;
+    if (Number.isInteger(value / step)) return null;
+    return step === 1 ? `${label} must be a whole number.` : `${label} goes in steps of ${step}.`;
+  },
+
+  text({ label, maxLength, optional }, value) {
+    if (typeof value !== 'string' || CONTROL_CHARACTER.test(value)) return `${label} must be one line of text.`;
+    if (!optional && value.trim() === '') return `${label} is required.`;
+    return characterCount(value) > maxLength ? `${label} can have at most ${maxLength} characters.` : null;
+  },
+};
+
+function checkField(field, recipe) {
+  const value = recipe[field.id];
+  const used = applies(field.id, recipe);
+  if (value === null || value === undefined) return used && !field.optional ? `${field.label} is required.` : null;
+  if (field.nullable && !used) return `${field.label} applies only to ${field.nullable}.`;
+  return CHECKS[field.kind](field, value);
+}
+
+function checkTags(tags) {
+  if (!Array.isArray(tags)) return 'Tags must be a list.';
+  if (tags.length > MAX_TAGS) return `A recipe can have at most ${MAX_TAGS} tags.`;
+  return tags.map((tag) => CHECKS.text({ label: 'A tag', maxLength: MAX_TAG_LENGTH }, tag)).find(Boolean);
+}
+
+function checkPhotos(photoIds) {
+  if (!Array.isArray(photoIds)) return 'Photos must be a list.';
+  return photoIds.length > MAX_PHOTOS ? `A recipe can have at most ${MAX_PHOTOS} photos.` : null;
+}
+
+/** `{ [field]: message }`, empty when the recipe is valid. */
+export function validateRecipe(recipe) {
+  const messages = [
+    ...FIELDS.map((field) => [field.id, checkField(field, recipe ?? {})]),
+    ['tags', checkTags(recipe?.tags ?? [])],
+    ['photoIds', checkPhotos(recipe?.photoIds ?? [])],
+  ];
+  return Object.fromEntries(messages.filter(([, message]) => message));
+}
