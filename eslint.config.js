@@ -68,6 +68,6 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['app/**/*.test.{js,jsx}', 'app/**/testing/**'], languageOptions: { globals: globals.jest } },
-  // Playwright's fixtures take a parameter called `use`, which is no React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures take a pattern, even an empty one, and a `use` that is no React hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

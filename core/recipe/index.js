@@ -1,6 +1,6 @@
 export { diff, lookKey } from './diff.js';
 export * from './fields.js';
 export { describeSettings, formatSigned, formatValue } from './format.js';
-export { foldText, searchTextOf, searchWords } from './search.js';
+export { filterRecipes, foldText, searchTextOf, searchWords } from './search.js';
 export { SIMULATIONS, isColour, isMono } from './simulations.js';
 export { validateRecipe } from './validate.js';

@@ -1,0 +1,36 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TamaguiProvider } from 'tamagui';
+import { ConfirmHost, ToastHost } from './components';
+import Navigator from './navigation/Navigator';
+import { startUp } from './stores/startup';
+import { FONT_FILES, colors } from './theme';
+import { tamaguiConfig } from './theme/tamagui';
+
+const ROOT = { flex: 1, backgroundColor: colors.ground };
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [recordsRead, setRecordsRead] = useState(false);
+  useEffect(() => {
+    startUp().then(() => setRecordsRead(true));
+  }, []);
+
+  const canDraw = recordsRead && (fontsLoaded || Boolean(fontError) || Platform.OS === 'web');
+  return (
+    <GestureHandlerRootView style={ROOT}>
+      <SafeAreaProvider>
+        <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
+          <StatusBar style="light" />
+          {canDraw && <Navigator />}
+          <ToastHost />
+          <ConfirmHost />
+        </TamaguiProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

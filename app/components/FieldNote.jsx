@@ -1,0 +1,13 @@
+import { Caption } from './Type.styles';
+
+/** The line under a field: its error, or else its hint. */
+export default function FieldNote({ error, hint }) {
+  if (error) {
+    return (
+      <Caption role="alert" tone="danger">
+        {error}
+      </Caption>
+    );
+  }
+  return hint ? <Caption>{hint}</Caption> : null;
+}

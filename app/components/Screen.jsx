@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../theme';
+import IconButton from './IconButton';
+import { Grow } from './Layout.styles';
+import { Bar, Content, Footer, Ground, Page } from './Screen.styles';
+import { Title } from './Type.styles';
+
+const FILL = { flex: 1 };
+const SCROLL_CONTENT = { flexGrow: 1 };
+
+/**
+ * The frame of every screen: title bar, safe areas, keyboard room and a fixed footer for the main action.
+ * With `scroll={false}` the children fill the page, for a list that scrolls by itself.
+ */
+export default function Screen({ title, heading, actions, footer, scroll = true, scrollRef, children }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
+  return (
+    <Ground paddingTop={insets.top} paddingBottom={isTab ? 0 : insets.bottom}>
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <Page>
+          <Bar>
+            {!isTab && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
+            <Grow paddingLeft={isTab ? space.md : 0}>
+              {heading ?? (
+                <Title fontSize={isTab ? 26 : 18} numberOfLines={1}>
+                  {title}
+                </Title>
+              )}
+            </Grow>
+            {actions}
+          </Bar>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={SCROLL_CONTENT}
+              tabIndex={0}
+            >
+              <Content>{children}</Content>
+            </ScrollView>
+          ) : (
+            <Grow>{children}</Grow>
+          )}
+          {footer ? <Footer>{footer}</Footer> : null}
+        </Page>
+      </KeyboardAvoidingView>
+    </Ground>
+  );
+}

@@ -1,0 +1,52 @@
+import { Toast, toast } from '@tamagui/toast';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TARGET, colors, radius, space } from '../theme';
+import Button from './Button';
+import { Grow, Row } from './Layout.styles';
+import { Body } from './Type.styles';
+
+/** How long a message with an action, or a failure, stays. */
+export const LONG_TOAST_MS = 8000;
+
+/** A passing message, with an optional `action` of `{ label, onPress }`. */
+export const notify = (text, action) => toast(text, { data: { action }, duration: action ? LONG_TOAST_MS : 3000 });
+
+/** Runs work that has no place of its own for an error, and shows the failure. Resolves to undefined then. */
+export async function attempt(work) {
+  try {
+    return await work();
+  } catch (error) {
+    toast.error(error.message, { duration: LONG_TOAST_MS });
+  }
+}
+
+function renderToast({ toast: message, index, handleClose }) {
+  const action = message.data?.action;
+  const act = () => {
+    handleClose();
+    action.onPress();
+  };
+  return (
+    <Toast.Item toast={message} index={index} borderRadius={radius.control} backgroundColor={colors.raised}>
+      <Row minHeight={TARGET + space.sm} paddingLeft={space.lg} paddingRight={space.sm}>
+        <Grow paddingVertical={space.sm}>
+          <Body tone={message.type === 'error' ? 'danger' : undefined}>{message.title}</Body>
+        </Grow>
+        {action && <Button kind="plain" label={action.label} onPress={act} />}
+      </Row>
+    </Toast.Item>
+  );
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  // Above the tab bar and the footers, which hold the next thing to press.
+  const offset = { bottom: insets.bottom + 144, left: space.lg, right: space.lg };
+  return (
+    <Toast position="bottom-center" visibleToasts={2} expand>
+      <Toast.Viewport offset={offset}>
+        <Toast.List renderItem={renderToast} />
+      </Toast.Viewport>
+    </Toast>
+  );
+}

@@ -1,0 +1,72 @@
+// The client of the app's own backend. The web app is served by it, so there the address may be empty.
+const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
+const TIMEOUT_MS = 15_000;
+
+const MESSAGES = {
+  unreachable: 'The server cannot be reached. Check your connection.',
+  timeout: 'The server took more than 15 seconds to answer.',
+  unauthorized: 'Sign in to continue.',
+  forbidden: 'This account may not do that.',
+  missing: 'The server no longer has this.',
+  refused: 'The server refused the request.',
+  failed: 'The server had a problem. Try again later.',
+};
+
+export class ApiError extends Error {
+  constructor(kind, { message, field, status } = {}) {
+    super(message ?? MESSAGES[kind]);
+    Object.assign(this, { kind, field, status });
+  }
+}
+
+const kindOf = (status) =>
+  ({ 401: 'unauthorized', 403: 'forbidden', 404: 'missing' })[status] ?? (status < 500 ? 'refused' : 'failed');
+
+let session = { token: () => null, onRefusal: () => {} };
+
+/** Tells the client whose token to send, and whom to tell when the server answers 401 or 403 to it. */
+export function connectSession(next) {
+  session = next;
+}
+
+/** Makes a path from the server, such as a photo's, into a full address. */
+export const serverUrl = (path) => `${SERVER_URL}${path}`;
+
+function withQuery(path, query = {}) {
+  const text = new URLSearchParams(Object.entries(query).filter(([, value]) => value)).toString();
+  return text ? `${path}?${text}` : path;
+}
+
+async function exchange(path, { method = 'GET', query, body, contentType, bytes }, token, signal) {
+  const isJson = body !== undefined && !contentType && !(body instanceof FormData);
+  const type = isJson ? 'application/json' : contentType;
+  const response = await fetch(serverUrl(withQuery(path, query)), {
+    method,
+    signal,
+    body: isJson ? JSON.stringify(body) : body,
+    headers: { ...(type && { 'content-type': type }), ...(token && { authorization: `Bearer ${token}` }) },
+  });
+  const { status } = response;
+  if (!response.ok) {
+    const { message, field } = status < 500 ? await response.json().catch(() => ({})) : {};
+    throw new ApiError(kindOf(status), { message, field, status });
+  }
+  if (bytes) return new Uint8Array(await response.arrayBuffer());
+  return status === 204 ? null : response.json();
+}
+
+/** Resolves to the JSON answer, or with `bytes: true` to a Uint8Array. Rejects only with an ApiError. */
+export async function request(path, options = {}) {
+  const token = session.token();
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  try {
+    return await exchange(path, options, token, deadline.signal);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw new ApiError(deadline.signal.aborted ? 'timeout' : 'unreachable');
+    if (token && [401, 403].includes(error.status)) session.onRefusal(error, token);
+    throw error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components';
+import * as screens from '../screens';
+import { colors, fontFamilies } from '../theme';
+import { PAGES, TABS } from './routes';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const SCREENS = new Map(Object.entries(screens));
+const screenOf = (name) => SCREENS.get(`${name}Screen`) ?? screens.NotFoundScreen;
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+const linking = {
+  prefixes: [createURL('/')],
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(PAGES) } },
+};
+
+const theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.ground,
+    card: colors.ground,
+    border: colors.hairline,
+  },
+};
+
+const documentTitle = { formatter: (options) => [options?.title, 'Camera Film Recipe'].filter(Boolean).join(' · ') };
+
+function Tabs() {
+  const insets = useSafeAreaInsets();
+  const options = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.caption,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { fontFamily: fontFamilies.body, fontSize: 11, lineHeight: 15 },
+    tabBarStyle: { height: 58 + insets.bottom },
+  };
+  return (
+    <Tab.Navigator screenOptions={options} backBehavior="history">
+      {TABS.map(({ name, title, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screenOf(name)}
+          options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export default function Navigator() {
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {PAGES.map(({ name, title }) => (
+          <Stack.Screen key={name} name={name} component={screenOf(name)} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

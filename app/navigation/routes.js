@@ -1,0 +1,47 @@
+// Plain data, so that the browser tests can open every route. Route `Name` shows `NameScreen` from app/screens.
+// No path may start like one of the server's.
+export const TABS = [
+  { name: 'Library', path: '', title: 'Library', icon: 'images-outline' },
+  { name: 'Palettes', path: 'palettes', title: 'Palettes', icon: 'albums-outline' },
+  { name: 'Camera', path: 'camera', title: 'Camera', icon: 'camera-outline' },
+  { name: 'Plans', path: 'plans', title: 'Plans', icon: 'sunny-outline' },
+  { name: 'Account', path: 'you', title: 'Account', icon: 'person-outline' },
+];
+
+export const PAGES = [
+  // Library
+  { name: 'Recipe', path: 'recipe/:id', title: 'Recipe' },
+  { name: 'RecipeEditor', path: 'edit/:id?', title: 'Edit recipe' },
+  { name: 'Privacy', path: 'privacy', title: 'Privacy' },
+
+  // Camera and palettes
+  { name: 'Pair', path: 'pair', title: 'Pair a camera' },
+  { name: 'Send', path: 'send/:id', title: 'Send to slot' },
+  { name: 'LoadPalette', path: 'load', title: 'Load all' },
+
+  // Scan
+  { name: 'Scan', path: 'scan', title: 'Scan a recipe' },
+
+  // Recipes in and out
+  { name: 'FromJpeg', path: 'from-jpeg', title: 'From JPEG' },
+  { name: 'PasteCode', path: 'paste-code', title: 'Paste code' },
+  { name: 'Share', path: 'share', title: 'Share' },
+  { name: 'Archive', path: 'archive', title: 'Export and import' },
+
+  // Accounts and publishing
+  { name: 'Publish', path: 'publish/:id', title: 'Publish' },
+  { name: 'Creator', path: 'by/:id', title: 'Creator' },
+  { name: 'Removal', path: 'ask-removal/:id', title: 'Ask for removal' },
+  { name: 'Standard', path: 'standard', title: 'Verification standard' },
+
+  // Plans and purchases
+  { name: 'Purchases', path: 'purchases', title: 'Purchases' },
+
+  // Remote and RAW
+  { name: 'Remote', path: 'remote', title: 'Remote' },
+  { name: 'RawPreview', path: 'raw-preview', title: 'RAW preview' },
+  { name: 'Bracket', path: 'bracket', title: 'Virtual bracket' },
+
+  // Any other address
+  { name: 'NotFound', path: '*', title: 'Not found' },
+];

@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function LibraryScreen() {
+  return <Screen title="Library" />;
+}

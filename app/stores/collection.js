@@ -1,0 +1,86 @@
+import { create } from 'zustand';
+import { readRecords, removeRecord, writeRecord } from '../data/records';
+
+/** Every collection, so that start-up can load them and the library can report their faults. */
+export const collections = [];
+
+/**
+ * A zustand store over the stored records of one kind: `{ status, byId, list, problems }`.
+ * State changes only after the device has stored the change; a failure rejects with a message for the user.
+ * `personal` records belong in sync and export. `noun` names one record in messages.
+ */
+export function createCollection(kind, { noun = kind, personal = false, isWhole = () => true } = {}) {
+  const store = create(() => ({ status: 'loading', byId: new Map(), list: [], problems: [] }));
+  const publish = (byId, rest) => store.setState({ byId, list: [...byId.values()], ...rest });
+
+  // Reads and writes take turns, so that a slow read cannot undo a later save.
+  let lastTurn = Promise.resolve();
+  function inTurn(work) {
+    const result = lastTurn.then(work);
+    lastTurn = result.catch(() => {});
+    return result;
+  }
+
+  async function read() {
+    try {
+      const { records, problems } = await readRecords(kind, isWhole);
+      publish(new Map(records.map((record) => [record.id, record])), { status: 'ready', problems });
+    } catch {
+      store.setState({ status: 'failed' });
+    }
+  }
+
+  function refuseUnread(id) {
+    const { status, problems } = store.getState();
+    if (status === 'ready' && !problems.some((problem) => problem.id === id && problem.fault !== 'aside')) return;
+    throw new Error(
+      `Not saved: the stored ${noun} could not be read, and saving might replace it. Reopen the app and try again.`,
+    );
+  }
+
+  const change = (apply) =>
+    inTurn(async () => {
+      if (store.getState().status !== 'ready') await read();
+      const byId = new Map(store.getState().byId);
+      try {
+        return await apply(byId);
+      } finally {
+        publish(byId);
+      }
+    });
+
+  async function put(byId, record) {
+    refuseUnread(record.id);
+    await writeRecord(kind, record);
+    byId.set(record.id, record);
+    return record;
+  }
+
+  const collection = Object.assign(store, {
+    kind,
+    noun,
+    personal,
+    isWhole,
+    load: () => inTurn(read),
+    get: (id) => store.getState().byId.get(id),
+    all: () => store.getState().list,
+    save: (record) => change((byId) => put(byId, record)),
+    saveMany: (records) =>
+      change(async (byId) => {
+        for (const record of records) await put(byId, record);
+      }),
+    /** Saves what `revise` makes of the newest record (undefined when there is none). A falsy result changes nothing. */
+    update: (id, revise) =>
+      change((byId) => {
+        const revised = revise(byId.get(id));
+        return revised && put(byId, revised);
+      }),
+    remove: (id) =>
+      change(async (byId) => {
+        await removeRecord(kind, id);
+        byId.delete(id);
+      }),
+  });
+  collections.push(collection);
+  return collection;
+}

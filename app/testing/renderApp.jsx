@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import App from '../App';
+import { collections } from '../stores/collection';
+import { setPreference } from '../stores/preferences';
+import { files } from './memoryFiles';
+
+/** An installed app with no records, past onboarding, whose server cannot be reached. Call it in `beforeEach`. */
+export async function resetApp() {
+  global.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+  files.clear();
+  await AsyncStorage.clear();
+  await Promise.all(collections.map((collection) => collection.load()));
+  await setPreference('onboarded', true);
+}
+
+/** Starts the whole app as a link to `path` would. */
+export async function renderApp(path = '') {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`camerafilmrecipe:///${path}`);
+  render(<App />);
+  await screen.findAllByRole('heading', {}, { timeout: 60_000 });
+}

@@ -1,0 +1,3 @@
+export { FILM_BOXES } from './filmBoxes';
+export { FONT_FILES, fontFamilies } from './fonts';
+export { PAGE_WIDTH, TARGET, colors, radius, space } from './tokens';

@@ -1,0 +1,20 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { startServer } from '../../server/start.js';
+
+const webRoot = fileURLToPath(new URL('../../dist', import.meta.url));
+
+/** The real backend with the built web app, on a free port and a throwaway database. */
+export async function startThrowawayServer() {
+  const dataDir = await mkdtemp(join(tmpdir(), 'camera-film-recipe-'));
+  const server = await startServer({ port: 0, host: '127.0.0.1', dataDir, databaseUrl: '', webRoot });
+  return {
+    ...server,
+    async close() {
+      await server.close();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE, launchOptions } from './e2e/testing/browser.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: '50%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,42 @@
+// Exports the web app to dist/, unless dist/ was built from these same sources.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+const SOURCES = [
+  'app',
+  'assets',
+  'core',
+  'modules',
+  'public',
+  'app.json',
+  'index.js',
+  'package.json',
+  'package-lock.json',
+];
+const STAMP = 'dist/build-stamp.txt';
+
+const filesIn = (path) =>
+  statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
+
+const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
+for (const file of SOURCES.filter(existsSync).flatMap(filesIn)) {
+  if (!/\.test\.jsx?$/.test(file)) hash.update(file).update(readFileSync(file));
+}
+const stamp = hash.digest('hex');
+
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== stamp) {
+  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+  execFileSync(process.execPath, [expo, 'export', '--platform', 'web'], {
+    // Standard output stays clear for `npm pack`, which prints the file's name there.
+    stdio: ['ignore', process.stderr, process.stderr],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  for (const file of filesIn('dist').filter((name) => /\.(js|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
+  writeFileSync(STAMP, stamp);
+}

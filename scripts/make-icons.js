@@ -1,0 +1,11 @@
+// Draws the app icon and the splash mark from assets/images/mark.svg.
+import sharp from 'sharp';
+
+const mark = () => sharp('assets/images/mark.svg').resize(1024);
+
+// Android masks the outer third of an adaptive icon, so only the full icon is cropped closer.
+await mark().toFile('assets/images/mark.png');
+await sharp(await mark().extract({ left: 112, top: 102, width: 800, height: 800 }).toBuffer())
+  .resize(1024)
+  .flatten({ background: '#000000' })
+  .toFile('assets/images/icon.png');
