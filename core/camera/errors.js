@@ -1,0 +1,79 @@
+// Every way that work with a camera can fail. Each message names the cause and the next step.
+const PAIRING_MENU = 'NETWORK/USB SETTING > Bluetooth/SMARTPHONE SETTING';
+export const PAIRING_PATH = `${PAIRING_MENU} > PAIRING REGISTRATION`;
+
+const MESSAGES = {
+  // The phone
+  bluetoothOff: 'Bluetooth is off on this device. Turn it on and try again.',
+  bluetoothDenied: 'This app may not use Bluetooth. Allow it in the system settings and try again.',
+  bluetoothUnavailable: 'Bluetooth is not available here. Use the phone app, or Chrome on a device with Bluetooth.',
+  locationOff: 'This version of Android finds Bluetooth devices only while Location is on. Turn it on and try again.',
+  scanFailed: 'The search for cameras could not start. Turn Bluetooth off and on, then try again.',
+  chooseAgain: 'The browser needs you to pick the camera again. Try again and choose it from the list.',
+  mtuTooSmall:
+    'This Bluetooth connection carries packets too small for a transfer. Turn Bluetooth off and on, or use USB.',
+
+  // Pairing and connecting
+  notPaired: 'No camera is paired. Pair one first.',
+  notReachable: 'Camera not reachable — wake it or use USB.',
+  notInPairingMode: `The camera is not waiting to pair. On the camera, open ${PAIRING_PATH}, then try again.`,
+  tokenHidden:
+    'This camera’s firmware pairs with a code that browsers cannot see. Pair from the phone app, or update the camera’s firmware if a 2025 or later version exists.',
+  pairingUnconfirmed:
+    'Pairing was not confirmed. Try again, then accept the six digits on the phone and press MENU/OK on the camera within 30 seconds.',
+  pairingRefused:
+    'The camera refused this phone. Registering XApp or another app replaces this pairing. Close that app and pair again; the camera may need five minutes first.',
+  bondLost:
+    'The camera seems to have forgotten this phone. Forget the camera in the phone’s Bluetooth settings, then pair again.',
+  pairAgain: 'A firmware update changed how this camera pairs. Pair it again.',
+  notACamera: 'That device does not offer Fujifilm’s pairing service. Choose another.',
+  otherCamera: 'A different camera answered. Switch to that camera in the app, or pair it.',
+
+  // Transfers
+  linkLost: 'The connection to the camera dropped. Keep the camera close and awake, then try again.',
+  locationDrop:
+    'The connection dropped while the camera was asking for a location. Turn location sync off on the camera, then try again.',
+  silent: `The camera stopped answering. Close XApp, check that this phone is chosen in ${PAIRING_MENU} > SELECT PAIRING DESTINATION, then switch the camera off and on.`,
+  busy: 'The camera is busy. Close its menu, unplug any USB cable and try again.',
+  busySetup: 'The camera is waiting for its first-time set-up. Finish that on the camera, then try again.',
+  busyCable: 'The camera is in a USB or tether mode. Unplug its cable, then try again.',
+  busyRemote: 'The camera is in live remote mode. End that in the other app, then try again.',
+  busyPhotos: 'The camera has photos waiting to transfer. Send them or cancel the transfer order, then try again.',
+  switchOn: 'The camera answered from standby but would not transfer. Switch it on, then try again.',
+  garbled: 'Data from the camera arrived damaged. Try again.',
+  refused: 'The camera refused the transfer. Switch it off and on, then try again.',
+  namesTooLong:
+    'The camera did not take the change. It may limit the slot names to about 95 characters in all, so try shorter names.',
+  mismatch: 'The camera does not hold what was sent. Close its menu and try again.',
+  noTransfer: 'This firmware cannot transfer settings over Bluetooth. Update the camera’s firmware, or use USB.',
+  cancelled: 'Cancelled.',
+  interrupted: 'The app closed during this transfer.',
+
+  // What may be written
+  unsupported: ({ reason }) => reason,
+  blocked: ({ reason }) => reason,
+  layoutChanged: ({ model, found }) =>
+    `This ${model}’s settings file is not laid out as the app expects (${found}), so nothing was sent. Its firmware may differ from the one measured. Export the transfer log and report it.`,
+
+  // Backups
+  otherModel: ({ from, to }) => `This backup is from a different model (${from}) and cannot go on the ${to}.`,
+  demoBackup: 'This backup is from the demo camera and cannot go on a real one.',
+  backupLayout: 'This backup does not fit the camera’s present firmware. Restore its slots one at a time instead.',
+  backupDamaged: 'This backup is missing or damaged, so nothing was sent. Choose another.',
+  notSaved: ({ reason }) => `The backup could not be stored, so the camera was left as it is. ${reason}`,
+  unexpected: ({ reason }) => `The transfer stopped unexpectedly (${reason}). Try again, or export the transfer log.`,
+};
+
+export class CameraError extends Error {
+  constructor(kind, details = {}) {
+    const message = MESSAGES[kind];
+    if (!message) throw new TypeError(`No such kind of camera error: ${kind}`);
+    super(typeof message === 'function' ? message(details) : message, { cause: details.cause });
+    this.name = 'CameraError';
+    this.kind = kind;
+  }
+}
+
+/** `cause` itself when it is already worded for the user, else an error of `kind`. */
+export const asCameraError = (cause, kind = 'unexpected') =>
+  cause instanceof CameraError ? cause : new CameraError(kind, { cause, reason: cause?.message ?? String(cause) });

@@ -1,0 +1,80 @@
+import { SETTINGS, applies, diff, validateRecipe } from '../recipe/index.js';
+import { fitRecipe } from './bodies/fit.js';
+import { findBody, missingFields, slotSupport } from './bodies/profile.js';
+import { CameraError } from './errors.js';
+import { unconfirmedNote } from './settings-file/layouts.js';
+
+const MOST_SLOTS = 7;
+
+/** What `slot` lacks of `wanted`, as `{ field, from, to }`, its name included. Fields absent from `wanted` do not count. */
+export function slotDifferences(slot, wanted) {
+  const name = slot.name === wanted.name ? [] : [{ field: 'name', from: slot.name, to: wanted.name }];
+  return [...name, ...diff(slot, { ...slot, ...wanted })];
+}
+
+export function slotProblem(slot, slotCount = MOST_SLOTS) {
+  if (Number.isInteger(slot) && slot >= 1 && slot <= slotCount) return null;
+  return `This camera has slots C1 to C${slotCount}. Choose one of those.`;
+}
+
+// The name is cut to fit and the other texts are not sent, so only the settings that would be written can be at fault.
+function recipeProblem(body, recipe) {
+  if (typeof recipe !== 'object' || typeof (recipe.name ?? '') !== 'string') return 'That is not a recipe.';
+  const messages = validateRecipe(recipe);
+  const missing = missingFields(body);
+  return messages[SETTINGS.find(({ id }) => messages[id] && !missing[id] && applies(id, recipe))?.id] ?? null;
+}
+
+function planSlot({ body, slot, wanted, current, unwritable }) {
+  const replaces = current?.[slot - 1] ?? null;
+  const problem = slotProblem(slot, body?.slotCount ?? current?.length) ?? recipeProblem(body, wanted);
+  if (problem) return { slot, replaces, recipe: null, leftOut: [], rounded: [], blocked: problem };
+  const fit = fitRecipe(body, wanted, unwritable);
+  return {
+    slot,
+    replaces,
+    ...fit,
+    renamed: fit.recipe.name !== wanted.name,
+    unchanged: replaces !== null && slotDifferences(replaces, fit.recipe).length === 0,
+  };
+}
+
+/** What to tell the user once slots have changed. */
+export const adviceAfterWrite = (body) => [
+  'Select the slot again on the camera to see the change.',
+  ...(body?.filmDial ? ['Set the film simulation dial to C, or it overrides the slot’s simulation.'] : []),
+];
+
+/**
+ * What a write would do, without doing it. The confirm sheet and the links both use this.
+ * `recipes` is `{ [slot]: recipe }`, where null leaves a slot alone; `current` lists the slots as last read, if known.
+ */
+export function planWrite({ camera, transport = 'bluetooth', recipes, current, unwritable }) {
+  const body = findBody(camera.model, camera.firmware);
+  const support = slotSupport(camera, transport);
+  const slots = Object.entries(recipes ?? {})
+    .filter(([, wanted]) => wanted !== null && wanted !== undefined)
+    .map(([slot, wanted]) => planSlot({ body, slot: Number(slot), wanted, current, unwritable }));
+
+  const stopped = slots.find(({ blocked }) => blocked);
+  const blocks = [
+    support.status === 'unavailable' && support.message,
+    slots.length === 0 && 'There is nothing to send. Choose a recipe for at least one slot.',
+    stopped && (slots.length > 1 ? `C${stopped.slot}: ${stopped.blocked}` : stopped.blocked),
+  ];
+  const fitted = slots.map(({ recipe }) => recipe).filter(Boolean);
+  const notes = [
+    support.status === 'inferred' && support.message,
+    body && transport === 'bluetooth' && unconfirmedNote(body.model, fitted),
+    body?.firstGeneration &&
+      `On the ${body.model}, white balance shift, mono toning and D-Range Priority stay as they are. Check them by hand.`,
+  ];
+  return { slots, blocked: blocks.find(Boolean) ?? null, notes: notes.filter(Boolean) };
+}
+
+/** `{ [slot]: fitted recipe }` for a link to write, or a `blocked` error that says why not. */
+export function plannedRecipes(request) {
+  const { slots, blocked } = planWrite(request);
+  if (blocked) throw new CameraError('blocked', { reason: blocked });
+  return Object.fromEntries(slots.map(({ slot, recipe }) => [slot, recipe]));
+}

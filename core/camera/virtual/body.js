@@ -1,0 +1,115 @@
+// A camera in memory. Its Bluetooth and USB sides both work on this one body.
+import { base64 } from '@scure/base';
+import { findBody } from '../bodies/profile.js';
+import { compress, expand } from '../settings-file/compression.js';
+import { createMemory } from './memory.js';
+
+const SAVE_FORMAT = 1;
+
+/** The bodies that the demo offers: one for each layout, one with four slots and one whose file is not mapped. */
+export const DEMO_BODIES = [
+  { model: 'X-T50', firmware: '1.32', pairing: 'secure' },
+  { model: 'X100VI', firmware: '1.10', pairing: 'legacy' },
+  { model: 'X-T5', firmware: '4.31', pairing: 'secure' },
+  { model: 'X-T3', firmware: '5.11', pairing: 'legacy' },
+  { model: 'X-S20', firmware: '3.30', pairing: 'secure' },
+  { model: 'X-H2', firmware: '5.30', pairing: 'secure' },
+];
+
+const SWITCHES = {
+  power: 'on',
+  connectWhileOff: false,
+  locationSync: false,
+  busy: false,
+  silent: false,
+  dropNextUpload: false,
+  dropAfterSlots: null,
+};
+
+const FIRST_SLOTS = [
+  { name: 'Everyday', baseSim: 'provia', dynamicRange: 'DR200' },
+  { name: 'Landscape', baseSim: 'velvia', wbMode: 'daylight', color: 1 },
+  { name: 'Portrait', baseSim: 'proNegStd', highlight: -1, sharpness: -1 },
+  { name: 'Street Mono', baseSim: 'acrosR', grainStrength: 'weak', shadow: 2 },
+];
+
+/** `saved` is what `save()` returned. One that is damaged, or of another model, gives a new camera. */
+export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', ...overrides } = {}) {
+  const { firmware = '1.00', pairing = 'secure' } = {
+    ...DEMO_BODIES.find((body) => body.model === model),
+    ...overrides,
+  };
+  const slotCount = findBody(model)?.slotCount ?? 7;
+  const serial = `DEMO-${model}`;
+  const memory = createMemory({ model, slotCount, identity: serial });
+  const listeners = new Set();
+
+  function savedFile() {
+    try {
+      const file = saved.format === SAVE_FORMAT && expand(base64.decode(saved.file), saved.size);
+      return memory.accepts(file) ? file : null;
+    } catch {
+      return null;
+    }
+  }
+
+  function firstFile() {
+    const file = memory.blankFile();
+    FIRST_SLOTS.forEach((recipe, index) => memory.writeSlot(file, index + 1, recipe));
+    return file;
+  }
+
+  const kept = savedFile();
+  let file = kept ?? firstFile();
+  const changed = () => listeners.forEach((listener) => listener());
+
+  const body = {
+    model,
+    firmware,
+    pairing,
+    serial,
+    slotCount,
+    switches: { ...SWITCHES, ...(kept && saved.switches) },
+    shotCount: 0,
+    setSwitches(changes) {
+      body.switches = { ...body.switches, ...changes };
+      changed();
+    },
+    shoot() {
+      body.shotCount += 1;
+      changed();
+    },
+    getFile() {
+      memory.drift(file);
+      return file.slice();
+    },
+    /** Returns false, and changes nothing, unless the model, size and checksum are right. */
+    setFile(next) {
+      if (!memory.accepts(next)) return false;
+      file = Uint8Array.from(next);
+      changed();
+      return true;
+    },
+    /** Changes bytes as the camera's own menus would, keeping the checksum right. */
+    editFile(edit) {
+      edit(file);
+      memory.seal(file);
+      changed();
+    },
+    getSlot: (slot) => memory.readSlot(file, slot),
+    getSlots: () => Array.from({ length: slotCount }, (_, index) => body.getSlot(index + 1)),
+    setSlot: (slot, changes) => body.editFile((bytes) => memory.writeSlot(bytes, slot, changes)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    save: () => ({
+      format: SAVE_FORMAT,
+      model,
+      size: file.length,
+      file: base64.encode(compress(file)),
+      switches: body.switches,
+    }),
+  };
+  return body;
+}
