@@ -1,2 +1,3 @@
 export * from './about';
 export * from './library';
+export * from './purchases';

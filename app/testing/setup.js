@@ -13,6 +13,7 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `camerafilmrecipe://${path}`,
 }));
 jest.mock('../device/files', () => require('./memoryFiles'));
+jest.mock('expo-notifications', () => require('./memoryNotifications'));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

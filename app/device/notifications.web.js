@@ -1,0 +1,33 @@
+// A browser cannot schedule a notification, so reminders are timers that last while the page is open.
+const STATES = { granted: 'granted', denied: 'denied', default: 'undetermined' };
+
+// Timers stand still while a computer sleeps, and overflow after 24 days, so the clock is read at least this often.
+const LONGEST_WAIT_MS = 30_000;
+
+const timers = new Map();
+
+// Chrome on Android grants the permission but shows notifications only for a service worker.
+const isAvailable = () => 'Notification' in window && !/Android/.test(navigator.userAgent);
+
+export const notificationPermission = async () => (isAvailable() ? STATES[Notification.permission] : 'unavailable');
+
+export const requestNotificationPermission = async () =>
+  isAvailable() ? STATES[await Notification.requestPermission()] : 'unavailable';
+
+export const scheduledReminderIds = async () => [...timers.keys()];
+
+export async function cancelReminder(id) {
+  clearTimeout(timers.get(id));
+  timers.delete(id);
+}
+
+export async function scheduleReminder({ id, at, title, body }) {
+  function check() {
+    const wait = at - Date.now();
+    if (wait > 0) return void timers.set(id, setTimeout(check, Math.min(wait, LONGEST_WAIT_MS)));
+    timers.delete(id);
+    new Notification(title, { body, tag: id });
+  }
+  clearTimeout(timers.get(id));
+  check();
+}
