@@ -4,6 +4,8 @@ import { readRecords, removeRecord, writeRecord } from '../data/records';
 /** Every collection, so that start-up can load them and the library can report their faults. */
 export const collections = [];
 
+export const loadCollections = () => Promise.all(collections.map((collection) => collection.load()));
+
 /**
  * A zustand store over the stored records of one kind: `{ status, byId, list, problems }`.
  * State changes only after the device has stored the change; a failure rejects with a message for the user.

@@ -54,13 +54,13 @@ export async function saveRecipe(values, { id = newId(), photos, ...details } = 
   }
 }
 
-/** Mine's copy of a Discover recipe, unless its settings were changed since. */
-export const findCopy = (recipe) =>
-  useRecipes.all().find((copy) => copy.libraryId === recipe.id && lookKey(copy) === lookKey(recipe));
+/** The copy of a Discover recipe among `recipes`, unless its settings were changed since. */
+export const copyAmong = (recipes, recipe) =>
+  recipes.find((copy) => copy.libraryId === recipe.id && lookKey(copy) === lookKey(recipe));
 
 /** The recipe itself when it is in Mine; for one from Discover, its copy, which keeps the maker and the photos. */
 export async function keepInMine(recipe) {
-  const kept = useRecipes.get(recipe.id) ?? findCopy(recipe);
+  const kept = useRecipes.get(recipe.id) ?? copyAmong(useRecipes.all(), recipe);
   if (kept) return kept;
   const copy = await saveRecipe(recipe, { source: 'library', libraryId: recipe.id, photos: recipe.photos });
   downloadPhotos();

@@ -1,0 +1,48 @@
+import { ActivityIndicator } from 'react-native';
+import { MAX_PHOTOS } from '../../../core/recipe';
+import { Caption, Column, FieldNote, Icon, IconButton, RecipePicture, Wrap } from '../../components';
+import { pickPictures, shrinkPicture } from '../../device/pictures';
+import useTask from '../../hooks/useTask';
+import { colors } from '../../theme';
+import { AddTile, Corner, Thumb } from './Editor.styles';
+
+export default function PhotoStrip({ baseSim, photos, onChange }) {
+  const { busy, error, run } = useTask();
+  const room = MAX_PHOTOS - photos.length;
+
+  async function add() {
+    const picked = await pickPictures(room);
+    for (const { uri } of picked.slice(0, room)) {
+      const picture = await shrinkPicture(uri);
+      onChange((before) => [...before, picture]);
+    }
+    // A browser's picker has no limit of its own.
+    if (picked.length > room) throw new Error(`A recipe holds ${MAX_PHOTOS} photos, so the rest were left out.`);
+  }
+
+  return (
+    <Column gap={6}>
+      <Wrap>
+        {photos.map((photo, index) => (
+          <Thumb key={photo.id ?? photo.uri}>
+            <RecipePicture baseSim={baseSim} photo={photo} label={`Photo ${index + 1}`} />
+            <Corner>
+              <IconButton
+                label={`Remove photo ${index + 1}`}
+                icon="close-outline"
+                onPress={() => onChange((before) => before.filter((other) => other !== photo))}
+              />
+            </Corner>
+          </Thumb>
+        ))}
+        {room > 0 && (
+          <AddTile disabled={busy} onPress={() => run(add)}>
+            {busy ? <ActivityIndicator color={colors.accent} aria-hidden /> : <Icon name="image-outline" size={26} />}
+            <Caption>Add photos</Caption>
+          </AddTile>
+        )}
+      </Wrap>
+      <FieldNote error={error?.message} hint={`Up to ${MAX_PHOTOS} photos. The first is the cover.`} />
+    </Column>
+  );
+}

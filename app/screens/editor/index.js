@@ -1,0 +1,1 @@
+export { default as RecipeEditorScreen } from './RecipeEditorScreen';
