@@ -1,10 +1,10 @@
-import { collections } from './collection';
+import { loadCollections } from './collection';
 import { downloadPhotos } from './photos';
 import { loadPurchases } from './purchases';
 
 /** Reads what is stored, then starts the work that goes on in the background. Never waits on the network. */
 export async function startUp() {
-  await Promise.all(collections.map((collection) => collection.load()));
+  await loadCollections();
   await loadPurchases();
   downloadPhotos();
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../App';
-import { collections } from '../stores/collection';
+import { loadCollections } from '../stores/collection';
 import { setPreference } from '../stores/preferences';
 import { files } from './memoryFiles';
 
@@ -11,7 +11,7 @@ export async function resetApp() {
   global.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   files.clear();
   await AsyncStorage.clear();
-  await Promise.all(collections.map((collection) => collection.load()));
+  await loadCollections();
   await setPreference('onboarded', true);
 }
 
