@@ -9,7 +9,14 @@ const webRoot = fileURLToPath(new URL('../../dist', import.meta.url));
 /** The real backend with the built web app, on a free port and a throwaway database. */
 export async function startThrowawayServer() {
   const dataDir = await mkdtemp(join(tmpdir(), 'camera-film-recipe-'));
-  const server = await startServer({ port: 0, host: '127.0.0.1', dataDir, databaseUrl: '', webRoot });
+  const server = await startServer({
+    port: 0,
+    host: '127.0.0.1',
+    dataDir,
+    databaseUrl: '',
+    webRoot,
+    rateLimits: false,
+  });
   return {
     ...server,
     async close() {

@@ -17,8 +17,7 @@ export default function FieldControl({ id, editor, stored, source }) {
   const disabled = Boolean(lack) && !editor.doubts.includes(id);
   const props = { value: editor.form[id], error: editor.errors[id], onChange: (value) => editor.set(id, value) };
 
-  if (!field || field.kind === 'text')
-    return <TextControl id={id} {...props} isTouched={editor.checked.includes(id)} stored={stored} source={source} />;
+  if (!field || field.kind === 'text') return <TextControl id={id} {...props} stored={stored} source={source} />;
   if (field.kind === 'choice')
     return <ChoiceControl field={field} {...props} body={body} hint={lack} disabled={disabled} />;
 

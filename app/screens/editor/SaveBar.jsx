@@ -23,7 +23,7 @@ export default function SaveBar({ editor: { errors, unchecked }, saving, onShow,
         )}
         {unchecked.length === 0 && faulty && (
           <Tap flex={1} minHeight={TARGET} justifyContent="center" onPress={() => onShow(faulty)}>
-            <Caption>{faulty === 'name' ? 'It needs a name' : 'Show what needs a fix'}</Caption>
+            <Caption>Show what needs a fix</Caption>
           </Tap>
         )}
         <Grow minWidth={88}>

@@ -1,5 +1,6 @@
 import { FIELD } from '../../../core/recipe';
 import { TextField } from '../../components';
+import { UNTITLED } from './form';
 
 const PROMPTS = {
   tags: {
@@ -19,15 +20,15 @@ function makerPrompt(stored, source) {
   return { placeholder: 'You' };
 }
 
-export default function TextControl({ id, value, error, isTouched, stored, source, onChange }) {
+export default function TextControl({ id, value, error, stored, source, onChange }) {
   const prompt = id === 'maker' ? makerPrompt(stored, source) : PROMPTS[id];
-  // An empty form is not yet a mistake.
   return (
     <TextField
       label={FIELD[id]?.label}
       value={value}
-      error={isTouched || value ? error : undefined}
+      error={error}
       onChangeText={onChange}
+      selectTextOnFocus={value === UNTITLED}
       {...prompt}
     />
   );

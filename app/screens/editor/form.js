@@ -1,5 +1,7 @@
 import { FIELDS, applies, completeRecipe, validateRecipe } from '../../../core/recipe';
 
+export const UNTITLED = 'Untitled';
+
 const readTags = (text) => [
   ...new Set(
     text
@@ -15,7 +17,8 @@ export function doubtsOf({ values, uncertain, clamped }) {
 }
 
 /** What the form starts with. Hidden fields keep a value, so that switching back and forth loses nothing. */
-export function formOf(values, doubts = []) {
+export function formOf(given, doubts = []) {
+  const values = { ...given, name: given.name || UNTITLED };
   const start = ({ id, kind, default: fallback }) =>
     values[id] ?? (doubts.includes(id) && kind !== 'text' ? null : fallback);
   return {
