@@ -13,7 +13,7 @@ export default function RecipePicture({ baseSim, photo, full = false, label = ''
   if (uri === null || uri === failedUri) return <FilmBox baseSim={baseSim} />;
   return (
     <Image
-      source={{ uri }}
+      source={{ uri, headers: photo.headers }}
       recyclingKey={uri}
       accessibilityLabel={label}
       alt={label}

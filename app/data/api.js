@@ -38,7 +38,7 @@ function withQuery(path, query = {}) {
 }
 
 async function exchange(path, { method = 'GET', query, body, contentType, bytes }, token, signal) {
-  const isJson = body !== undefined && !contentType && !(body instanceof FormData);
+  const isJson = body !== undefined && !contentType;
   const type = isJson ? 'application/json' : contentType;
   const response = await fetch(serverUrl(withQuery(path, query)), {
     method,
@@ -55,9 +55,12 @@ async function exchange(path, { method = 'GET', query, body, contentType, bytes 
   return status === 204 ? null : response.json();
 }
 
-/** Resolves to the JSON answer, or with `bytes: true` to a Uint8Array. Rejects only with an ApiError. */
+/**
+ * Resolves to the JSON answer, or with `bytes: true` to a Uint8Array. Rejects only with an ApiError.
+ * Long work passes the `token` that it began with, so that it never goes on under another account.
+ */
 export async function request(path, options = {}) {
-  const token = session.token();
+  const token = options.token ?? session.token();
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
   try {

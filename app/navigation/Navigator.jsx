@@ -7,6 +7,7 @@ import { Icon } from '../components';
 import * as screens from '../screens';
 import { colors, fontFamilies } from '../theme';
 import { PAGES, TABS } from './routes';
+import useSignInOnRefusal from './useSignInOnRefusal';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -34,6 +35,7 @@ const theme = {
 const documentTitle = { formatter: (options) => [options?.title, 'Camera Film Recipe'].filter(Boolean).join(' · ') };
 
 function Tabs() {
+  useSignInOnRefusal();
   const insets = useSafeAreaInsets();
   const options = {
     headerShown: false,

@@ -29,6 +29,11 @@ export const PAGES = [
   { name: 'Archive', path: 'archive', title: 'Export and import' },
 
   // Accounts and publishing
+  { name: 'SignIn', path: 'sign-in', title: 'Sign in' },
+  { name: 'Profile', path: 'profile', title: 'Edit profile' },
+  { name: 'Password', path: 'password', title: 'Change password' },
+  { name: 'CloseAccount', path: 'close-account', title: 'Delete account' },
+  { name: 'ReviewQueue', path: 'review-queue', title: 'Curator queue' },
   { name: 'Publish', path: 'publish/:id', title: 'Publish' },
   { name: 'Creator', path: 'by/:id', title: 'Creator' },
   { name: 'Removal', path: 'ask-removal/:id', title: 'Ask for removal' },

@@ -32,12 +32,9 @@ export function createCollection(kind, { noun = kind, personal = false, isWhole 
     }
   }
 
-  function refuseUnread(id) {
+  function isReadable(id) {
     const { status, problems } = store.getState();
-    if (status === 'ready' && !problems.some((problem) => problem.id === id && problem.fault !== 'aside')) return;
-    throw new Error(
-      `Not saved: the stored ${noun} could not be read, and saving might replace it. Reopen the app and try again.`,
-    );
+    return status === 'ready' && !problems.some((problem) => problem.id === id && problem.fault !== 'aside');
   }
 
   const change = (apply) =>
@@ -52,17 +49,28 @@ export function createCollection(kind, { noun = kind, personal = false, isWhole 
     });
 
   async function put(byId, record) {
-    refuseUnread(record.id);
+    if (!isReadable(record.id)) {
+      throw new Error(
+        `Not saved: the stored ${noun} could not be read, and saving might replace it. Reopen the app and try again.`,
+      );
+    }
     await writeRecord(kind, record);
     byId.set(record.id, record);
     return record;
   }
 
+  async function drop(byId, id) {
+    await removeRecord(kind, id);
+    byId.delete(id);
+  }
+
+  const removalListeners = [];
   const collection = Object.assign(store, {
     kind,
     noun,
     personal,
     isWhole,
+    isReadable,
     load: () => inTurn(read),
     get: (id) => store.getState().byId.get(id),
     all: () => store.getState().list,
@@ -77,10 +85,20 @@ export function createCollection(kind, { noun = kind, personal = false, isWhole 
         const revised = revise(byId.get(id));
         return revised && put(byId, revised);
       }),
-    remove: (id) =>
+    async remove(id) {
+      await change((byId) => drop(byId, id));
+      await Promise.all(removalListeners.map((listener) => listener(id)));
+    },
+    onRemove: (listener) => removalListeners.push(listener),
+    /** Puts `next` (null to remove) in place of each record that is still `expected`. Resolves to the ids that were not. */
+    swap: (swaps) =>
       change(async (byId) => {
-        await removeRecord(kind, id);
-        byId.delete(id);
+        const overtaken = [];
+        for (const { id, expected, next } of swaps) {
+          if (byId.get(id) !== expected) overtaken.push(id);
+          else await (next ? put(byId, next) : drop(byId, id));
+        }
+        return overtaken;
       }),
   });
   collections.push(collection);

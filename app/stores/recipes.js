@@ -9,7 +9,11 @@ const isWhole = (recipe) =>
 /** Mine. */
 export const useRecipes = createCollection('recipe', { personal: true, isWhole });
 
-const photosOf = (recipe) => recipe.photoIds.map(usePhotos.get).filter(Boolean);
+/** Those of the photos that no recipe lists. The two sides of a sync conflict share theirs. */
+function unlistedPhotos(ids) {
+  const listed = new Set(ids.length > 0 ? useRecipes.all().flatMap((recipe) => recipe.photoIds) : []);
+  return ids.flatMap((id) => (listed.has(id) ? [] : (usePhotos.get(id) ?? [])));
+}
 
 /** A recipe in Mine with the same settings, other than the one with `exceptId`. */
 export function findSameLook(recipe, exceptId) {
@@ -36,8 +40,9 @@ export async function saveRecipe(values, { id = newId(), photos, ...details } = 
     photoIds: [],
     createdAt: now,
   };
+  const before = useRecipes.get(id)?.photoIds ?? [];
+  const photoIds = [];
   try {
-    const photoIds = [];
     for (const photo of photos ?? []) photoIds.push(photo.id ?? (await addPhoto(id, photo)).id);
     return await useRecipes.update(id, (old = blank) => ({
       ...old,
@@ -48,9 +53,7 @@ export async function saveRecipe(values, { id = newId(), photos, ...details } = 
     }));
   } finally {
     // Photos that were taken out, or stored for a save that then failed. Leaving one behind costs only space.
-    const kept = useRecipes.get(id)?.photoIds ?? [];
-    const spare = photos ? usePhotos.all().filter((photo) => photo.recipeId === id && !kept.includes(photo.id)) : [];
-    await Promise.allSettled(spare.map(removePhoto));
+    await Promise.allSettled(unlistedPhotos([...before, ...photoIds]).map(removePhoto));
   }
 }
 
@@ -72,8 +75,8 @@ export const setFavourite = (id, favourite) =>
 
 /** Resolves to `undo`, and to `finish`, which frees the photo files unless the deletion was undone. */
 export async function deleteRecipe(recipe) {
-  const photos = photosOf(recipe);
   await useRecipes.remove(recipe.id);
+  const photos = unlistedPhotos(recipe.photoIds);
   for (const photo of photos) await usePhotos.remove(photo.id);
   return {
     async undo() {

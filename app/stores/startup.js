@@ -1,10 +1,14 @@
 import { loadCollections } from './collection';
 import { downloadPhotos } from './photos';
 import { loadPurchases } from './purchases';
+import { restoreSession } from './session';
+import { startSync } from './sync';
 
 /** Reads what is stored, then starts the work that goes on in the background. Never waits on the network. */
 export async function startUp() {
   await loadCollections();
   await loadPurchases();
+  await restoreSession();
   downloadPhotos();
+  startSync();
 }

@@ -1,1 +1,2 @@
 export { default as NotFoundScreen } from './NotFoundScreen';
+export { default as PrivacyScreen } from './PrivacyScreen';

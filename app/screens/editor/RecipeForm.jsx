@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { FIELD, applies, diff } from '../../../core/recipe';
+import { conflictCopy } from '../../../core/sync';
 import { Screen, Section, confirmDiscard, confirmSameLook, notify } from '../../components';
+import { newId } from '../../data/ids';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
-import { findSameLook, saveRecipe } from '../../stores/recipes';
+import { findSameLook, saveRecipe, useRecipes } from '../../stores/recipes';
 import { sections } from './Editor.styles';
 import FieldControl from './FieldControl';
 import FieldReview from './FieldReview';
@@ -14,6 +16,15 @@ import ReadingSummary from './ReadingSummary';
 import SaveBar from './SaveBar';
 import { SECTIONS } from './sections';
 import useRecipeForm from './useRecipeForm';
+
+async function store({ recipe, photos }, stored, draft) {
+  if (!stored) return saveRecipe(recipe, { source: draft?.source ?? 'scratch', photos });
+  const { id, source, libraryId, updatedAt } = stored;
+  // Another device's edit arrived while the form was open.
+  const newest = useRecipes.get(id);
+  if (newest && newest.updatedAt !== updatedAt) await useRecipes.save(conflictCopy(newest, newId()));
+  return saveRecipe(recipe, { id, source, libraryId, photos });
+}
 
 export default function RecipeForm({ recipe: stored, photos, draft }) {
   const navigation = useNavigation();
@@ -32,10 +43,7 @@ export default function RecipeForm({ recipe: stored, photos, draft }) {
   async function save() {
     const isNewLook = !stored || diff(stored, editor.recipe).length > 0;
     if (isNewLook && !(await confirmSameLook(findSameLook(editor.recipe, stored?.id)))) return;
-    const origin = stored
-      ? { id: stored.id, source: stored.source, libraryId: stored.libraryId }
-      : { source: draft?.source ?? 'scratch' };
-    const saved = await saving.run(() => saveRecipe(editor.recipe, { ...origin, photos: editor.photos }));
+    const saved = await saving.run(() => store(editor, stored, draft));
     if (!saved) return;
     guard.release();
     notify('Saved to Mine');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Column, LONG_TOAST_MS, ListRow, attempt, confirm, notify } from '../../components';
 import { palettesUsing } from '../../stores/palettes';
 import { deleteRecipe } from '../../stores/recipes';
+import { useIsCurator } from '../../stores/session';
 
 // A toast waits while it is hovered or held, so its Undo can outlast its usual time by far.
 const KEEP_FILES_MS = LONG_TOAST_MS * 30;
@@ -19,6 +20,7 @@ function confirmPalettes(recipe) {
 
 export default function RecipeActions({ recipe, isMine }) {
   const navigation = useNavigation();
+  const isCurator = useIsCurator();
   const open = (route) => () => navigation.navigate(route, { id: recipe.id });
 
   async function remove() {
@@ -34,7 +36,9 @@ export default function RecipeActions({ recipe, isMine }) {
       <ListRow icon="aperture-outline" label="Preview on a RAW" onPress={open('RawPreview')} />
       {isMine && <ListRow icon="cloud-upload-outline" label="Publish" onPress={open('Publish')} />}
       {isMine && <ListRow icon="trash-outline" label="Delete" trailing={false} onPress={() => attempt(remove)} />}
-      {!isMine && <ListRow icon="flag-outline" label="Ask for removal" onPress={open('Removal')} />}
+      {!isMine && (
+        <ListRow icon="flag-outline" label={isCurator ? 'Take down' : 'Ask for removal'} onPress={open('Removal')} />
+      )}
     </Column>
   );
 }

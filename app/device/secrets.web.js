@@ -1,0 +1,4 @@
+// A browser has no keychain; its storage is at least private to the app's origin.
+export const readSecret = async (name) => localStorage.getItem(`secret:${name}`);
+export const writeSecret = async (name, value) => localStorage.setItem(`secret:${name}`, value);
+export const deleteSecret = async (name) => localStorage.removeItem(`secret:${name}`);
