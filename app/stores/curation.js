@@ -21,7 +21,7 @@ export async function fetchQueue() {
   return { recipes: items.map(unlistedRecipe), hasMore: Boolean(cursor) };
 }
 
-/** `decision` is approve, reject, takedown or keep. */
+/** `decision` is approve, reject, takedown or dismiss. */
 export async function decide(id, decision, reason) {
   await post(`/curator/${encodeURIComponent(id)}/${decision}`, reason ? { reason } : undefined);
   if (decision === 'takedown') await forgetLibraryRecipe(id);

@@ -21,7 +21,7 @@ import { decide } from '../../stores/curation';
 import { radius } from '../../theme';
 
 const SUBMISSION = { yes: { decision: 'approve', label: 'Approve' }, no: { decision: 'reject', label: 'Reject' } };
-const REMOVAL = { yes: { decision: 'keep', label: 'Keep it' }, no: { decision: 'takedown', label: 'Take down' } };
+const REMOVAL = { yes: { decision: 'dismiss', label: 'Keep it' }, no: { decision: 'takedown', label: 'Take down' } };
 
 export default function QueueEntry({ recipe, onDecided }) {
   const { status, removalRequests } = recipe.listing;
