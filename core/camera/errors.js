@@ -47,7 +47,7 @@ const MESSAGES = {
   mismatch: 'The camera does not hold what was sent. Close its menu and try again.',
   noTransfer: 'This firmware cannot transfer settings over Bluetooth. Update the camera’s firmware, or use USB.',
   cancelled: 'Cancelled.',
-  interrupted: 'The app closed during this transfer.',
+  interrupted: 'This transfer was cut short. The camera has now been read to see what it holds.',
 
   // What may be written
   unsupported: ({ reason }) => reason,

@@ -1,8 +1,15 @@
+export { createBluetoothLink } from './bluetooth/link.js';
 export { fitRecipe } from './bodies/fit.js';
 export { findBody, missingFields, simulationsOf, slotSupport } from './bodies/profile.js';
 export { slotName } from './bodies/slot-name.js';
 export { BODIES } from './bodies/table.js';
 export { realClock } from './clock.js';
 export { CameraError, PAIRING_PATH, asCameraError } from './errors.js';
+export { checkRestore, deleteBackup, describeScope, listedBackups, undoRequest } from './jobs/backups.js';
+export { describeJob, followUps } from './jobs/describe.js';
+export { createCameraQueue } from './jobs/queue.js';
+export { SLOT_STATUS } from './jobs/report.js';
+export { createTransferLog } from './log.js';
 export { planWrite } from './plan.js';
+export { createVirtualBluetooth } from './virtual/bluetooth/port.js';
 export { DEMO_BODIES, createVirtualBody } from './virtual/body.js';

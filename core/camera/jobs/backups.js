@@ -1,0 +1,95 @@
+// A backup is a small record and a file of bytes. The bytes hold the serial number and Wi-Fi password, and stay private.
+import { joinBytes } from '../bytes.js';
+import { CameraError } from '../errors.js';
+import { compress, expand } from '../settings-file/compression.js';
+
+const slotNumbersOf = (backup) => Object.keys(backup.slots).map(Number);
+const newestFirst = (backups) => [...backups].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+
+export const listedBackups = (backups) => newestFirst(backups.filter(({ purpose }) => purpose !== 'undo'));
+
+export const describeScope = (backup) =>
+  backup.scope === 'full'
+    ? 'Whole camera'
+    : slotNumbersOf(backup)
+        .map((slot) => `C${slot}`)
+        .join(', ');
+
+/** The request that puts back what this camera's last send or restore replaced, or null. */
+export function undoRequest(backups, cameraId) {
+  const last = newestFirst(backups).find(
+    (backup) => backup.cameraId === cameraId && backup.purpose !== 'manual' && !backup.unused,
+  );
+  return last ? { kind: 'restore', backupId: last.id } : null;
+}
+
+/** `refusal` is a CameraError when the backup cannot go on this camera, and `warnings` are to be read before it does. */
+export function checkRestore(backup, camera) {
+  const refuse = (kind, details) => ({ refusal: new CameraError(kind, details), warnings: [] });
+  if (backup.demo && !camera.demo) return refuse('demoBackup');
+  if (backup.model !== camera.model) return refuse('otherModel', { from: backup.model, to: camera.model });
+  const whole = backup.scope === 'full';
+  const warnings = [
+    backup.firmware !== camera.firmware &&
+      `This backup was made on firmware ${backup.firmware ?? 'unknown'}, and the camera has ${camera.firmware ?? 'unknown'}.`,
+    backup.serial &&
+      camera.serial &&
+      backup.serial !== camera.serial &&
+      `This backup is from another ${backup.model} body.`,
+    whole && 'Every menu setting goes back to what it was, not only the slots.',
+    whole &&
+      slotNumbersOf(backup).length === 0 &&
+      `The app cannot read this body’s settings file, so it can check only part of the result.`,
+  ];
+  return { refusal: null, warnings: warnings.filter(Boolean) };
+}
+
+/** Stores the `slots` of a snapshot, or all of it when `slots` is null. The file goes first, so no record lacks one. */
+export async function saveBackup(storage, { camera, snapshot, slots, ...details }) {
+  const numbers = slots ?? (snapshot.slots ?? []).map((_, index) => index + 1);
+  const payload = slots
+    ? joinBytes(snapshot.records ? slots.map((slot) => snapshot.records[slot - 1]) : [])
+    : snapshot.file;
+  const backup = {
+    ...details,
+    model: camera.model,
+    firmware: camera.firmware ?? null,
+    serial: camera.serial ?? null,
+    demo: Boolean(camera.demo),
+    scope: slots ? 'slot' : 'full',
+    slot: slots?.length === 1 ? slots[0] : null,
+    slots: Object.fromEntries(numbers.map((slot) => [slot, snapshot.slots[slot - 1]])),
+    path: `backups/${details.id}.zlib`,
+    size: payload.length,
+  };
+  await storage.files.writeFile(backup.path, compress(payload));
+  await storage.backups.save(backup);
+  return backup;
+}
+
+export async function deleteBackup(storage, backup) {
+  await storage.backups.remove(backup.id);
+  await storage.files.deleteFile(backup.path);
+}
+
+export async function readPayload(storage, backup) {
+  if (backup.size === 0) return new Uint8Array();
+  const stored = await storage.files.readFile(backup.path).catch((cause) => {
+    throw new CameraError('backupDamaged', { cause });
+  });
+  const payload = stored && expand(stored, backup.size);
+  if (!payload) throw new CameraError('backupDamaged');
+  return payload;
+}
+
+/** A slot backup as `restoreSlots` takes it. Another firmware may use the unmapped bytes differently, so it gets none. */
+export function savedSlots(backup, payload, camera) {
+  const numbers = slotNumbersOf(backup);
+  const stride = payload.length / numbers.length;
+  const exact = stride > 0 && backup.firmware === camera.firmware;
+  const saved = (slot, index) => ({
+    recipe: backup.slots[slot],
+    ...(exact && { record: payload.slice(index * stride, (index + 1) * stride) }),
+  });
+  return Object.fromEntries(numbers.map((slot, index) => [slot, saved(slot, index)]));
+}

@@ -1,0 +1,121 @@
+// A job that changes the camera: save what is replaced, note the intent, write, and report from a read-back.
+import { findBody } from '../bodies/profile.js';
+import { sameBytes } from '../bytes.js';
+import { CameraError, asCameraError } from '../errors.js';
+import { planWrite } from '../plan.js';
+import { checkRestore, deleteBackup, readPayload, saveBackup, savedSlots } from './backups.js';
+import { buildReport, isSettled } from './report.js';
+
+// Each intent has `targetsFor(snapshot)`, which lists `{ slot, wanted }`, and `perform(options)`.
+function sending({ link, camera, request }) {
+  const { recipes, oneAtATime } = request;
+  const plan = (snapshot) =>
+    planWrite({ camera, transport: link.transport, recipes, current: snapshot.slots, unwritable: snapshot.unwritable });
+  return {
+    targetsFor: (snapshot) =>
+      plan(snapshot)
+        .slots.filter(({ blocked }) => !blocked)
+        .map(({ slot, recipe, leftOut }) => ({ slot, wanted: recipe, leftOut })),
+    perform: (options) => link.writeSlots(recipes, { ...options, oneAtATime }),
+  };
+}
+
+async function restoring({ link, camera, request, storage }) {
+  const backup = storage.backups.get(request.backupId);
+  if (!backup) throw new CameraError('backupDamaged');
+  const { refusal } = checkRestore(backup, camera);
+  if (refusal) throw refusal;
+  const payload = await readPayload(storage, backup);
+  const whole = backup.scope === 'full';
+  const saved = whole ? null : savedSlots(backup, payload, camera);
+  return {
+    whole,
+    targetsFor: (snapshot) =>
+      Object.entries(snapshot.slots ? backup.slots : {}).map(([slot, wanted]) => ({ slot: Number(slot), wanted })),
+    perform: (options) => (whole ? link.restoreFile(payload, options) : link.restoreSlots(saved, options)),
+  };
+}
+
+async function keepCopy({ storage, request, camera, backupDetails }, snapshot, slots) {
+  const earlier = request.continues && storage.backups.get(request.continues);
+  // A retry would otherwise save half-written slots over the only copy of what they held.
+  if (earlier && (earlier.scope === 'full' || slots?.every((slot) => earlier.slots[slot])))
+    return storage.backups.save({ ...earlier, unused: false }).then(() => earlier);
+  const purpose = request.keepBackup === false || request.kind === 'restore' ? 'undo' : 'beforeWrite';
+  return saveBackup(storage, { ...backupDetails(), camera, snapshot, slots, purpose });
+}
+
+/** Once the outcome is known: only the newest change can be undone, and a copy of slots that never changed undoes nothing. */
+export async function closeJournal(storage, { id: cameraId, backupId, request, whole }, report) {
+  const backup = storage.backups.get(backupId);
+  const changed = whole || report.slots.some(({ status }) => status === 'written' || status === 'partial');
+  if (backup && !changed && request.continues !== backupId) await storage.backups.save({ ...backup, unused: true });
+  if (changed && report.slots.every(isSettled)) {
+    const isStale = ({ id, purpose, ...other }) => other.cameraId === cameraId && purpose === 'undo' && id !== backupId;
+    for (const stale of storage.backups.all().filter(isStale)) await deleteBackup(storage, stale);
+  }
+  await storage.journal.remove(cameraId);
+}
+
+/** Resolves to `{ error, report }`, and rejects only when it stopped before reading the camera. */
+export async function runChange(context) {
+  const { link, camera, request, storage, job, update, watched, log } = context;
+  const { whole, targetsFor, perform } = request.kind === 'restore' ? await restoring(context) : sending(context);
+  let first = null;
+  let newest = null;
+  let entry = null;
+
+  function onRead(snapshot) {
+    first ??= snapshot;
+    newest = snapshot;
+  }
+  const targets = () => targetsFor(first).map((target) => ({ ...target, before: first.slots[target.slot - 1] }));
+
+  async function beforeWrite(snapshot) {
+    first = newest = snapshot;
+    try {
+      const backup = await keepCopy(context, snapshot, whole ? null : targets().map(({ slot }) => slot));
+      const intent = { id: job.cameraId, jobId: job.id, request, backupId: backup.id, targets: targets(), whole };
+      await storage.journal.save(intent);
+      entry = intent;
+      update({ backupId: backup.id });
+    } catch (cause) {
+      throw new CameraError('notSaved', { cause, reason: cause.message });
+    }
+  }
+
+  let error = null;
+  let isCurrent = true;
+  try {
+    onRead(await watched((options) => perform({ ...options, beforeWrite }), { onRead }));
+  } catch (cause) {
+    error = asCameraError(cause);
+    if (!entry) throw error;
+    update({ step: 'checking', slot: null });
+    // Cancelling cannot skip this: without it, nobody knows what the slots hold.
+    const reading = first.slots && watched(link.readSlots, { onRead, checking: true }).then(onRead);
+    isCurrent = await Promise.resolve(reading).then(
+      () => true,
+      (failure) => (log.note('read-back failed', failure), false),
+    );
+  }
+
+  const rewritten = ({ slot }) =>
+    first.records && newest.records && !sameBytes(first.records[slot - 1], newest.records[slot - 1]);
+  const report = buildReport({
+    body: findBody(camera.model),
+    targets: targets().map((target) => ({ ...target, rewritten: rewritten(target) })),
+    slots: newest.slots,
+    isCurrent,
+    whole: whole && { restored: !error },
+  });
+  // An entry that cannot be closed is settled again at the next connection.
+  if (entry && isCurrent)
+    await closeJournal(storage, entry, report).catch((failure) => log.note('journal kept', failure));
+
+  // A link that dropped after the last write has still done its work, if the read-back shows that.
+  const proven =
+    isCurrent && !whole && report.slots.every(isSettled) && report.slots.some(({ status }) => status === 'written');
+  const disputed = ['mismatch', 'namesTooLong'].includes(error?.kind);
+  return { error: proven && !disputed ? null : error, report };
+}
