@@ -7,6 +7,8 @@ const MESSAGES = {
   bluetoothOff: 'Bluetooth is off on this device. Turn it on and try again.',
   bluetoothDenied: 'This app may not use Bluetooth. Allow it in the system settings and try again.',
   bluetoothUnavailable: 'Bluetooth is not available here. Use the phone app, or Chrome on a device with Bluetooth.',
+  locationDenied:
+    'This version of Android finds Bluetooth devices only for apps with the Location permission. Allow it and try again.',
   locationOff: 'This version of Android finds Bluetooth devices only while Location is on. Turn it on and try again.',
   scanFailed: 'The search for cameras could not start. Turn Bluetooth off and on, then try again.',
   chooseAgain: 'The browser needs you to pick the camera again. Try again and choose it from the list.',

@@ -50,6 +50,8 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
   async function scan({ signal, onFound } = {}) {
     const found = new Map();
     const list = () => [...found.values()].map(({ id, model, rssi }) => ({ id, model: model ?? UNNAMED, rssi }));
+    // Any permission question comes first, so that it does not use up the search.
+    await port.prepare?.();
     adverts.clear();
     function onCamera(advert) {
       found.set(advert.id, remember(advert));
@@ -79,7 +81,7 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
     const advert = adverts.get(id);
     const earlier = session.pairing();
     const sameBody = earlier && (earlier.id === id || (advert?.mark && advert.mark === earlier.mark));
-    const saved = sameBody && !advert?.registering ? earlier : null;
+    const saved = sameBody && !advert?.registering && !port.chooser ? earlier : null;
     const camera = await session.open({ id, mark: advert?.mark }, { saved, advert, signal, onProgress });
     adverts.delete(id);
     if (camera.model) return camera;
