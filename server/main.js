@@ -1,5 +1,3 @@
-import { startServer } from './start.js';
+import { runCommandLine } from './commands.js';
 
-const { url, close } = await startServer();
-console.log(`Camera Film Recipe is at ${url}`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
+await runCommandLine('npm run server --');

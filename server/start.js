@@ -1,9 +1,14 @@
+import { setCurator } from './accounts/admin.js';
+import { openSessions } from './accounts/sessions.js';
 import { buildApp } from './app.js';
 import { openDatabase } from './database/index.js';
 import { SetupError } from './errors.js';
-import { createMediaFiles } from './media/files.js';
+import { tidyUp } from './housekeeping.js';
+import { createMediaStore } from './media/store.js';
 import { resolveSettings } from './settings.js';
 import { seedStarters } from './starters/seed.js';
+
+const TIDY_EVERY_MS = 60 * 60 * 1000;
 
 async function listen(app, { host, port }) {
   try {
@@ -16,21 +21,27 @@ async function listen(app, { host, port }) {
   return `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`;
 }
 
-/** Starts the backend. docs/server.md lists the options. */
+/** Starts the backend, and returns `{ url, close, makeCurator(email) }`. docs/server.md lists the options. */
 export async function startServer(options = {}) {
   const settings = resolveSettings(options);
   const db = await openDatabase(settings);
-  const files = createMediaFiles(settings.dataDir);
-  let app;
+  let app, timer, tidying;
   async function close() {
+    clearInterval(timer);
     await app?.close();
+    await tidying;
     await db.destroy();
   }
 
   try {
     await seedStarters(db);
-    app = await buildApp({ db, files, settings });
-    return { url: await listen(app, settings), close };
+    const services = { db, sessions: await openSessions(db), media: createMediaStore(db, settings.dataDir) };
+    app = await buildApp(services, settings);
+    const url = await listen(app, settings);
+    const tidy = () => (tidying = tidyUp(services).catch((err) => app.log.error({ err }, 'Housekeeping failed')));
+    tidy();
+    timer = setInterval(tidy, TIDY_EVERY_MS);
+    return { url, close, makeCurator: (email) => setCurator(db, email, true) };
   } catch (error) {
     await close();
     throw error;

@@ -45,7 +45,9 @@ function checkDisplayName(name) {
   const problem = checkText('Display name', name, ACCOUNT_LIMITS.displayName);
   if (problem) return problem;
   if (nameKey(name) === '') return 'Display name needs a letter or a digit.';
-  return [ANONYMOUS, STARTER_MAKER].map(nameKey).includes(nameKey(name)) ? 'That name is reserved. Choose another.' : null;
+  return [ANONYMOUS, STARTER_MAKER].map(nameKey).includes(nameKey(name))
+    ? 'That name is reserved. Choose another.'
+    : null;
 }
 
 const checkReason = (reason) => checkText('A reason', reason, { ...ACCOUNT_LIMITS.reason, multiline: true });
@@ -54,7 +56,11 @@ const checkReason = (reason) => checkText('A reason', reason, { ...ACCOUNT_LIMIT
 export const normaliseEmail = (email) => email.trim().normalize('NFC').toLowerCase();
 
 export const validateRegistration = ({ email, password, displayName }) =>
-  problemsOf({ email: checkEmail(email), password: checkNewPassword(password), displayName: checkDisplayName(displayName) });
+  problemsOf({
+    email: checkEmail(email),
+    password: checkNewPassword(password),
+    displayName: checkDisplayName(displayName),
+  });
 
 export const validateSignIn = ({ email, password }) =>
   problemsOf({ email: checkEmail(email), password: checkGivenPassword(password) });

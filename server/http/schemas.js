@@ -21,7 +21,6 @@ export const uuid = { type: 'string', pattern: `^${UUID_PATTERN}$` };
 export const idParams = object({ id: uuid });
 export const cursorParam = described({ ...text, maxLength: 4000 }, 'The `cursor` of the page before');
 export const pageOf = (item) => object({ items: listOf(item), cursor: described(orNull(text), 'Null at the end') });
-export const noContent = { 204: { type: 'null', description: 'Done' } };
 
 const FIELD_SCHEMAS = {
   text: ({ maxLength }) => ({ ...text, maxLength }),
@@ -60,6 +59,7 @@ export const entryProperties = {
   publishedAt: orNull(time),
 };
 export const entry = object(entryProperties);
+export const ownEntry = object({ ...entryProperties, requestId: text, submittedAt: time });
 
 export const refusal = described(
   object({ message: text }, { field: described(text, 'The input at fault, as a dotted path') }),

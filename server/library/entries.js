@@ -1,8 +1,11 @@
 import { Refusal } from '../errors.js';
 
-export const PUBLIC_STATUSES = ['starter', 'verified'];
+const PUBLIC_STATUSES = ['starter', 'verified'];
 
 export const isPublic = ({ status }) => PUBLIC_STATUSES.includes(status);
+
+export const maySeeUnlisted = (account, { creatorId, status }) =>
+  account !== null && status !== 'withdrawn' && (account.id === creatorId || account.mayCurate);
 
 /** An entry as responses show it. Nobody, curators included, is told who made an anonymous one. */
 export const presentEntry = (row) => ({ ...row, creatorId: row.anonymous ? null : row.creatorId });

@@ -1,6 +1,7 @@
 import { SIMULATIONS } from '../../core/recipe/index.js';
 import { Refusal } from '../errors.js';
 import { readCursor, toPage } from '../http/cursor.js';
+import { route } from '../http/route.js';
 import {
   UUID_PATTERN,
   cursorParam,
@@ -14,7 +15,7 @@ import {
   text,
 } from '../http/schemas.js';
 import { STARTER_PALETTES } from '../starters/palettes.js';
-import { findEntry, isPublic, noSuchEntry, presentEntry } from './entries.js';
+import { findEntry, isPublic, maySeeUnlisted, noSuchEntry, presentEntry } from './entries.js';
 import { searchListings } from './listings.js';
 
 const MAX_TAGS_LISTED = 100;
@@ -45,46 +46,55 @@ function simulationsIn(list) {
   return baseSims;
 }
 
-export async function libraryRoutes(app, { db }) {
-  app.get(
-    '/recipes',
-    { schema: { summary: 'Search the library', querystring: searchQuery, response: { 200: pageOf(entry) } } },
-    async ({ query: { query = '', baseSim, tags, sort, creator, cursor } }) => {
+export async function libraryRoutes(app, { db, sessions }) {
+  route(app, 'GET /recipes', {
+    summary: 'Search the library',
+    access: 'anyone',
+    querystring: searchQuery,
+    response: pageOf(entry),
+    async handler({ query: { query = '', baseSim, tags, sort, creator, cursor } }) {
       const filters = { query, baseSims: simulationsIn(baseSim), tags: splitList(tags), creator };
       const rows = await searchListings(db, { ...filters, sort: sort || 'newest', after: readCursor(cursor) });
       return toPage(rows, presentEntry);
     },
-  );
+  });
 
-  app.get(
-    '/recipes/:id',
-    { schema: { summary: 'One entry', params: idParams, response: { 200: entry } } },
-    async (request) => {
+  route(app, 'GET /recipes/:id', {
+    summary: 'One entry; if it is not in the library, only for its creator and curators',
+    access: 'anyone',
+    params: idParams,
+    response: entry,
+    async handler(request, reply) {
       const row = await findEntry(db, request.params.id);
-      if (!row || !isPublic(row)) throw noSuchEntry();
+      if (!row) throw noSuchEntry();
+      if (!isPublic(row) && !maySeeUnlisted(await sessions.identify(request), row)) throw noSuchEntry();
+      reply.header('cache-control', 'no-store');
       return presentEntry(row);
     },
-  );
+  });
 
-  app.get(
-    '/tags',
-    { schema: { summary: 'The most used tags', response: { 200: object({ items: listOf(text) }) } } },
-    async () => {
+  route(app, 'GET /tags', {
+    summary: 'The most used tags',
+    access: 'anyone',
+    response: object({ items: listOf(text) }),
+    async handler() {
       const tags = db.selectFrom('tags').select('name').orderBy('uses', 'desc').orderBy('name');
       return { items: (await tags.limit(MAX_TAGS_LISTED).execute()).map(({ name }) => name) };
     },
-  );
+  });
 
-  const palette = object({ name: text, slots: described(listOf(orNull(entry)), 'C1 to C7; null if taken down') });
-  app.get(
-    '/starter-palettes',
-    { schema: { summary: 'Ready-made sets of seven', response: { 200: object({ items: listOf(palette) }) } } },
-    async () => {
+  route(app, 'GET /starter-palettes', {
+    summary: 'Ready-made sets of seven',
+    access: 'anyone',
+    response: object({
+      items: listOf(object({ name: text, slots: described(listOf(orNull(entry)), 'C1 to C7; null if taken down') })),
+    }),
+    async handler() {
       const ids = STARTER_PALETTES.flatMap(({ slots }) => slots);
       const rows = await db.selectFrom('entries').selectAll().where('id', 'in', ids).execute();
       const listed = new Map(rows.filter(isPublic).map((row) => [row.id, presentEntry(row)]));
       const fill = ({ name, slots }) => ({ name, slots: slots.map((id) => listed.get(id) ?? null) });
       return { items: STARTER_PALETTES.map(fill) };
     },
-  );
+  });
 }

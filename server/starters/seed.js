@@ -1,9 +1,8 @@
+import { STARTER_MAKER } from '../../core/account/index.js';
 import { completeRecipe, lookKey } from '../../core/recipe/index.js';
 import { listEntries, lockLibrary } from '../library/listings.js';
 import { presentPhoto } from '../media/addresses.js';
 import { STARTERS } from './catalogue.js';
-
-const STARTER_MAKER = 'Camera Film Recipe';
 
 function entryRow({ id, recipe, photo }) {
   const credit = { photographer: photo.photographer, licence: photo.licence };

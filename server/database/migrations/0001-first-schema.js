@@ -67,10 +67,10 @@ export const FIRST_SCHEMA = [
     unique (entry_id, reason, contact)
   )`,
 
-  // Each row owns its two files. A discarded row stays until they are deleted.
+  // Each row owns two files. It is a draft before they are written, and discarded until they are deleted.
   `create table media (
     id uuid primary key,
-    purpose text not null check (purpose in ('upload', 'entry', 'avatar', 'discarded')),
+    purpose text not null check (purpose in ('draft', 'upload', 'entry', 'avatar', 'discarded')),
     owner_id uuid references accounts on delete set null,
     entry_id uuid references entries on delete set null,
     bundled_name text,

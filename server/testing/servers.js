@@ -1,0 +1,80 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+import { startServer } from '../start.js';
+import { clientOf } from './client.js';
+
+// Set by scripts/with-postgres.sh. DATABASE_URL is never used here: it may name a database that matters.
+export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+async function onPostgres(statement) {
+  const client = new pg.Client(POSTGRES_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Empty storage as `{ dataDir, databaseUrl, remove }`: on the test PostgreSQL if there is one, else for PGlite. */
+export async function freshStorage({ embedded = !POSTGRES_URL } = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'recipe-server-'));
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  if (!embedded) await onPostgres(`create database ${name}`);
+  return {
+    dataDir,
+    databaseUrl: embedded ? '' : new URL(name, POSTGRES_URL).href,
+    async remove() {
+      await rm(dataDir, { recursive: true, force: true });
+      if (!embedded) await onPostgres(`drop database ${name} with (force)`);
+    },
+  };
+}
+
+/** A server on storage of its own, with a signed-out client and a way to get a curator. */
+export async function startTestServer(options) {
+  const storage = await freshStorage();
+  const server = await startServer({ ...storage, host: '127.0.0.1', port: 0, rateLimits: false, ...options });
+  const stranger = clientOf(server.url);
+  return {
+    url: server.url,
+    dataDir: storage.dataDir,
+    stranger,
+    async registerCurator() {
+      const { account, ok } = await stranger.register('Test Curator');
+      await server.makeCurator(account.email);
+      return clientOf(server.url, await ok('POST /auth/refresh'));
+    },
+    close: () => server.close().then(storage.remove),
+  };
+}
+
+/** Runs server/main.js in a process of its own. `exited` resolves to `{ code, output }`. */
+export function runMain({ dataDir, databaseUrl }, ...args) {
+  const env = {
+    ...process.env,
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    RATE_LIMITS: 'off',
+  };
+  const child = spawn(process.execPath, [fileURLToPath(new URL('../main.js', import.meta.url)), ...args], { env });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  return { child, exited: once(child, 'close').then(([code]) => ({ code, output })) };
+}
+
+/** A server process, as `{ url, pid, stop(signal) }`. */
+export async function spawnServer(storage) {
+  const { child, exited } = runMain(storage);
+  const failed = exited.then(({ output }) => Promise.reject(new Error(`The server ended: ${output}`)));
+  const [firstLines] = await Promise.race([once(child.stdout, 'data'), failed]);
+  function stop(signal = 'SIGTERM') {
+    child.kill(signal);
+    return exited;
+  }
+  return { url: String(firstLines).match(/http:\S+/)[0], pid: child.pid, stop };
+}
