@@ -1,6 +1,6 @@
 // Local notifications only: the app has no push service.
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const CHANNEL = 'reminders';
 
@@ -51,3 +51,12 @@ export async function scheduleReminder({ id, at, title, body }) {
 }
 
 export const cancelReminder = (id) => Notifications.cancelScheduledNotificationAsync(id);
+
+/** What the user should know about delivery here, or null. `open` leads to the setting that helps. */
+export const DELIVERY_CAVEAT =
+  Platform.OS === 'android' && Platform.Version >= 31
+    ? {
+        text: 'Android may deliver it late unless “Alarms & reminders” is allowed for this app.',
+        open: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+      }
+    : null;

@@ -31,3 +31,5 @@ export async function scheduleReminder({ id, at, title, body }) {
   clearTimeout(timers.get(id));
   check();
 }
+
+export const DELIVERY_CAVEAT = { text: 'In a browser, it comes only while this page is open.' };

@@ -40,6 +40,8 @@ export const PAGES = [
   { name: 'Standard', path: 'standard', title: 'Verification standard' },
 
   // Plans and purchases
+  { name: 'Plan', path: 'plan/:id', title: 'Plan' },
+  { name: 'PlanEditor', path: 'edit-plan/:id?', title: 'Edit plan' },
   { name: 'Purchases', path: 'purchases', title: 'Purchases' },
 
   // Remote and RAW

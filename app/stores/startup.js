@@ -1,6 +1,7 @@
 import { loadCollections } from './collection';
 import { downloadPhotos } from './photos';
 import { loadPurchases } from './purchases';
+import { watchReminders } from './reminders';
 import { restoreSession } from './session';
 import { startSync } from './sync';
 
@@ -8,6 +9,7 @@ import { startSync } from './sync';
 export async function startUp() {
   await loadCollections();
   await loadPurchases();
+  watchReminders();
   await restoreSession();
   downloadPhotos();
   startSync();

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { Body, FieldNote, Icon, Pill, Row, Section, Wrap } from '../../components';
+import { currentPoint } from '../../device/location';
+import useTask from '../../hooks/useTask';
+import { colors, space } from '../../theme';
+import PinSheet, { PIN_TITLE } from './PinSheet';
+import PlaceSearchSheet from './PlaceSearchSheet';
+import { pinAt } from './pins';
+
+export default function PlaceField({ place, error, onChange }) {
+  const [open, setOpen] = useState(null);
+  const [wantsLocation, setWantsLocation] = useState(false);
+  const locating = useTask();
+  const close = () => setOpen(null);
+  function pick(picked) {
+    onChange(picked);
+    setWantsLocation(false);
+    close();
+  }
+  function locate() {
+    setWantsLocation(true);
+    locating.run(async () => onChange(pinAt(await currentPoint())));
+  }
+  return (
+    <Section title="Place" gap={space.sm}>
+      {place && (
+        <Row>
+          <Icon name="location" color={colors.accent} />
+          <Body fontSize={17}>{place.placeName}</Body>
+        </Row>
+      )}
+      <Wrap rowGap={0}>
+        <Pill
+          role="button"
+          icon="search-outline"
+          label="Search"
+          disabled={locating.busy}
+          onPress={() => setOpen('search')}
+        />
+        <Pill
+          role="button"
+          icon="navigate-outline"
+          label={locating.busy ? 'Locating…' : 'Current location'}
+          disabled={locating.busy}
+          onPress={locate}
+        />
+        <Pill
+          role="button"
+          icon="pin-outline"
+          label={PIN_TITLE}
+          disabled={locating.busy}
+          onPress={() => setOpen('pin')}
+        />
+      </Wrap>
+      <FieldNote error={(wantsLocation && locating.error?.message) || error} />
+      {open === 'search' && <PlaceSearchSheet onPick={pick} onClose={close} />}
+      {open === 'pin' && <PinSheet place={place} onPick={pick} onClose={close} />}
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export { default as PlanEditorScreen } from './PlanEditorScreen';
+export { default as PlanScreen } from './PlanScreen';
+export { default as PlansScreen } from './PlansScreen';

@@ -1,0 +1,150 @@
+import { ALMANAC } from '../core/light/testing/almanac.js';
+import { storedPlan } from '../core/light/testing/plans.js';
+import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
+import { unlock } from './testing/purchases.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByLabel(name, { exact: true });
+const reminder = (page) => page.getByRole('checkbox', { name: /Remind me to leave/ });
+
+/** Stands in for the browser's notifications, and lists those shown in `window.shown`. */
+const fakeNotifications = (page, permission) =>
+  page.addInitScript((state) => {
+    window.shown = [];
+    window.Notification = class {
+      static permission = state;
+      static requestPermission = async () => (this.permission = state === 'default' ? 'granted' : state);
+      constructor(title, { body }) {
+        window.shown.push(`${title}: ${body}`);
+      }
+    };
+  }, permission);
+
+async function enterCoordinates(page, lat, lng) {
+  await button(page, 'Enter coordinates').click();
+  await field(page, 'Latitude').fill(lat);
+  await field(page, 'Longitude').fill(lng);
+  await button(page, 'Use this place').click();
+}
+
+// Far from every place below, so that a time shown on the device's clock would be caught.
+test.use({ timezoneId: 'America/Los_Angeles' });
+test.beforeEach(({ page }) => unlock(page));
+
+test('acceptance check 10: sunrise at a searched place is within 2 minutes of the almanac', async ({ page }) => {
+  const { date, timeZone, usno } = ALMANAC.find(({ place }) => place === 'Istanbul');
+  await page.goto('/plans');
+  await button(page, 'New plan').click();
+  await button(page, 'Search').click();
+  await field(page, 'Search places').fill('istanbul');
+  await page
+    .getByRole('button', { name: /^Istanbul/ })
+    .first()
+    .click();
+  await field(page, 'Date').fill(date);
+  await page.getByRole('button', { name: /^Sunrise/ }).click();
+  const shown = await page.getByTestId('morning-sun').textContent();
+  await expect(field(page, 'Time')).toHaveValue(shown);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit plan')).toBeVisible();
+
+  const [plan] = await readRecords(page, 'plan');
+  expect(plan.timeZone).toBe(timeZone);
+  for (const sunrise of [`${date}T${shown}+03:00`, plan.start]) {
+    expect(Math.abs(Date.parse(sunrise) - Date.parse(usno.sunrise))).toBeLessThanOrEqual(120_000);
+  }
+});
+
+test('acceptance check 11: with notifications denied, the leave toggle is disabled and explained', async ({ page }) => {
+  await fakeNotifications(page, 'denied');
+  await page.goto('/edit-plan');
+  await expect(reminder(page)).toBeDisabled();
+  await expect(page.getByText(/Notifications are off for this app/)).toBeVisible();
+});
+
+test('the reminder moves with its plan, and fires on time across a change of the clocks', async ({ page }) => {
+  await fakeNotifications(page, 'default');
+  await page.clock.install({ time: new Date('2027-03-27T22:00:00Z') });
+  await seedRecords(page, { plan: [storedPlan({ start: '2027-03-28T01:30:00.000Z', travelMin: 120 })] });
+  await page.goto('/plan/plan-1');
+  await reminder(page).click();
+  await expect(reminder(page)).toBeChecked();
+  await button(page, 'Edit plan').click();
+  await field(page, 'Travel minutes').fill('60');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveCount(0);
+  await expect(reminder(page)).toContainText('Leave Sun 28 Mar 2027, 00:30');
+
+  await page.clock.pauseAt(new Date('2027-03-28T00:29:58Z'));
+  expect(await page.evaluate(() => window.shown)).toEqual([]);
+  await page.clock.runFor(3000);
+  expect(await page.evaluate(() => window.shown)).toEqual([expect.stringMatching(/^Time to leave: Thames.* 02:30/)]);
+  await page.clock.resume();
+  await page.clock.runFor(10_000);
+  await expect(page.getByText('The time to leave has passed, so no reminder will come.')).toBeVisible();
+});
+
+test('offline, a plan is made from coordinates, ticked off, deleted and brought back', async ({
+  page,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/ERR_INTERNET_DISCONNECTED/);
+  await page.goto('/edit-plan');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Not saved. Choose a place.')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Search').click();
+  await field(page, 'Search places').fill('Tromsø');
+  await expect(page.getByText('Search is not available')).toBeVisible();
+  await button(page, 'Close').click();
+
+  await enterCoordinates(page, '69,65', '18.96 E');
+  await field(page, 'Date').fill('2027-06-21');
+  await expect(page.getByText('Polar day: the sun does not set.')).toBeVisible();
+  await field(page, 'Date').fill('2027-03-28');
+  await field(page, 'Time').fill('02:30');
+  await expect(page.getByText(/^The clocks there go forward past 02:30/)).toBeVisible();
+  await field(page, 'Date').fill('2027-12-21');
+  await expect(page.getByText('Polar night: the sun does not rise.')).toBeVisible();
+  await button(page, 'Add a shot').click();
+  await field(page, 'Shot 1').fill('Harbour');
+  await button(page, 'Add gear').click();
+  await field(page, 'Gear 1').fill('Tripod');
+  await page.keyboard.press('Enter');
+  await button(page, 'Save').click();
+
+  await page.getByRole('checkbox', { name: 'Tripod' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Tripod' })).toBeChecked();
+  await button(page, 'Delete plan').click();
+  await expect(page.getByText('No shoots planned')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(page.getByText(/0 of 1 done · 1 of 1 packed/)).toBeVisible();
+  expect(await readRecords(page, 'plan')).toMatchObject([
+    { timeZone: 'Europe/Oslo', start: '2027-12-21T01:30:00.000Z' },
+  ]);
+});
+
+test('the current location sets the place and its zone', async ({ page }) => {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 35.011, longitude: 135.768 });
+  await page.goto('/edit-plan');
+  await button(page, 'Current location').click();
+  await expect(page.getByText('35.011° N, 135.768° E')).toBeVisible();
+  await expect(page.getByText(/Asia\/Tokyo \(UTC\+9\)/)).toBeVisible();
+});
+
+test('chosen looks go to the camera in order, without one that was deleted', async ({ page }) => {
+  await seedRecords(page, {
+    recipe: ['Dawn', 'Dusk'].map((name) => storedRecipe({ id: name.toLowerCase(), name })),
+    plan: [storedPlan({ recipeIds: ['gone', 'dusk'] })],
+  });
+  await page.goto('/plan/plan-1');
+  await expect(page.getByText('A recipe chosen for this plan is no longer in Mine.')).toBeVisible();
+  await button(page, 'Edit plan').click();
+  await button(page, 'Choose recipes').click();
+  await page.getByRole('checkbox', { name: /Dawn/ }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+  await button(page, 'Load looks onto camera').click();
+  await expect(page).toHaveURL(/\/load\?recipeIds=dusk(,|%2C)dawn$/);
+});
