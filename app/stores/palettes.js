@@ -1,7 +1,41 @@
+import { request } from '../data/api';
+import { newId } from '../data/ids';
 import { createCollection } from './collection';
+import { recipeOfEntry } from './discover';
+import { keepInMine } from './recipes';
 
-const isWhole = ({ name, slots }) => typeof name === 'string' && Array.isArray(slots) && slots.length === 7;
+export const POSITIONS = 7;
+const LONGEST_NAME = 40;
 
+const isWhole = ({ name, slots }) => typeof name === 'string' && Array.isArray(slots) && slots.length === POSITIONS;
+
+/** `{ id, ownerId, name, slots, updatedAt }`. Each slot is null or the id of a recipe in Mine, which may since have gone. */
 export const usePalettes = createCollection('palette', { personal: true, isWhole });
 
 export const palettesUsing = (recipeId) => usePalettes.all().filter(({ slots }) => slots.includes(recipeId));
+
+export function paletteNameProblem(name) {
+  if (name.trim() === '') return 'Name is required.';
+  return [...name.trim()].length > LONGEST_NAME ? `Name can have at most ${LONGEST_NAME} characters.` : null;
+}
+
+/** Creates a palette, or changes the one with `id`. A slot is an id, null, or a recipe, which is then kept in Mine. */
+export async function savePalette({ id = newId(), name, slots }) {
+  const problem = paletteNameProblem(name);
+  if (problem) throw new Error(problem);
+  const ids = Array(POSITIONS).fill(null);
+  for (const [index, slot] of slots.slice(0, POSITIONS).entries())
+    ids[index] = slot?.id ? (await keepInMine(slot)).id : (slot ?? null);
+  return usePalettes.update(id, (old = { id, ownerId: null }) => ({
+    ...old,
+    name: name.trim(),
+    slots: ids,
+    updatedAt: new Date().toISOString(),
+  }));
+}
+
+/** `[{ name, slots }]`, whose slots are Discover recipes or null. */
+export async function fetchStarterPalettes() {
+  const { items } = await request('/starter-palettes');
+  return items.map(({ name, slots }) => ({ name, slots: slots.map((entry) => entry && recipeOfEntry(entry)) }));
+}

@@ -1,0 +1,56 @@
+// Jobs belong to the app and not to a screen, so that they go on wherever the user goes.
+import { create } from 'zustand';
+import { createCameraQueue } from '../../core/camera';
+import { completeRecipe } from '../../core/recipe';
+import { newId } from '../data/ids';
+import { whileAwake } from '../device/keepAwake';
+import { jobStorage } from './backups';
+import { currentCamera, noteCamera, useCameras } from './cameras';
+import { bluetoothLinkOf } from './links';
+import { transferLog } from './transferLog';
+
+/** The jobs since start-up by id, oldest first. `seen` marks an ended one whose outcome the user has looked at. */
+export const useJobs = create(() => ({}));
+
+export const useJob = (id) => useJobs((jobs) => (Object.hasOwn(jobs, id) ? jobs[id] : undefined));
+
+export const isActive = ({ state }) => ['queued', 'connecting', 'running'].includes(state);
+
+export const useIsBusy = (camera) =>
+  useJobs((jobs) => Object.values(jobs).some((job) => job.cameraId === camera?.id && isActive(job)));
+
+export const markSeen = (id) => useJobs.setState((jobs) => ({ [id]: { ...jobs[id], seen: true } }));
+
+const queues = new Map();
+
+function queueOf(cameraId) {
+  const createQueue = () =>
+    createCameraQueue({
+      cameraId,
+      newId,
+      storage: jobStorage,
+      log: transferLog,
+      linkFor: () => bluetoothLinkOf(useCameras.get(cameraId) ?? { id: cameraId }),
+      onJob: (job) => useJobs.setState({ [job.id]: job }),
+      onRead: ({ camera, slots }) =>
+        noteCamera(cameraId, camera, slots).catch((error) => transferLog.note('slots not stored', error)),
+    });
+  return queues.get(cameraId) ?? queues.set(cameraId, createQueue()).get(cameraId);
+}
+
+/** Queues one of the requests in core/camera/README.md, whose `title` names it. Returns `{ id, finished }`. */
+export function startJob(request, cameraId = currentCamera().id) {
+  const started = queueOf(cameraId).start(request);
+  whileAwake(() => started.finished);
+  return started;
+}
+
+export const cancelJob = ({ id, cameraId }) => queueOf(cameraId).cancel(id);
+
+/** Runs other work with the current camera between its jobs. */
+export const inTurn = (work) => queueOf(currentCamera().id).exclusive(work);
+
+export const startSend = (recipe, slot, options) =>
+  startJob({ kind: 'sendSlot', title: recipe.name, recipes: { [slot]: completeRecipe(recipe) }, ...options });
+
+export const startReading = (cameraId) => startJob({ kind: 'readSlots', title: 'Read the slots' }, cameraId);
