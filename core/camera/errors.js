@@ -51,6 +51,33 @@ const MESSAGES = {
   cancelled: 'Cancelled.',
   interrupted: 'This transfer was cut short. The camera has now been read to see what it holds.',
 
+  // USB
+  noCable: 'No camera was found on USB. Connect USB-C with a cable that carries data, and switch the camera on.',
+  usbDenied: 'This app may not use the camera on USB. Allow it when asked, or in the system settings, and try again.',
+  usbTaken: 'The camera is plugged in but would not open. Close photo importers, then unplug it and plug it in again.',
+  cableLost: 'The USB connection dropped. Check the cable, wake the camera and try again.',
+  usbSilent: 'The camera stopped answering on USB. Switch it off and on, then try again.',
+  usbBusy: 'The camera is busy. Wait a moment and try again; if it stays busy, switch it off and on.',
+  usbRefused: ({ code }) => `The camera refused a request (PTP ${code}). Switch it off and on, then try again.`,
+  wrongUsbMode: ({ steps }) => `The camera is in another USB mode. ${steps}`,
+  restartFirst:
+    'This body can hang when it is backed up after its slots were read. Switch it off and on, then back up.',
+  unknownValue: ({ slot, label }) =>
+    `C${slot} holds a ${label} that the app does not know and could not put back, so nothing was sent. Change it on the camera.`,
+  fieldRefused: ({ reasons }) => reasons.join(' '),
+  controlRefused: ({ setting }) =>
+    `The camera did not take ${setting}. Its dials and aperture ring win: set them to A or C, then try again.`,
+  noFocus: 'The camera found no focus, so it took no picture. Focus by hand, or aim at something with more contrast.',
+
+  // RAW conversion
+  notRaw: 'That is not a Fujifilm RAW file. Choose one whose name ends in .RAF.',
+  rawTooLarge: 'That file is over 256 MB, more than any RAF. Choose another.',
+  rawUnreadable: 'The RAW file could not be read to its end. Choose it again.',
+  rawRefused: 'The camera would not open this RAW file. Choose one that was shot with this camera.',
+  rawProfileUnknown: 'This camera’s conversion settings are not laid out as the app expects, so nothing was rendered.',
+  renderHung:
+    'A render did not finish, and asking again could lock the camera up. Switch it off and on, then try again.',
+
   // What may be written
   unsupported: ({ reason }) => reason,
   blocked: ({ reason }) => reason,

@@ -1,0 +1,2 @@
+export { createDemoRaw } from './card-mode.js';
+export { createVirtualUsb } from './port.js';
