@@ -44,7 +44,6 @@ test('a drop during an upload is reported, and the next call connects again', as
   radio.body.setSwitches({ dropNextUpload: true });
   await expect(link.writeSlot(3, LOOK)).rejects.toMatchObject({ kind: 'linkLost' });
   expect(link.camera).toBeNull();
-  await new Promise((resolve) => setTimeout(resolve, 5));
   expect((await link.readSlot(3)).name).toBe('Portrait');
 });
 

@@ -28,7 +28,8 @@ async function negotiateMtu(manager, device) {
 function describe(manager, id, { mtu, found, disconnect }) {
   const listeners = new Set();
   const watchers = [
-    manager.onDeviceDisconnected(id, end),
+    // The event names only the device, so it may be a late one from an earlier connection.
+    manager.onDeviceDisconnected(id, () => manager.isDeviceConnected(id).then((still) => still || end(), end)),
     // Switching the adapter off does not always bring a disconnection event.
     manager.onStateChange((state) => state === 'PoweredOff' && end()),
   ];

@@ -6,8 +6,17 @@ export const readU32 = (bytes, offset = 0) => viewOf(bytes).getUint32(offset, tr
 export const u16 = (value) => Uint8Array.of(value, value >> 8);
 export const u32 = (value) => Uint8Array.of(value, value >> 8, value >> 16, value >> 24);
 
-export const sumOf = (bytes) => bytes.reduce((sum, byte) => sum + byte, 0);
-export const sameBytes = (a, b) => a.length === b.length && a.every((byte, index) => byte === b[index]);
+export function sumOf(bytes) {
+  let sum = 0;
+  for (let index = 0; index < bytes.length; index += 1) sum += bytes[index];
+  return sum;
+}
+
+export function sameBytes(a, b) {
+  let index = 0;
+  while (index < a.length && a[index] === b[index]) index += 1;
+  return index === a.length && index === b.length;
+}
 
 export function joinBytes(parts) {
   const bytes = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));

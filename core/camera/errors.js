@@ -84,6 +84,9 @@ const MESSAGES = {
   layoutChanged: ({ model, found }) =>
     `This ${model}’s settings file is not laid out as the app expects (${found}), so nothing was sent. Its firmware may differ from the one measured. Export the transfer log and report it.`,
 
+  scrambled:
+    'After the upload, the camera’s settings read back in a form that the app does not know. Put every setting back from the copy made just before.',
+
   // Backups
   otherModel: ({ from, to }) => `This backup is from a different model (${from}) and cannot go on the ${to}.`,
   demoBackup: 'This backup is from the demo camera and cannot go on a real one.',

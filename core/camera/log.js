@@ -7,7 +7,8 @@ function describeFailure(error) {
   const codes = Object.entries(error.cause ?? error).filter(
     ([key, value]) => /code$/i.test(key) && Number.isInteger(value),
   );
-  return [error.kind ?? error.name, ...codes.map(([key, value]) => `${key} ${value}`)].join(', ');
+  const what = error.kind === 'layoutChanged' ? error.message : (error.kind ?? error.name);
+  return [what, ...codes.map(([key, value]) => `${key} ${value}`)].join(', ');
 }
 
 /** The newest steps of work with cameras, to export when something fails. Callers note names and sizes, never values. */

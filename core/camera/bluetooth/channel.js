@@ -3,7 +3,7 @@ import { createLock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { CHARACTERISTICS } from './gatt.js';
 
-export const ANSWER_LIMIT_MS = 12_000;
+export const ANSWER_LIMIT_MS = 11_000;
 const CLOSE_LIMIT_MS = 2000;
 
 export function openChannel({ clock, log }, connection, onClosed) {
@@ -54,10 +54,12 @@ export function openChannel({ clock, log }, connection, onClosed) {
         log.note(`${verb} ${name}`);
         return result;
       } catch (cause) {
-        const error = asCameraError(cause, closed ? 'linkLost' : 'refused');
+        // A link can die with no event to say so. A failed write is then the only sign.
+        const isWrite = verb.startsWith('write');
+        const error = asCameraError(cause, closed || isWrite ? 'linkLost' : 'refused');
         log.note(`${verb} ${name} failed`, error);
         // An operation that never returns blocks every later one, so the connection is of no more use.
-        if (error.kind === 'silent') await close();
+        if (error.kind === 'silent' || isWrite) await close();
         throw error;
       }
     });

@@ -84,7 +84,7 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
     const saved = sameBody && !advert?.registering && !port.chooser ? earlier : null;
     const camera = await session.open({ id, mark: advert?.mark }, { saved, advert, signal, onProgress });
     adverts.delete(id);
-    if (camera.model) return camera;
+    if (findBody(camera.model)) return camera;
     // The pairing stands even if this fails; the next download tries again.
     await download({ signal }).catch((error) => log.note('model not read', error));
     return session.update({ model: session.camera().model ?? UNNAMED });

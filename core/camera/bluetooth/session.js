@@ -1,4 +1,5 @@
 // The life of the connection to one paired camera: opening it when needed, and pacing transfers over it.
+import { findBody } from '../bodies/profile.js';
 import { throwIfCancelled } from '../clock.js';
 import { CameraError } from '../errors.js';
 import { openChannel } from './channel.js';
@@ -11,7 +12,7 @@ import { downloadFile, isBusy, uploadFile } from './transfer.js';
 const TRANSFER_GAP_MS = 3100;
 const SMALLEST_UPLOAD_MTU = 133;
 // A camera that rejects the phone drops the link about 160 ms after the introduction, with no error code.
-const REFUSAL_WINDOW_MS = 500;
+const REFUSAL_WINDOW_MS = 800;
 
 export function createSession(context, { pairing: savedPairing, onDisconnect }) {
   const { port, clock, log } = context;
@@ -57,9 +58,9 @@ export function createSession(context, { pairing: savedPairing, onDisconnect }) 
       const { settled, identity } = await clock.within(Infinity, greet(opened, options), { signal });
       if (saved?.serial && identity.serial && saved.serial !== identity.serial) throw new CameraError('otherCamera');
       if (!opened.isOpen()) throw new CameraError('linkLost');
-      log.note(
-        `ready: ${identity.model} ${identity.firmware}, ${settled.secure ? 'secure' : 'legacy'}, ${identity.power}`,
-      );
+      // An unknown model may be a name that the owner chose.
+      const model = findBody(identity.model)?.model ?? 'unknown body';
+      log.note(`ready: ${model} ${identity.firmware}, ${settled.secure ? 'secure' : 'legacy'}, ${identity.power}`);
       channel = opened;
       pairing = settled;
       return update({ ...identity, serial: identity.serial ?? saved?.serial ?? null, id, demo: Boolean(port.demo) });

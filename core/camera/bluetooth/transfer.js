@@ -12,7 +12,7 @@ const RESULT = { cancel: 2, finish: 3 };
 const BUSY_GRACE_MS = 1500;
 const STATE_POLL_MS = 1000;
 // Only the X-T50 is known to announce that the session has closed, so that is awaited but not required.
-const CLOSING_LIMIT_MS = 4000;
+const CLOSING_LIMIT_MS = { [RESULT.finish]: 4000, [RESULT.cancel]: 2000 };
 const USUAL_CHUNKS = 18;
 const MOST_CHUNKS = 1000;
 
@@ -27,10 +27,9 @@ export const isBusy = (error) => Object.values(BUSY_REASONS).includes(error.kind
 async function awaitPermission({ clock }, channel, name, states, signal) {
   let deadline = clock.now() + ANSWER_LIMIT_MS;
   let refused = false;
-  while (clock.now() < deadline) {
-    if (isYes(await channel.readIfPresent(name))) return;
-    const indicated = await states.take(Math.min(STATE_POLL_MS, deadline - clock.now()), signal);
-    if (isYes(indicated)) return;
+  for (let wait = 0; clock.now() < deadline; wait = STATE_POLL_MS) {
+    const indicated = await states.take(Math.min(wait, deadline - clock.now()), signal);
+    if (isYes(indicated ?? (refused ? null : await channel.readIfPresent(name)))) return;
     if (indicated) deadline = Math.min(deadline, clock.now() + BUSY_GRACE_MS);
     refused ||= Boolean(indicated);
   }
@@ -61,15 +60,22 @@ async function inSession(context, channel, { direction, signal }, exchange) {
 
   async function end(result) {
     await channel.write('FILE_RESULT', u16(result));
-    await awaitState([STATE.closed], { ms: CLOSING_LIMIT_MS, cancellable: false }).catch((error) => {
+    await awaitState([STATE.closed], { ms: CLOSING_LIMIT_MS[result], cancellable: false }).catch((error) => {
       if (error.kind !== 'silent') throw error;
     });
   }
 
+  // A connection that died while idle shows it here, and counts as silence so that it is opened afresh.
+  const watch = (name, inbox) =>
+    channel.subscribe(name, inbox.put).catch(async (cause) => {
+      await channel.close();
+      throw new CameraError('silent', { cause });
+    });
+
   let asked = false;
   try {
-    stops.push(await channel.subscribe('FILE_PROGRESS', progress.put));
-    stops.push(await channel.subscribe(`${direction}_STATE`, states.put));
+    stops.push(await watch('FILE_PROGRESS', progress));
+    stops.push(await watch(`${direction}_STATE`, states));
     throwIfCancelled(signal);
     states.clear();
     asked = true;

@@ -4,7 +4,8 @@ import { CameraError } from '../errors.js';
 import { compress, expand } from '../settings-file/compression.js';
 
 const slotNumbersOf = (backup) => Object.keys(backup.slots).map(Number);
-const newestFirst = (backups) => [...backups].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+const newestFirst = (backups) =>
+  [...backups].reverse().sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 export const listedBackups = (backups) => newestFirst(backups.filter(({ purpose }) => purpose !== 'undo'));
 
@@ -15,12 +16,14 @@ export const describeScope = (backup) =>
         .map((slot) => `C${slot}`)
         .join(', ');
 
+/** The copy made before this camera's last change. `spare` ones stand for no change. */
+export const lastCopy = (backups, cameraId) =>
+  newestFirst(backups).find((backup) => backup.cameraId === cameraId && backup.purpose !== 'manual' && !backup.spare);
+
 /** The request that puts back what this camera's last send or restore replaced, or null. */
 export function undoRequest(backups, cameraId) {
-  const last = newestFirst(backups).find(
-    (backup) => backup.cameraId === cameraId && backup.purpose !== 'manual' && !backup.unused,
-  );
-  return last ? { kind: 'restore', backupId: last.id } : null;
+  const last = lastCopy(backups, cameraId);
+  return last && !last.beforeUndo ? { kind: 'restore', backupId: last.id } : null;
 }
 
 /** `refusal` is a CameraError when the backup cannot go on this camera, and `warnings` are to be read before it does. */
@@ -47,9 +50,10 @@ export function checkRestore(backup, camera) {
 /** Stores the `slots` of a snapshot, or all of it when `slots` is null. The file goes first, so no record lacks one. */
 export async function saveBackup(storage, { camera, snapshot, slots, ...details }) {
   const numbers = slots ?? (snapshot.slots ?? []).map((_, index) => index + 1);
-  const payload = slots
-    ? joinBytes(snapshot.records ? slots.map((slot) => snapshot.records[slot - 1]) : [])
-    : snapshot.file;
+  // An upload replaces every setting, so the copy made before one keeps the whole file. Either way, the records come last.
+  const { records } = snapshot;
+  const keepsFile = !slots || (records && details.purpose !== 'manual');
+  const payload = keepsFile ? snapshot.file : joinBytes(records ?? []);
   const backup = {
     ...details,
     model: camera.model,
@@ -61,6 +65,7 @@ export async function saveBackup(storage, { camera, snapshot, slots, ...details 
     slots: Object.fromEntries(numbers.map((slot) => [slot, snapshot.slots[slot - 1]])),
     path: `backups/${details.id}.zlib`,
     size: payload.length,
+    records: records ? { count: records.length, size: records[0].length } : null,
   };
   await storage.files.writeFile(backup.path, compress(payload));
   await storage.backups.save(backup);
@@ -84,12 +89,11 @@ export async function readPayload(storage, backup) {
 
 /** A slot backup as `restoreSlots` takes it. Another firmware may use the unmapped bytes differently, so it gets none. */
 export function savedSlots(backup, payload, camera) {
-  const numbers = slotNumbersOf(backup);
-  const stride = payload.length / numbers.length;
-  const exact = stride > 0 && backup.firmware === camera.firmware;
-  const saved = (slot, index) => ({
-    recipe: backup.slots[slot],
-    ...(exact && { record: payload.slice(index * stride, (index + 1) * stride) }),
-  });
-  return Object.fromEntries(numbers.map((slot, index) => [slot, saved(slot, index)]));
+  const exact = backup.records && backup.firmware === camera.firmware;
+  function recordOf(slot) {
+    const start = payload.length - (backup.records.count - slot + 1) * backup.records.size;
+    return payload.slice(start, start + backup.records.size);
+  }
+  const saved = (slot) => ({ recipe: backup.slots[slot], ...(exact && { record: recordOf(slot) }) });
+  return Object.fromEntries(slotNumbersOf(backup).map((slot) => [slot, saved(slot)]));
 }

@@ -3,7 +3,8 @@ import { findBody } from '../bodies/profile.js';
 import { sameBytes } from '../bytes.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { planWrite } from '../plan.js';
-import { checkRestore, deleteBackup, readPayload, saveBackup, savedSlots } from './backups.js';
+import { checkRestore, readPayload, savedSlots } from './backups.js';
+import { closeJournal, keepCopy } from './journal.js';
 import { buildReport, isSettled } from './report.js';
 
 // Each intent has `targetsFor(snapshot)`, which lists `{ slot, wanted }`, and `perform(options)`.
@@ -26,7 +27,7 @@ async function restoring({ link, camera, request, storage }) {
   const { refusal } = checkRestore(backup, camera);
   if (refusal) throw refusal;
   const payload = await readPayload(storage, backup);
-  const whole = backup.scope === 'full';
+  const whole = backup.scope === 'full' || Boolean(request.whole);
   const saved = whole ? null : savedSlots(backup, payload, camera);
   return {
     whole,
@@ -34,27 +35,6 @@ async function restoring({ link, camera, request, storage }) {
       Object.entries(snapshot.slots ? backup.slots : {}).map(([slot, wanted]) => ({ slot: Number(slot), wanted })),
     perform: (options) => (whole ? link.restoreFile(payload, options) : link.restoreSlots(saved, options)),
   };
-}
-
-async function keepCopy({ storage, request, camera, backupDetails }, snapshot, slots) {
-  const earlier = request.continues && storage.backups.get(request.continues);
-  // A retry would otherwise save half-written slots over the only copy of what they held.
-  if (earlier && (earlier.scope === 'full' || slots?.every((slot) => earlier.slots[slot])))
-    return storage.backups.save({ ...earlier, unused: false }).then(() => earlier);
-  const purpose = request.keepBackup === false || request.kind === 'restore' ? 'undo' : 'beforeWrite';
-  return saveBackup(storage, { ...backupDetails(), camera, snapshot, slots, purpose });
-}
-
-/** Once the outcome is known: only the newest change can be undone, and a copy of slots that never changed undoes nothing. */
-export async function closeJournal(storage, { id: cameraId, backupId, request, whole }, report) {
-  const backup = storage.backups.get(backupId);
-  const changed = whole || report.slots.some(({ status }) => status === 'written' || status === 'partial');
-  if (backup && !changed && request.continues !== backupId) await storage.backups.save({ ...backup, unused: true });
-  if (changed && report.slots.every(isSettled)) {
-    const isStale = ({ id, purpose, ...other }) => other.cameraId === cameraId && purpose === 'undo' && id !== backupId;
-    for (const stale of storage.backups.all().filter(isStale)) await deleteBackup(storage, stale);
-  }
-  await storage.journal.remove(cameraId);
 }
 
 /** Resolves to `{ error, report }`, and rejects only when it stopped before reading the camera. */
@@ -109,13 +89,12 @@ export async function runChange(context) {
     isCurrent,
     whole: whole && { restored: !error },
   });
-  // An entry that cannot be closed is settled again at the next connection.
-  if (entry && isCurrent)
-    await closeJournal(storage, entry, report).catch((failure) => log.note('journal kept', failure));
+
+  if (entry && isCurrent) await closeJournal(context, entry, report);
 
   // A link that dropped after the last write has still done its work, if the read-back shows that.
   const proven =
     isCurrent && !whole && report.slots.every(isSettled) && report.slots.some(({ status }) => status === 'written');
-  const disputed = ['mismatch', 'namesTooLong'].includes(error?.kind);
+  const disputed = ['mismatch', 'namesTooLong', 'scrambled'].includes(error?.kind);
   return { error: proven && !disputed ? null : error, report };
 }

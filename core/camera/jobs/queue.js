@@ -95,8 +95,8 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
     };
 
     const entry = storage.journal.get(cameraId);
-    // A backup changes nothing and may be what the user needs most, so an unreadable camera must not hold it up.
-    const found = entry && job.kind !== 'backup' ? await recover(context, entry) : null;
+
+    const found = entry && (await recover(context, entry));
     if (found) onJob({ ...NEW_JOB, cameraId, transport: link.transport, ...found.job, ...endingOf(found.error) });
     return RUNNERS[job.kind]({ ...context, recoveredSnapshot: found?.snapshot });
   }

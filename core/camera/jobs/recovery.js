@@ -1,15 +1,25 @@
 import { findBody } from '../bodies/profile.js';
 import { CameraError } from '../errors.js';
-import { closeJournal } from './change.js';
+import { closeJournal } from './journal.js';
 import { buildReport, isSettled } from './report.js';
+
+// No later try would read these slots either, and the job that waits may be the restore that mends them.
+const UNREADABLE = ['layoutChanged', 'unsupported'];
 
 /**
  * The journal holds a write whose outcome nobody saw, because the app was killed or the camera went out of reach.
- * Reads the camera and resolves to that job as it really ended, with the reading.
+ * Reads the camera and resolves to that job as it really ended, with the reading, or to null when it cannot tell.
  */
-export async function recover({ link, camera, storage, watched, log }, entry) {
+export async function recover(context, entry) {
+  const { link, camera, watched } = context;
   const { jobId, request, backupId, targets, whole } = entry;
-  const snapshot = targets.length > 0 ? await watched(link.readSlots, { checking: true, cancellable: true }) : null;
+  let snapshot = null;
+  try {
+    if (targets.length > 0) snapshot = await watched(link.readSlots, { checking: true, cancellable: true });
+  } catch (error) {
+    if (UNREADABLE.includes(error.kind)) return null;
+    throw error;
+  }
   const report = buildReport({
     body: findBody(camera.model),
     targets,
@@ -17,7 +27,7 @@ export async function recover({ link, camera, storage, watched, log }, entry) {
     isCurrent: true,
     whole: whole && { restored: false },
   });
-  await closeJournal(storage, entry, report).catch((failure) => log.note('journal kept', failure));
+  await closeJournal(context, entry, report);
   const error = !whole && report.slots.every(isSettled) ? null : new CameraError('interrupted');
   return { snapshot, error, job: { id: jobId, kind: request.kind, request, backupId, report, recovered: true } };
 }

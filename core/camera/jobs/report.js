@@ -10,6 +10,7 @@ export const SLOT_STATUS = {
 };
 
 export const isSettled = ({ status }) => status === 'written' || status === 'already';
+export const hasChanged = ({ status }) => status === 'written' || status === 'partial';
 const matches = (slot, recipe) => slotDifferences(slot, recipe).length === 0;
 
 function statusOf({ wanted, before, rewritten }, now, isCurrent) {
@@ -79,7 +80,7 @@ export function buildReport({ body, targets, slots, isCurrent, whole }) {
       differences: status === 'partial' ? slotDifferences(now, wanted) : [],
     };
   });
-  const changed = whole?.restored || rows.some(({ status }) => status === 'written' || status === 'partial');
+  const changed = whole?.restored || rows.some(hasChanged);
   return {
     slots: rows,
     summary: whole ? summariseWhole(rows, whole.restored) : summarise(rows),

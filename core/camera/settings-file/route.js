@@ -19,7 +19,8 @@ const holds = (after, sent, before) =>
       record.every((byte, at) => byte === before.records[index][at] || byte === after.records[index][at]),
   );
 
-function explainRefusal(error, sent) {
+function explainFailure(error, sent) {
+  if (error.kind === 'layoutChanged') return new CameraError('scrambled', { cause: error });
   const names = sent.slots.map(({ name }) => name).join('');
   const mayBeNames = ['refused', 'mismatch'].includes(error.kind) && names.length > RISKY_NAMES_LENGTH;
   return mayBeNames && readHeader(sent.file).model === 'X-T5' ? new CameraError('namesTooLong') : error;
@@ -85,7 +86,7 @@ export function createFileRoute({ transport, camera, download, upload }) {
         current = await read('verifying', open, slot);
         if (!holds(current, sent, before)) throw new CameraError('mismatch');
       } catch (error) {
-        throw explainRefusal(error, sent);
+        throw explainFailure(error, sent);
       }
     }
     return current;

@@ -1,0 +1,38 @@
+// What is stored around a write: a copy of what it replaces, and an entry that stays until its outcome is known.
+import { slotDifferences } from '../plan.js';
+import { deleteBackup, lastCopy, saveBackup } from './backups.js';
+import { hasChanged, isSettled } from './report.js';
+
+/** Saves the `slots` of a snapshot (null for everything), and resolves to the backup that undo should restore. */
+export async function keepCopy({ storage, request, camera, job, backupDetails }, snapshot, slots) {
+  const save = (details) => saveBackup(storage, { ...backupDetails(), camera, snapshot, slots, ...details });
+  const last = lastCopy(storage.backups.all(), job.cameraId);
+  const earlier = storage.backups.get(request.continues);
+  const covers = earlier && (earlier.scope === 'full' || slots?.every((slot) => earlier.slots[slot]));
+  if (!covers || (last && last.createdAt > earlier.createdAt)) {
+    const purpose = request.keepBackup === false || request.kind === 'restore' ? 'undo' : 'beforeWrite';
+    return save({ purpose, beforeUndo: Boolean(last) && last.id === request.backupId });
+  }
+
+  // A retry leaves the first copy alone. Slots that have changed since, by hand or by half a write, get one of their own.
+  const differs = (slot) => slotDifferences(snapshot.slots[slot - 1], earlier.slots[slot]).length > 0;
+  if (slots?.some(differs)) await save({ purpose: 'beforeWrite', spare: true });
+  if (earlier.spare) await storage.backups.save({ ...earlier, spare: false });
+  return earlier;
+}
+
+async function close(storage, { id: cameraId, backupId, request, whole }, report) {
+  const backup = storage.backups.get(backupId);
+  const changed = whole || report.slots.some(hasChanged);
+  // Undo goes back one change, so it passes over this copy when nothing changed, and needs no older one when all did.
+  if (backup && !changed && request.continues !== backupId) await storage.backups.save({ ...backup, spare: true });
+  if (changed && report.slots.every(isSettled)) {
+    const isStale = (other) => other.cameraId === cameraId && other.purpose === 'undo' && other.id !== backupId;
+    for (const stale of storage.backups.all().filter(isStale)) await deleteBackup(storage, stale);
+  }
+  await storage.journal.remove(cameraId);
+}
+
+/** An entry that cannot be closed stays, and the next connection settles it again. */
+export const closeJournal = ({ storage, log }, entry, report) =>
+  close(storage, entry, report).catch((failure) => log.note('journal entry kept', failure));

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { SETTINGS, completeRecipe } from '../recipe/index.js';
+import { SEEDED, anyRecipe } from '../testing/arbitraries.js';
+import {
+  BODIES,
+  findBody,
+  fitRecipe,
+  missingFields,
+  planWrite,
+  simulationsOf,
+  slotName,
+  slotSupport,
+} from './index.js';
+import { LAYOUTS } from './settings-file/layouts.js';
+import { LOOK } from './testing/rig.js';
+
+const X_T50 = { model: 'X-T50', firmware: '1.32' };
+const fit = (model, values) => fitRecipe(findBody(model), { name: 'Look', ...values });
+
+test('bodies are found by their whole name', () => {
+  assert.equal(BODIES.length, 17);
+  const found = ['X-T5', 'X-T50', 'X-PRO3', 'X-T30II', 'X-T', 'GFX100S', undefined].map(
+    (name) => findBody(name)?.model,
+  );
+  assert.deepEqual(found, ['X-T5', 'X-T50', 'X-Pro3', 'X-T30 II', undefined, undefined, undefined]);
+  assert.deepEqual(
+    BODIES.filter(({ slotCount }) => slotCount === 4).map(({ model }) => model),
+    ['X-S10', 'X-S20', 'X-M5'],
+  );
+});
+
+test('a body takes slots over Bluetooth exactly when it has a layout, which covers or skips every setting', () => {
+  for (const body of BODIES) {
+    const layout = LAYOUTS[body.model];
+    assert.equal(body.bluetooth.status !== 'unavailable', Boolean(layout), body.model);
+    if (!layout) continue;
+    const covered = [...Object.keys(layout.fields), ...(layout.shifts ? ['wbShiftR', 'wbShiftB'] : [])];
+    assert.deepEqual([...covered, ...Object.keys(missingFields(body))].sort(), SETTINGS.map(({ id }) => id).sort());
+  }
+});
+
+test('Reala Ace depends on the firmware, and a simulation that the body lacks blocks the send', () => {
+  const has = (firmware) => simulationsOf(findBody('X-T5', firmware)).includes('realaAce');
+  assert.deepEqual(['3.01', '4.00', '10.0', null].map(has), [false, true, true, true]);
+  assert.match(fitRecipe(findBody('X-T5', '3.01'), { baseSim: 'realaAce' }).blocked, /before firmware 4\.00/);
+  assert.match(fit('X-T3', { baseSim: 'classicNeg' }).blocked, /X-T3 does not have Classic Neg/);
+  assert.match(fit('X-T3', { wbMode: 'custom2' }).blocked, /custom white balance/);
+});
+
+test('values that a body cannot hold become the nearest that it can', () => {
+  assert.deepEqual(fit('X-T3', { wbMode: 'kelvin', wbKelvin: 5500, highlight: -0.5, shadow: 2.5 }).rounded, [
+    { field: 'wbKelvin', from: 5500, to: 5600 },
+    { field: 'highlight', from: -0.5, to: 0 },
+    { field: 'shadow', from: 2.5, to: 2 },
+  ]);
+  assert.deepEqual(fit('X100V', { wbMode: 'autoWhite' }).rounded, [{ field: 'wbMode', from: 'autoWhite', to: 'auto' }]);
+  assert.deepEqual(fit('X-T4', { wbMode: 'autoWhite', shadow: 2.5 }).rounded, []);
+});
+
+test('settings that a body lacks are left out, with a warning for those that the recipe uses', () => {
+  const { recipe, leftOut } = fit('X-T3', { clarity: -2, wbShiftR: 3, grainSize: 'large' });
+  assert.deepEqual(
+    leftOut.map(({ field }) => field),
+    ['wbShiftR', 'clarity'],
+  );
+  assert.equal('clarity' in recipe || 'colorChromeBlue' in recipe, false);
+});
+
+test('fitting twice changes nothing more', () => {
+  const property = (body, recipe) => {
+    const once = fitRecipe(body, recipe).recipe;
+    assert.deepEqual(fitRecipe(body, once).recipe, once);
+  };
+  fc.assert(fc.property(fc.constantFrom(...BODIES), anyRecipe, property), SEEDED);
+});
+
+test('names are folded to ASCII and then cut', () => {
+  const cases = {
+    'Café “Noir” – Łódź': 'Cafe "Noir" - Lodz',
+    'Summer ☀️ Haze': 'Summer Haze',
+    'Straße ½ stop…': 'Strasse 1/2 stop...',
+    夕焼け: '',
+    'Kodachrome Sixty-Four II for rainy days': 'Kodachrome Sixty-Four II',
+  };
+  for (const [name, cut] of Object.entries(cases)) assert.equal(slotName(name, findBody('X-T50')), cut);
+  assert.equal(slotName('Kodachrome Sixty-Four', findBody('X-T3')), 'Kodachrome Sixt');
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 60 }), (name) => /^[ -~]{0,25}$/.test(slotName(name))),
+    SEEDED,
+  );
+});
+
+test('a plan says what is replaced and what is already there, and skips empty positions', () => {
+  const current = Array.from({ length: 7 }, (_, index) => (index === 1 ? LOOK : completeRecipe({ name: 'Old' })));
+  const { slots, blocked, notes } = planWrite({ camera: X_T50, recipes: { 1: LOOK, 2: LOOK, 3: null }, current });
+  assert.deepEqual([blocked, notes], [null, []]);
+  assert.deepEqual(
+    slots.map(({ slot, replaces, unchanged }) => [slot, replaces.name, unchanged]),
+    [
+      [1, 'Old', false],
+      [2, 'Harbour', true],
+    ],
+  );
+});
+
+test('a plan is blocked by a bad slot, a bad recipe, no recipe or a body out of reach', () => {
+  const blockOf = (recipes, camera = X_T50, transport) => planWrite({ camera, recipes, transport }).blocked;
+  for (const slot of [0, 8, 1.5, 'x']) assert.match(blockOf({ [slot]: LOOK }), /C1 to C7/);
+  assert.match(blockOf({ 5: LOOK }, { model: 'X-S20' }, 'usb'), /C1 to C4/);
+  assert.match(blockOf({ 1: LOOK, 2: { ...LOOK, clarity: 6 } }), /^C2: Clarity must be from/);
+  assert.match(blockOf({ 1: {} }), /Film simulation is required/);
+  assert.match(blockOf({ 1: 'Provia' }), /not a recipe/);
+  assert.match(blockOf({ 1: null }), /nothing to send/);
+  assert.match(blockOf({ 1: LOOK }, { model: 'X-H2' }), /cannot be read or written over Bluetooth\. Use USB/);
+  assert.match(blockOf({ 1: LOOK }, { model: 'X-Pro3' }), /by hand/);
+});
+
+test('what nobody has confirmed is said before sending', () => {
+  const notesOf = (camera, values) => planWrite({ camera, recipes: { 1: completeRecipe(values) } }).notes.join(' ');
+  assert.match(notesOf({ model: 'X100VI', firmware: '1.32' }, {}), /not confirmed on firmware 1\.32/);
+  assert.match(notesOf({ model: 'X-T5', firmware: '4.31' }, { baseSim: 'acros', monoWC: 2 }), /Mono warm\/cool/);
+  assert.match(notesOf(X_T50, { dRangePriority: 'weak' }), /Not confirmed on the X-T50.*D-Range Priority/);
+  assert.equal(slotSupport({ model: 'X-T3', firmware: '5.11' }, 'bluetooth').status, 'inferred');
+});
