@@ -5,7 +5,7 @@ import IconButton from './IconButton';
 import Input from './Input';
 import { search } from './Input.styles';
 
-export default function SearchBox({ label, value, onChangeText }) {
+export default function SearchBox({ label, value, onChangeText, autoFocus = false }) {
   return (
     <View position="relative" justifyContent="center">
       <Input
@@ -13,6 +13,7 @@ export default function SearchBox({ label, value, onChangeText }) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         maxLength={100}
         autoCorrect={false}
         autoCapitalize="none"

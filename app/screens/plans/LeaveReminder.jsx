@@ -26,7 +26,8 @@ export default function LeaveReminder({ plan, remind, onChange }) {
   const caveat = isOn && !hasPassed && DELIVERY_CAVEAT;
 
   async function change(wanted) {
-    if (!wanted || (await allowReminders())) await onChange(wanted);
+    if (wanted && !(await allowReminders())) throw new Error('No reminder was set: notifications were not allowed.');
+    await onChange(wanted);
   }
 
   return (
@@ -44,7 +45,10 @@ export default function LeaveReminder({ plan, remind, onChange }) {
         </Notice>
       )}
       {remind && permission === 'undetermined' && (
-        <Notice tone="warning" text="This device may not notify you yet. Tick the box to allow it." />
+        <Notice
+          tone="warning"
+          text="This plan has a reminder, but notifications are not allowed here yet. Tick the box to allow them."
+        />
       )}
       {isOn && hasPassed && <Notice tone="warning" text="The time to leave has passed, so no reminder will come." />}
       {isOn && failed && (

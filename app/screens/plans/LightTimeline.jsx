@@ -8,6 +8,8 @@ import { Strip } from './Plans.styles';
 const WIDTH = 320;
 const SKY_HEIGHT = 96;
 const MARGIN = 8;
+// Bands that only touch show a seam.
+const OVERLAP = 0.5;
 const HOURS = ['06:00', '12:00', '18:00'];
 
 function SunPath({ path, startX }) {
@@ -42,8 +44,8 @@ export default function LightTimeline({ day, time, compact = false }) {
       {!compact && <SunPath path={path} startX={startX} />}
       <Strip height={compact ? 10 : 22}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} 1`} preserveAspectRatio="none">
-          {bands.map(({ phase, from }) => (
-            <Rect key={from} x={from * WIDTH} width={(1 - from) * WIDTH} height={1} fill={SKY[phase]} />
+          {bands.map(({ phase, from, to }) => (
+            <Rect key={from} x={from * WIDTH} width={(to - from) * WIDTH + OVERLAP} height={1} fill={SKY[phase]} />
           ))}
           {startX !== null && (
             <G>

@@ -29,7 +29,7 @@ export default function PlaceSearchSheet({ onPick, onClose }) {
   return (
     <Sheet title="Find a place" onClose={onClose} scroll={false}>
       <View gap={space.sm} paddingHorizontal={space.lg} paddingBottom={space.sm}>
-        <SearchBox label="Search places" value={query} onChangeText={setQuery} />
+        <SearchBox autoFocus label="Search places" value={query} onChangeText={setQuery} />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
         {search.places.map(({ name, country, lat, lng, timeZone }, index) => (

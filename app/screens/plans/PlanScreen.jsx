@@ -8,7 +8,7 @@ import LeaveReminder from './LeaveReminder';
 import LightCard from './LightCard';
 import LookPrints from './LookPrints';
 import PlanGate from './PlanGate';
-import { CHECKLISTS, describeClock } from './wording';
+import { CHECKLISTS, describeClock, placeUnlessTitle } from './wording';
 
 function Checklist({ plan, checklist }) {
   const items = plan[checklist.list];
@@ -50,7 +50,9 @@ function PlanView({ plan, navigation }) {
     >
       <View gap={space.xs}>
         <Title>{plan.title}</Title>
-        <Body tone="quiet" figures>{`${describeClock(draft)} · ${plan.placeName}`}</Body>
+        <Body tone="quiet" figures>
+          {[describeClock(draft), ...placeUnlessTitle(plan)].join(' · ')}
+        </Body>
       </View>
       <LightCard draft={draft} time={draft.time} />
       <LeaveReminder plan={plan} remind={plan.remind} onChange={(remind) => setRemind(plan.id, remind)} />

@@ -9,7 +9,7 @@ import { space } from '../../theme';
 import Paywall from '../purchases/Paywall';
 import LightTimeline from './LightTimeline';
 import { PlanFrame } from './Plans.styles';
-import { CHECKLISTS, FEATURE, describeClock } from './wording';
+import { CHECKLISTS, FEATURE, describeClock, placeUnlessTitle } from './wording';
 
 const LIST_PADDING = { paddingHorizontal: space.lg, paddingTop: space.sm };
 
@@ -21,6 +21,7 @@ function PlanCard({ plan, isPast, onPress }) {
   const progress = CHECKLISTS.filter(({ list }) => plan[list].length > 0).map(
     ({ list, mark }) => `${plan[list].filter((item) => item[mark]).length} of ${plan[list].length} ${mark}`,
   );
+  const details = [...placeUnlessTitle(plan), ...progress].join(' · ');
   return (
     <PlanFrame onPress={onPress}>
       <View gap={2}>
@@ -28,7 +29,7 @@ function PlanCard({ plan, isPast, onPress }) {
         <Body fontFamily="strong" fontSize={18} tone={isPast ? 'quiet' : undefined} numberOfLines={2}>
           {plan.title}
         </Body>
-        <Caption numberOfLines={2}>{[plan.placeName, ...progress].join(' · ')}</Caption>
+        {details ? <Caption numberOfLines={2}>{details}</Caption> : null}
       </View>
       <LightTimeline compact day={{ lat, lng, date, timeZone: shownZone(plan) }} time={time} />
     </PlanFrame>

@@ -10,3 +10,5 @@ export const CHECKLISTS = [
 
 /** A wall clock, as 'Sun 28 Mar 2027, 06:30'. */
 export const describeClock = ({ date, time }) => `${format(parseISO(date), 'EEE d MMM yyyy')}, ${time}`;
+
+export const placeUnlessTitle = ({ title, placeName }) => (title === placeName ? [] : [placeName]);

@@ -27,7 +27,7 @@ export default function Offer({ title }) {
     <Column gap={space.lg}>
       <Column gap={space.xs}>
         <Heading>{title}</Heading>
-        <Body tone="quiet">The library, scanning and sending to the camera are always free.</Body>
+        <Body tone="quiet">The library, scanning and sending to the camera are free.</Body>
       </Column>
       {lapsed && (
         <Notice
