@@ -1,0 +1,79 @@
+// Builds the Exif segment that a Fujifilm body writes, so that tests need no real photograph.
+import sharp from 'sharp';
+
+export const SERIAL_NUMBER = 'FF02B0000000 TESTBODY';
+
+const numbers =
+  (type, size) =>
+  (...values) => {
+    const data = Buffer.alloc(values.length * size);
+    values.forEach((value, index) => data[value < 0 ? 'writeIntLE' : 'writeUIntLE'](value, index * size, size));
+    return { type, count: values.length, data };
+  };
+export const [byte, u16, s32] = [numbers(1, 1), numbers(3, 2), numbers(9, 4)];
+const raw = (type, data) => ({ type, count: data.length, data });
+
+/** A directory that sits at `start`, followed by the values that do not fit in their entries. */
+function directory(tags, start, order = 'LE') {
+  const entries = Object.entries(tags).filter(([, value]) => value);
+  const table = Buffer.alloc(2 + entries.length * 12 + 4);
+  const parts = [table];
+  table[`writeUInt16${order}`](entries.length);
+  entries.forEach(([tag, { type, count, data, pointer }], index) => {
+    const at = 2 + index * 12;
+    table[`writeUInt16${order}`](Number(tag), at);
+    table[`writeUInt16${order}`](type, at + 2);
+    table[`writeUInt32${order}`](count, at + 4);
+    if (data?.length <= 4) data.copy(table, at + 8);
+    else table[`writeUInt32${order}`](pointer ?? start + Buffer.concat(parts).length, at + 8);
+    if (data?.length > 4) parts.push(data);
+  });
+  return Buffer.concat(parts);
+}
+
+/** Classic Neg. with strong, large grain, from a body that has no clarity. */
+export const CLASSIC_NEG_TAGS = {
+  0x0010: raw(2, Buffer.from(SERIAL_NUMBER)),
+  0x1001: u16(0x82),
+  0x1002: u16(0x100),
+  0x1003: u16(0x100),
+  0x100a: s32(60, -100),
+  0x100e: u16(0x2e0),
+  0x1040: s32(-32),
+  0x1041: s32(8),
+  0x1047: s32(64),
+  0x1048: s32(32),
+  0x104c: u16(32),
+  0x104e: s32(0),
+  0x1401: u16(0x800),
+  0x1402: u16(1),
+  0x1403: u16(400),
+};
+
+export function exifSegment(tags, order = 'LE') {
+  const note = Buffer.concat([Buffer.from('FUJIFILM\x0c\0\0\0'), directory(tags, 12)]);
+  const exifAt = 8 + 18;
+  const body = Buffer.concat([
+    Buffer.from(order === 'LE' ? 'Exif\0\0II*\0\x08\0\0\0' : 'Exif\0\0MM\0*\0\0\0\x08'),
+    directory({ 0x8769: { type: 4, count: 1, pointer: exifAt } }, 8, order),
+    directory({ 0x927c: raw(7, note) }, exifAt, order),
+  ]);
+  return Buffer.concat([Buffer.of(0xff, 0xe1, (body.length + 2) >> 8, (body.length + 2) & 0xff), body]);
+}
+
+export const plainJpeg = (width = 96, height = 64) =>
+  sharp({ create: { width, height, channels: 3, background: 'steelblue' } })
+    .jpeg()
+    .toBuffer();
+
+export const withSegments = (jpeg, ...segments) => Buffer.concat([jpeg.subarray(0, 2), ...segments, jpeg.subarray(2)]);
+
+export const cameraJpeg = async (tags = CLASSIC_NEG_TAGS) => withSegments(await plainJpeg(900, 600), exifSegment(tags));
+
+export function rafAround(jpeg) {
+  const header = Buffer.alloc(148);
+  header.write('FUJIFILMCCD-RAW ');
+  header.writeUInt32BE(header.length, 84);
+  header.writeUInt32BE(jpeg.length, 88);
+  return Buffer.concat([header, jpeg, Buffer.alloc(1000)]);
+}
