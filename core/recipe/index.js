@@ -4,3 +4,5 @@ export { describeSettings, formatSigned, formatValue } from './format.js';
 export { filterRecipes, foldText, searchTextOf, searchWords } from './search.js';
 export { SIMULATIONS, isColour, isMono } from './simulations.js';
 export { validateRecipe } from './validate.js';
+export * from './code/index.js';
+export * from './photo/index.js';
