@@ -14,6 +14,11 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('../device/files', () => require('./memoryFiles'));
 jest.mock('expo-notifications', () => require('./memoryNotifications'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
