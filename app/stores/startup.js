@@ -4,12 +4,14 @@ import { loadPurchases } from './purchases';
 import { watchReminders } from './reminders';
 import { restoreSession } from './session';
 import { startSync } from './sync';
+import { watchUsb } from './usb';
 
 /** Reads what is stored, then starts the work that goes on in the background. Never waits on the network. */
 export async function startUp() {
   await loadCollections();
   await loadPurchases();
   watchReminders();
+  watchUsb();
   await restoreSession();
   downloadPhotos();
   startSync();
