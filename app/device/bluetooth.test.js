@@ -16,6 +16,8 @@ const answerWith = (answer) =>
     .mockImplementation(async (asked) => Object.fromEntries(asked.map((permission) => [permission, answer])));
 const setAndroidVersion = (version) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 
+const eventsDelivered = () => new Promise((resolve) => setTimeout(resolve, 20));
+
 let link;
 const pair = async () => link.pair((await link.scan())[0].id);
 
@@ -26,6 +28,7 @@ beforeEach(() => {
 });
 afterEach(async () => {
   await link.close();
+  await eventsDelivered();
   jest.restoreAllMocks();
 });
 
@@ -78,7 +81,7 @@ test('switching the adapter off ends the link, and the next send names that caus
 test('cancelling stops a connection that is still being tried', async () => {
   await pair();
   radio.body.setSwitches({ power: 'off' });
-  await new Promise((resolve) => setTimeout(resolve, 5));
+  await eventsDelivered();
   const controller = new AbortController();
   setTimeout(() => controller.abort(), 50);
   await expect(link.connect(controller)).rejects.toMatchObject({ kind: 'cancelled' });

@@ -50,6 +50,7 @@ export const mergeAdverts = (known, advert) => ({
 
 /** Hands each Fujifilm advert to `onCamera` until that returns true, `ms` pass or `signal` aborts. */
 export async function listen({ port, clock }, { ms, signal, onCamera }) {
+  if (signal?.aborted) return;
   const controller = follow(signal);
   // A browser's chooser stays open for as long as the user needs.
   const cancelTimer = port.chooser ? () => {} : clock.after(ms, () => controller.abort());

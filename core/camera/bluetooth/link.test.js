@@ -131,6 +131,14 @@ test('a connection that died while idle is opened again', async () => {
   assert.equal((await link.readSlot(1)).name, 'Everyday');
 });
 
+test('a camera that drops the link 18 s in is read back over a new one', async () => {
+  const { link, port, clock } = await pairedRig();
+  await link.close();
+  clock.after(18_000, () => port.operations.at(-1).connection.close());
+  assert.equal((await link.writeSlot(3, LOOK)).slots[2].name, 'Harbour');
+  assert.deepEqual([countWrites(port, 'CLIENT_ID'), uploads(port)], [2, 1]);
+});
+
 test('a drop after a request for a location points to location sync, which can be turned off', async () => {
   const { link, port, body } = await pairedRig();
   body.setSwitches({ locationSync: true });

@@ -113,6 +113,13 @@ export function createSession(context, { pairing: savedPairing, onDisconnect }) 
     }
   }
 
+  function download(options) {
+    const once = () => transfer(options.signal, (current) => downloadFile(context, current, options));
+    // Cameras are known to drop a link some 18 s in, which is just when a send from cold reads back.
+    const isWorthRepeating = ({ kind }) => options.step === 'verifying' && ['linkLost', 'locationDrop'].includes(kind);
+    return once().catch((error) => (isWorthRepeating(error) ? once() : Promise.reject(error)));
+  }
+
   function upload(file, options) {
     let started = false;
     function run(current) {
@@ -127,7 +134,7 @@ export function createSession(context, { pairing: savedPairing, onDisconnect }) 
     connect,
     update,
     upload,
-    download: (options) => transfer(options.signal, (current) => downloadFile(context, current, options)),
+    download,
     pairing: () => pairing,
     /** The camera as last seen, which outlasts the connection. */
     camera: () => camera,

@@ -46,13 +46,13 @@ export async function setUp(context, channel, { bonded, signal, onLocationReques
   };
   for (const name of WATCHED) await channel.subscribeIfPresent(name, listeners[name] ?? (() => {}));
   if (!channel.has('FILE_DATA')) return;
-  await awaitReady(context, channel, signs, signal);
 
   // On a bonded link these can outlive a failed connection, and then every request is answered with busy.
   for (const name of bonded ? TRANSFER_NOTICES : []) {
     const stop = await channel.subscribeIfPresent(name, () => {});
     if (stop) await channel.optional(stop());
   }
+  await awaitReady(context, channel, signs, signal);
 }
 
 /** `{ model, firmware, serial, power, connectWhileOff, locationSync }`, with null for whatever the body keeps back. */

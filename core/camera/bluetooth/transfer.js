@@ -86,7 +86,8 @@ async function inSession(context, channel, { direction, signal }, exchange) {
     await channel.write('FILE_INDEX', u32(0));
     const result = await exchange(awaitState);
     asked = false;
-    await end(RESULT.finish);
+    // The whole file has crossed. If the link drops now, a download is still good and an upload is judged by its read-back.
+    await end(RESULT.finish).catch((error) => (error.kind === 'linkLost' ? null : Promise.reject(error)));
     return result;
   } catch (error) {
     // The first failure is the one to report, and the channel has logged any that follows.

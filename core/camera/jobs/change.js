@@ -32,7 +32,10 @@ async function restoring({ link, camera, request, storage }) {
   return {
     whole,
     targetsFor: (snapshot) =>
-      Object.entries(snapshot.slots ? backup.slots : {}).map(([slot, wanted]) => ({ slot: Number(slot), wanted })),
+      Object.entries(snapshot.slots ? backup.slots : {}).map(([slot, wanted]) => ({
+        slot: Number(slot),
+        wanted: Object.fromEntries(Object.entries(wanted).filter(([field]) => !snapshot.unwritable[field])),
+      })),
     perform: (options) => (whole ? link.restoreFile(payload, options) : link.restoreSlots(saved, options)),
   };
 }

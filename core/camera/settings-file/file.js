@@ -58,7 +58,7 @@ export function openSettingsFile(file, model) {
 
   /** A new file with `{ [slot]: { record } or { recipe } }` put in. */
   function patch(targets) {
-    const patched = Uint8Array.from(file);
+    const patched = new Uint8Array(file);
     // The stored sum is adjusted and never recomputed, since nobody knows every byte that it skips.
     let checksum = readU32(file, layout.checksum);
     for (const [slot, { recipe, record }] of Object.entries(targets)) {

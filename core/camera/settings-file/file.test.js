@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { deflateSync, inflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import { applies, completeRecipe } from '../../recipe/index.js';
 import { SEEDED, anyRecipe } from '../../testing/arbitraries.js';
@@ -128,7 +129,8 @@ test('the X-T5’s tag after the name is cleared by a rename, and only then', ()
 test('a stream expands only when it is whole and of the stated size', () => {
   const stream = compress(X_T50);
   assert.deepEqual([...stream.subarray(0, 2)], [0x78, 0x9c]);
-  assert.deepEqual(expand(stream, X_T50.length), X_T50);
+  assert.ok(inflateSync(stream).equals(X_T50));
+  for (const level of [0, 6, 9]) assert.deepEqual(expand(deflateSync(X_T50, { level }), X_T50.length), X_T50);
   for (const size of [0, X_T50.length - 1, X_T50.length + 1, 2 ** 31, NaN]) assert.equal(expand(stream, size), null);
   const damage = (at, bit) => {
     const result = expand(edited({ [at]: stream[at] ^ (1 << bit) }, stream), X_T50.length);

@@ -27,7 +27,7 @@ function explainFailure(error, sent) {
 }
 
 /**
- * The slot and backup methods of a CameraLink. `download({ signal, onFraction })` resolves to the file,
+ * The slot and backup methods of a CameraLink. `download({ signal, onFraction, step })` resolves to the file,
  * `upload(file, { signal, onFraction })` sends one, and `camera()` gives `{ model, firmware, demo }` once connected.
  */
 export function createFileRoute({ transport, camera, download, upload }) {
@@ -52,7 +52,7 @@ export function createFileRoute({ transport, camera, download, upload }) {
       const onFraction = (part) => onProgress?.({ step, slot, fraction: (done + part) / count });
       throwIfCancelled(signal);
       onFraction(0);
-      const result = await transfer({ signal, onFraction });
+      const result = await transfer({ signal, onFraction, step });
       done += 1;
       return result;
     }
