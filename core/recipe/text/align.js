@@ -1,0 +1,70 @@
+import { DOUBT } from './doubts.js';
+import { linesBetween } from './frames.js';
+import { FREE_LABELS, WHOLE_OF } from './labels.js';
+import { MOST_VALUES, PAIR_SCORE, isSamePair, proposePair } from './pairs.js';
+
+const LEANING = 0.0001;
+const FAR_LINES = 3;
+
+const distanceOf = ({ cell: a }, { cell: b }) => (a.frame && a.page === b.page ? linesBetween(a.frame, b.frame) : 0);
+const startsCell = (token) => token.cell !== token.before?.cell || /[\t|]| {2}/.test(token.gap);
+
+/** "R+2 B-4" is already read, but it still answers "WB Shift" in a column of labels. */
+function proposeAnswer(label, values) {
+  const own = values.filter((value) => !value.pair);
+  const wholes = [label.label, label.label === 'wbMode' && 'wbShift'];
+  if (values.some((value) => value.pair && !wholes.includes(WHOLE_OF[value.pair.label.label]))) return undefined;
+  const pair = own.length > 0 ? proposePair(label, own) : { label, values: [], readings: [], score: PAIR_SCORE };
+  return pair && { ...pair, score: pair.score + (values.length - own.length) / 2 };
+}
+
+function optionsAt(label, values, first) {
+  const options = [];
+  for (let end = first + 1; end <= Math.min(values.length, first + MOST_VALUES); end++) {
+    const last = values[end - 1];
+    if (end > first + 1 && startsCell(last) && (FREE_LABELS.has(label.label) || last.means.number < 100) && !last.pair)
+      break;
+    const pair = proposeAnswer(label, values.slice(first, end));
+    if (!pair) continue;
+    const distance = distanceOf(label, values[first]);
+    const splitsCell = end < values.length && !startsCell(values[end]);
+    const score = pair.score - Math.min(4, Math.max(0, distance)) - (splitsCell ? 0.5 : 0);
+    options.push({ ...pair, score, end, distance });
+  }
+  return options;
+}
+
+/** The best pairing that keeps both orders. `leaning` only breaks ties, towards early or late partners. */
+function bestAlignment(options, valueCount, leaning) {
+  let below = Array(valueCount + 1).fill({ score: 0 });
+  for (let label = options.length - 1; label >= 0; label--) {
+    const row = [...below];
+    for (let value = valueCount - 1; value >= 0; value--) {
+      if (row[value + 1].score > row[value].score) row[value] = row[value + 1];
+      for (const pair of options[label][value]) {
+        const score = pair.score + below[pair.end].score + leaning * (label - value);
+        if (score > row[value].score) row[value] = { score, pair, rest: below[pair.end] };
+      }
+    }
+    below = row;
+  }
+  const pairs = [];
+  for (let step = below[0]; step.pair; step = step.rest) pairs.push(step.pair);
+  return pairs;
+}
+
+/** Pairs a run of labels with a run of values, in order, and doubts each pair that could as well be another. */
+export function align(labels, values) {
+  const options = labels.map((label) => values.map((_, first) => optionsAt(label, values, first)));
+  const pairs = bestAlignment(options, values.length, LEANING);
+  const rivals = bestAlignment(options, values.length, -LEANING);
+  const unanswered = labels.filter((label) => !pairs.some((pair) => pair.label === label));
+  const isShort = pairs.length > 1 && unanswered.some(({ label }) => !FREE_LABELS.has(label) && label !== 'tones');
+  for (const pair of pairs) {
+    const rival = rivals.find(({ label }) => label === pair.label);
+    const isNumeric = pair.readings.some(({ token }) => token.means.number < 100);
+    if (!isSamePair(pair, rival) || (isShort && isNumeric)) pair.doubt = DOUBT.column;
+    else if (pairs.length === 1 && pair.distance > FAR_LINES) pair.doubt = DOUBT.pairing;
+  }
+  return pairs;
+}

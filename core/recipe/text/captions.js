@@ -1,0 +1,86 @@
+// The words that travel with a recipe: its name and maker, and advice on ISO and exposure.
+import { FIELD } from '../fields.js';
+import { runsOf } from './pairs.js';
+
+const LONGEST_TITLE = 60;
+const MOST_TITLE_WORDS = 8;
+const ADVICE = ['isoAdvice', 'exposureAdvice'];
+const BYLINE = / (?:[-|] )?by (.+)$/i;
+
+function tidy(field, words) {
+  const plain = words
+    .slice(0, 400)
+    .replace(/[*_`"“”#|\u2190-\u2bff\ud800-\udfff]/g, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[\s:=;,.>•·'[\]{}]+|^- |[\s:=;,.•·/'[\]{}-]+$/g, '')
+    .trim();
+  return plain.slice(0, FIELD[field].maxLength).trim();
+}
+
+/** The words after a label, up to the next setting or the end of the row. */
+function wordsAfter(label, text) {
+  const start = label.pair?.values[0] ?? label.after;
+  if (start.start < label.start) return text.slice(start.start - (start.signed ? 1 : 0), label.pair.values.at(-1).end);
+  if (start.cell.row !== label.cell.row) return label.pair ? cellFrom(start, label.pair, text) : '';
+  let end = label.after;
+  const isOwn = (token) => !token.pair || token.pair.readings.length === 0 || token.aside;
+  const isOtherCaption = (token) =>
+    token.label && token.label !== label.label && !token.aside && (token.pair || token.after.gap.includes(':'));
+  while (end.cell === start.cell && isOwn(end) && !isOtherCaption(end) && end.start - label.end < 200) {
+    if (ADVICE.includes(label.label) && (end.means.sim || end.means.range || end.means.kelvin)) break;
+    end = end.after;
+  }
+  return text.slice(label.end, Math.min(start.cell.end, end.start));
+}
+
+function cellFrom(start, { values }, text) {
+  const isShared = values.at(-1).after.cell === start.cell && values.at(-1).after.pair;
+  return text.slice(start.start - (start.signed ? 1 : 0), isShared ? values.at(-1).end : start.cell.end);
+}
+
+function labelledCaptions(tokens, text) {
+  const captions = {};
+  for (const token of tokens) {
+    const field = token.label;
+    if (FIELD[field]?.kind !== 'text' || captions[field] || token.aside) continue;
+    const opensRow = /[\n\t]/.test(token.gap);
+    const isStated = ADVICE.includes(field) ? token.pair : field === 'maker' && opensRow;
+    if (!isStated && !/^["*_ ]{0,3}[:=]/.test(token.after.gap)) continue;
+    const words = tidy(field, wordsAfter(token, text));
+    if (words) captions[field] = words;
+  }
+  return captions;
+}
+
+/** The heading above the settings: the tallest line in a picture, else the first of the paragraph nearest to them. */
+function findTitle(tokens, firstSetting) {
+  const above = tokens.filter(
+    ({ cell, pair }) => cell.row < firstSetting.cell.row && cell.row >= 0 && !pair?.readings.length,
+  );
+  const headings = runsOf(above, ({ cell }) => cell).filter((run) => {
+    const { text } = run[0].cell;
+    const isShort = text.length <= LONGEST_TITLE && text.trim().split(/ +/).length <= MOST_TITLE_WORDS;
+    const hasOwnWords = run.some(
+      ({ kind, doubt, start, end }) =>
+        (kind === 'word' || doubt) && (end - start > 2 || text[start - run[0].cell.start] > '\u3000'),
+    );
+    return (
+      isShort &&
+      hasOwnWords &&
+      !/^(maker|other|isoAdvice|exposureAdvice)$/.test(run[0].label) &&
+      !/%|\d:\d\d/.test(text)
+    );
+  });
+  const cells = headings.slice(-4).map(([{ cell }]) => cell);
+  if (cells[0]?.frame) return cells.reduce((a, b) => (b.frame.height > a.frame.height * 1.15 ? b : a)).text;
+  return cells.findLast((cell, index) => cells[index - 1]?.row !== cell.row - 1)?.text;
+}
+
+export function findCaptions(tokens, firstSetting, text) {
+  const captions = labelledCaptions(tokens, text);
+  const title = captions.name ? undefined : findTitle(tokens, firstSetting);
+  if (!title) return captions;
+  const name = tidy('name', title.replace(BYLINE, ''));
+  const maker = tidy('maker', BYLINE.exec(title)?.[1] ?? '');
+  return { ...(name && { name }), ...(maker && { maker }), ...captions };
+}

@@ -1,0 +1,103 @@
+// Values of several words become one token. Each rule looks at the token so far and the ones after it,
+// and returns how many of those it takes and what the whole then means.
+import { DOUBT } from './doubts.js';
+
+const takesFilter = ({ sim, simHint }) => /^(acros|monochrome)$/.test(sim ?? simHint);
+const isClose = (token) => /^[ (:=_/.+*-]{0,5}$/.test(token.gap) && token.kind !== 'end';
+const isKelvin = ({ means }) => means.number >= 1000 && means.number < 100000;
+const isRange = ({ means }) => [100, 200, 400].includes(means.number);
+
+function filteredSimulation({ means }, next, afterNext) {
+  if (!takesFilter(means) || !next.means.filter || !/^[ (_/+&,*-]{0,5}$/.test(next.gap)) return undefined;
+  const sim = means.sim ?? means.simHint;
+  // A list of filters leaves the choice open.
+  if (afterNext.means.filter && !afterNext.gap.includes('\n') && afterNext.means.filter !== next.means.filter) {
+    return { count: 2, means: { sim, anyFilter: true } };
+  }
+  const isShift = afterNext.means.number < 100 && /^[ :=+-]*$/.test(afterNext.gap) && !next.gap.includes('+');
+  return isShift && next.label ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
+}
+
+/** "Provia/Standard", "Eterna Bleach Bypass" across a line break, or one name in two languages. */
+function describedSimulation({ means }, next) {
+  const { sim, simHint, filter } = next.means;
+  if (means.anyFilter && filter && !next.gap.includes('\n')) return { count: 1, means };
+  if (means.sim === 'eterna' && sim === 'eternaBleachBypass' && !next.text.startsWith('eterna')) {
+    return { count: 1, means: next.means };
+  }
+  const describes =
+    means.sim && next.kind === 'value' && (sim === means.sim || simHint === means.sim || simHint === 'provia');
+  return describes && isClose(next) ? { count: 1, means } : undefined;
+}
+
+function temperature(token, next) {
+  if (!isClose(next)) return undefined;
+  if (token.means.kelvin && next.means.wb === 'kelvin' && next.kind === 'value')
+    return { count: 1, means: token.means };
+  if (isKelvin(token) && next.means.wb === 'kelvin' && next.kind === 'value') {
+    return { count: 1, means: { kelvin: token.means.number } };
+  }
+  const named = token.kind === 'value' && token.means.wb === 'kelvin' && isKelvin(next);
+  return named ? { count: 1, means: { kelvin: next.means.number } } : undefined;
+}
+
+function numberedWhiteBalance({ means, kind }, next) {
+  const fits = kind === 'value' && /^(fluorescent|custom)$/.test(means.wb) && /^[ _(#-]{0,2}$/.test(next.gap);
+  const number = Math.abs(next.means.number);
+  const isSigned = next.gap === ' -';
+  return fits && !isSigned && [1, 2, 3].includes(number) ? { count: 1, means: { wb: means.wb + number } } : undefined;
+}
+
+function autoWithPriority({ means }, next) {
+  const isAuto = ({ auto, wb }) => auto || wb === 'auto';
+  if (!/^[ (,:/_-]{0,4}$/.test(next.gap)) return undefined;
+  if (isAuto(means) && /^auto./.test(next.means.wb) && !next.text.startsWith('auto'))
+    return { count: 1, means: next.means };
+  if (isAuto(means) && next.text === 'white' && next.kind === 'word') return { count: 1, means: { wb: 'autoWhite' } };
+  return /^auto./.test(means.wb) && next.means.auto && /^ ?\(?$/.test(next.gap) ? { count: 1, means } : undefined;
+}
+
+function namedRange(token, next, afterNext) {
+  if (token.text === 'dr' && token.label && /^[ _-]?$/.test(next.gap)) {
+    if (isRange(next)) return { count: 1, means: { range: `DR${next.means.number}` } };
+    if (next.means.auto) return { count: 1, means: { range: 'auto' } };
+  }
+  const isValueFirst = isRange(token) && next.text === 'dr' && next.gap.length <= 1 && next.gap !== '\n';
+  const hasOwnValue = isRange(afterNext) || afterNext.gap.includes(':');
+  return isValueFirst && !hasOwnValue ? { count: 1, means: { range: `DR${token.means.number}` } } : undefined;
+}
+
+const RULES = [
+  filteredSimulation,
+  describedSimulation,
+  temperature,
+  numberedWhiteBalance,
+  autoWithPriority,
+  namedRange,
+];
+
+function firstMatch(token, next, afterNext) {
+  if (token.kind === 'word' || !next) return undefined;
+  for (const rule of RULES) {
+    const match = rule(token, next, afterNext ?? next);
+    if (match) return match;
+  }
+  return undefined;
+}
+
+export function joinCompounds(tokens) {
+  const joined = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index];
+    for (let match; (match = firstMatch(token, tokens[index + 1], tokens[index + 2])); index += match.count) {
+      const last = tokens[index + match.count];
+      Object.assign(token, { kind: 'value', label: undefined, means: match.means, end: last.end });
+      token.doubt ??= last.doubt === DOUBT.dash ? undefined : last.doubt;
+    }
+    if (/^(fluorescent|custom)$/.test(token.means.wb) && token.kind === 'value') {
+      Object.assign(token, { means: { wb: `${token.means.wb}1` }, doubt: DOUBT.incomplete });
+    }
+    joined.push(token);
+  }
+  return joined;
+}

@@ -1,0 +1,14 @@
+/** Every reason for which a field is uncertain, as the review shows it. */
+export const DOUBT = {
+  repaired: 'A character was misread or mistyped, and was repaired.',
+  dash: 'The dash could be a minus sign or only a separator.',
+  unsigned: 'No sign was read, and a minus sign is easily lost in a picture.',
+  blurred: 'This number was hard to read in the picture.',
+  pairing: 'It is not clear which value belongs to this label.',
+  column: 'The labels and values do not match one for one.',
+  prose: 'This was read from a sentence or a title, not from a list of settings.',
+  conflict: 'The text gives more than one value.',
+  sensor: 'The value depends on the camera or its sensor.',
+  incomplete: 'The text names this setting only in part.',
+  unread: 'The label was found, but its value could not be read.',
+};

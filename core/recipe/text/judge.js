@@ -1,0 +1,101 @@
+import { FIELD, clampToField } from '../fields.js';
+import { DOUBT } from './doubts.js';
+import { frameAround } from './frames.js';
+import { FREE_LABELS, isInRange, mainFieldOf } from './labels.js';
+import { RANK } from './statements.js';
+
+const LONGEST_EVIDENCE = 120;
+const MOST_ALTERNATIVES = 4;
+
+const toField = (field, value) => (FIELD[field].kind === 'number' ? clampToField(field, value) : value);
+
+/** The words behind some tokens, and their place in the picture. */
+function evidenceOf(tokens, text) {
+  const ordered = [...tokens].sort((a, b) => a.start - b.start);
+  const [first, last] = [ordered[0], ordered.at(-1)];
+  const withSign = ({ start, gap, signed }) => start - (signed ? (/[+±-] ?$/.exec(gap.slice(-2))?.[0].length ?? 0) : 0);
+  const words =
+    first.cell.row === last.cell.row
+      ? text.slice(withSign(first), last.end)
+      : ordered.map((token) => text.slice(withSign(token), token.end)).join(' ');
+  const { frame, page } = last.cell;
+  const frames = ordered.filter(({ cell }) => cell.page === page).map(({ cell }) => cell.frame);
+  return {
+    text: words.replace(/\s+/g, ' ').slice(0, LONGEST_EVIDENCE),
+    ...(frame && { frame: { ...frameAround(frames), page } }),
+  };
+}
+
+/** The statement to believe among those about one field: the best ranked, then one in range and beyond doubt, then the first. */
+function weigh(statements) {
+  const worth = (statement) => statement.rank * 4 + (isInRange(statement) ? 2 : 0) + (statement.doubt ? 0 : 1);
+  const best = statements.reduce((a, b) => (worth(b) > worth(a) ? b : a));
+  const { field, value } = best;
+  // A title may name another simulation, but any other firm statement that differs is a conflict.
+  const floor = field === 'baseSim' ? best.rank : Math.min(best.rank, RANK.bare);
+  const rivals = statements.filter((other) => other.rank >= floor && other.value !== value);
+  const alternatives = [...(best.alternatives ?? []), ...rivals.map((rival) => rival.value)];
+  if (best.doubt === DOUBT.dash || best.doubt === DOUBT.unsigned) alternatives.push(-value);
+  return { ...best, alternatives, doubt: best.doubt ?? (rivals.length > 0 ? DOUBT.conflict : undefined) };
+}
+
+/** A temperature means Kelvin white balance, unless a named one stands beside it, as in "Daylight (5500K)". */
+function reconcileWhiteBalance(chosen) {
+  const [mode, kelvin] = [chosen.get('wbMode'), chosen.get('wbKelvin')];
+  if (!kelvin || mode?.value === 'kelvin') return;
+  const isCustom = /^custom/.test(mode?.value) && mode.doubt === DOUBT.incomplete;
+  if (!mode || isCustom || mode.rank < kelvin.rank) {
+    const doubt = kelvin.rank === RANK.mention ? kelvin.doubt : undefined;
+    chosen.set('wbMode', { ...kelvin, field: 'wbMode', value: 'kelvin', alternatives: [], doubt });
+    return;
+  }
+  chosen.delete('wbKelvin');
+  if (kelvin.rank === mode.rank) chosen.set('wbMode', { ...mode, doubt: DOUBT.conflict, alternatives: ['kelvin'] });
+}
+
+/** Labels that plainly had a value, which could not be read. An empty one in typed text is just not stated. */
+function unreadLabels(tokens) {
+  return tokens.filter(({ label, pair, after, cell, text, doubt, aside }) => {
+    if (!label || pair || doubt || aside || FREE_LABELS.has(label) || !mainFieldOf(label)) return false;
+    if (cell.recognised) return text.length > 4 && cell.text.length < 40;
+    return after.gap.includes(':') && after.cell === cell && !after.label && !after.means.unstated;
+  });
+}
+
+/** One recipe's statements as `{ values, uncertain, clamped, evidence }`. */
+export function judge(statements, tokens, text) {
+  const byField = new Map();
+  for (const statement of statements) {
+    if (!byField.has(statement.field)) byField.set(statement.field, []);
+    byField.get(statement.field).push(statement);
+  }
+  const chosen = new Map([...byField].map(([field, all]) => [field, weigh(all)]));
+  reconcileWhiteBalance(chosen);
+
+  const result = { values: {}, uncertain: [], clamped: [], evidence: {} };
+  for (const [field, { value, doubt, alternatives, tokens: sources }] of chosen) {
+    const evidence = evidenceOf(sources, text);
+    const held = toField(field, value);
+    result.values[field] = held;
+    result.evidence[field] = evidence;
+    if (held !== value) {
+      result.clamped.push(field);
+      evidence.original = value;
+    }
+    if (!doubt) continue;
+    result.uncertain.push(field);
+    evidence.reason = doubt;
+    const others = new Set(
+      alternatives.filter((other) => isInRange({ field, value: other })).map((other) => toField(field, other)),
+    );
+    others.delete(held);
+    if (others.size > 0) evidence.alternatives = [...others].slice(0, MOST_ALTERNATIVES);
+  }
+  for (const label of unreadLabels(tokens)) {
+    const field = mainFieldOf(label.label);
+    if (field in result.evidence) continue;
+    result.uncertain.push(field);
+    result.evidence[field] = { ...evidenceOf([label], text), reason: DOUBT.unread };
+  }
+  return result;
+}

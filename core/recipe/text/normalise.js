@@ -1,0 +1,44 @@
+import { foldText } from '../search.js';
+
+const LETTERS = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0370-\\u052f\\u0590-\\u0e7f\\u1e00-\\u1eff';
+const UNSPACED = '\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3';
+
+/** A word. In Japanese, Chinese and Korean, where spaces cannot be trusted, each character is one. */
+export const WORD = `[${LETTERS}]+|[${UNSPACED}]`;
+const EVERY_WORD = new RegExp(WORD, 'gi');
+
+export const wordsIn = (text) => text.match(EVERY_WORD) ?? [];
+
+export function foldWord(word) {
+  if (word >= '\u3041') return word;
+  return /^[a-z]+$/i.test(word) ? word.toLowerCase() : foldText(word);
+}
+
+const BEFORE_UNICODE_FOLDING = [
+  [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff\ufe0e\ufe0f]/g, ''],
+  [/\d\u20e3/g, '•'],
+  [/(\d) ?½/g, '$1.5'],
+  [/½/g, '0.5'],
+  [/(\d)([⅓⅔])/g, '$1 $2'],
+  [/[™®©º]/g, ' '],
+];
+
+const AFTER_UNICODE_FOLDING = [
+  [/\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|\\n/gi, '\n'],
+  [/<\/?(?:p|li|ul|ol|tr|td|th|div|span|b|i|em|strong|h\d|table|tbody)>|&nbsp;/gi, ' '],
+  [/&amp;/gi, '&'],
+  [/[\u2010-\u2015\u2212\u2796\u2500\u02d7]/g, '-'],
+  [/\u2795/g, '+'],
+  [/\+\/?-(?= ?0)/g, '±'],
+  [/\u2044/g, '/'],
+  [/[、。]/g, ','],
+  [/[〜]/g, '~'],
+  [/[’‘]/g, "'"],
+  [/[\u0000-\u0008\u000e-\u001f\u007f-\u009f]/g, ' '],
+];
+
+const replaceAll = (text, rules) => rules.reduce((result, [from, to]) => result.replace(from, to), text);
+
+/** One spelling for each sign, digit, letter style and line end. */
+export const normalise = (text) =>
+  replaceAll(replaceAll(text, BEFORE_UNICODE_FOLDING).normalize('NFKC'), AFTER_UNICODE_FOLDING);

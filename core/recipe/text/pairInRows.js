@@ -1,0 +1,93 @@
+// Each label takes the values after it, those before it, or none. The best choice for the row as a whole wins,
+// so "Red -3 Blue +3" and "-3 Red +3 Blue" both come out right.
+import { DOUBT } from './doubts.js';
+import { FREE_LABELS } from './labels.js';
+import { MOST_VALUES, isSamePair, proposePair, runsOf, settle } from './pairs.js';
+
+const MOST_WORDS_BETWEEN = 3;
+const TURN_COST = 0.5;
+const LEANING = 0.01;
+const hasColon = (token) => /^[^\n]{0,8}[:=]/.test(token.gap);
+
+function closeness(gap) {
+  if (/[,!?]|^\. /.test(gap)) return -4;
+  if (/[;|/&•·]| - ./.test(gap)) return -2;
+  if (/\t| {3}/.test(gap)) return -1;
+  return /^[+-]?$/.test(gap) ? 1 : 0;
+}
+
+function optionsAfter(row, at) {
+  const label = row[at];
+  let first = at + 1;
+  while (row[first]?.kind === 'word' && first - at <= MOST_WORDS_BETWEEN) first++;
+  if (row[first]?.kind !== 'value') return [];
+  const words = first - at - 1;
+  // In "Highlight: Contrast: +2" the number has a label of its own.
+  if (words > 0 && hasColon(label.after) && hasColon(row[first])) return [];
+  if (words > 0 && row.slice(at + 1, first + 1).some(({ gap }) => /[,.;!?|]/.test(gap))) return [];
+  const nudge = (hasColon(label.after) ? 3 : closeness(row[first].gap)) - 2 * words;
+  const options = [];
+  for (let last = first; row[last]?.kind === 'value' && last - first < MOST_VALUES; last++) {
+    const pair = proposePair(label, row.slice(first, last + 1));
+    if (pair) options.push({ ...pair, score: pair.score + nudge, from: at, to: last, way: 1, words });
+  }
+  return options;
+}
+
+function optionsBefore(row, at) {
+  const label = row[at];
+  if (hasColon(label.after) || /[,;!?]|^\. /.test(label.gap) || /^(name|maker|other)$/.test(label.label)) return [];
+  const options = [];
+  for (let first = at - 1; row[first]?.kind === 'value' && at - first <= MOST_VALUES; first--) {
+    const pair = proposePair(label, row.slice(first, at));
+    if (pair)
+      options.push({ ...pair, score: pair.score + closeness(label.gap), from: first, to: at, way: -1, words: 0 });
+    if (FREE_LABELS.has(label.label) && row[first].gap !== '/') break;
+  }
+  return options;
+}
+
+/** One option or none for each label, with no value used twice. `leaning` only breaks ties between directions. */
+function choose(optionsByLabel, leaning) {
+  let paths = [{ score: 0 }];
+  for (const options of optionsByLabel) {
+    const best = paths.reduce((a, b) => (b.score > a.score ? b : a));
+    const taken = options.map((option) => {
+      let chosen = { score: -Infinity };
+      for (const previous of paths) {
+        if (previous.option?.to >= option.from) continue;
+        const turn = previous.way === -option.way ? TURN_COST : 0;
+        const score = previous.score + option.score + leaning * option.way - turn;
+        if (score > chosen.score) chosen = { score, option, previous, way: option.way };
+      }
+      return chosen;
+    });
+    paths = [...taken, { score: best.score, previous: best, way: best.way }];
+  }
+  const chosen = [];
+  for (let path = paths.reduce((a, b) => (b.score > a.score ? b : a)); path.previous; path = path.previous) {
+    chosen.push(path.option);
+  }
+  return chosen.reverse();
+}
+
+function pairRow(row) {
+  const options = [];
+  row.forEach((token, at) => token.label && options.push([...optionsAfter(row, at), ...optionsBefore(row, at)]));
+  const forwards = choose(options, LEANING);
+  const backwards = options.some((each) => each.some(({ way }) => way < 0)) ? choose(options, -LEANING) : forwards;
+  forwards.forEach((pair, index) => {
+    if (!pair) return;
+    if (!isSamePair(pair, backwards[index])) pair.doubt = DOUBT.pairing;
+    settle(pair);
+  });
+}
+
+/** Pairs the labels and values that share a row. A remark in brackets is a row of its own. */
+export function pairInRows(tokens) {
+  const readable = tokens.filter(({ kind }) => kind !== 'sensor');
+  const main = readable.filter(({ aside }) => !aside);
+  const asides = readable.filter(({ aside }) => aside);
+  runsOf(main, ({ cell }) => cell.row).forEach(pairRow);
+  runsOf(asides, ({ aside }) => aside).forEach(pairRow);
+}

@@ -1,0 +1,79 @@
+import { FIELD, SETTINGS } from '../fields.js';
+import { RANK } from './statements.js';
+
+const FEWEST_REPEATS = 2;
+const FURTHEST_HEADING = 4;
+
+const isFirm = ({ rank }) => rank > RANK.mention;
+const startOf = ({ tokens }) => tokens.reduce((a, b) => (b.start < a.start ? b : a));
+
+/** Whether the settings from `index` on are another recipe, not an afterthought or a screenshot's overlap. */
+function startsAnother(statements, index, stated) {
+  const ahead = new Map();
+  for (const statement of statements.slice(index, index + SETTINGS.length).filter(isFirm)) {
+    if (ahead.has(statement.field)) break;
+    ahead.set(statement.field, statement);
+  }
+  const repeats = [...ahead.values()].filter(({ field }) => stated.has(field));
+  const changes = repeats.filter(({ field, value }) => stated.get(field).value !== value);
+  const isNewPage = statements[index].source.cell.page !== stated.get(statements[index].field).source.cell.page;
+  if (isNewPage) return changes.filter(({ doubt }) => !doubt).length >= Math.max(FEWEST_REPEATS, repeats.length / 3);
+  if (changes.length === 0 || repeats.length < FEWEST_REPEATS) return false;
+  return ahead.has('baseSim') || repeats.length >= Math.min(stated.size, Math.max(3, stated.size / 2));
+}
+
+/** How strongly the text breaks before a statement: most at a heading, less at an empty line. */
+function breakBefore(statement) {
+  const { gap, before } = startOf(statement);
+  if (!gap.includes('\n')) return 0;
+  let first = before;
+  for (let steps = 0; steps < 12 && first && !first.pair && !first.gap.includes('\n'); steps++) first = first.before;
+  return (first && !first.pair && first.kind !== 'value' ? 2 : 0) + (/\n\s*\n/.test(gap) ? 1 : 0);
+}
+
+/** The next recipe may open with settings that this one lacks, so it starts at the clearest break near the repeat. */
+function boundaryNear(statements, index, earliest) {
+  let best = index;
+  for (let at = index - 1; at > Math.max(earliest, index - FURTHEST_HEADING - 1); at--) {
+    if (breakBefore(statements[at]) > breakBefore(statements[best])) best = at;
+  }
+  return best;
+}
+
+function splitAtRepeats(statements) {
+  const groups = [];
+  let start = 0;
+  let stated = new Map();
+  for (let index = 0; index < statements.length; index++) {
+    const statement = statements[index];
+    if (!isFirm(statement)) continue;
+    if (!stated.has(statement.field)) stated.set(statement.field, { ...statement, index });
+    else if (stated.size > 1 && startsAnother(statements, index, stated)) {
+      const boundary = boundaryNear(statements, index, stated.get(statement.field).index);
+      groups.push(statements.slice(start, boundary));
+      [start, index, stated] = [boundary, boundary - 1, new Map()];
+    }
+  }
+  return [...groups, statements.slice(start)];
+}
+
+/** Desktop editors share the camera's labels, but their sliders run to 100. */
+function isDesktopPreset(statements, hasDesktopLabels) {
+  const sliders = statements.filter(({ field }) => FIELD[field].min < 0 && FIELD[field].max < 9);
+  const wild = sliders.filter(({ value }) => Math.abs(value) >= 10).length;
+  const hasCameraSettings = statements.some(({ field }) => /^(dynamicRange|colorChrome|grainStrength)/.test(field));
+  if (hasCameraSettings) return false;
+  return hasDesktopLabels ? wild > 0 : wild >= 2 && wild >= sliders.length / 2;
+}
+
+function isRecipe(statements) {
+  const isSure = ({ rank, field, doubt }) =>
+    rank === RANK.labelled || (rank === RANK.bare && field !== 'wbMode' && !doubt);
+  return statements.some(isSure) || new Set(statements.map(({ field }) => field)).size >= 3;
+}
+
+/** The statements of each recipe on the page. */
+export function splitIntoRecipes(statements, tokens) {
+  const hasDesktopLabels = tokens.some(({ label, pair }) => label === 'desktop' && pair);
+  return splitAtRepeats(statements).filter((group) => isRecipe(group) && !isDesktopPreset(group, hasDesktopLabels));
+}

@@ -1,0 +1,72 @@
+import { DOUBT } from './doubts.js';
+import { AXES } from './labels.js';
+
+const SIGN_AT_END = /([+±−-])([ *_"'`]{0,3})$/;
+const DASH_FIRST = /^[*_]{0,2}( ?) {0,8}-+( ?)/;
+const BULLET = /\n {0,8}- +$/;
+
+const isNumber = (token) => token.means.number !== undefined;
+
+/** The spacing of the dash that follows a label, such as ' - ', or undefined when there is none. */
+function dashAfterLabel(before, token) {
+  const match = before?.kind === 'label' && DASH_FIRST.exec(token.gap);
+  return match ? `${match[1]}-${match[2]}` : undefined;
+}
+
+/** What the text's other dashes show about its writer's habits. */
+function surveyDashes(tokens) {
+  const habits = { beforeMinus: new Set(), beforeOthers: new Set(), barePlus: false, bullets: false };
+  tokens.forEach((token, index) => {
+    const before = tokens[index - 1];
+    if (!isNumber(token) && BULLET.test(token.gap)) habits.bullets = true;
+    if (token.kind !== 'value' || before?.kind !== 'label' || token.gap.includes('\n')) return;
+    const dash = dashAfterLabel(before, token);
+    if (!dash) habits.barePlus ||= /^ *\+/.test(token.gap) && !AXES[before.label];
+    else if (isNumber(token) && /- *-$/.test(token.gap)) habits.beforeMinus.add(dash);
+    else if (!(token.means.number > 0 && token.means.number < 100) || token.gap.includes('+')) {
+      if (before.text !== 'dr' && dash !== ' -') habits.beforeOthers.add(dash);
+    }
+  });
+  return habits;
+}
+
+/** Whether a lone dash before a number is its sign, and whether that is sure. */
+function judgeDash(token, before, spaced, habits) {
+  if (BULLET.test(token.gap)) return { minus: !habits.bullets, sure: !habits.bullets };
+  const dash = /-.*-/.test(token.gap) ? undefined : dashAfterLabel(before, token);
+  if (!dash) return { minus: true, sure: !spaced || /[:=(,\t|-].*-/.test(token.gap) };
+  if (AXES[before.label] && !spaced) return { minus: true, sure: true };
+  if (habits.beforeMinus.has(dash)) return { minus: false, sure: !habits.barePlus };
+  if (!habits.beforeOthers.has(dash)) return { minus: true, sure: !spaced || habits.barePlus };
+  if (habits.barePlus) return { minus: true, sure: !spaced };
+  // Hardly any recipe raises noise reduction.
+  return { minus: !spaced || before.label === 'highIsoNR', sure: false };
+}
+
+function signOf(tokens, index, habits) {
+  const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const [, sign, space] = SIGN_AT_END.exec(token.gap.slice(-4)) ?? [];
+  if (sign === '-') return judgeDash(token, before, space.includes(' '), habits);
+  if (sign) return { minus: sign === '−', sure: true };
+  // The sign may stand before the letter, as in "-R2 +B5", or after the number.
+  const early = AXES[before?.label] && token.gap === '' && /[^a-z]([+-])$/.exec(before.gap);
+  if (early) return { minus: early[1] === '-', sure: true };
+  if (/^-[\s,]/.test(after.gap) && !isNumber(after)) return { minus: true, sure: false };
+  return undefined;
+}
+
+/** Gives each number its sign. A dash may be a minus or a separator, so the whole text decides. */
+export function applySigns(tokens) {
+  const habits = surveyDashes(tokens);
+  tokens.forEach((token, index) => {
+    const sign = isNumber(token) && signOf(tokens, index, habits);
+    if (!sign) return;
+    const { means } = token;
+    token.signed = true;
+    if (!sign.sure && means.number > 0 && means.number < 100) token.doubt ??= DOUBT.dash;
+    if (!sign.minus || means.number >= 100) return;
+    means.number = 0 - means.number;
+    if (means.halves) means.halves[0] = 0 - means.halves[0];
+  });
+  return tokens;
+}

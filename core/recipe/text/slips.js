@@ -1,0 +1,28 @@
+import { lookalikeOf } from './spelling.js';
+
+const DIGITS = { o: '0', l: '1', i: '1', '|': '1', ']': '1', '!': '1', s: '5', t: '+' };
+const toDigits = (letters) => letters.replace(/[oli|\]!st]/gi, (letter) => DIGITS[letter.toLowerCase()]);
+
+// Each pattern is what comes before, then the characters that stand where only digits or a sign make sense.
+const NUMBER_SLIPS = [
+  /(\bdr[ -]?|[:\s])([124li][o0]{2})(?![a-z\d])/gi,
+  /(^|[^a-z\d])([\dsl][\dolis]{2,3}[o0])(?= ?k\b)/gim,
+  /([^a-z\d-][+-]|\b[rbh][+-]|[a-z]\+)([oli|\]!]|s(?! ?[:=+\d-]))(?![a-z\d])/gi,
+  /(^|[^a-z\d])([oli][.,][5s]|\d\.s)(?![a-z\d])/gim,
+  /(: {0,3})([|\]!])(?= {0,3}$)/gm,
+  /(^|[:\s])(t[\dli])(?![a-z\d])/gim,
+];
+
+function mendWord(chunk) {
+  // A final 5 is a number more often than the s of a plural.
+  if (!/[a-z]{2}/i.test(chunk) || !/[015]/.test(chunk) || chunk.endsWith('5')) return chunk;
+  const word = lookalikeOf(chunk.toLowerCase());
+  return word?.length === chunk.length ? word : chunk;
+}
+
+/** The text with letters that were read for digits, and digits for letters, put right. Its length stays the same. */
+export const mendSlips = (text) =>
+  NUMBER_SLIPS.reduce(
+    (mended, pattern) => mended.replace(pattern, (_, before, slip) => before + toDigits(slip)),
+    text.replace(/[a-z\d]{3,}/gi, mendWord),
+  );

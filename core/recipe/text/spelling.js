@@ -1,0 +1,67 @@
+import { getLexicon } from './vocabulary/index.js';
+
+const LONGEST_WORD = 48;
+const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', '|': 'i', 5: 's', g: 'c', rn: 'm', vv: 'w' };
+
+const shapeOf = (word) => word.replace(/rn|vv|[01l|5g]/g, (letters) => LOOKALIKES[letters]);
+const withOneLetterLess = (word) => [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
+
+let index;
+
+// Two words are one slip apart when dropping at most a letter from each makes them equal, so a look-up replaces a search.
+function buildIndex() {
+  const byShape = new Map();
+  const byRemainder = new Map();
+  for (const word of getLexicon().words) {
+    if (word.length >= 3 && !byShape.has(shapeOf(word))) byShape.set(shapeOf(word), word);
+    if (word.length < 4) continue;
+    for (const key of [word, ...withOneLetterLess(word)]) byRemainder.set(key, [...(byRemainder.get(key) ?? []), word]);
+  }
+  return { byShape, byRemainder };
+}
+
+const getIndex = () => (index ??= buildIndex());
+
+/** The known word that looks the same in print, as "color" for "c0lor". */
+export const lookalikeOf = (word) => getIndex().byShape.get(shapeOf(word));
+
+function isOneSlip(a, b) {
+  if (a.length !== b.length) return true;
+  const differing = [...a].flatMap((letter, at) => (letter === b[at] ? [] : [at]));
+  const [first, second] = differing;
+  return differing.length === 1 || (differing.length === 2 && a[first] === b[second] && a[second] === b[first]);
+}
+
+/** The known word that is one slip away, or two for a long word. */
+export function nearestWord(word) {
+  if (word.length > LONGEST_WORD) return undefined;
+  const lookalike = lookalikeOf(word);
+  if (lookalike || word.length < 4) return lookalike;
+  const { byRemainder } = getIndex();
+  const near = [word, ...withOneLetterLess(word)].flatMap((key) => byRemainder.get(key) ?? []);
+  return near.find((known) => isOneSlip(word, known)) ?? (word.length >= 8 ? near[0] : undefined);
+}
+
+const SHORT_PARTS = new Set(['wb', 'dr', 'nr', 'fx', 'hi', 'cc']);
+const FILTER_AFTER_NAME = /(?:acros|mono|monochrome)(?:r|g|y|ye)$/;
+
+/**
+ * The known words that ran together when line breaks were lost, as in "chromegrain".
+ * A single letter counts only where it touches a number, as in "5200kgrain", or ends a name such as "acrosr".
+ */
+export function splitWord(word, { afterNumber, beforeNumber }) {
+  if (word.length < 4 || word.length > LONGEST_WORD) return undefined;
+  const { terms, words, beginnings } = getLexicon();
+  const splits = [[]];
+  for (let start = 0; start < word.length; start++) {
+    for (let end = start + 1; splits[start] && end <= word.length; end++) {
+      const part = word.slice(start, end);
+      if (!words.has(part) && !(beginnings.has(part) && terms.has(part) && !terms.get(part).mark)) continue;
+      const atNumber = (start === 0 && afterNumber) || (end === word.length && beforeNumber);
+      const allowed =
+        part.length >= 3 || SHORT_PARTS.has(part) || atNumber || FILTER_AFTER_NAME.test(word.slice(0, end));
+      if (allowed && !(splits[end]?.length <= splits[start].length + 1)) splits[end] = [...splits[start], part];
+    }
+  }
+  return splits[word.length];
+}

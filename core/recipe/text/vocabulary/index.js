@@ -1,0 +1,69 @@
+// Each language is one table: `{ kind of meaning: { meaning: spellings } }`. In spellings, `|` parts the choices and
+// brackets group them, so 'white (balance|bal) (mode|)' is four phrases. Case, accents and spaces do not matter.
+import { foldWord, wordsIn } from '../normalise.js';
+import chinese from './chinese.js';
+import english from './english.js';
+import french from './french.js';
+import german from './german.js';
+import italian from './italian.js';
+import japanese from './japanese.js';
+import korean from './korean.js';
+import portuguese from './portuguese.js';
+import spanish from './spanish.js';
+
+export const LANGUAGES = { english, japanese, chinese, korean, german, french, spanish, portuguese, italian };
+
+/** Every phrase that a table's spellings stand for. */
+export function phrasesOf(spellings) {
+  let at = 0;
+  function readChoices() {
+    const finished = [];
+    let open = [''];
+    while (at < spellings.length && spellings[at] !== ')') {
+      const character = spellings[at++];
+      if (character === '|') {
+        finished.push(...open);
+        open = [''];
+      } else {
+        const endings = character === '(' ? readChoices() : [character];
+        open = open.flatMap((start) => endings.map((ending) => start + ending));
+      }
+    }
+    at++;
+    return [...finished, ...open];
+  }
+  return readChoices().map((phrase) => phrase.replace(/ +/g, ' ').trim());
+}
+
+function buildLexicon() {
+  const terms = new Map();
+  const beginnings = new Set();
+  const words = new Set();
+  const add = (phrase, kind, meaning) => {
+    const parts = wordsIn(phrase).map(foldWord);
+    const key = parts.join('');
+    // A phrase written with / or & may have one inside it; no other may.
+    const means = terms.get(key) ?? {};
+    terms.set(key, { [kind]: meaning, ...means, ...(/[/&]/.test(phrase) && { slashed: true }) });
+    for (let length = key.length; length > 0 && !beginnings.has(key.slice(0, length)); length--) {
+      beginnings.add(key.slice(0, length));
+    }
+    if (kind !== 'mark' && kind !== 'numeral') parts.forEach((part) => words.add(part));
+  };
+  for (const table of Object.values(LANGUAGES)) {
+    for (const [kind, meanings] of Object.entries(table)) {
+      for (const [meaning, spellings] of Object.entries(meanings)) {
+        for (const phrase of phrasesOf(spellings)) add(phrase, kind, meaning);
+      }
+    }
+  }
+  return { terms, beginnings, words };
+}
+
+let lexicon;
+
+/**
+ * All languages at once, since recipes mix them. `terms` maps a phrase, folded and with no spaces, to its meanings;
+ * `beginnings` holds every start of such a key, and `words` the single words. Built on first use.
+ */
+export const getLexicon = () => (lexicon ??= buildLexicon());
