@@ -7,11 +7,20 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
+  digestStringAsync: async (_, text) => require('node:crypto').createHash('sha256').update(text).digest('hex'),
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `camerafilmrecipe://${path}`,
 }));
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (name) => secrets.get(name) ?? null,
+    setItemAsync: async (name, value) => void secrets.set(name, value),
+    deleteItemAsync: async (name) => void secrets.delete(name),
+  };
+});
 jest.mock('../device/files', () => require('./memoryFiles'));
 jest.mock('expo-notifications', () => require('./memoryNotifications'));
 jest.mock('@react-native-community/datetimepicker', () => ({

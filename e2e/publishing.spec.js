@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import { expect, readRecords, test } from './testing/index.js';
+import { jpegFile, pickFiles } from './testing/pictures.js';
+import { skipOnboarding } from './testing/records.js';
+import { startThrowawayServer } from './testing/server.js';
+
+const PASSWORD = 'a long password';
+const button = (page, name) => page.getByRole('button', { name }).last();
+const box = (page, name) => page.getByRole('textbox', { name, exact: true });
+const card = (page, name) => page.getByTestId('recipe-card').filter({ hasText: name }).locator('visible=true');
+
+// These tests change the library, so they get a server that no other file sees.
+test.use({
+  server: [
+    async ({}, use) => {
+      const server = await startThrowawayServer();
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+});
+
+async function enter(page, { email = `${randomUUID()}@example.com`, displayName }) {
+  await page.goto('/you');
+  await button(page, 'Sign in').click();
+  if (displayName) {
+    await button(page, 'I am new here').click();
+    await box(page, 'Display name').fill(displayName);
+  }
+  await box(page, 'E-mail').fill(email);
+  await box(page, 'Password').fill(PASSWORD);
+  await box(page, 'Password').press('Enter');
+  await expect(button(page, 'Sync now')).toContainText('Up to date');
+  return email;
+}
+
+async function secondDevice(browser, baseURL) {
+  const page = await (await browser.newContext({ baseURL })).newPage();
+  await skipOnboarding(page);
+  return page;
+}
+
+async function createRecipe(page, name, clarity) {
+  await page.goto('/edit');
+  await box(page, 'Name').fill(name);
+  await box(page, 'Clarity').fill(String(clarity));
+  await pickFiles(page, button(page, 'Add photos'), await jpegFile('teal', { width: 900, height: 600 }));
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await button(page, /^Save$/).click();
+  await expect(button(page, 'Send to slot…')).toBeVisible();
+}
+
+async function publish(page, name, { clarity, anonymous = false }) {
+  await createRecipe(page, name, clarity);
+  await button(page, 'Publish').click();
+  await page.getByRole('checkbox', { name: 'my own' }).click();
+  if (anonymous) await page.getByRole('checkbox', { name: 'Publish anonymously' }).click();
+  await button(page, 'Submit for review').click();
+  await expect(button(page, `Withdraw ${name}`)).toBeVisible();
+}
+
+async function openQueue(browser, server) {
+  const page = await secondDevice(browser, server.url);
+  await server.makeCurator(await enter(page, { displayName: 'Test Curator' }));
+  await page.reload();
+  await button(page, 'Curator queue').click();
+  return page;
+}
+
+async function decide(curator, name, decision, reason) {
+  const entry = curator.getByRole('group', { name });
+  await expect(entry.locator('img')).toHaveJSProperty('naturalWidth', 900);
+  await button(entry, decision).click();
+  if (reason) {
+    await box(curator, 'Reason').fill(reason);
+    await button(curator.getByRole('dialog'), decision).click();
+  }
+  await expect(entry).toHaveCount(0);
+}
+
+test('acceptance check 12: publish and review, credited and anonymous', async ({ page, browser, server }) => {
+  await enter(page, { displayName: 'Test Creator' });
+  await publish(page, 'Signed Look', { clarity: 1 });
+  await publish(page, 'Unsigned Look', { clarity: 2, anonymous: true });
+  await page.goto('/');
+  await expect(page.getByTestId('recipe-card').first()).toBeVisible();
+  await expect(card(page, 'igned Look')).toHaveCount(0);
+
+  const curator = await openQueue(browser, server);
+  await decide(curator, 'Unsigned Look', 'Approve');
+  await decide(curator, 'Signed Look', 'Approve');
+
+  await page.reload();
+  await expect(card(page, 'Unsigned Look')).toContainText('Anonymous');
+  await expect(card(page, /Signed Look/)).toContainText('Test Creator');
+  await card(page, /Signed Look/).click();
+  await button(page, 'Creator page').click();
+  await expect(page.getByRole('heading', { name: 'Test Creator' })).toBeVisible();
+  await expect(card(page, 'Look')).toHaveCount(1);
+});
+
+test('a creator sees why a recipe was rejected, and can withdraw it', async ({ page, browser, server }) => {
+  await enter(page, { displayName: 'Test Creator' });
+  await publish(page, 'Murky', { clarity: 3 });
+  await decide(await openQueue(browser, server), 'Murky', 'Reject', 'The photo was edited.');
+  await page.reload();
+  await expect(page.getByText('Rejected: The photo was edited.')).toBeVisible();
+  await button(page, 'Withdraw Murky').click();
+  await button(page.getByRole('dialog'), 'Withdraw').click();
+  await expect(page.getByText('None yet.')).toBeVisible();
+});
+
+test('a recipe that is taken down on request leaves Discover, and its copy stays whole', async ({
+  page,
+  browser,
+  server,
+}) => {
+  const creator = await secondDevice(browser, server.url);
+  await enter(creator, { displayName: 'Test Creator' });
+  await publish(creator, 'Disputed', { clarity: 4 });
+  const curator = await openQueue(browser, server);
+  await decide(curator, 'Disputed', 'Approve');
+
+  await page.goto('/');
+  await card(page, 'Disputed').click();
+  await button(page, 'Save to Mine').click();
+  await expect.poll(async () => (await readRecords(page, 'photo'))[0]?.localUri).toBeTruthy();
+  await button(page, 'Ask for removal').click();
+  await box(page, 'Reason').fill('That is my photo.');
+  await button(page, 'Send request').click();
+  await expect(page.getByText('Sent to the curators')).toBeVisible();
+  await curator.reload();
+  await decide(curator, 'Disputed', 'Take down', 'Its photographer asked.');
+
+  await page.goto('/');
+  await expect.poll(async () => JSON.stringify(await readRecords(page, 'discover'))).not.toContain('Disputed');
+  await page.getByRole('tab', { name: 'Mine' }).click();
+  await expect(card(page, 'Disputed')).toContainText('Test Creator');
+  await expect(card(page, 'Disputed').locator('img')).toHaveJSProperty('naturalWidth', 900);
+
+  await enter(page, { displayName: 'Test Borrower' });
+  await page.goto(`/publish/${(await readRecords(page, 'recipe'))[0].id}`);
+  await expect(page.getByText('This is a copy of a recipe by Test Creator')).toBeVisible();
+});
+
+test('a recipe and its photo reach a second device, and a deletion comes back', async ({ page, browser, server }) => {
+  await createRecipe(page, 'Travelling', 5);
+  const email = await enter(page, { displayName: 'Test Creator' });
+  const tablet = await secondDevice(browser, server.url);
+  await enter(tablet, { email });
+  await tablet.getByRole('tab', { name: 'Library' }).click();
+  await tablet.getByRole('tab', { name: 'Mine' }).click();
+  await expect(card(tablet, 'Travelling').locator('img')).toHaveJSProperty('naturalWidth', 900);
+
+  await card(tablet, 'Travelling').click();
+  await button(tablet, 'Delete').click();
+  await expect(async () => {
+    await button(page, 'Sync now').click();
+    expect([await readRecords(page, 'recipe'), await readRecords(page, 'photo')]).toEqual([[], []]);
+  }).toPass();
+});
+
+test('profile, password, sign-out and deletion work, and local recipes outlive them', async ({
+  page,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 400/);
+  await createRecipe(page, 'Stays', -1);
+  const email = await enter(page, { displayName: 'Test Creator' });
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await enter(page, { email });
+
+  await button(page, 'Edit profile').click();
+  await box(page, 'Bio').fill('Shoots <b>harbours</b>.');
+  await pickFiles(page, button(page, 'Choose picture'), await jpegFile('navy', { width: 400, height: 400 }));
+  await expect(button(page, /^Remove$/)).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Your creator page').click();
+  await expect(page.getByText('Shoots <b>harbours</b>.').last()).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Change password').click();
+  await box(page, 'Current password').fill(PASSWORD);
+  await box(page, 'New password').fill('another long password');
+  await button(page, 'Change password').click();
+  await button(page, 'Delete account').click();
+  await box(page, 'Password').fill(PASSWORD);
+  await button(page, 'Delete my account').click();
+  await expect(page.getByRole('alert')).toHaveText('That is not your current password.');
+  await box(page, 'Password').fill('another long password');
+  await button(page, 'Delete my account').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await readRecords(page, 'recipe')).toMatchObject([{ name: 'Stays' }]);
+});
