@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { KINDS, claimRecords, createPrinter, markId, noteDeletion, releaseRecords, synchronise } from '../../core/sync';
+import { claimRecords, createPrinter, markId, noteDeletion, releaseRecords, synchronise } from '../../core/sync';
 import { request } from '../data/api';
 import { newId } from '../data/ids';
 import { isPassing, uploadPicture } from '../data/uploads';
@@ -18,7 +18,7 @@ const POLL_MS = 60_000;
 
 const ledger = createCollection('mark', { noun: 'sync mark', isWhole: ({ sent }) => Array.isArray(sent) });
 const shelves = () =>
-  Object.fromEntries(collections.filter(({ kind }) => KINDS.includes(kind)).map((shelf) => [shelf.kind, shelf]));
+  Object.fromEntries(collections.filter(({ personal }) => personal).map((shelf) => [shelf.kind, shelf]));
 const print = createPrinter(async (text) => (await digestStringAsync(CryptoDigestAlgorithm.SHA256, text)).slice(0, 24));
 
 /** `state` is idle, running, synced, partial or failed. */

@@ -46,6 +46,10 @@ async function exchangeAll(context) {
  * ledger's, the stored cursor, `POST /sync`, a photo's upload (its record with the new address, or null), and two utilities.
  */
 export async function synchronise(context) {
+  const undone = survey(context).filter(({ mark, record }) => record && mark.deleted);
+  await context.ledger.swap(
+    undone.map(({ mark }) => ({ id: mark.id, expected: mark, next: { ...mark, deleted: false } })),
+  );
   const lost = survey(context).filter(({ mark, record }) => !record && !mark.deleted && mark.print !== null);
   if (lost.length > 0) await startOver(context, lost);
   try {
