@@ -86,6 +86,9 @@ test('a saved copy keeps its maker and its photo, and is not saved twice', async
   await card(page, 'Harbour Evening').click();
   await button(page, 'Save to Mine').click();
   await expect.poll(async () => (await readRecords(page, 'photo'))[0]?.localUri).toMatch(/^photos\//);
+  await expect(page.getByText('Saved to Mine')).toBeVisible();
+  await page.mouse.move(0, 0);
+  await expect(page.getByText('Saved to Mine')).toHaveCount(0);
   await button(page, 'Already in Mine').click();
   await button(page, 'Edit').click();
   await expect(page.getByRole('textbox', { name: 'Maker' })).toHaveValue('Camera Film Recipe');

@@ -43,7 +43,7 @@ export function ToastHost() {
   // Above the tab bar and the footers, which hold the next thing to press.
   const offset = { bottom: insets.bottom + 144, left: space.lg, right: space.lg };
   return (
-    <Toast position="bottom-center" visibleToasts={2} expand>
+    <Toast position="bottom-center" visibleToasts={2}>
       <Toast.Viewport offset={offset}>
         <Toast.List renderItem={renderToast} />
       </Toast.Viewport>

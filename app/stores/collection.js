@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { conflictCopy } from '../../core/sync';
+import { newId } from '../data/ids';
 import { readRecords, removeRecord, writeRecord } from '../data/records';
 
 /** Every collection, so that start-up can load them and the library can report their faults. */
@@ -89,6 +91,12 @@ export function createCollection(kind, { noun = kind, personal = false, isWhole 
       await change((byId) => drop(byId, id));
       await Promise.all(removalListeners.map((listener) => listener(id)));
     },
+    /** Call before saving an editor: if another device changed the record since it was `opened`, that version is kept too. */
+    keepUnseenEdit: (opened) =>
+      change((byId) => {
+        const newest = byId.get(opened?.id);
+        return newest && newest.updatedAt !== opened.updatedAt && put(byId, conflictCopy(newest, newId()));
+      }),
     onRemove: (listener) => removalListeners.push(listener),
     /** Puts `next` (null to remove) in place of each record that is still `expected`. Resolves to the ids that were not. */
     swap: (swaps) =>

@@ -7,7 +7,10 @@ export const usePlans = createCollection('plan', { personal: true, isWhole: isWh
 const stamped = (plan) => ({ ...plan, updatedAt: new Date().toISOString() });
 
 /** Stores a valid draft, and resolves to the plan. */
-export const savePlan = (draft) => usePlans.save(stamped({ ...planOf(draft), id: draft.id ?? newId() }));
+export async function savePlan(draft) {
+  await usePlans.keepUnseenEdit(draft);
+  return usePlans.save(stamped({ ...planOf(draft), id: draft.id ?? newId() }));
+}
 
 /** Ticks or clears one line of a plan's `list`, whose lines keep that in `mark`. */
 export const markItem = (id, { list, mark }, index, value) =>

@@ -68,3 +68,12 @@ test('an undone deletion keeps the photo file, and a final one frees it', async 
   await (await deleteRecipe(first)).finish();
   expect([names(), usePhotos.all(), files.size]).toEqual([['Second'], [], 0]);
 });
+
+test('an edit that arrived while the editor was open is kept beside the one being saved', async () => {
+  await useRecipes.keepUnseenEdit(first);
+  await useRecipes.save({ ...first, clarity: 3, updatedAt: '2030-01-01T00:00:00.000Z' });
+  await useRecipes.keepUnseenEdit(first);
+  await deleteRecipe(first);
+  expect(useRecipes.all()).toMatchObject([{ name: 'Second' }, { name: 'First (conflict)', clarity: 3 }]);
+  expect(usePhotos.all()).toHaveLength(1);
+});

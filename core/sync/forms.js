@@ -1,5 +1,5 @@
 // The form in which a record travels, and how two versions of it are told apart.
-const DEVICE_ONLY = ['ownerId', 'localUri', 'leaveReminderId'];
+const DEVICE_ONLY = ['ownerId', 'localUri'];
 const CONFLICT_SUFFIX = ' (conflict)';
 const NAME_ROOM = 40 - CONFLICT_SUFFIX.length;
 
@@ -34,6 +34,5 @@ export function createPrinter(digest) {
 /** This device's side of a conflict, as a record of its own. */
 export function conflictCopy(record, id) {
   const key = 'title' in record ? 'title' : 'name';
-  const copy = { ...record, id, [key]: [...record[key]].slice(0, NAME_ROOM).join('') + CONFLICT_SUFFIX };
-  return 'leaveReminderId' in copy ? { ...copy, leaveReminderId: null } : copy;
+  return { ...record, id, [key]: [...record[key]].slice(0, NAME_ROOM).join('') + CONFLICT_SUFFIX };
 }

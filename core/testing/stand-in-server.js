@@ -25,6 +25,8 @@ const entry = (status, rest) => ({
   ...rest,
 });
 
+const OWN_ENTRY = entry('pending', { requestId: ID, submittedAt: TIME });
+
 const OPEN = {
   'GET /recipes': [200, { items: [entry('verified')], cursor: null }],
   'GET /recipes/:id': [200, entry('verified')],
@@ -35,9 +37,9 @@ const OPEN = {
 const SIGNED_IN = {
   'POST /auth/refresh': OPEN['POST /auth/sign-in'],
   'PUT /creators/me': [200, ACCOUNT],
-  'GET /creators/me/recipes': [200, { items: [entry('pending')] }],
+  'GET /creators/me/recipes': [200, { items: [OWN_ENTRY] }],
   'POST /media': [201, UPLOAD],
-  'POST /recipes': [201, entry('pending')],
+  'POST /recipes': [201, OWN_ENTRY],
   'GET /curator/queue': [200, { items: [entry('pending', { submittedAt: TIME, removalRequests: [] })], cursor: null }],
   'POST /curator/:id/approve': [200, entry('verified')],
   'POST /curator/:id/reject': [200, entry('rejected')],

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { FIELD, applies, diff } from '../../../core/recipe';
-import { conflictCopy } from '../../../core/sync';
 import { Screen, Section, confirmDiscard, confirmSameLook, notify } from '../../components';
-import { newId } from '../../data/ids';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
 import { findSameLook, saveRecipe, useRecipes } from '../../stores/recipes';
@@ -19,10 +17,8 @@ import useRecipeForm from './useRecipeForm';
 
 async function store({ recipe, photos }, stored, draft) {
   if (!stored) return saveRecipe(recipe, { source: draft?.source ?? 'scratch', photos });
-  const { id, source, libraryId, updatedAt } = stored;
-  // Another device's edit arrived while the form was open.
-  const newest = useRecipes.get(id);
-  if (newest && newest.updatedAt !== updatedAt) await useRecipes.save(conflictCopy(newest, newId()));
+  const { id, source, libraryId } = stored;
+  await useRecipes.keepUnseenEdit(stored);
   return saveRecipe(recipe, { id, source, libraryId, photos });
 }
 
