@@ -5,4 +5,6 @@ export * from './library';
 export * from './publishing';
 export * from './plans';
 export * from './purchases';
+export * from './raw';
 export * from './recipe';
+export * from './remote';

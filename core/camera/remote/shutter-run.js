@@ -3,8 +3,6 @@ import { follow, realClock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 
 const DAY_SECONDS = 24 * 60 * 60;
-// Long enough for a press to register, too short to start a burst in earnest.
-const HOLD_MS = 100;
 
 export const RUN_LIMITS = {
   timerSeconds: { label: 'Delay', min: 1, max: 60, range: '1 to 60 seconds' },
@@ -40,11 +38,11 @@ export async function runShutter(link, plan, { clock = realClock, signal, onProg
   let error = null;
   let stopListening;
 
+  // No timer stands between press and release: a phone stops timers in the background, and a held press is a burst.
   async function shoot() {
     try {
       await link.pressShutter();
       taken += 1;
-      await clock.sleep(HOLD_MS);
     } catch (failure) {
       // The press may have landed although its answer did not.
       await link.releaseShutter().catch(() => {});

@@ -2,7 +2,7 @@ export { runBracket } from './bracket.js';
 export { CONTROLS } from './controls.js';
 export { checkRaw } from './conversion.js';
 export { createUsbLink, tetherProblem } from './link.js';
-export { USB_MODES, modeSteps } from './modes.js';
+export { modeSteps } from './modes.js';
 export { createBulkConnection } from './ptp/bulk.js';
 export { FUJIFILM_VENDOR_ID } from './ptp/codes.js';
 export { createCommandConnection } from './ptp/commands.js';

@@ -3,14 +3,18 @@ import { CONVERSION } from './conversion.js';
 import { CAPTURE } from './controls.js';
 import { PROPERTY } from './properties.js';
 
-export const USB_MODES = {
+const USB_MODES = {
   conversion: 'USB RAW CONV./BACKUP RESTORE',
   card: 'USB CARD READER',
   tether: 'USB TETHER SHOOTING',
 };
 
-export const modeSteps = (mode) =>
-  `Unplug the cable, choose NETWORK/USB SETTING > CONNECTION MODE > ${USB_MODES[mode]} on the camera (CONNECTION SETTING on older bodies), then plug it in again.`;
+export function modeSteps(mode, { pluggedIn = true } = {}) {
+  const path = `NETWORK/USB SETTING (CONNECTION SETTING on older bodies) > CONNECTION MODE > ${USB_MODES[mode]}`;
+  return pluggedIn
+    ? `Unplug the cable, choose ${path}, then plug it in again.`
+    : `Choose ${path}, then plug the cable in.`;
+}
 
 export async function readMode(session, { properties }) {
   const mode = { 5: 'tether', 6: 'conversion' }[await session.find(PROPERTY.usbMode, 'u16')];

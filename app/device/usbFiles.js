@@ -1,0 +1,47 @@
+// RAW files and renders. They are too large for memory, so they live in the cache and move a piece at a time.
+// A file is `{ uri, name, size, read(offset, length), discard() }`.
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const scratch = () => new Directory(Paths.cache, 'cable');
+
+function describe(file, name) {
+  function read(offset, length) {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  }
+  return { uri: file.uri, name, size: file.size, read, discard: () => file.exists && file.delete() };
+}
+
+/** An empty file, whose `name` must be safe in a path, to fill through `write`, or natively through `uri`. `finish()` gives the file. */
+export function createSink(id, name) {
+  const file = new File(scratch(), id, name);
+  file.create({ intermediates: true, overwrite: true });
+  return { uri: file.uri, write: (bytes) => file.write(bytes, { append: true }), finish: () => describe(file, name) };
+}
+
+/** The file that the user chose, or null. */
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  return assets ? describe(new File(assets[0].uri), assets[0].name) : null;
+}
+
+/** Copies a file to a path of the app's own storage. */
+export async function keepFile({ uri }, path) {
+  const target = new File(Paths.document, path);
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(uri).copy(target, { overwrite: true });
+}
+
+/** Deletes what an earlier run of the app left behind. */
+export function clearScratch() {
+  if (scratch().exists) scratch().delete();
+}
+
+export const exportPicture = ({ uri }) => shareAsync(uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });

@@ -1,0 +1,30 @@
+// Blobs, which the browser keeps outside the page's memory and pages to disk.
+import { getDocumentAsync } from 'expo-document-picker';
+import { readUri, writeFile } from './files';
+
+function describe(blob, name) {
+  const uri = URL.createObjectURL(blob);
+  const read = async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  return { uri, name, size: blob.size, read, discard: () => URL.revokeObjectURL(uri) };
+}
+
+export function createSink(id, name) {
+  const pieces = [];
+  const type = /\.jpg$/i.test(name) ? 'image/jpeg' : '';
+  return { write: (bytes) => pieces.push(new Blob([bytes])), finish: () => describe(new Blob(pieces, { type }), name) };
+}
+
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({ base64: false });
+  if (!assets) return null;
+  URL.revokeObjectURL(assets[0].uri);
+  return describe(assets[0].file, assets[0].name);
+}
+
+export const keepFile = async ({ uri }, path) => writeFile(path, await readUri(uri));
+
+/** Blobs end with the page. */
+export const clearScratch = () => {};
+
+export const exportPicture = ({ uri, name }) =>
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();

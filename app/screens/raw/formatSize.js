@@ -1,0 +1,1 @@
+export const formatSize = (bytes) => `${(bytes / 1e6).toFixed(1)} MB`;

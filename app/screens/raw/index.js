@@ -1,0 +1,2 @@
+export { default as BracketScreen } from './BracketScreen';
+export { default as RawPreviewScreen } from './RawPreviewScreen';
