@@ -16,11 +16,12 @@ const OPEN_PAUSE_MS = 1000;
 export function createAttachment({ port, clock, log, onDisconnect }) {
   let session = null;
   let camera = null;
+  let isConnected = false;
   let sincePluggedIn = {};
 
   function forget() {
-    const wasConnected = camera !== null;
-    camera = null;
+    const wasConnected = isConnected;
+    isConnected = false;
     if (wasConnected) onDisconnect();
   }
 
@@ -50,13 +51,15 @@ export function createAttachment({ port, clock, log, onDisconnect }) {
     return { id: serial, model, firmware, serial, demo: Boolean(port.demo), mode: await readMode(session, info) };
   }
 
-  async function open(signal) {
+  async function open(signal, expected) {
     try {
       await session?.close();
       session = await openSession(await openPort(signal), { clock, log, onLost: forget });
       const found = await identify();
-      if (camera && camera.serial !== found.serial) throw new CameraError('otherCamera');
+      if (!session.isOpen()) throw new CameraError('cableLost');
+      if (expected && expected.serial !== found.serial) throw new CameraError('otherCamera');
       camera = found;
+      isConnected = true;
       return session;
     } catch (error) {
       await session?.close();
@@ -66,17 +69,19 @@ export function createAttachment({ port, clock, log, onDisconnect }) {
   }
 
   return {
+    /** The last one seen, so that work in hand can still name it after the cable is pulled. */
     camera: () => camera,
+    isConnected: () => isConnected,
     /** Notes that hold until the camera is unplugged or switched off. */
     sincePluggedIn: () => sincePluggedIn,
     async connect(signal) {
       throwIfCancelled(signal);
-      return camera ? session : open(signal);
+      return isConnected ? session : open(signal);
     },
     /** A new session with the same camera. */
-    renew: open,
+    renew: (signal) => open(signal, camera),
     async close() {
-      camera = null;
+      isConnected = false;
       await session?.close();
     },
   };

@@ -95,7 +95,7 @@ export function createUsbLink({ port, clock = realClock, log = createTransferLog
     transport,
     capabilities: { shutter: true, controls: true, raw: true },
     get camera() {
-      return attachment.camera();
+      return attachment.isConnected() ? attachment.camera() : null;
     },
     async scan(options) {
       if (!(await port.isAttached())) return [];

@@ -12,7 +12,7 @@ const RESTORE_INFO_SIZE = 1076;
 export function createSettingsRoute(attachment) {
   async function fetchFile({ signal, onFraction }) {
     // An X-M5 once needed its battery pulled after this.
-    if (attachment.camera()?.model === 'X-M5' && attachment.sincePluggedIn().slotSelected) {
+    if (attachment.camera().model === 'X-M5' && attachment.sincePluggedIn().slotSelected) {
       throw new CameraError('restartFirst');
     }
     const session = await attachment.renew(signal);

@@ -20,6 +20,7 @@ export const lackedFields = (model, absent) =>
 /** The `readSlots`, `writeSlots` and `restoreSlots` of a CameraLink. */
 export function createPropertyRoute({ attachment, clock }) {
   const { camera } = attachment;
+  const readings = new WeakMap();
   let unfinished = null;
 
   /** Lends `select(slot)`, which resolves to false past the last slot, and afterwards puts the edit cursor back. */
@@ -44,6 +45,7 @@ export function createPropertyRoute({ attachment, clock }) {
     }
     try {
       if (unfinished?.serial === camera().serial) {
+        readings.delete(session);
         await select(unfinished.slot);
         await unfinished.change.settle(session);
         unfinished = null;
@@ -55,12 +57,17 @@ export function createPropertyRoute({ attachment, clock }) {
     }
   }
 
-  /** Reading `last` last saves selecting it again for a write. */
-  async function readAll(session, select, { signal, onFraction, last }) {
+  /**
+   * Selecting a slot costs as much as any write. So a send reads its `targets` afresh but takes the other slots from
+   * this session's last reading, if there is one, and it reads its first target last, to stay on it.
+   */
+  async function read(session, select, { signal, onFraction, targets }) {
     const body = findBody(camera().model);
-    const order = Array.from({ length: body?.slotCount ?? MOST_SLOTS }, (_, index) => index + 1);
-    if (body) order.sort((a, b) => (a === last) - (b === last));
-    const snapshot = { slots: [], unwritable: {} };
+    const earlier = targets && readings.get(session);
+    const all = Array.from({ length: body?.slotCount ?? MOST_SLOTS }, (_, index) => index + 1);
+    const order = earlier ? all.filter((slot) => targets.includes(slot)) : all;
+    if (body && targets) order.sort((a, b) => (a === targets[0]) - (b === targets[0]));
+    const snapshot = { slots: [...(earlier?.slots ?? [])], unwritable: {} };
     for (const [index, slot] of order.entries()) {
       throwIfCancelled(signal);
       onFraction(index / order.length);
@@ -71,6 +78,7 @@ export function createPropertyRoute({ attachment, clock }) {
       snapshot.slots[slot - 1] = recipe;
       Object.assign(snapshot.unwritable, lackedFields(camera().model, absent));
     }
+    readings.set(session, snapshot);
     return snapshot;
   }
 
@@ -95,7 +103,7 @@ export function createPropertyRoute({ attachment, clock }) {
       const report = (step, done, slot) =>
         onProgress?.({ step, slot, fraction: done / (READING_WEIGHT + numbers.length) });
       const onFraction = (part) => report('reading', part * READING_WEIGHT);
-      let snapshot = await readAll(session, select, { signal, onFraction, last: numbers[0] });
+      let snapshot = await read(session, select, { signal, onFraction, targets: numbers });
       onRead?.(snapshot);
 
       const targets = targetsFor(snapshot);
@@ -110,6 +118,7 @@ export function createPropertyRoute({ attachment, clock }) {
         const { recipe, refusals } = await writeOne(session, slot, targets[slot], onPart);
         reasons.push(...refusals.map((refusal) => `C${slot}: ${refusal}`));
         snapshot = { ...snapshot, slots: snapshot.slots.map((held, index) => (index === slot - 1 ? recipe : held)) };
+        readings.set(session, snapshot);
         onRead?.(snapshot);
       }
       if (reasons.length > 0) throw new CameraError('fieldRefused', { reasons });
@@ -119,7 +128,7 @@ export function createPropertyRoute({ attachment, clock }) {
   const readSlots = ({ signal, onProgress, onRead }) =>
     withCursor(signal, async (session, select) => {
       const onFraction = (fraction) => onProgress?.({ step: 'reading', fraction });
-      const snapshot = await readAll(session, select, { signal, onFraction });
+      const snapshot = await read(session, select, { signal, onFraction });
       onRead?.(snapshot);
       return snapshot;
     });

@@ -199,3 +199,14 @@ test('the live look changes without touching a slot', async () => {
   assert.deepEqual(diff(socket.state.live, LOOK), []);
   assert.deepEqual(body.getSlots(), before);
 });
+
+test('a second send selects only its own slot, and reads that one afresh', async () => {
+  const { link, body, port } = createUsbRig();
+  await link.writeSlot(3, LOOK);
+  body.setSlot(5, { name: 'Edited' });
+  port.operations.length = 0;
+  let replaced;
+  const { slots } = await link.writeSlot(5, PALETTE[5], { beforeWrite: (snapshot) => (replaced = snapshot.slots[4]) });
+  assert.deepEqual([replaced.name, slots[2].name, slots[4].name], ['Edited', 'Harbour', 'Look 5']);
+  assert.equal(cursorWrites(port).length, 2);
+});

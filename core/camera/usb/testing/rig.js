@@ -3,33 +3,34 @@ import { createTransferLog, createVirtualBody } from '../../index.js';
 import { queueOver } from '../../testing/rig.js';
 import { createSimulatedClock } from '../../testing/simulated-clock.js';
 import { createVirtualUsb } from '../../virtual/usb/index.js';
-import { createUsbLink } from '../index.js';
+import { createBulkConnection, createUsbLink } from '../index.js';
 import { OPERATION } from '../ptp/codes.js';
 import { PROPERTY } from '../properties.js';
 
 /** As published: an X-T50's reads and writes, and an X-T5's conversions. */
-export const PUBLISHED_USB_TIMING = { readMs: 3, writeMs: 118, renderMs: 1200, uploadMsPerMb: 23 };
+const PUBLISHED_USB_TIMING = { readMs: 3, writeMs: 118, renderMs: 1200, uploadMsPerMb: 23 };
 
 /** Every transaction is listed in `port.operations` and passes through `port.intercept(request, proceed)`. */
 function tap(inner) {
   const port = { ...inner, operations: [], intercept: (request, proceed) => proceed() };
   port.open = async () => {
-    const connection = await inner.open();
+    const pipe = inner.openPipe();
+    const connection = createBulkConnection(pipe);
     function exchange(request) {
       port.operations.push({ code: request.code, params: request.params, send: request.send });
-      return port.intercept({ ...request, connection }, (changed = request) => connection.exchange(changed));
+      return port.intercept({ ...request, pipe }, (changed = request) => connection.exchange(changed));
     }
     return { ...connection, exchange };
   };
   return port;
 }
 
-export function createUsbRig({ switches, rawSize, ...bodyOptions } = {}) {
+export function createUsbRig({ switches, rawSize, timing = PUBLISHED_USB_TIMING, ...bodyOptions } = {}) {
   const clock = createSimulatedClock();
   const log = createTransferLog(clock);
   const body = createVirtualBody(bodyOptions);
   body.setSwitches({ cable: true, ...switches });
-  const socket = createVirtualUsb(body, { clock, timing: PUBLISHED_USB_TIMING, rawSize });
+  const socket = createVirtualUsb(body, { clock, timing, rawSize });
   const port = tap(socket);
   const link = createUsbLink({ port, clock, log });
   return { clock, log, body, socket, port, link, ...queueOver(link, { clock, log }) };

@@ -85,14 +85,15 @@ export function createVirtualUsb(body, { clock = realClock, timing = DEMO_TIMING
     open: async () => createBulkConnection(port.openPipe()),
   };
 
-  function followSwitches() {
+  function followBody() {
+    port.state.selected = null;
     const next = modeOf(body.switches);
     if (next === mode) return;
     // Changing the mode means unplugging first.
     if (mode) plug(null);
     if (next) plug(next);
   }
-  body.subscribe(followSwitches);
-  followSwitches();
+  body.subscribe(followBody);
+  followBody();
   return port;
 }

@@ -24,6 +24,8 @@ export function createSlotsMode(body, state, drop) {
   let cursor = 1;
   let counted = false;
   state.live = body.getSlot(1);
+  // A slot is read a property at a time, and decoding it for each is slow.
+  const selected = () => (state.selected ??= body.getSlot(cursor));
 
   /** Counts one slot or upload towards the demo's planned drop. */
   function isTimeToDrop() {
@@ -52,18 +54,18 @@ export function createSlotsMode(body, state, drop) {
       get: () => ok(u16(cursor)),
       set(data) {
         if (readU16(data) < 1 || readU16(data) > body.slotCount) return NO_PROPERTY;
-        [cursor, counted] = [readU16(data), false];
+        [cursor, counted, state.selected] = [readU16(data), false, null];
         return ok();
       },
     },
     0xd18d: {
-      get: () => ok(encode('string', body.getSlot(cursor).name)),
+      get: () => ok(encode('string', selected().name)),
       set(data) {
         const name = decode('string', data);
         return /^[ -~]{0,25}$/.test(name) ? writeSlot({ name }) : REFUSED;
       },
     },
-    ...lookProperties(body, 'slot', { read: () => body.getSlot(cursor), write: writeSlot }),
+    ...lookProperties(body, 'slot', { read: selected, write: writeSlot }),
     ...lookProperties(body, 'live', { read: () => state.live, write: writeLive }),
   };
 
