@@ -1,0 +1,49 @@
+// Files on their way into or out of the app. They can be too large for memory, so they live in the cache and move a piece
+// at a time. A file is `{ uri, name, size, read(offset, length), discard() }`.
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { UIImagePickerPreferredAssetRepresentationMode, launchImageLibraryAsync } from 'expo-image-picker';
+
+const scratch = () => new Directory(Paths.cache, 'scratch');
+
+function describe(file, name) {
+  function read(offset, length) {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  }
+  return { uri: file.uri, name, size: file.size, read, discard: () => file.exists && file.delete() };
+}
+
+/** An empty file, whose `name` must be safe in a path, to fill through `write` or natively through `uri`. `finish()` gives the file. */
+export function createSink(id, name) {
+  const file = new File(scratch(), id, name);
+  file.create({ intermediates: true, overwrite: true });
+  return { uri: file.uri, write: (bytes) => file.write(bytes, { append: true }), finish: () => describe(file, name) };
+}
+
+/** A copy of the file that the user chose, or null. */
+export async function pickFile() {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  return assets ? describe(new File(assets[0].uri), assets[0].name) : null;
+}
+
+/** The same, from the photo library. With any other options the picker encodes the photo anew and loses its maker note. */
+export async function pickOriginalPhoto() {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsEditing: false,
+    quality: 1,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+  });
+  return assets ? describe(new File(assets[0].uri), assets[0].fileName) : null;
+}
+
+/** Deletes what an earlier run of the app left behind. */
+export function clearScratch() {
+  if (scratch().exists) scratch().delete();
+}
