@@ -77,6 +77,12 @@ test('a backup whose file is cut short or gone is refused, as is a deleted one',
   assert.equal((await restore()).errorKind, 'backupDamaged');
 });
 
+test('a backup whose bytes are not what its record lists is never reported as restored', async () => {
+  const { backup, storage, restore } = await withBackup(2);
+  await storage.backups.save({ ...backup, slots: { 2: LOOK } });
+  assert.equal((await restore()).errorKind, 'mismatch');
+});
+
 test('without “Back up slot first”, only the last send’s copy is kept, unlisted, for undo', async () => {
   const { run, storage, body } = await pairedRig();
   await run(send(1, { keepBackup: false }));

@@ -95,6 +95,8 @@ export async function runChange(context) {
 
   if (entry && isCurrent) await closeJournal(context, entry, report);
 
+  // The reading has the last word, even over a link that was content.
+  if (!report.slots.every(isSettled)) error ??= new CameraError('mismatch');
   // A link that dropped after the last write has still done its work, if the read-back shows that.
   const proven =
     isCurrent && !whole && report.slots.every(isSettled) && report.slots.some(({ status }) => status === 'written');

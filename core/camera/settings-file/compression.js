@@ -2,7 +2,7 @@ import { unzlibSync, zlibSync } from 'fflate';
 import { sameBytes } from '../bytes.js';
 
 /** Far above the largest known file, of 70,524 bytes. */
-export const MAX_FILE_SIZE = 1 << 20;
+const MAX_FILE_SIZE = 1 << 20;
 
 /** Level 6 gives the `78 9c` stream that the camera itself sends. */
 export const compress = (bytes) => zlibSync(bytes, { level: 6 });

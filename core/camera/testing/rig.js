@@ -12,7 +12,7 @@ import { createSimulatedClock } from './simulated-clock.js';
 import { createMemoryStorage } from './storage.js';
 
 /** As published for real bodies. */
-export const PUBLISHED_TIMING = { setupMs: 2000, transferMs: 3500, gapMs: 3000 };
+const PUBLISHED_TIMING = { setupMs: 2000, transferMs: 3500, gapMs: 3000 };
 
 export const LOOK = completeRecipe({
   ...{
@@ -38,7 +38,7 @@ const NAMES = new Map(Object.entries(CHARACTERISTICS).map(([name, { uuid }]) => 
  * Wraps a port so that every operation is listed in `port.operations` and passes through `port.intercept(operation,
  * proceed)`, where an operation is `{ verb, name, bytes, connection, onValue }`. `port.hidden` names absent characteristics.
  */
-export function tapPort(inner) {
+function tapPort(inner) {
   const port = {
     ...inner,
     transferGapMs: undefined,
