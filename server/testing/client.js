@@ -60,5 +60,11 @@ export function clientOf(url, { token, account } = {}) {
   const signIn = async (password = PASSWORD) =>
     clientOf(url, await ok('POST /auth/sign-in', { email: account.email, password }));
 
-  return { token, account, call, ok, refused, upload, submission, submit, register, signIn };
+  /** Every item of a paged address. */
+  async function readAll(path, cursor = '') {
+    const page = await ok(`GET ${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}`);
+    return page.cursor ? [...page.items, ...(await readAll(path, page.cursor))] : page.items;
+  }
+
+  return { readAll, token, account, call, ok, refused, upload, submission, submit, register, signIn };
 }

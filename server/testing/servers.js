@@ -9,7 +9,7 @@ import pg from 'pg';
 import { startServer } from '../start.js';
 import { clientOf } from './client.js';
 
-// Set by scripts/with-postgres.sh. DATABASE_URL is never used here: it may name a database that matters.
+// Set by scripts/test-postgres.sh. DATABASE_URL is never used here: it may name a database that matters.
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
 async function onPostgres(statement) {
@@ -40,7 +40,6 @@ export async function startTestServer(options) {
   const stranger = clientOf(server.url);
   return {
     url: server.url,
-    dataDir: storage.dataDir,
     stranger,
     async registerCurator() {
       const { account, ok } = await stranger.register('Test Curator');
