@@ -5,7 +5,7 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { deleteAccount } from './accounts/accounts.js';
 import { openDatabase } from './database/index.js';
-import { tidyUp } from './housekeeping.js';
+import { startHousekeeping, tidyUp } from './housekeeping.js';
 import { mediaUrl } from './media/addresses.js';
 import { createMediaStore } from './media/store.js';
 import { storeUpload } from './media/uploads.js';
@@ -59,4 +59,17 @@ test('an account that is full is told so, and what it sent is not kept', async (
   });
   const { records } = await exchange(db, owner.id, { changes: [{ ...change, baseRevision: 1, data: null }] });
   assert.deepEqual(records, [{ kind: 'plan', id: 'a', revision: 2, data: null }]);
+});
+
+test('each hour expired sessions go, and the planner gets fresh statistics', async (t) => {
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const { id: accountId } = await addAccount('hourly@example.com');
+  const sessions = [0, Date.now() + 60_000].map((time) => ({ accountId, expiresAt: new Date(time) }));
+  await db.insertInto('sessions').values(sessions).execute();
+  const failures = [];
+  const stop = startHousekeeping(services, { embedded: true, log: { error: (failure) => failures.push(failure) } });
+  t.mock.timers.tick(60 * 60 * 1000);
+  await stop();
+  const { rows } = await sql`select reltuples from pg_class where relname = 'sessions'`.execute(db);
+  assert.deepEqual([failures, rows], [[], [{ reltuples: 1 }]]);
 });

@@ -3,12 +3,10 @@ import { openSessions } from './accounts/sessions.js';
 import { buildApp } from './app.js';
 import { openDatabase } from './database/index.js';
 import { SetupError } from './errors.js';
-import { tidyUp } from './housekeeping.js';
+import { startHousekeeping } from './housekeeping.js';
 import { createMediaStore } from './media/store.js';
 import { resolveSettings } from './settings.js';
 import { seedStarters } from './starters/seed.js';
-
-const TIDY_EVERY_MS = 60 * 60 * 1000;
 
 async function listen(app, { host, port }) {
   try {
@@ -25,11 +23,10 @@ async function listen(app, { host, port }) {
 export async function startServer(options = {}) {
   const settings = resolveSettings(options);
   const db = await openDatabase(settings);
-  let app, timer, tidying;
+  let app, stopHousekeeping;
   async function close() {
-    clearInterval(timer);
     await app?.close();
-    await tidying;
+    await stopHousekeeping?.();
     await db.destroy();
   }
 
@@ -38,9 +35,7 @@ export async function startServer(options = {}) {
     const services = { db, sessions: await openSessions(db), media: createMediaStore(db, settings.dataDir) };
     app = await buildApp(services, settings);
     const url = await listen(app, settings);
-    const tidy = () => (tidying = tidyUp(services).catch((err) => app.log.error({ err }, 'Housekeeping failed')));
-    tidy();
-    timer = setInterval(tidy, TIDY_EVERY_MS);
+    stopHousekeeping = startHousekeeping(services, { embedded: !settings.databaseUrl, log: app.log });
     return { url, close, makeCurator: (email) => setCurator(db, email, true) };
   } catch (error) {
     await close();

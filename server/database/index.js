@@ -5,6 +5,9 @@ import { openEmbeddedPool } from './embedded.js';
 import { migrate } from './migrate.js';
 
 async function openPostgresPool(connectionString) {
+  if (!/^postgres(ql)?:\/\//.test(connectionString)) {
+    throw new SetupError('DATABASE_URL must look like postgres://user:password@host/database.');
+  }
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   // A lost connection fails its next query, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => {});

@@ -12,8 +12,8 @@ import { clientOf } from './client.js';
 // Set by scripts/test-postgres.sh. DATABASE_URL is never used here: it may name a database that matters.
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
-async function onPostgres(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function onPostgres(statement, url = POSTGRES_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
