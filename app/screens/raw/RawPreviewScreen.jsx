@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { formatValue } from '../../../core/recipe';
 import {
   Button,
@@ -50,13 +50,18 @@ export default function RawPreviewScreen({ navigation, route }) {
   const { entitled, source, busy, canRender } = useRawSetup();
   const job = useRaw((state) => state.rawPreview);
   const [picking, setPicking] = useState(false);
+  const scroller = useRef(null);
 
   function pick({ id }) {
     setPicking(false);
     navigation.setParams({ id });
   }
 
-  const render = () => startRendering('rawPreview', source, [recipe], { fullSize: true });
+  async function render() {
+    await startRendering('rawPreview', source, [recipe], { fullSize: true });
+    scroller.current?.scrollTo({ y: 0 });
+  }
+
   const footer = (
     <>
       {job && <RenderProgress job={job} />}
@@ -68,7 +73,7 @@ export default function RawPreviewScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title="RAW preview" footer={entitled && footer}>
+    <Screen title="RAW preview" scrollRef={scroller} footer={entitled && footer}>
       <Paywall feature="RAW preview">
         {job?.results[0] && <Render result={job.results[0]} />}
         <RawSource source={source} disabled={busy} />

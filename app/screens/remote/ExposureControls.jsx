@@ -27,7 +27,11 @@ export default function ExposureControls({ link: { transport, tethered, noTether
             key={control.name}
             label={control.label}
             detail={controls && values.length === 0 ? 'The camera offers no choice now. Check its dials.' : undefined}
-            trailing={<Strong figures>{value === null ? '–' : control.format(value)}</Strong>}
+            trailing={
+              <Strong figures tone={values.length > 0 ? 'accent' : undefined}>
+                {value === null ? '–' : control.format(value)}
+              </Strong>
+            }
             disabled={values.length === 0 || change.busy}
             onPress={() => setOpen(control)}
           />

@@ -16,7 +16,7 @@ function Disconnected({ camera }) {
     <Notice
       tone={failure ? 'danger' : 'info'}
       title="No camera connected"
-      text={failure ?? 'The controls wake up once one is.'}
+      text={failure ?? 'Connect one to use these controls.'}
     >
       {camera?.pairing ? (
         <Button

@@ -63,9 +63,7 @@ export default function QuickSwitch({ link: { camera, transport, usbMode }, disa
   }));
   return (
     <Section title="Recipe quick-switch">
-      {transport === 'usb' && (
-        <UsbPrompt mode="conversion" reason="The live look needs another mode than exposure does." />
-      )}
+      {transport === 'usb' && <UsbPrompt mode="conversion" reason="The live look needs the RAW conversion mode." />}
       {transport === 'bluetooth' && (
         <>
           <Caption>

@@ -13,7 +13,7 @@ export default function UsbPrompt({ mode, reason }) {
   if (camera?.mode === mode) return null;
   if (camera) {
     return (
-      <Notice tone="warning" title="Change the camera’s USB mode" text={`${reason} ${modeSteps(mode)}`}>
+      <Notice title="Change the camera’s USB mode" text={`${reason} ${modeSteps(mode)}`}>
         {camera.demo && <Button label="Change it on the demo camera" onPress={setUpDemo} />}
       </Notice>
     );

@@ -10,7 +10,7 @@ const USB_MODES = {
 };
 
 export function modeSteps(mode, { pluggedIn = true } = {}) {
-  const path = `NETWORK/USB SETTING (CONNECTION SETTING on older bodies) > CONNECTION MODE > ${USB_MODES[mode]}`;
+  const path = `NETWORK/USB SETTING > CONNECTION MODE > ${USB_MODES[mode]} on the camera`;
   return pluggedIn
     ? `Unplug the cable, choose ${path}, then plug it in again.`
     : `Choose ${path}, then plug the cable in.`;
