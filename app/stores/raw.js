@@ -6,7 +6,7 @@ import { createDemoRaw } from '../../core/camera/virtual/usb';
 import { foldText } from '../../core/recipe';
 import { newId } from '../data/ids';
 import { whileAwake } from '../device/keepAwake';
-import { clearScratch, createSink, pickFile } from '../device/usbFiles';
+import { createSink, pickFile } from '../device/scratchFiles';
 import { inTurn } from './jobs';
 import { usbLink } from './usb';
 
@@ -20,7 +20,6 @@ export const isRendering = (job) => job?.state === 'queued' || job?.state === 'r
 
 const DEMO_RAW = { ...createDemoRaw(), demo: true };
 const controllers = {};
-let isScratchClear = false;
 
 /** The demo camera needs no RAF from the user, and its stand-in never goes to a real one. */
 export const sourceFor = (source, camera) =>
@@ -31,11 +30,7 @@ const pathSafe = (text) =>
     .replace(/[^a-z0-9]+/g, '-')
     .replace(/^-|-$/g, '');
 
-function newSink(name) {
-  if (!isScratchClear) clearScratch();
-  isScratchClear = true;
-  return createSink(newId(), name);
-}
+const newSink = (name) => createSink(newId(), name);
 
 function requireLink() {
   if (!usbLink()) throw new CameraError('noCable');

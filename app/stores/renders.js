@@ -2,8 +2,9 @@
 import { MAX_PHOTOS, diff } from '../../core/recipe';
 import { storing } from '../data/records';
 import { deleteFile, fileUri } from '../device/files';
+import { keepFile } from '../device/keepFile';
 import { shrinkPicture } from '../device/pictures';
-import { exportPicture, keepFile } from '../device/usbFiles';
+import { shareFile } from '../device/sharing';
 import { createCollection } from './collection';
 import { usePhotos } from './photos';
 import { keepInMine, saveRecipe } from './recipes';
@@ -27,12 +28,12 @@ export async function deleteKeptRender(kept) {
   await deleteFile(renderPath(kept));
 }
 
-export const exportRender = async ({ file }) => exportPicture(file);
+export const exportRender = async ({ file }) => shareFile(file);
 
 export async function exportKeptRender(kept) {
   const uri = await fileUri(renderPath(kept));
   if (!uri) throw new Error('That picture’s file is gone. Render it again.');
-  await exportPicture({ uri, name: kept.fileName });
+  await shareFile({ uri, name: kept.fileName });
 }
 
 export async function attachRender({ recipe, file, demo }) {
