@@ -5,6 +5,7 @@ import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from '
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { copyRecogniser } from './copy-recogniser.js';
 
 const SOURCES = [
   'app',
@@ -21,6 +22,8 @@ const STAMP = 'dist/build-stamp.txt';
 
 const filesIn = (path) =>
   statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
+
+copyRecogniser('public/ocr');
 
 const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
 for (const file of SOURCES.filter(existsSync).flatMap(filesIn)) {

@@ -14,12 +14,12 @@ export async function pickPictures(limit) {
   return assets ?? [];
 }
 
-/** A temporary JPEG of at most 1,600 pixels, as `{ uri, width, height }`. Encoding it anew drops GPS and serial numbers. */
-export async function shrinkPicture(uri) {
+/** A temporary JPEG no longer than `longEdge`, as `{ uri, width, height }`. Encoding it anew drops GPS and serial numbers. */
+export async function shrinkPicture(uri, longEdge = LONG_EDGE) {
   try {
     let picture = await ImageManipulator.manipulate(uri).renderAsync();
-    if (Math.max(picture.width, picture.height) > LONG_EDGE) {
-      const size = picture.width > picture.height ? { width: LONG_EDGE } : { height: LONG_EDGE };
+    if (Math.max(picture.width, picture.height) > longEdge) {
+      const size = picture.width > picture.height ? { width: longEdge } : { height: longEdge };
       picture = await ImageManipulator.manipulate(picture).resize(size).renderAsync();
     }
     const saved = await picture.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });

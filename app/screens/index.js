@@ -8,3 +8,4 @@ export * from './purchases';
 export * from './raw';
 export * from './recipe';
 export * from './remote';
+export * from './scan';

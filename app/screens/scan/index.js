@@ -1,0 +1,3 @@
+export { default as ScanChoiceScreen } from './ScanChoiceScreen';
+export { default as ScanScreen } from './ScanScreen';
+export { default as ScanTextScreen } from './ScanTextScreen';

@@ -1,0 +1,51 @@
+// Each step doubles the window: 16 pixels is wider than any stroke, and 8 reaches the rest of a letter.
+const STROKE_STEPS = [1, 2, 4, 8];
+const NEIGHBOUR_STEPS = [1, 2, 4];
+
+/** The lightness of RGBA pixels. */
+export function toGrey({ data, width, height }) {
+  const grey = new Uint8Array(width * height);
+  for (let at = 0; at < grey.length; at++) {
+    grey[at] = (77 * data[4 * at] + 150 * data[4 * at + 1] + 29 * data[4 * at + 2]) >> 8;
+  }
+  return { data: grey, width, height };
+}
+
+export function invert({ data, width, height }) {
+  const inverse = new Uint8Array(data.length);
+  for (let at = 0; at < data.length; at++) inverse[at] = 255 - data[at];
+  return { data: inverse, width, height };
+}
+
+// These run some fifty times over two million pixels, and a branch on noise costs four times as much as this arithmetic.
+const larger = (a, b) => a - ((a - b) & ((a - b) >> 31));
+
+const offsetsOf = (steps, width) => steps.flatMap((step) => [step, step * width]);
+
+function spreadBack(data, offset) {
+  for (let at = 0, end = data.length - offset; at < end; at++) data[at] = larger(data[at], data[at + offset]);
+}
+
+function spreadOn(data, offset) {
+  for (let at = data.length - 1; at >= offset; at--) data[at] = larger(data[at], data[at - offset]);
+}
+
+/**
+ * How far each pixel stands above its ground (a top-hat filter), and the strongest such ink around it.
+ * Thin light strokes remain; panels, gradients and shade vanish.
+ */
+export function liftInk(grey) {
+  const { width, height } = grey;
+  const eroded = invert(grey);
+  for (const offset of offsetsOf(STROKE_STEPS, width)) spreadBack(eroded.data, offset);
+  const { data } = invert(eroded);
+  for (const offset of offsetsOf(STROKE_STEPS, width)) spreadOn(data, offset);
+  for (let at = 0; at < data.length; at++) data[at] = grey.data[at] - data[at];
+
+  const strongest = data.slice();
+  for (const offset of offsetsOf(NEIGHBOUR_STEPS, width)) {
+    spreadBack(strongest, offset);
+    spreadOn(strongest, offset);
+  }
+  return { data, strongest, width, height };
+}

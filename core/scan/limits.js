@@ -1,0 +1,29 @@
+export const MAX_MEGAPIXELS = 50;
+export const MAX_PAGES = 6;
+
+export const NOT_A_PICTURE = 'That file could not be opened as a picture. Choose a JPEG or PNG.';
+
+function refusalOf({ width, height }) {
+  if (!(width > 0 && height > 0)) return NOT_A_PICTURE;
+  const megapixels = Math.ceil((width * height) / 1e6);
+  if (megapixels <= MAX_MEGAPIXELS) return null;
+  return `That picture has ${megapixels} megapixels, and the limit is ${MAX_MEGAPIXELS}. Crop it to the recipe and try again.`;
+}
+
+/** Why these pictures will not be read, judged by their stated sizes alone; null when they will. */
+export function refusePictures(pictures) {
+  if (pictures.length > MAX_PAGES) return `One scan reads up to ${MAX_PAGES} pictures. Choose those that hold the recipe.`;
+  return pictures.map(refusalOf).find(Boolean) ?? null;
+}
+
+/**
+ * The size to decode a picture at. Photographs shrink, small pictures grow so that their letters come apart,
+ * and a long scrolling screenshot keeps enough width to stay legible.
+ */
+export function readingSize({ width, height }) {
+  const scaleFor = (megapixels) => Math.sqrt((megapixels * 1e6) / (width * height));
+  const shortSide = Math.min(width, height);
+  const usual = Math.min(scaleFor(2.3), 2, Math.max(1, 1000 / shortSide));
+  const scale = Math.min(scaleFor(10), Math.max(usual, Math.min(1, 800 / shortSide)));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}

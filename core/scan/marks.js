@@ -1,0 +1,61 @@
+const FAINTEST_INK = 26;
+const SHARE_OF_STRONGEST = 0.5;
+const TALLEST_LETTER = 150;
+
+function findRuns({ data, strongest, width, height }) {
+  const isInk = (at) => data[at] >= FAINTEST_INK && data[at] >= SHARE_OF_STRONGEST * strongest[at];
+  const runs = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (!isInk(y * width + x)) continue;
+      const run = { y, from: x, to: x, peak: 0, parent: runs.length };
+      for (; x < width && isInk(y * width + x); x++) run.peak = Math.max(run.peak, data[y * width + x]);
+      run.to = x;
+      runs.push(run);
+    }
+  }
+  return runs;
+}
+
+function groupRuns(runs) {
+  function rootOf(start) {
+    let at = start;
+    while (runs[at].parent !== at) at = runs[at].parent = runs[runs[at].parent].parent;
+    return at;
+  }
+  let first = 0;
+  runs.forEach(({ y, from, to }, index) => {
+    while (runs[first].y < y - 1 || (runs[first].y === y - 1 && runs[first].to < from)) first++;
+    for (let above = first; runs[above].y === y - 1 && runs[above].from <= to; above++) {
+      runs[rootOf(index)].parent = rootOf(above);
+    }
+  });
+  const groups = new Map();
+  runs.forEach((run, index) => {
+    const root = rootOf(index);
+    if (groups.has(root)) groups.get(root).push(run);
+    else groups.set(root, [run]);
+  });
+  return [...groups.values()];
+}
+
+/** Each connected patch of ink that is small enough for a letter, as its runs `{ y, from, to, peak }` from top to bottom. */
+export const findPatches = (ink) =>
+  groupRuns(findRuns(ink)).filter(
+    (runs) => runs.at(-1).y - runs[0].y < TALLEST_LETTER && (runs.length > 1 || runs[0].to - runs[0].from > 2),
+  );
+
+/** A patch with its box, as seen once the picture is turned level. */
+export function measureMark(runs, tilt) {
+  const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+  let [left, top, right, bottom, area, peak] = [Infinity, Infinity, -Infinity, -Infinity, 0, 0];
+  for (const { y, from, to, peak: runPeak } of runs) {
+    left = Math.min(left, from * cos + y * sin);
+    right = Math.max(right, to * cos + y * sin);
+    top = Math.min(top, y * cos - Math.max(from * sin, to * sin));
+    bottom = Math.max(bottom, y * cos - Math.min(from * sin, to * sin) + 1);
+    area += to - from;
+    peak = Math.max(peak, runPeak);
+  }
+  return { runs, left, top, right, bottom, width: right - left, height: bottom - top, area, peak };
+}

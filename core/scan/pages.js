@@ -1,0 +1,18 @@
+import { parseRecipeTexts } from '../recipe/index.js';
+import { cornersOf, frameAround, turn } from './geometry.js';
+
+function onPicture(evidence, pages) {
+  if (!evidence.frame) return evidence;
+  const { page = 0 } = evidence.frame;
+  const frame = frameAround(cornersOf(evidence.frame).map((corner) => turn(corner, pages[page].tilt)));
+  return { ...evidence, frame: { ...frame, page } };
+}
+
+/** The recipes on recognised pages (`{ lines, tilt }`) that continue one another. Evidence frames point into the pictures. */
+export function recipesOnPages(pages) {
+  const lines = pages.flatMap((recognised, page) => recognised.lines.map((line) => ({ ...line, page })));
+  return parseRecipeTexts(lines).map((result) => ({
+    ...result,
+    evidence: Object.fromEntries(Object.entries(result.evidence).map(([id, found]) => [id, onPicture(found, pages)])),
+  }));
+}
