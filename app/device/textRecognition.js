@@ -17,12 +17,15 @@ export const loadRecogniser = async () => {};
 const MOST_PIXELS = 6e6;
 
 /**
- * Reads a picture on this device, as `{ picture, lines, tilt, qrTexts }`.
- * Frames count the pixels of the `picture` returned, once it is turned level by `tilt`.
+ * Reads a picture on this device, as `{ picture, lines, slant, qrTexts }`.
+ * Frames count the pixels of the `picture` returned, levelled by `slant`.
  */
 export async function recognisePicture({ uri, width, height }, { script }) {
   // An upright copy, since ML Kit's frames ignore Exif rotation on iOS.
-  const picture = await shrinkPicture(uri, Math.round(Math.max(width, height) * Math.sqrt(MOST_PIXELS / (width * height))));
+  const picture = await shrinkPicture(
+    uri,
+    Math.round(Math.max(width, height) * Math.sqrt(MOST_PIXELS / (width * height))),
+  );
   const [text, codes] = await Promise.allSettled([
     TextRecognition.recognize(picture.uri, script),
     scanFromURLAsync(picture.uri, ['qr']),
@@ -31,5 +34,5 @@ export async function recognisePicture({ uri, width, height }, { script }) {
     throw new Error('Text recognition failed on this phone. Try again, or paste the text.', { cause: text.reason });
   }
   // Android phones without Google's services cannot read QR codes, and the words are enough.
-  return { picture, ...linesFromMlKit(text.value), qrTexts: codes.value?.map(({ data }) => data) ?? [] };
+  return { picture, ...linesFromMlKit(text.value, picture), qrTexts: codes.value?.map(({ data }) => data) ?? [] };
 }

@@ -11,7 +11,9 @@ let starting = null;
 let reportProgress = null;
 
 const addScript = (src) =>
-  new Promise((onload, onerror) => document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror })));
+  new Promise((onload, onerror) =>
+    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror })),
+  );
 
 async function startWorker() {
   await addScript(`${FOLDER}/tesseract.min.js`);
@@ -35,7 +37,9 @@ async function startWorker() {
 export function loadRecogniser() {
   starting ??= startWorker().catch((cause) => {
     starting = null;
-    throw new Error('The text reader could not be loaded. Check the connection and try again, or paste the text.', { cause });
+    throw new Error('The text reader could not be loaded. Check the connection and try again, or paste the text.', {
+      cause,
+    });
   });
   return starting;
 }

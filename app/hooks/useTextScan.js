@@ -7,7 +7,8 @@ export const TEXT_LIMIT = `${MAX_TEXT_LENGTH.toLocaleString('en')} characters`;
 export default function useTextScan() {
   const open = useOpenFindings();
   return (text) => {
-    if (text.length > MAX_TEXT_LENGTH) return `That text is over the limit of ${TEXT_LIMIT}. Paste only the part with the recipe.`;
+    if (text.length > MAX_TEXT_LENGTH)
+      return `That text is over the limit of ${TEXT_LIMIT}. Paste only the part with the recipe.`;
     const results = parseRecipeTexts(text);
     if (results.length === 0) {
       return 'No recipe in this text. Include the settings with their names, such as “Classic Chrome, Highlight -1, Shadow +2”.';

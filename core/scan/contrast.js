@@ -1,7 +1,6 @@
-import { median, turn } from './geometry.js';
+import { median } from './geometry.js';
 
-function shadeAt(shades, point, tilt) {
-  const { x, y } = turn(point, tilt);
+function shadeAt(shades, { x, y }) {
   const isInside = x >= 0 && y >= 0 && x < shades.width && y < shades.height;
   // Beyond the edge there could be anything, so it counts as ink.
   return isInside ? shades.data[Math.floor(y) * shades.width + Math.floor(x)] : 255;
@@ -14,22 +13,22 @@ const shadeOfLetters = (letters, { data, width }) =>
  * How much lighter the letters are than the ground above and below them. The gaps between dark letters
  * look like light letters, but have the ground's own shade.
  */
-export function contrastOf({ left, right, top, bottom, size, letters }, shades, tilt) {
+export function contrastOf({ left, right, top, bottom, size, letters }, shades, onPicture) {
   const ground = [];
   for (let step = 0; step <= 12; step++) {
     const x = left + ((right - left) * step) / 12;
-    for (const y of [top - 1 - 0.15 * size, bottom + 1 + 0.15 * size]) ground.push(shadeAt(shades, { x, y }, tilt));
+    for (const y of [top - 1 - 0.15 * size, bottom + 1 + 0.15 * size]) ground.push(shadeAt(shades, onPicture(x, y)));
   }
   return shadeOfLetters(letters, shades) - median(ground);
 }
 
 /** Whether the place of a sign before a figure holds faint ink, glare or the picture's edge. */
-export function mayHideSign(figure, phrase, tilt) {
+export function mayHideSign(figure, phrase, onPicture) {
   const { shades, letters, baseline, size } = phrase;
-  const clear = shadeOfLetters(letters, shades) - 0.7 * contrastOf(phrase, shades, tilt);
+  const clear = shadeOfLetters(letters, shades) - 0.7 * contrastOf(phrase, shades, onPicture);
   for (let x = figure.left - 0.36 * size; x < figure.left - 0.14 * size; x++) {
     for (let y = baseline - 0.52 * size; y < baseline - 0.28 * size; y++) {
-      if (shadeAt(shades, { x, y }, tilt) > clear) return true;
+      if (shadeAt(shades, onPicture(x, y)) > clear) return true;
     }
   }
   return false;

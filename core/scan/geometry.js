@@ -5,12 +5,6 @@ export const middleY = ({ top, bottom }) => (top + bottom) / 2;
 export const quantile = (numbers, share) => [...numbers].sort((a, b) => a - b)[Math.floor(share * numbers.length)];
 export const median = (numbers) => quantile(numbers, 0.5);
 
-/** A point turned clockwise about the picture's top left corner. */
-export const turn = ({ x, y }, angle) => ({
-  x: x * Math.cos(angle) - y * Math.sin(angle),
-  y: x * Math.sin(angle) + y * Math.cos(angle),
-});
-
 export function frameAround(points) {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   const [left, top] = [Math.round(Math.min(...xs)), Math.round(Math.min(...ys))];

@@ -5,7 +5,8 @@ const steps = (from, to, count) => Array.from({ length: count }, (_, at) => from
 
 /** Tests a glyph at points given as shares of its width and height. */
 const probeOf = (sheet, { left, right, top, bottom }) => {
-  return (x, y) => sheet.data[Math.floor(top + y * (bottom - top)) * sheet.width + Math.floor(left + x * (right - left))] < 150;
+  return (x, y) =>
+    sheet.data[Math.floor(top + y * (bottom - top)) * sheet.width + Math.floor(left + x * (right - left))] < 150;
 };
 
 function isCross(hasInk) {
@@ -19,7 +20,8 @@ function isCross(hasInk) {
 }
 
 // Unbroken sides tell a zero, even a slashed or dotted one, from 6, 8 and 9.
-const isOval = (hasInk) => steps(0.3, 0.7, 11).every((y) => [0.06, 0.13].some((x) => hasInk(x, y)) && [0.87, 0.94].some((x) => hasInk(x, y)));
+const isOval = (hasInk) =>
+  steps(0.3, 0.7, 11).every((y) => [0.06, 0.13].some((x) => hasInk(x, y)) && [0.87, 0.94].some((x) => hasInk(x, y)));
 
 function shapeOf(box, sheet, baseline) {
   const width = (box.right - box.left) / CAPITAL;
@@ -40,7 +42,8 @@ export function glyphsOf(place, sheet) {
   for (const mark of place.phrase.marks) {
     const last = stacks.at(-1);
     const narrower = last && Math.min(last.right - last.left, mark.width);
-    if (last && Math.min(last.right, mark.right) - mark.left > 0.6 * narrower) stacks[stacks.length - 1] = boxAround([last, mark]);
+    if (last && Math.min(last.right, mark.right) - mark.left > 0.6 * narrower)
+      stacks[stacks.length - 1] = boxAround([last, mark]);
     else stacks.push(mark);
   }
   return stacks.map((source) => {

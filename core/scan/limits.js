@@ -12,7 +12,8 @@ function refusalOf({ width, height }) {
 
 /** Why these pictures will not be read, judged by their stated sizes alone; null when they will. */
 export function refusePictures(pictures) {
-  if (pictures.length > MAX_PAGES) return `One scan reads up to ${MAX_PAGES} pictures. Choose those that hold the recipe.`;
+  if (pictures.length > MAX_PAGES)
+    return `One scan reads up to ${MAX_PAGES} pictures. Choose those that hold the recipe.`;
   return pictures.map(refusalOf).find(Boolean) ?? null;
 }
 

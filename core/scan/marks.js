@@ -45,15 +45,15 @@ export const findPatches = (ink) =>
     (runs) => runs.at(-1).y - runs[0].y < TALLEST_LETTER && (runs.length > 1 || runs[0].to - runs[0].from > 2),
   );
 
-/** A patch with its box, as seen once the picture is turned level. */
-export function measureMark(runs, tilt) {
-  const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+/** A patch with its box, once `level` has moved its points. */
+export function measureMark(runs, level) {
   let [left, top, right, bottom, area, peak] = [Infinity, Infinity, -Infinity, -Infinity, 0, 0];
   for (const { y, from, to, peak: runPeak } of runs) {
-    left = Math.min(left, from * cos + y * sin);
-    right = Math.max(right, to * cos + y * sin);
-    top = Math.min(top, y * cos - Math.max(from * sin, to * sin));
-    bottom = Math.max(bottom, y * cos - Math.min(from * sin, to * sin) + 1);
+    const [start, end] = [level(from, y), level(to, y)];
+    left = Math.min(left, start.x);
+    right = Math.max(right, end.x);
+    top = Math.min(top, start.y, end.y);
+    bottom = Math.max(bottom, start.y + 1, end.y + 1);
     area += to - from;
     peak = Math.max(peak, runPeak);
   }

@@ -1,14 +1,15 @@
 import { parseRecipeTexts } from '../recipe/index.js';
-import { cornersOf, frameAround, turn } from './geometry.js';
+import { cornersOf, frameAround } from './geometry.js';
+import { slanting } from './slant.js';
 
 function onPicture(evidence, pages) {
   if (!evidence.frame) return evidence;
   const { page = 0 } = evidence.frame;
-  const frame = frameAround(cornersOf(evidence.frame).map((corner) => turn(corner, pages[page].tilt)));
+  const frame = frameAround(cornersOf(evidence.frame).map(({ x, y }) => slanting(pages[page].slant)(x, y)));
   return { ...evidence, frame: { ...frame, page } };
 }
 
-/** The recipes on recognised pages (`{ lines, tilt }`) that continue one another. Evidence frames point into the pictures. */
+/** The recipes on recognised pages (`{ lines, slant }`) that continue one another. Evidence frames point into the pictures. */
 export function recipesOnPages(pages) {
   const lines = pages.flatMap((recognised, page) => recognised.lines.map((line) => ({ ...line, page })));
   return parseRecipeTexts(lines).map((result) => ({

@@ -74,7 +74,9 @@ function continues(phrase, last) {
 // An icon before a label would be read as a letter or a digit. It is square, and overshoots the line both ways.
 function withoutIcon(phrase) {
   const { letters, size } = phrase;
-  const end = letters.findIndex((letter, at) => at > 0 && letter.left - boxAround(letters.slice(0, at)).right > 0.45 * size);
+  const end = letters.findIndex(
+    (letter, at) => at > 0 && letter.left - boxAround(letters.slice(0, at)).right > 0.45 * size,
+  );
   if (end < 0 || letters.length - end < 3) return phrase;
   const [icon, rest] = [boxAround(letters.slice(0, end)), describe(letters.slice(end))];
   const isIcon =
@@ -89,8 +91,13 @@ function withoutIcon(phrase) {
 // Rows of dots that lead the eye to a value come out as random letters.
 function withoutLeaders(marks, size) {
   const isDot = (mark) => mark?.height < 0.3 * size && mark.width < 1.3 * mark.height + 1;
-  const isRepeated = (mark, other) => isDot(other) && Math.abs(mark.bottom - other.bottom) < 0.15 * size && Math.abs(mark.left - other.left) > 0.15 * size;
-  return marks.filter((mark, at) => !(isDot(mark) && (isRepeated(mark, marks[at - 1]) || isRepeated(mark, marks[at + 1]))));
+  const isRepeated = (mark, other) =>
+    isDot(other) &&
+    Math.abs(mark.bottom - other.bottom) < 0.15 * size &&
+    Math.abs(mark.left - other.left) > 0.15 * size;
+  return marks.filter(
+    (mark, at) => !(isDot(mark) && (isRepeated(mark, marks[at - 1]) || isRepeated(mark, marks[at + 1]))),
+  );
 }
 
 // Signs, points, colons and accents: too small or too faint to chain as letters.
@@ -107,7 +114,10 @@ function withSmallMarks(phrase, between, taken) {
       (middleY(mark) > baseline - size || (middleX(mark) > left && middleX(mark) < right)),
   );
   for (const mark of small) taken.add(mark);
-  const marks = withoutLeaders([...letters, ...small].sort((a, b) => a.left - b.left), size);
+  const marks = withoutLeaders(
+    [...letters, ...small].sort((a, b) => a.left - b.left),
+    size,
+  );
   return { ...phrase, ...boxAround(marks), marks };
 }
 

@@ -1,15 +1,25 @@
-import { median, middleX } from './geometry.js';
+import { middleX, quantile } from './geometry.js';
 import { CAPITAL } from './sheet.js';
 
 const SURE_OF_DIGIT = 90;
 const SURE_OF_WORDS = 55;
 
-const ZERO_LIKE = /[OoQ©®@Øe689]/;
+const ZERO_LIKE = /[0OoQ©®@Øe]/;
 const ONE_LIKE = /[Il|\]!]/;
+const isLetter = (character) => /\p{L}/u.test(character?.text ?? '');
 const isSign = (glyph) => glyph?.shape === '+' || glyph?.shape === '-';
 const isFigure = (glyph) => glyph?.shape === 'tall' || glyph?.shape === 'oval';
 const textOf = (characters) => characters.map(({ text }) => text).join('');
 const seen = (text, glyph) => ({ text, glyph, confidence: 100 });
+
+// Torn between two readings of one figure, the engine may give both: "DR10O0".
+function withoutStutter(symbols, glyphs) {
+  const figures = glyphs.slice(-3);
+  const isStutter = symbols.length === glyphs.length + 1 && /\d\d/.test(textOf(symbols)) && glyphs.length >= 3 && figures.every(isFigure) && glyphs.every(({ left, right }) => right - left < 1.05 * CAPITAL);
+  if (!isStutter) return symbols;
+  const weakest = symbols.slice(-4).reduce((a, b) => (b.confidence < a.confidence ? b : a));
+  return pair(symbols.filter((symbol) => symbol !== weakest), glyphs);
+}
 
 /** Gives each character its glyph, where the counts allow. The engine drops a sign, or reads one "+" as "+4". */
 function pair(symbols, glyphs) {
@@ -17,24 +27,33 @@ function pair(symbols, glyphs) {
   const at = glyphs.findLastIndex((glyph, index) => isSign(glyph) && isFigure(glyphs[index + 1]));
   const after = glyphs.length - at - 1;
   const readForSign = symbols.length - after - at;
-  if (at < 0 || (readForSign !== 0 && readForSign !== 2)) return symbols;
+  if (at < 0) return withoutStutter(symbols, glyphs);
+  if ((readForSign !== 0 && readForSign !== 2)) return symbols;
   // Where figures touch, fewer glyphs than characters follow the sign, and none may be thrown away.
   if (glyphs.slice(at + 1).some(({ shape }) => shape === 'wide')) return symbols;
   return pair([...symbols.slice(0, at), seen(glyphs[at].shape), ...symbols.slice(-after)], glyphs);
 }
 
 function correct(character, at, word) {
-  const { text, glyph } = character;
+  const { text, glyph, confidence } = character;
   if (!glyph) return character;
   const [before, next] = [word[at - 1], word[at + 1]];
-  const isInsideWord = /^\p{L}{3}$/u.test(`${before?.text ?? ''}${text}${next?.text ?? ''}`);
-  if (isSign(glyph) && !isInsideWord && (isFigure(next?.glyph) || word.length === 1)) return seen(glyph.shape, glyph);
+  const lettersBeside = [before, next].filter((other) => isLetter(other) && !isSign(other.glyph)).length;
+  if (isSign(glyph) && lettersBeside < 2 && (isFigure(next?.glyph) || word.length === 1))
+    return seen(glyph.shape, glyph);
   if (glyph.shape === '.' && text === '-') return seen('.', glyph);
-  const standsAlone = !/\p{L}|\d/u.test(isSign(before?.glyph) ? '' : (before?.text ?? '')) && !/\p{L}|\d/u.test(next?.text ?? '');
-  if (standsAlone && glyph.shape === 'oval' && (text === '0' || ZERO_LIKE.test(text))) return seen('0', glyph);
-  if (standsAlone && isSign(before?.glyph) && ONE_LIKE.test(text) && glyph.shape === 'tall') return seen('1', glyph);
+  const isInNumber = lettersBeside === 0 || /\d/.test(before?.text);
+  if (glyph.shape === 'oval' && isInNumber) {
+    if (ZERO_LIKE.test(text)) return seen('0', glyph);
+    // Either a slashed zero or a blurred digit, and only the reader can tell.
+    if (/[689]/.test(text)) return { text: confidence < SURE_OF_DIGIT ? '0' : text, glyph, confidence: 0 };
+  }
+  if (glyph.shape === 'tall' && isSign(before?.glyph) && lettersBeside === 0 && ONE_LIKE.test(text))
+    return seen('1', glyph);
   return character;
 }
+
+const isNotEcho = ({ text }, at, word) => text !== '+' || word[at - 1]?.text !== '+';
 
 // Typewriter faces give an "i" as much room as an "m", so narrow glyphs count as wider.
 const slackOf = ({ left, right }) => Math.max(0, 0.5 * CAPITAL - (right - left)) / 2;
@@ -46,7 +65,8 @@ function splitAtGaps(word, usualGap) {
   word.forEach((character, at) => {
     const before = word[at - 1];
     const gap = character.glyph && before ? gapBetween(before.glyph, character.glyph) : 0;
-    if (gap > Math.max(0.27 * CAPITAL, 2.4 * usualGap) && /^\p{L}{2}$/u.test(before.text + character.text)) words.push([]);
+    if (gap > Math.max(0.27 * CAPITAL, 2.4 * usualGap) && /^\p{L}{2}$/u.test(before.text + character.text))
+      words.push([]);
     words.at(-1).push(character);
   });
   return words;
@@ -55,13 +75,13 @@ function splitAtGaps(word, usualGap) {
 function wordsWithGlyphs(recognised, glyphs) {
   const within = (word) => (glyph) => middleX(glyph) > word.left - 2 && middleX(glyph) < word.right + 2;
   const skippedSigns = glyphs.filter((glyph) => isSign(glyph) && !recognised.some((word) => within(word)(glyph)));
-  const usualGap = median(glyphs.slice(1).map((glyph, at) => glyph.left - glyphs[at].right));
+  const usualGap = quantile(glyphs.slice(1).map((glyph, at) => glyph.left - glyphs[at].right), 0.3);
   return recognised.flatMap((word) => {
     const own = glyphs.filter(within(word));
     const previous = glyphs[glyphs.indexOf(own[0]) - 1];
     if (skippedSigns.includes(previous) && own[0].left - previous.right < 0.45 * CAPITAL) own.unshift(previous);
     const characters = pair(word.symbols, own);
-    return splitAtGaps(characters.map(correct), usualGap);
+    return splitAtGaps(characters, usualGap).map((part) => part.map(correct).filter(isNotEcho));
   });
 }
 
@@ -76,7 +96,9 @@ function rulesOutSigns(word, hasRoomForSign) {
 }
 
 const isDoubtful = (word) =>
-  word.some(({ text, confidence, glyph }) => /\d/.test(text) && (confidence < SURE_OF_DIGIT || glyph?.shape === 'small'));
+  word.some(
+    ({ text, confidence, glyph }) => /\d/.test(text) && (confidence < SURE_OF_DIGIT || glyph?.shape === 'small'),
+  );
 
 /**
  * Holds the engine's words for one phrase against the shapes of its glyphs.
@@ -87,7 +109,19 @@ export function proofread(recognised, glyphs, mayHideSign) {
   const text = words.map(textOf).join(' ');
   const doubtful = words.some(isDoubtful);
   const isNumber = /^[-+]?\d[\d.,]*$/.test(text) && words[0].every(({ glyph }) => glyph);
-  const isLegible = recognised.some(({ confidence }) => confidence >= SURE_OF_WORDS) || /\p{L}{3}|[-+]\d/u.test(text);
+  const isLegible =
+    recognised.some(({ confidence }) => confidence >= SURE_OF_WORDS) || /[\p{L}\d]{3}|[-+]\d/u.test(text);
   if (!/[\p{L}\d]/u.test(text) || !(isNumber || isLegible)) return null;
-  return { text, doubtful, signsChecked: words.every((word) => rulesOutSigns(word, mayHideSign)), dbg: words.map(w=>w.map(c=>c.text+(/\d/.test(c.text)?`(${Math.round(c.confidence)})`:'')).join('')).join(' ')+' <'+glyphs.map(g=>g.shape[0]).join('')+'>' };
+  return {
+    text,
+    doubtful,
+    signsChecked: words.every((word) => rulesOutSigns(word, mayHideSign)),
+    dbg:
+      words
+        .map((w) => w.map((c) => c.text + (/\d/.test(c.text) ? `(${Math.round(c.confidence)})` : '')).join(''))
+        .join(' ') +
+      ' <' +
+      glyphs.map((g) => g.shape[0]).join('') +
+      '>',
+  };
 }

@@ -10,7 +10,9 @@ const LINE_WIDTH = 1100;
 // The phrase's own ink with its soft edges, and nothing of its neighbours, at an even strength.
 function cutOut({ marks, ink, peak }) {
   const box = boxAround(
-    marks.flatMap(({ runs }) => runs.map(({ y, from, to }) => ({ left: from - 3, right: to + 3, top: y - 3, bottom: y + 4 }))),
+    marks.flatMap(({ runs }) =>
+      runs.map(({ y, from, to }) => ({ left: from - 3, right: to + 3, top: y - 3, bottom: y + 4 })),
+    ),
   );
   const [width, height] = [box.right - box.left, box.bottom - box.top];
   const data = new Uint8ClampedArray(width * height);
@@ -27,8 +29,8 @@ function cutOut({ marks, ink, peak }) {
   return { data, width, height, left: box.left, top: box.top };
 }
 
-function sample({ data, width, height, left, top }, pictureX, pictureY) {
-  const [x, y] = [pictureX - left - 0.5, pictureY - top - 0.5];
+function sample({ data, width, height, left, top }, point) {
+  const [x, y] = [point.x - left - 0.5, point.y - top - 0.5];
   if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return 0;
   const at = Math.floor(y) * width + Math.floor(x);
   const upper = data[at] + (data[at + 1] - data[at]) * (x % 1);
@@ -36,14 +38,13 @@ function sample({ data, width, height, left, top }, pictureX, pictureY) {
   return upper + (lower - upper) * (y % 1);
 }
 
-function draw(sheet, { phrase, scale, left, right, top }, tilt) {
-  const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+function draw(sheet, { phrase, scale, left, right, top }, onPicture) {
   const cutting = cutOut(phrase);
   for (let row = 0; row < LINE; row++) {
     const y = phrase.baseline + (row + 0.5 - BASELINE) / scale;
     for (let column = left - 2; column < right + 2; column++) {
       const x = phrase.left + (column + 0.5 - left) / scale;
-      sheet.data[(top + row) * sheet.width + column] = 255 - sample(cutting, x * cos - y * sin, x * sin + y * cos);
+      sheet.data[(top + row) * sheet.width + column] = 255 - sample(cutting, onPicture(x, y));
     }
   }
 }
@@ -52,7 +53,7 @@ function draw(sheet, { phrase, scale, left, right, top }, tilt) {
  * Sets the phrases anew as running text: black on white, level and of one size. Tesseract reads such a page well,
  * while in a table it skips a lone "0" or "-1". `places` says where each phrase went.
  */
-export function typeset(phrases, tilt) {
+export function typeset(phrases, onPicture) {
   let [left, top] = [GAP, 0];
   const places = phrases.map((phrase) => {
     const scale = CAPITAL / phrase.size;
@@ -65,7 +66,7 @@ export function typeset(phrases, tilt) {
   });
   const { right, bottom } = boxAround(places);
   const sheet = { data: new Uint8Array((right + GAP) * bottom).fill(255), width: right + GAP, height: bottom };
-  for (const place of places) draw(sheet, place, tilt);
+  for (const place of places) draw(sheet, place, onPicture);
   return { sheet, places };
 }
 

@@ -4,6 +4,7 @@ import { frameAround, middleX, middleY } from './geometry.js';
 import { glyphsOf } from './glyphs.js';
 import { proofread } from './proofread.js';
 import { toPgm, typeset } from './sheet.js';
+import { slanting } from './slant.js';
 
 /** One block of dark text at a known resolution, which is what `typeset` makes. */
 export const TESSERACT_PARAMETERS = { tessedit_pageseg_mode: '6', tessedit_do_invert: '0', user_defined_dpi: '300' };
@@ -13,20 +14,31 @@ const wordsOf = ({ blocks }) =>
     .flatMap(({ paragraphs }) => paragraphs)
     .flatMap(({ lines }) => lines)
     .flatMap(({ words }) => words)
-    .map(({ text, confidence, symbols, bbox }) => ({ text, confidence, symbols, left: bbox.x0, right: bbox.x1, top: bbox.y0, bottom: bbox.y1 }));
+    .map(({ text, confidence, symbols, bbox }) => ({
+      text,
+      confidence,
+      symbols,
+      left: bbox.x0,
+      right: bbox.x1,
+      top: bbox.y0,
+      bottom: bbox.y1,
+    }));
 
 const distance = (word, { left, right, top, bottom }) =>
   middleY(word) < top || middleY(word) >= bottom ? Infinity : Math.max(0, left - middleX(word), middleX(word) - right);
 
 // From the baseline, so that "Grain" and "Strong" on one row get the same frame.
 const frameOf = ({ left, right, baseline, size }) =>
-  frameAround([{ x: left, y: baseline - 1.1 * size }, { x: right, y: baseline + 0.25 * size }]);
+  frameAround([
+    { x: left, y: baseline - 1.1 * size },
+    { x: right, y: baseline + 0.25 * size },
+  ]);
 
-/** Reads RGBA pixels with a tesseract.js worker. Resolves to `{ lines, tilt }`, one line for each phrase. */
+/** Reads RGBA pixels with a tesseract.js worker. Resolves to `{ lines, slant }`, one line for each phrase. */
 export async function readWithTesseract(pixels, worker) {
-  const { phrases, tilt } = findText(pixels);
-  if (phrases.length === 0) return { lines: [], tilt };
-  const { sheet, places } = typeset(phrases, tilt);
+  const { phrases, slant } = findText(pixels);
+  if (phrases.length === 0) return { lines: [], slant };
+  const { sheet, places } = typeset(phrases, slanting(slant));
   globalThis.SHEET = sheet;
   const { data } = await worker.recognize(toPgm(sheet), {}, { text: false, blocks: true });
   const wordsAt = new Map(places.map((place) => [place, []]));
@@ -35,8 +47,10 @@ export async function readWithTesseract(pixels, worker) {
   }
   const lines = places.flatMap((place) => {
     const { phrase } = place;
-    const line = proofread(wordsAt.get(place), glyphsOf(place, sheet), ({ source }) => mayHideSign(source, phrase, tilt));
+    const line = proofread(wordsAt.get(place), glyphsOf(place, sheet), ({ source }) =>
+      mayHideSign(source, phrase, slanting(slant)),
+    );
     return line ? { ...line, frame: frameOf(phrase) } : [];
   });
-  return { lines, tilt };
+  return { lines, slant };
 }

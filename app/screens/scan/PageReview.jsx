@@ -9,13 +9,26 @@ export default function PageReview({ pictures, shown, disabled, onShow }) {
     <>
       {picture && (
         <Stage>
-          <Image source={{ uri: picture.uri }} accessibilityLabel="The picture to read" contentFit="contain" style={FILL} />
+          <Image
+            source={{ uri: picture.uri }}
+            accessibilityLabel="The picture to read"
+            contentFit="contain"
+            style={FILL}
+          />
         </Stage>
       )}
       {pictures.length > (picture ? 1 : 0) && (
         <Wrap role="radiogroup" aria-label="Pictures" justifyContent="center" gap={4}>
           {pictures.map(({ uri }, index) => (
-            <Thumb key={index} role="radio" aria-label={`Picture ${index + 1}`} aria-checked={index === shown} chosen={index === shown} disabled={disabled} onPress={() => onShow(index)}>
+            <Thumb
+              key={index}
+              role="radio"
+              aria-label={`Picture ${index + 1}`}
+              aria-checked={index === shown}
+              chosen={index === shown}
+              disabled={disabled}
+              onPress={() => onShow(index)}
+            >
               <Image source={{ uri }} accessibilityLabel="" style={FILL} />
             </Thumb>
           ))}

@@ -20,7 +20,11 @@ export default function ReviewActions({ scan: { pictures, progress, read, cancel
           <Button icon="add-outline" label="Add page" disabled={pictures.length >= MAX_PAGES} onPress={onAdd} />
         </Grow>
       </Row>
-      <Button kind="primary" label={pictures.length > 1 ? `Read ${pictures.length} pictures` : 'Read recipe'} onPress={() => read()} />
+      <Button
+        kind="primary"
+        label={pictures.length > 1 ? `Read ${pictures.length} pictures` : 'Read recipe'}
+        onPress={() => read()}
+      />
     </>
   );
 }

@@ -34,8 +34,20 @@ export const Bracket = styled(View, {
     corner: {
       topLeft: { top: 0, left: 0, borderTopWidth: STROKE, borderLeftWidth: STROKE, borderTopLeftRadius: 10 },
       topRight: { top: 0, right: 0, borderTopWidth: STROKE, borderRightWidth: STROKE, borderTopRightRadius: 10 },
-      bottomLeft: { bottom: 0, left: 0, borderBottomWidth: STROKE, borderLeftWidth: STROKE, borderBottomLeftRadius: 10 },
-      bottomRight: { bottom: 0, right: 0, borderBottomWidth: STROKE, borderRightWidth: STROKE, borderBottomRightRadius: 10 },
+      bottomLeft: {
+        bottom: 0,
+        left: 0,
+        borderBottomWidth: STROKE,
+        borderLeftWidth: STROKE,
+        borderBottomLeftRadius: 10,
+      },
+      bottomRight: {
+        bottom: 0,
+        right: 0,
+        borderBottomWidth: STROKE,
+        borderRightWidth: STROKE,
+        borderBottomRightRadius: 10,
+      },
     },
   },
 });

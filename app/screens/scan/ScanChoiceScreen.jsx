@@ -25,7 +25,11 @@ export default function ScanChoiceScreen({ navigation, route }) {
   if (!findings) {
     return (
       <Screen title="Choose a recipe">
-        <EmptyState icon="scan-outline" title="This scan has ended" text="Scanned pages are not kept. Scan them again to choose a recipe.">
+        <EmptyState
+          icon="scan-outline"
+          title="This scan has ended"
+          text="Scanned pages are not kept. Scan them again to choose a recipe."
+        >
           <Button kind="primary" label="Scan again" onPress={() => navigation.popTo('Scan')} />
         </EmptyState>
       </Screen>

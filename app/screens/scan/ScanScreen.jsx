@@ -57,14 +57,24 @@ export default function ScanScreen({ navigation }) {
   const hint = pictures.length > 0 ? 'Frame the rest of the recipe' : 'Fit the settings inside the frame';
 
   return (
-    <Screen title="Scan a recipe" actions={torch} footer={reviewing && <ReviewActions scan={scan} onRetake={retake} onAdd={() => setShown(null)} />}>
+    <Screen
+      title="Scan a recipe"
+      actions={torch}
+      footer={reviewing && <ReviewActions scan={scan} onRetake={retake} onAdd={() => setShown(null)} />}
+    >
       <Column flex={1}>
         {problem && <Notice {...problem} />}
         {!reviewing && <Viewfinder scanner={scanner} hint={hint} />}
         <PageReview pictures={pictures} shown={page} disabled={Boolean(progress)} onShow={setShown} />
         {SCRIPTS.length > 1 && (
           <Column alignItems="center">
-            <ChoicePills label="Script" options={SCRIPTS} value={script} disabled={Boolean(progress)} onChange={(value) => attempt(() => setPreference('scanScript', value))} />
+            <ChoicePills
+              label="Script"
+              options={SCRIPTS}
+              value={script}
+              disabled={Boolean(progress)}
+              onChange={(value) => attempt(() => setPreference('scanScript', value))}
+            />
           </Column>
         )}
         {!reviewing && (

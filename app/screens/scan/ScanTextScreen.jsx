@@ -35,7 +35,8 @@ export default function ScanTextScreen() {
   return (
     <Screen title="Paste text" footer={<Button kind="primary" label="Read recipe" disabled={isEmpty} onPress={read} />}>
       <Body tone="quiet">
-        A caption, a message or a whole web page. The settings are picked out on this device, and you check them before saving.
+        A caption, a message or a whole web page. The settings are picked out on this device, and you check them before
+        saving.
       </Body>
       <TextField
         label="Recipe text"

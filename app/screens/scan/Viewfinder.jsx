@@ -8,7 +8,12 @@ const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
 
 export default function Viewfinder({ scanner, hint }) {
   const { state, live, view } = scanner;
-  if (state !== 'on') return <Stage><ScannerOff scanner={scanner} /></Stage>;
+  if (state !== 'on')
+    return (
+      <Stage>
+        <ScannerOff scanner={scanner} />
+      </Stage>
+    );
   return (
     <Stage>
       {live && <ScannerView style={FILL} facing="back" {...view} />}

@@ -24,7 +24,8 @@ async function recogniseAll(pictures, { script, signal, onProgress }) {
   for (const [page, picture] of pictures.entries()) {
     if (signal.aborted) break;
     const label = pictures.length > 1 ? `Reading picture ${page + 1} of ${pictures.length}…` : 'Reading the picture…';
-    const report = (done) => onProgress({ label, page, value: LOADING_SHARE + ((1 - LOADING_SHARE) * (page + done)) / pictures.length });
+    const report = (done) =>
+      onProgress({ label, page, value: LOADING_SHARE + ((1 - LOADING_SHARE) * (page + done)) / pictures.length });
     report(0);
     pages.push(await recognisePicture(picture, { script, onProgress: report }));
   }

@@ -1,4 +1,4 @@
-import { SETTINGS, applies, formatValue } from '../../core/recipe/index.js';
+import { SETTINGS, applies, formatValue } from '../../recipe/index.js';
 
 const LABELS = {
   baseSim: ['Film Simulation', 'Film Sim', 'Simulation'],
@@ -27,7 +27,12 @@ export function wordCard(recipe, { pick }) {
     monoWC: `WC ${shown('monoWC')}, MG ${shown('monoMG')}`,
     grainStrength: recipe.grainStrength === 'off' ? 'Off' : `${shown('grainStrength')}, ${shown('grainSize')}`,
     wbMode: recipe.wbMode === 'kelvin' ? `${recipe.wbKelvin}K` : shown('wbMode'),
-    wbShiftR: pick([`R ${red}, B ${blue}`, `${red} Red & ${blue} Blue`, `R:${red} B:${blue}`, `Red ${red}, Blue ${blue}`]),
+    wbShiftR: pick([
+      `R ${red}, B ${blue}`,
+      `${red} Red & ${blue} Blue`,
+      `R:${red} B:${blue}`,
+      `Red ${red}, Blue ${blue}`,
+    ]),
   };
   const stated = SETTINGS.map(({ id }) => id).filter((id) => id !== 'dRangePriority' && applies(id, recipe));
   return {
