@@ -1,5 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { scanFromURLAsync } from 'expo-camera';
+import { findShareCode } from '../../core/recipe';
 import { linesFromMlKit } from '../../core/scan/mlkit';
 import { shrinkPicture } from './pictures';
 
@@ -17,7 +18,7 @@ export const loadRecogniser = async () => {};
 const MOST_PIXELS = 6e6;
 
 /**
- * Reads a picture on this device, as `{ picture, lines, slant, qrTexts }`.
+ * Reads a picture on this device, as `{ picture, lines, slant, shareCode }`.
  * Frames count the pixels of the `picture` returned, levelled by `slant`.
  */
 export async function recognisePicture({ uri, width, height }, { script }) {
@@ -34,5 +35,6 @@ export async function recognisePicture({ uri, width, height }, { script }) {
     throw new Error('Text recognition failed on this phone. Try again, or paste the text.', { cause: text.reason });
   }
   // Android phones without Google's services cannot read QR codes, and the words are enough.
-  return { picture, ...linesFromMlKit(text.value, picture), qrTexts: codes.value?.map(({ data }) => data) ?? [] };
+  const shareCode = codes.value?.map(({ data }) => findShareCode(data)).find(Boolean) ?? null;
+  return { picture, ...linesFromMlKit(text.value, picture), shareCode };
 }

@@ -1,3 +1,4 @@
+import { findShareCodeInPixels } from '../../core/recipe';
 import { NOT_A_PICTURE, readingSize } from '../../core/scan/limits';
 import { TESSERACT_PARAMETERS, readWithTesseract } from '../../core/scan/tesseract';
 
@@ -62,8 +63,12 @@ async function decode(uri) {
 export async function recognisePicture({ uri }, { onProgress }) {
   const [worker, pixels] = await Promise.all([loadRecogniser(), decode(uri)]);
   reportProgress = onProgress;
-  const text = await readWithTesseract(pixels, worker).catch((cause) => {
+  // The search for a QR code runs on this thread while the worker reads.
+  const [text, shareCode] = await Promise.all([
+    readWithTesseract(pixels, worker),
+    new Promise((resolve) => setTimeout(resolve)).then(() => findShareCodeInPixels(pixels)),
+  ]).catch((cause) => {
     throw new Error('Text recognition failed in this browser. Try again, or paste the text.', { cause });
   });
-  return { picture: { uri, width: pixels.width, height: pixels.height }, ...text, qrTexts: [] };
+  return { picture: { uri, width: pixels.width, height: pixels.height }, ...text, shareCode };
 }

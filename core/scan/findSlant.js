@@ -30,7 +30,11 @@ export function findSlant(allLetters, picture) {
     let best = { slant: start, score: 0 };
     for (let turns = -angles; turns <= angles; turns++) {
       for (let spreads = -fans; spreads <= fans; spreads++) {
-        const slant = { ...start, angle: start.angle + turns * angleStep * DEGREE, fan: start.fan + (spreads * fanStep) / span };
+        const slant = {
+          ...start,
+          angle: start.angle + turns * angleStep * DEGREE,
+          fan: start.fan + (spreads * fanStep) / span,
+        };
         const score = pileUp(letters, slant, rowHeight, rows);
         if (score > best.score) best = { slant, score };
       }
@@ -39,10 +43,13 @@ export function findSlant(allLetters, picture) {
   }
 
   const flat = noSlant(picture);
-  const turned = search(flat, { rowHeight: 2, angles: 150, angleStep: 0.1, fans: 0 , fanStep: 0 });
+  const turned = search(flat, { rowHeight: 2, angles: 150, angleStep: 0.1, fans: 0, fanStep: 0 });
   const rough = search(flat, { rowHeight: 5, angles: 30, angleStep: 0.5, fans: 12, fanStep: 0.06 });
   const fanned = search(rough, { rowHeight: 2, angles: 6, angleStep: 0.1, fans: 6, fanStep: 0.012 });
   // Screenshots are level, so each further freedom must win clearly.
   const scoreOf = (slant) => pileUp(letters, slant, 2, rowsOf(2));
-  return [turned, fanned].reduce((simpler, freer) => (scoreOf(freer) > 1.05 * scoreOf(simpler) ? freer : simpler), flat);
+  return [turned, fanned].reduce(
+    (simpler, freer) => (scoreOf(freer) > 1.05 * scoreOf(simpler) ? freer : simpler),
+    flat,
+  );
 }

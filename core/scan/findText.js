@@ -55,7 +55,10 @@ export function findText(pixels) {
     const level = levelling(slant);
     return patches.map((runs) => measureMark(runs, level));
   };
-  const slant = findSlant(layers.flatMap((layer) => marksIn(layer, noSlant(grey)).filter(isLetter)), grey);
+  const slant = findSlant(
+    layers.flatMap((layer) => marksIn(layer, noSlant(grey)).filter(isLetter)),
+    grey,
+  );
 
   for (const layer of layers) layer.marks = marksIn(layer, slant);
   const candidates = layers
@@ -68,7 +71,12 @@ export function findText(pixels) {
     )
     .filter(({ contrast, peak }) => contrast > 20 && contrast > 0.4 * peak);
   const between = indexByRow(candidates);
-  const faintest = 0.2 * (quantile(candidates.filter(isWord).map(({ contrast }) => contrast), 0.9) ?? 0);
+  const faintest =
+    0.2 *
+    (quantile(
+      candidates.filter(isWord).map(({ contrast }) => contrast),
+      0.9,
+    ) ?? 0);
   const visible = candidates.filter((phrase) => phrase.contrast > faintest && !isHidden(phrase, between));
   const words = visible.filter(isWord);
   const kept = visible

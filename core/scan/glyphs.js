@@ -21,6 +21,7 @@ function isCross(hasInk) {
 
 // Unbroken sides tell a zero, even a slashed or dotted one, from 6, 8 and 9.
 const isOval = (hasInk) =>
+  steps(0.25, 0.75, 5).some((y) => !hasInk(0.5, y)) &&
   steps(0.3, 0.7, 11).every((y) => [0.06, 0.13].some((x) => hasInk(x, y)) && [0.87, 0.94].some((x) => hasInk(x, y)));
 
 function shapeOf(box, sheet, baseline) {

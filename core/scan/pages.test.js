@@ -14,7 +14,9 @@ const level = (result) => linesFromMlKit(result, PICTURE);
 function mlKitTable(rows, angle, fan = 0) {
   const onPicture = slanting({ ...noSlant(PICTURE), angle, fan });
   const line = (text, left, row) => {
-    const cornerPoints = cornersOf({ left, top: 100 + 50 * row, width: 16 * text.length, height: 30 }).map(({ x, y }) => onPicture(x, y));
+    const cornerPoints = cornersOf({ left, top: 100 + 50 * row, width: 16 * text.length, height: 30 }).map(({ x, y }) =>
+      onPicture(x, y),
+    );
     return { text, cornerPoints, frame: frameAround(cornerPoints) };
   };
   // ML Kit gives a column of labels as one block and their values as another.

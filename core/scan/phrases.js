@@ -73,19 +73,18 @@ function continues(phrase, last) {
 
 // An icon before a label would be read as a letter or a digit. It is square, and overshoots the line both ways.
 function withoutIcon(phrase) {
-  const { letters, size } = phrase;
-  const end = letters.findIndex(
-    (letter, at) => at > 0 && letter.left - boxAround(letters.slice(0, at)).right > 0.45 * size,
-  );
-  if (end < 0 || letters.length - end < 3) return phrase;
-  const [icon, rest] = [boxAround(letters.slice(0, end)), describe(letters.slice(end))];
+  const { marks, letters, size } = phrase;
+  const end = marks
+    .slice(0, 12)
+    .findIndex((mark, at) => at > 0 && mark.left - boxAround(marks.slice(0, at)).right > 0.45 * size);
+  const after = letters.filter(({ left }) => left >= marks[end]?.left);
+  if (after.length < 3) return phrase;
+  const [icon, rest] = [boxAround(marks.slice(0, end)), describe(after)];
   const isIcon =
     alike(icon.right - icon.left, icon.bottom - icon.top, 1.4) &&
-    icon.bottom > rest.baseline + 0.1 * rest.size &&
+    icon.bottom > rest.baseline + 0.08 * rest.size &&
     icon.top < rest.baseline - 1.03 * rest.size;
-  if (!isIcon) return phrase;
-  const marks = phrase.marks.filter((mark) => mark.left >= rest.left);
-  return { ...rest, ...boxAround(marks), marks };
+  return isIcon ? { ...rest, ...boxAround(marks.slice(end)), marks: marks.slice(end) } : phrase;
 }
 
 // Rows of dots that lead the eye to a value come out as random letters.

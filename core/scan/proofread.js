@@ -15,10 +15,18 @@ const seen = (text, glyph) => ({ text, glyph, confidence: 100 });
 // Torn between two readings of one figure, the engine may give both: "DR10O0".
 function withoutStutter(symbols, glyphs) {
   const figures = glyphs.slice(-3);
-  const isStutter = symbols.length === glyphs.length + 1 && /\d\d/.test(textOf(symbols)) && glyphs.length >= 3 && figures.every(isFigure) && glyphs.every(({ left, right }) => right - left < 1.05 * CAPITAL);
+  const isStutter =
+    symbols.length === glyphs.length + 1 &&
+    /\d\d/.test(textOf(symbols)) &&
+    glyphs.length >= 3 &&
+    figures.every(isFigure) &&
+    glyphs.every(({ left, right }) => right - left < 1.05 * CAPITAL);
   if (!isStutter) return symbols;
   const weakest = symbols.slice(-4).reduce((a, b) => (b.confidence < a.confidence ? b : a));
-  return pair(symbols.filter((symbol) => symbol !== weakest), glyphs);
+  return pair(
+    symbols.filter((symbol) => symbol !== weakest),
+    glyphs,
+  );
 }
 
 /** Gives each character its glyph, where the counts allow. The engine drops a sign, or reads one "+" as "+4". */
@@ -28,7 +36,7 @@ function pair(symbols, glyphs) {
   const after = glyphs.length - at - 1;
   const readForSign = symbols.length - after - at;
   if (at < 0) return withoutStutter(symbols, glyphs);
-  if ((readForSign !== 0 && readForSign !== 2)) return symbols;
+  if (readForSign !== 0 && readForSign !== 2) return symbols;
   // Where figures touch, fewer glyphs than characters follow the sign, and none may be thrown away.
   if (glyphs.slice(at + 1).some(({ shape }) => shape === 'wide')) return symbols;
   return pair([...symbols.slice(0, at), seen(glyphs[at].shape), ...symbols.slice(-after)], glyphs);
@@ -56,7 +64,7 @@ function correct(character, at, word) {
 const isNotEcho = ({ text }, at, word) => text !== '+' || word[at - 1]?.text !== '+';
 
 // Typewriter faces give an "i" as much room as an "m", so narrow glyphs count as wider.
-const slackOf = ({ left, right }) => Math.max(0, 0.5 * CAPITAL - (right - left)) / 2;
+const slackOf = ({ left, right }) => Math.max(0, 0.6 * CAPITAL - (right - left)) / 2;
 const gapBetween = (first, second) => second.left - first.right - slackOf(first) - slackOf(second);
 
 // The engine joins words in tightly set type.
@@ -75,7 +83,9 @@ function splitAtGaps(word, usualGap) {
 function wordsWithGlyphs(recognised, glyphs) {
   const within = (word) => (glyph) => middleX(glyph) > word.left - 2 && middleX(glyph) < word.right + 2;
   const skippedSigns = glyphs.filter((glyph) => isSign(glyph) && !recognised.some((word) => within(word)(glyph)));
-  const usualGap = quantile(glyphs.slice(1).map((glyph, at) => glyph.left - glyphs[at].right), 0.3);
+  const gaps = glyphs.slice(1).map((glyph, at) => glyph.left - glyphs[at].right);
+  // In a short phrase, most gaps may be spaces.
+  const usualGap = quantile(gaps, gaps.length > 6 ? 0.5 : 0.3);
   return recognised.flatMap((word) => {
     const own = glyphs.filter(within(word));
     const previous = glyphs[glyphs.indexOf(own[0]) - 1];
@@ -110,18 +120,11 @@ export function proofread(recognised, glyphs, mayHideSign) {
   const doubtful = words.some(isDoubtful);
   const isNumber = /^[-+]?\d[\d.,]*$/.test(text) && words[0].every(({ glyph }) => glyph);
   const isLegible =
-    recognised.some(({ confidence }) => confidence >= SURE_OF_WORDS) || /[\p{L}\d]{3}|[-+]\d/u.test(text);
+    recognised.some(({ confidence }) => confidence >= SURE_OF_WORDS) || /\p{L}{3}|\d{3}|[-+]\d(?!\d)/u.test(text);
   if (!/[\p{L}\d]/u.test(text) || !(isNumber || isLegible)) return null;
   return {
     text,
     doubtful,
     signsChecked: words.every((word) => rulesOutSigns(word, mayHideSign)),
-    dbg:
-      words
-        .map((w) => w.map((c) => c.text + (/\d/.test(c.text) ? `(${Math.round(c.confidence)})` : '')).join(''))
-        .join(' ') +
-      ' <' +
-      glyphs.map((g) => g.shape[0]).join('') +
-      '>',
   };
 }

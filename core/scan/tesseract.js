@@ -39,7 +39,6 @@ export async function readWithTesseract(pixels, worker) {
   const { phrases, slant } = findText(pixels);
   if (phrases.length === 0) return { lines: [], slant };
   const { sheet, places } = typeset(phrases, slanting(slant));
-  globalThis.SHEET = sheet;
   const { data } = await worker.recognize(toPgm(sheet), {}, { text: false, blocks: true });
   const wordsAt = new Map(places.map((place) => [place, []]));
   for (const word of wordsOf(data)) {

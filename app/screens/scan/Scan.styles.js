@@ -5,6 +5,7 @@ import { colors, radius, space } from '../../theme';
 export const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
 
 export const Stage = styled(View, {
+  position: 'relative',
   flex: 1,
   minHeight: 240,
   overflow: 'hidden',
@@ -12,7 +13,13 @@ export const Stage = styled(View, {
   backgroundColor: colors.surface,
 });
 
-export const Overlay = styled(Column, { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl });
+export const Overlay = styled(Column, {
+  position: 'relative',
+  flex: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  padding: space.xl,
+});
 
 export const Hint = styled(View, {
   marginTop: 'auto',
@@ -78,6 +85,7 @@ export const Shutter = tappable({
 export const ShutterFace = styled(View, { width: 58, height: 58, borderRadius: 20, backgroundColor: colors.text });
 
 export const Thumb = tappable({
+  position: 'relative',
   width: 44,
   height: 56,
   overflow: 'hidden',

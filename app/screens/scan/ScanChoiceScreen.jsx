@@ -8,12 +8,13 @@ import { Swatch } from './Scan.styles';
 
 const LIST = { paddingHorizontal: space.lg };
 
-function summarise({ values, uncertain }) {
+function summarise({ values, uncertain, clamped }) {
+  const doubts = new Set([...uncertain, ...clamped]).size;
   const count = SETTINGS.filter(({ id }) => id in values).length;
   return [
     values.baseSim && formatValue('baseSim', values.baseSim),
     count === 1 ? '1 setting' : `${count} settings`,
-    uncertain.length > 0 && `${uncertain.length} to check`,
+    doubts > 0 && `${doubts} to check`,
   ]
     .filter(Boolean)
     .join(' · ');

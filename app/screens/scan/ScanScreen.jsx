@@ -24,7 +24,7 @@ export default function ScanScreen({ navigation }) {
   const taking = useTask();
 
   async function take() {
-    const all = await scan.add(async () => [await scanner.capture()]);
+    const all = await scan.add(async () => [{ ...(await scanner.capture()), taken: true }]);
     if (all) setShown(all.length - 1);
   }
 
@@ -60,7 +60,11 @@ export default function ScanScreen({ navigation }) {
     <Screen
       title="Scan a recipe"
       actions={torch}
-      footer={reviewing && <ReviewActions scan={scan} onRetake={retake} onAdd={() => setShown(null)} />}
+      footer={
+        reviewing && (
+          <ReviewActions scan={scan} picture={pictures[page]} onRetake={retake} onAdd={() => setShown(null)} />
+        )
+      }
     >
       <Column flex={1}>
         {problem && <Notice {...problem} />}

@@ -12,7 +12,9 @@ jest.mock('../../device/pictures', () => ({
 }));
 
 const mlKitResult = (texts) => ({
-  blocks: [{ lines: texts.map((text, row) => ({ text, frame: { left: 60, top: 200 + 70 * row, width: 600, height: 40 } })) }],
+  blocks: [
+    { lines: texts.map((text, row) => ({ text, frame: { left: 60, top: 200 + 70 * row, width: 600, height: 40 } })) },
+  ],
 });
 const press = (name, role = 'button') => userEvent.press(screen.getByRole(role, { name }));
 
@@ -42,6 +44,6 @@ test('a cancelled reading opens nothing, and a failed one keeps the picture', as
   TextRecognition.recognize.mockRejectedValueOnce(new Error('native'));
   await press('Read recipe');
   expect(await screen.findByText(/Text recognition failed on this phone/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Replace' })).toBeOnTheScreen();
   expect(screen.queryByTestId('field-highlight')).toBeNull();
 });

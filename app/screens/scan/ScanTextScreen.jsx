@@ -1,5 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
+import { findShareCode, resemblesShareCode } from '../../../core/recipe';
 import { Body, Button, Screen, TextField, confirmDiscard } from '../../components';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTextScan, { TEXT_LIMIT } from '../../hooks/useTextScan';
@@ -7,7 +8,7 @@ import useTextScan, { TEXT_LIMIT } from '../../hooks/useTextScan';
 const EXAMPLE = 'Classic Chrome\nWB: Daylight, +2 Red & -4 Blue\nHighlight -1, Shadow +2\nGrain: Weak, Small';
 const BOX = { height: 260 };
 
-export default function ScanTextScreen() {
+export default function ScanTextScreen({ navigation }) {
   const scanText = useTextScan();
   const [text, setText] = useState('');
   const [alreadyRead, setAlreadyRead] = useState('');
@@ -27,7 +28,9 @@ export default function ScanTextScreen() {
   }
 
   function read() {
-    const refusal = scanText(text);
+    const code = findShareCode(text) ?? (resemblesShareCode(text) && text);
+    if (code) navigation.navigate('PasteCode', { code });
+    const refusal = code ? null : scanText(text);
     setError(refusal);
     if (!refusal) setAlreadyRead(text);
   }

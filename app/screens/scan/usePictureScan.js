@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { refusePictures } from '../../../core/scan/limits';
 import { recipesOnPages } from '../../../core/scan/pages';
@@ -34,6 +35,7 @@ async function recogniseAll(pictures, { script, signal, onProgress }) {
 
 /** The pictures of one scan, and the reading of them. `problem` holds a Notice's props. */
 export default function usePictureScan(script) {
+  const navigation = useNavigation();
   const open = useOpenFindings();
   const [pictures, setPictures] = useState([]);
   const [progress, setProgress] = useState(null);
@@ -44,12 +46,16 @@ export default function usePictureScan(script) {
   const fail = (error) => setProblem({ tone: 'danger', text: error.message });
 
   function finish(pages) {
+    // The code on one of our own cards is exact, so it wins over the card's words.
+    const code = pages.find(({ shareCode }) => shareCode)?.shareCode;
     const results = recipesOnPages(pages);
-    if (results.length === 0) return setProblem(NO_RECIPE);
-    open(
-      results,
-      pages.map(({ picture }) => picture),
-    );
+    if (code) navigation.navigate('PasteCode', { code });
+    else if (results.length === 0) return setProblem(NO_RECIPE);
+    else
+      open(
+        results,
+        pages.map(({ picture }) => picture),
+      );
     setPictures([]);
   }
 

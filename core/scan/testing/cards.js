@@ -120,11 +120,18 @@ async function swivel(card, yaw) {
 }
 
 /** A card as a JPEG screenshot or photograph. Angles are in degrees. */
-export async function wearCard(card, { tilt = 0, yaw = 0, blur = 0, shade = 0, grain = 0, scale = 1, quality = 80 }, random = () => 0.5) {
+export async function wearCard(
+  card,
+  { tilt = 0, yaw = 0, blur = 0, shade = 0, grain = 0, scale = 1, quality = 80 },
+  random = () => 0.5,
+) {
   const turned = (yaw ? await swivel(card, yaw) : sharp(card))
     .resize(Math.round(WIDTH * scale))
     .rotate(tilt, { background: '#5a5148' });
-  const { data, info } = await (blur ? turned.blur(blur) : turned).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await (blur ? turned.blur(blur) : turned)
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   const pixels = new Uint8ClampedArray(data.length);
   const noise = Array.from({ length: 10_007 }, () => grain * (random() + random() - 1));
   for (let at = 0; at < data.length; at++) {
