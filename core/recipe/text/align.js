@@ -9,12 +9,14 @@ const FAR_LINES = 3;
 const distanceOf = ({ cell: a }, { cell: b }) => (a.frame && a.page === b.page ? linesBetween(a.frame, b.frame) : 0);
 const startsCell = (token) => token.cell !== token.before?.cell || /[\t|]| {2}/.test(token.gap);
 
+const splitsGrain = (token) => token?.means.size && token.before?.means.strength && !startsCell(token);
+
 /** "R+2 B-4" is already read, but it still answers "WB Shift" in a column of labels. */
 function proposeAnswer(label, values) {
   const own = values.filter((value) => !value.pair);
   const wholes = [label.label, label.label === 'wbMode' && 'wbShift'];
   if (values.some((value) => value.pair && !wholes.includes(WHOLE_OF[value.pair.label.label]))) return undefined;
-  const pair = own.length > 0 ? proposePair(label, own) : { label, values: [], readings: [], score: PAIR_SCORE };
+  const pair = own.length > 0 ? proposePair(label, own) : { label, values: [], readings: [], score: PAIR_SCORE - 1 };
   return pair && { ...pair, score: pair.score + (values.length - own.length) / 2 };
 }
 
@@ -26,6 +28,7 @@ function optionsAt(label, values, first) {
       break;
     const pair = proposeAnswer(label, values.slice(first, end));
     if (!pair) continue;
+    if (splitsGrain(values[end]) || splitsGrain(values[first])) continue;
     const distance = distanceOf(label, values[first]);
     const splitsCell = end < values.length && !startsCell(values[end]);
     const score = pair.score - Math.min(4, Math.max(0, distance)) - (splitsCell ? 0.5 : 0);
@@ -58,13 +61,17 @@ export function align(labels, values) {
   const options = labels.map((label) => values.map((_, first) => optionsAt(label, values, first)));
   const pairs = bestAlignment(options, values.length, LEANING);
   const rivals = bestAlignment(options, values.length, -LEANING);
-  const unanswered = labels.filter((label) => !pairs.some((pair) => pair.label === label));
-  const isShort = pairs.length > 1 && unanswered.some(({ label }) => !FREE_LABELS.has(label) && label !== 'tones');
+  const unanswered = labels.filter((label) => !pairs.some((pair) => pair.label.label === label.label));
+  // One missing value may have moved every other that its label could have taken.
+  const couldMove = (pair) =>
+    pairs.length > 1 &&
+    pair.values.length > 0 &&
+    unanswered.some((label) => proposePair(label, pair.values)?.readings.length === pair.values.length);
   for (const pair of pairs) {
-    const rival = rivals.find(({ label }) => label === pair.label);
-    const isNumeric = pair.readings.some(({ token }) => token.means.number < 100);
-    if (!isSamePair(pair, rival) || (isShort && isNumeric)) pair.doubt = DOUBT.column;
+    const isAgreed = rivals.some((rival) => rival.label.label === pair.label.label && isSamePair(pair, rival));
+    if (!isAgreed || couldMove(pair)) pair.doubt = DOUBT.column;
     else if (pairs.length === 1 && pair.distance > FAR_LINES) pair.doubt = DOUBT.pairing;
+    pair.inColumn = pairs.length > 1;
   }
   return pairs;
 }

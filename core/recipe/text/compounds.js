@@ -8,7 +8,8 @@ const isKelvin = ({ means }) => means.number >= 1000 && means.number < 100000;
 const isRange = ({ means }) => [100, 200, 400].includes(means.number);
 
 function filteredSimulation({ means }, next, afterNext) {
-  if (!takesFilter(means) || !next.means.filter || !/^[ (_/+&,*-]{0,5}$/.test(next.gap)) return undefined;
+  if (!takesFilter(means) || means.anyFilter || !next.means.filter || !/^[ (_/+&,*-]{0,5}$/.test(next.gap))
+    return undefined;
   const sim = means.sim ?? means.simHint;
   // A list of filters leaves the choice open.
   if (afterNext.means.filter && !afterNext.gap.includes('\n') && afterNext.means.filter !== next.means.filter) {
@@ -26,7 +27,9 @@ function describedSimulation({ means }, next) {
     return { count: 1, means: next.means };
   }
   const describes =
-    means.sim && next.kind === 'value' && (sim === means.sim || simHint === means.sim || simHint === 'provia');
+    (means.sim || takesFilter(means)) &&
+    next.kind === 'value' &&
+    ((sim ?? simHint) === (means.sim ?? means.simHint) || simHint === 'provia');
   return describes && isClose(next) ? { count: 1, means } : undefined;
 }
 
@@ -61,6 +64,13 @@ function namedRange(token, next, afterNext) {
   if (token.text === 'dr' && token.label && /^[ _-]?$/.test(next.gap)) {
     if (isRange(next)) return { count: 1, means: { range: `DR${next.means.number}` } };
     if (next.means.auto) return { count: 1, means: { range: 'auto' } };
+    if (next.gap === '' && next.means.number >= 10) {
+      return {
+        count: 1,
+        means: { range: /^[12]/.test(next.text) ? `DR${next.text[0]}00` : 'DR400' },
+        doubt: DOUBT.repaired,
+      };
+    }
   }
   const isValueFirst = isRange(token) && next.text === 'dr' && next.gap.length <= 1 && next.gap !== '\n';
   const hasOwnValue = isRange(afterNext) || afterNext.gap.includes(':');
@@ -92,7 +102,7 @@ export function joinCompounds(tokens) {
     for (let match; (match = firstMatch(token, tokens[index + 1], tokens[index + 2])); index += match.count) {
       const last = tokens[index + match.count];
       Object.assign(token, { kind: 'value', label: undefined, means: match.means, end: last.end });
-      token.doubt ??= last.doubt === DOUBT.dash ? undefined : last.doubt;
+      token.doubt ??= match.doubt ?? (last.doubt === DOUBT.dash ? undefined : last.doubt);
     }
     if (/^(fluorescent|custom)$/.test(token.means.wb) && token.kind === 'value') {
       Object.assign(token, { means: { wb: `${token.means.wb}1` }, doubt: DOUBT.incomplete });

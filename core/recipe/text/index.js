@@ -6,7 +6,7 @@ import { pairAcrossRows } from './pairAcrossRows.js';
 import { pairInRows } from './pairInRows.js';
 import { splitIntoRecipes } from './recipes.js';
 import { layOut } from './rows.js';
-import { RANK, findStatements } from './statements.js';
+import { findStatements, isFirm } from './statements.js';
 import { findTokens } from './tokens.js';
 
 export const MAX_TEXT_LENGTH = 100000;
@@ -20,14 +20,14 @@ function checkInput(input) {
   }
 }
 
-const firstFirm = (statements) => (statements.find(({ rank }) => rank > RANK.mention) ?? statements[0]).tokens[0];
+const firstFirm = (statements) => (statements.find(isFirm) ?? statements[0]).tokens[0];
 
 /** Each recipe's share of the tokens. Advice stays with the settings above it, and a heading goes with those below. */
 function shareTokens(tokens, recipes) {
   let from = 0;
   return recipes.map((statements, index) => {
     const nextStart = recipes[index + 1] ? firstFirm(recipes[index + 1]).start : Infinity;
-    const lastSetting = statements.findLast(({ rank }) => rank > RANK.mention)?.source.start ?? 0;
+    const lastSetting = statements.findLast(isFirm)?.source.start ?? 0;
     const isOwn = ({ start, gap, label }) =>
       start <= lastSetting || nextStart === Infinity || !gap.includes('\n') || /Advice$|^other$/.test(label);
     const start = from;

@@ -1,12 +1,14 @@
 import { FIELD, clampToField } from '../fields.js';
 import { DOUBT } from './doubts.js';
 import { frameAround } from './frames.js';
-import { FREE_LABELS, isInRange, mainFieldOf } from './labels.js';
+import { AXES, FREE_LABELS, isInRange, mainFieldOf } from './labels.js';
 import { RANK } from './statements.js';
 
 const LONGEST_EVIDENCE = 120;
 const MOST_ALTERNATIVES = 4;
 
+// Notes on editing afterwards use the same labels, with sliders that run to 100.
+const isSlider = (statement) => !isInRange(statement) && Math.abs(statement.value) >= 10;
 const toField = (field, value) => (FIELD[field].kind === 'number' ? clampToField(field, value) : value);
 
 /** The words behind some tokens, and their place in the picture. */
@@ -29,11 +31,16 @@ function evidenceOf(tokens, text) {
 /** The statement to believe among those about one field: the best ranked, then one in range and beyond doubt, then the first. */
 function weigh(statements) {
   const worth = (statement) => statement.rank * 4 + (isInRange(statement) ? 2 : 0) + (statement.doubt ? 0 : 1);
-  const best = statements.reduce((a, b) => (worth(b) > worth(a) ? b : a));
+  // Of two bare names at the top, the first is the title.
+  const followsTitle = (a, b) =>
+    b.field === 'baseSim' && b.rank === RANK.bare && a.source.after === b.source && a.source.cell !== b.source.cell;
+  const best = statements.reduce((a, b) =>
+    worth(b) > worth(a) || (worth(b) === worth(a) && followsTitle(a, b)) ? b : a,
+  );
   const { field, value } = best;
   // A title may name another simulation, but any other firm statement that differs is a conflict.
   const floor = field === 'baseSim' ? best.rank : Math.min(best.rank, RANK.bare);
-  const rivals = statements.filter((other) => other.rank >= floor && other.value !== value);
+  const rivals = statements.filter((other) => other.rank >= floor && other.value !== value && !isSlider(other));
   const alternatives = [...(best.alternatives ?? []), ...rivals.map((rival) => rival.value)];
   if (best.doubt === DOUBT.dash || best.doubt === DOUBT.unsigned) alternatives.push(-value);
   return { ...best, alternatives, doubt: best.doubt ?? (rivals.length > 0 ? DOUBT.conflict : undefined) };
@@ -50,14 +57,16 @@ function reconcileWhiteBalance(chosen) {
     return;
   }
   chosen.delete('wbKelvin');
-  if (kelvin.rank === mode.rank) chosen.set('wbMode', { ...mode, doubt: DOUBT.conflict, alternatives: ['kelvin'] });
+  if (kelvin.rank === mode.rank && !kelvin.source.gap.includes('('))
+    chosen.set('wbMode', { ...mode, doubt: DOUBT.conflict, alternatives: ['kelvin'] });
 }
 
 /** Labels that plainly had a value, which could not be read. An empty one in typed text is just not stated. */
 function unreadLabels(tokens) {
-  return tokens.filter(({ label, pair, after, cell, text, doubt, aside }) => {
+  return tokens.filter(({ label, pair, before, after, cell, clause, text, doubt, aside }) => {
     if (!label || pair || doubt || aside || FREE_LABELS.has(label) || !mainFieldOf(label)) return false;
-    if (cell.recognised) return text.length > 4 && cell.text.length < 40;
+    if (AXES[label] && before?.pair && before.cell === cell) return clause.unknown === 0;
+    if (cell.recognised) return text.length > 4 && clause.unknown === 0;
     return after.gap.includes(':') && after.cell === cell && !after.label && !after.means.unstated;
   });
 }

@@ -14,7 +14,7 @@ const zeroIfOff = ({ strength }) => (strength === 'off' ? 0 : undefined);
 const strengthOf = ({ strength, number }) => strength ?? (number === 0 ? 'off' : undefined);
 
 const amount = (field) => (means) => read(field, plainNumber(means) ?? zeroIfOff(means));
-const tone = (field) => (means) => amount(field)(means) ?? read(field, means.level && Number(means.level));
+const tone = (field) => (means) => read(field, plainNumber(means) ?? (means.level && Number(means.level)));
 const effect = (field) => (means) => read(field, strengthOf(means));
 const size = (means) => read('grainSize', means.size);
 
@@ -39,9 +39,9 @@ const READERS = {
   color: tone('color'),
   sharpness: tone('sharpness'),
   highIsoNR: tone('highIsoNR'),
-  clarity: tone('clarity'),
+  clarity: (means) => tone('clarity')(means) ?? amount('clarity')(means),
   grain: (means) => effect('grainStrength')(means) ?? size(means),
-  grainSize: size,
+  grainSize: (means) => size(means) ?? read('grainStrength', means.strength),
   colorChromeEffect: effect('colorChromeEffect'),
   chromeFx: effect('colorChromeEffect'),
   colorChromeBlue: effect('colorChromeBlue'),

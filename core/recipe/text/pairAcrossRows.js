@@ -3,13 +3,14 @@
 import { align } from './align.js';
 import { DOUBT } from './doubts.js';
 import { sharedWidth } from './frames.js';
-import { FREE_LABELS, WHOLE_OF } from './labels.js';
+import { AXES, FREE_LABELS, WHOLE_OF } from './labels.js';
 import { PAIR_SCORE, isSamePair, proposePair, runsOf, settle } from './pairs.js';
+import { isUnknown } from './tokens.js';
 
 const LONGEST_RUN = 40;
 const MOST_COLUMNS = 12;
+const TOO_FAR_LINES = 6;
 
-const isUnknown = (token) => token?.kind === 'word' && !token.aside;
 const adjoins = (token, next) => token?.cell === next?.cell && !/[\t|]| {2}/.test(next.gap);
 
 /** What a token is to this stage: 'label', 'value', 'wall' (a finished pair, which no run crosses) or nothing. */
@@ -25,10 +26,15 @@ function roleOf(token) {
   const followsWord = isUnknown(before) && adjoins(before, token);
   const leadsWord = isUnknown(after) && adjoins(token, after);
   if (kind === 'label') {
-    const isProse = leadsWord || (followsWord && !after.gap.includes(':'));
+    const isStrayLetter =
+      token.text.length === 1 &&
+      token.text < '~' &&
+      [before, after].some((other) => /word|noise/.test(other?.kind) && other.clause === token.clause);
+    const isProse = isStrayLetter || leadsWord || (token.clause.unknown > 0 && !after.gap.includes(':'));
     return isProse || token.label === 'name' || token.label === 'maker' ? undefined : 'label';
   }
-  if (kind !== 'value' || followsWord || (leadsWord && token.means.number !== undefined)) return undefined;
+  if (kind !== 'value' || followsWord || (token.clause.unknown > 0 && token.means.number !== undefined))
+    return undefined;
   // What is left of a row that has its pair is a remark on it.
   return before?.pair && before.cell === token.cell && !WHOLE_OF[before.pair.label.label] ? undefined : 'value';
 }
@@ -60,11 +66,15 @@ function pairSequences(tokenLists, doubt) {
   const [chosen, other] = lead >= 0 ? [forwards, backwards] : [backwards, forwards];
   const rivals = new Map(other.map((pair) => [pair.label, pair]));
   for (const pair of chosen) {
+    if (!pair.inColumn && pair.distance > TOO_FAR_LINES) continue;
     if (Math.abs(lead) < PAIR_SCORE / 4 && !isSamePair(pair, rivals.get(pair.label))) pair.doubt ??= DOUBT.pairing;
     pair.doubt ??= doubt;
     settle(pair);
   }
 }
+
+// An icon before a label pushes it to the right of its value.
+const widened = (frame) => ({ ...frame, left: frame.left - frame.height, width: frame.width + 2 * frame.height });
 
 /** The tokens of cells that stand one above another. */
 function columnsOf(tokens) {
@@ -72,10 +82,14 @@ function columnsOf(tokens) {
   for (const run of runsOf(tokens, ({ cell }) => cell)) {
     const { cell } = run[0];
     if (!cell.frame || !run.some(roleOf)) continue;
+    const overlap = ({ last }) => sharedWidth(last.frame, cell.frame);
     const above = columns
       .slice(-MOST_COLUMNS)
-      .filter(({ last }) => last.page === cell.page && last.row < cell.row && sharedWidth(last.frame, cell.frame) > 0.3)
-      .sort((a, b) => b.last.row - a.last.row)[0];
+      .filter(
+        ({ last }) =>
+          last.page === cell.page && last.row < cell.row && sharedWidth(widened(last.frame), widened(cell.frame)) > 0.2,
+      )
+      .sort((a, b) => b.last.row - a.last.row || overlap(b) - overlap(a))[0];
     if (!above) columns.push({ last: cell, runs: [run] });
     else {
       above.last = cell;
@@ -95,10 +109,42 @@ function completePair(token) {
   if (longer) settle(Object.assign(pair, longer));
 }
 
+/** A line may break between a number and the colour that follows it: "+2", then "Red & -4 Blue". */
+function pairWrappedHalf(label) {
+  const { before } = label;
+  const isLoose =
+    AXES[label.label] && !label.pair && before?.kind === 'value' && !before.pair && /^ *\n *$/.test(label.gap);
+  const pair = isLoose && !label.cell.frame && proposePair(label, [before]);
+  if (pair) settle(pair);
+}
+
+/** Recognition also shuffles columns. A word that is left over goes to a label that is left over and can take it. */
+function pairStrays(tokens) {
+  const strays = (role) => tokens.filter((token) => !token.pair && roleOf(token) === role).slice(0, LONGEST_RUN);
+  const values = strays('value').filter(({ means }) => means.number === undefined);
+  for (const label of strays('label')) {
+    const fits = (value) =>
+      !value.pair &&
+      (label.label === 'grain' || !value.after.means.size) &&
+      value.cell.page === label.cell.page &&
+      proposePair(label, [value])?.readings.length;
+    const value = values.find(fits);
+    // A value such as DR400 names its own field, so the order does not matter.
+    const namesField = value && (value.means.sim || value.means.range || value.means.kelvin);
+    if (!value || namesField) continue;
+    settle({
+      ...((value.after.means.size && proposePair(label, [value, value.after])) ?? proposePair(label, [value])),
+      doubt: DOUBT.column,
+    });
+  }
+}
+
 export function pairAcrossRows(tokens) {
   const hasFrames = Boolean(tokens[0].cell.frame);
   pairSequences(hasFrames ? columnsOf(tokens) : [tokens]);
   // What is left breaks the page's own pattern.
   pairSequences([tokens], DOUBT.pairing);
   tokens.forEach(completePair);
+  tokens.forEach(pairWrappedHalf);
+  if (!hasFrames && tokens.some(({ pair }) => pair?.inColumn)) pairStrays(tokens);
 }

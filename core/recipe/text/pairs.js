@@ -13,7 +13,9 @@ const FREE_VALUES = {
 /** A label with these values, as `{ label, values, readings, score }`, or undefined when they do not fit it. */
 export function proposePair(label, values) {
   if (FREE_LABELS.has(label.label)) {
-    const fits = FREE_VALUES[label.label]?.(values[0].means) ?? label.label !== 'name';
+    const namesSetting = values.some(({ means }) => means.sim || means.range || means.kelvin);
+    const accepts = FREE_VALUES[label.label] ?? (() => label.label !== 'name');
+    const fits = accepts(values[0].means) && !namesSetting;
     return fits ? { label, values, readings: [], score: PAIR_SCORE - 1 + values.length / 2 } : undefined;
   }
   const readings = readValues(label, values);

@@ -1,10 +1,12 @@
 import { FIELD, SETTINGS } from '../fields.js';
-import { RANK } from './statements.js';
+import { RANK, isFirm } from './statements.js';
 
 const FEWEST_REPEATS = 2;
 const FURTHEST_HEADING = 4;
+const FULL_LIST = 5;
 
-const isFirm = ({ rank }) => rank > RANK.mention;
+// A second white balance, for night say, is one change and not four.
+const countTopics = (statements) => new Set(statements.map(({ field }) => /^(wb|grain|mono)|.*/.exec(field)[0])).size;
 const startOf = ({ tokens }) => tokens.reduce((a, b) => (b.start < a.start ? b : a));
 
 /** Whether the settings from `index` on are another recipe, not an afterthought or a screenshot's overlap. */
@@ -15,11 +17,12 @@ function startsAnother(statements, index, stated) {
     ahead.set(statement.field, statement);
   }
   const repeats = [...ahead.values()].filter(({ field }) => stated.has(field));
-  const changes = repeats.filter(({ field, value }) => stated.get(field).value !== value);
+  const changes = countTopics(repeats.filter(({ field, value, doubt }) => !doubt && stated.get(field).value !== value));
   const isNewPage = statements[index].source.cell.page !== stated.get(statements[index].field).source.cell.page;
-  if (isNewPage) return changes.filter(({ doubt }) => !doubt).length >= Math.max(FEWEST_REPEATS, repeats.length / 3);
-  if (changes.length === 0 || repeats.length < FEWEST_REPEATS) return false;
-  return ahead.has('baseSim') || repeats.length >= Math.min(stated.size, Math.max(3, stated.size / 2));
+  if (isNewPage) return changes >= Math.max(FEWEST_REPEATS, repeats.length / 3);
+  if (changes === 0 || countTopics(repeats) < FEWEST_REPEATS) return false;
+  if (ahead.has('baseSim') && stated.has('baseSim')) return true;
+  return changes >= FEWEST_REPEATS && repeats.length >= Math.min(stated.size, Math.max(3, stated.size / 2));
 }
 
 /** How strongly the text breaks before a statement: most at a heading, less at an empty line. */
@@ -67,13 +70,31 @@ function isDesktopPreset(statements, hasDesktopLabels) {
 }
 
 function isRecipe(statements) {
-  const isSure = ({ rank, field, doubt }) =>
-    rank === RANK.labelled || (rank === RANK.bare && field !== 'wbMode' && !doubt);
-  return statements.some(isSure) || new Set(statements.map(({ field }) => field)).size >= 3;
+  const isSure = (statement) =>
+    isFirm(statement) && !statement.doubt && (statement.rank === RANK.labelled || statement.field !== 'wbMode');
+  const countFields = (some) => new Set(some.map(({ field }) => field)).size;
+  const isPlain = ({ rank, tokens }) => rank === RANK.labelled && tokens[0].after.gap.includes(':');
+  const meant = statements.filter(({ rank }) => rank > RANK.mention);
+  return statements.some(isSure) || statements.some(isPlain) || countFields(meant) >= 2 || countFields(statements) >= 3;
+}
+
+/** Beside a full list of settings, the sentences around it are talk, though they may still name the simulation. */
+function withoutTalk(statements) {
+  const firm = statements.filter(isFirm);
+  if (firm.length < FULL_LIST) return statements;
+  const [first, last] = [firm[0].source.cell.row, firm.at(-1).source.cell.row];
+  const isTalk = ({ rank, field, source: { cell, clause } }) =>
+    rank === RANK.mention &&
+    field !== 'baseSim' &&
+    (cell.row < first || cell.row > last) &&
+    (clause.row.unknown > 3 || cell.row < first - 1);
+  return statements.filter((statement) => !isTalk(statement));
 }
 
 /** The statements of each recipe on the page. */
 export function splitIntoRecipes(statements, tokens) {
   const hasDesktopLabels = tokens.some(({ label, pair }) => label === 'desktop' && pair);
-  return splitAtRepeats(statements).filter((group) => isRecipe(group) && !isDesktopPreset(group, hasDesktopLabels));
+  return splitAtRepeats(statements)
+    .map(withoutTalk)
+    .filter((group) => isRecipe(group) && !isDesktopPreset(group, hasDesktopLabels));
 }

@@ -1,5 +1,6 @@
 import { bottomOf, sharedHeight } from './frames.js';
 import { normalise } from './normalise.js';
+import { joinWrapped } from './wrapped.js';
 
 const middleOf = ({ frame }) => frame.top + frame.height / 2;
 const hasFrame = ({ frame }) => ['left', 'top', 'width', 'height'].every((side) => Number.isFinite(frame?.[side]));
@@ -32,7 +33,9 @@ function rowsOf(input) {
     page: line.page ?? 0,
     recognised: true,
   }));
-  return lines.every(hasFrame) ? rowsFromFrames(lines) : lines.map((line) => [{ ...line, frame: undefined }]);
+  return lines.every(hasFrame)
+    ? rowsFromFrames(joinWrapped(rowsFromFrames(lines)))
+    : lines.map((line) => [{ ...line, frame: undefined }]);
 }
 
 /**

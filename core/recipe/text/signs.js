@@ -51,6 +51,7 @@ function signOf(tokens, index, habits) {
   // The sign may stand before the letter, as in "-R2 +B5", or after the number.
   const early = AXES[before?.label] && token.gap === '' && /[^a-z]([+-])$/.exec(before.gap);
   if (early) return { minus: early[1] === '-', sure: true };
+  if (/[•·«»]$/.test(token.gap) && before?.label) return { minus: false, sure: false };
   if (/^-[\s,]/.test(after.gap) && !isNumber(after)) return { minus: true, sure: false };
   return undefined;
 }

@@ -1,7 +1,7 @@
 import { lookalikeOf } from './spelling.js';
 
-const DIGITS = { o: '0', l: '1', i: '1', '|': '1', ']': '1', '!': '1', s: '5', t: '+' };
-const toDigits = (letters) => letters.replace(/[oli|\]!st]/gi, (letter) => DIGITS[letter.toLowerCase()]);
+const DIGITS = { o: '0', l: '1', i: '1', '|': '1', ']': '1', '!': '1', s: '5', t: '+', ':': '.' };
+const toDigits = (letters) => letters.replace(/[oli|\]!st:]/gi, (letter) => DIGITS[letter.toLowerCase()]);
 
 // Each pattern is what comes before, then the characters that stand where only digits or a sign make sense.
 const NUMBER_SLIPS = [
@@ -11,6 +11,9 @@ const NUMBER_SLIPS = [
   /(^|[^a-z\d])([oli][.,][5s]|\d\.s)(?![a-z\d])/gim,
   /(: {0,3})([|\]!])(?= {0,3}$)/gm,
   /(^|[:\s])(t[\dli])(?![a-z\d])/gim,
+  /(\b(?:r|b|wc|mg):?)(o)(?![a-z\d])/gi,
+  /(\bdr[\dli]\d?)(o[\do]{0,2})(?![a-z])/gi,
+  /([^\d][0-3])(:5)(?!\d)/g,
 ];
 
 function mendWord(chunk) {

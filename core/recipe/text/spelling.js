@@ -1,10 +1,12 @@
 import { getLexicon } from './vocabulary/index.js';
 
 const LONGEST_WORD = 48;
-const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', '|': 'i', 5: 's', g: 'c', rn: 'm', vv: 'w' };
+const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', 5: 's', g: 'c' };
+const RUN_TOGETHER = { rn: 'm', vv: 'w', ri: 'n', ti: 'n', ii: 'h' };
 
-const shapeOf = (word) => word.replace(/rn|vv|[01l|5g]/g, (letters) => LOOKALIKES[letters]);
-const withOneLetterLess = (word) => [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
+const lettersOf = (word) => word.replace(/[01l5g]/g, (letter) => LOOKALIKES[letter]);
+const shapeOf = (word) => lettersOf(word).replace(/rn|vv|ri|ti|ii/g, (letters) => RUN_TOGETHER[letters]);
+const withOneLetterLess = (word) => [word, ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1))];
 
 let index;
 
@@ -15,14 +17,14 @@ function buildIndex() {
   for (const word of getLexicon().words) {
     if (word.length >= 3 && !byShape.has(shapeOf(word))) byShape.set(shapeOf(word), word);
     if (word.length < 4) continue;
-    for (const key of [word, ...withOneLetterLess(word)]) byRemainder.set(key, [...(byRemainder.get(key) ?? []), word]);
+    for (const key of withOneLetterLess(lettersOf(word))) byRemainder.set(key, [...(byRemainder.get(key) ?? []), word]);
   }
   return { byShape, byRemainder };
 }
 
 const getIndex = () => (index ??= buildIndex());
 
-/** The known word that looks the same in print, as "color" for "c0lor". */
+/** The known word that looks the same in print, as "color" for "c0lor" and "clarity" for "clanty". */
 export const lookalikeOf = (word) => getIndex().byShape.get(shapeOf(word));
 
 function isOneSlip(a, b) {
@@ -36,10 +38,14 @@ function isOneSlip(a, b) {
 export function nearestWord(word) {
   if (word.length > LONGEST_WORD) return undefined;
   const lookalike = lookalikeOf(word);
-  if (lookalike || word.length < 4) return lookalike;
+  if (lookalike) return lookalike;
   const { byRemainder } = getIndex();
-  const near = [word, ...withOneLetterLess(word)].flatMap((key) => byRemainder.get(key) ?? []);
-  return near.find((known) => isOneSlip(word, known)) ?? (word.length >= 8 ? near[0] : undefined);
+  const letters = lettersOf(word);
+  const near = withOneLetterLess(letters).flatMap((key) => byRemainder.get(key) ?? []);
+  return (
+    near.find((known) => known[0] === word[0] && isOneSlip(letters, lettersOf(known))) ??
+    near.find((known) => word.length >= 8 || (word.length > 4 && isOneSlip(letters, lettersOf(known))))
+  );
 }
 
 const SHORT_PARTS = new Set(['wb', 'dr', 'nr', 'fx', 'hi', 'cc']);
@@ -51,17 +57,29 @@ const FILTER_AFTER_NAME = /(?:acros|mono|monochrome)(?:r|g|y|ye)$/;
  */
 export function splitWord(word, { afterNumber, beforeNumber }) {
   if (word.length < 4 || word.length > LONGEST_WORD) return undefined;
-  const { terms, words, beginnings } = getLexicon();
+  const { terms, words } = getLexicon();
+  const isPart = (start, end) => {
+    const part = word.slice(start, end);
+    if (!words.has(part) && !(terms.has(part) && (part.length > 4 || terms.get(part).means.label))) return false;
+    const atNumber = (start === 0 && afterNumber) || (end === word.length && beforeNumber);
+    return part.length >= 3 || SHORT_PARTS.has(part) || atNumber || FILTER_AFTER_NAME.test(word.slice(0, end));
+  };
   const splits = [[]];
   for (let start = 0; start < word.length; start++) {
     for (let end = start + 1; splits[start] && end <= word.length; end++) {
-      const part = word.slice(start, end);
-      if (!words.has(part) && !(beginnings.has(part) && terms.has(part) && !terms.get(part).mark)) continue;
-      const atNumber = (start === 0 && afterNumber) || (end === word.length && beforeNumber);
-      const allowed =
-        part.length >= 3 || SHORT_PARTS.has(part) || atNumber || FILTER_AFTER_NAME.test(word.slice(0, end));
-      if (allowed && !(splits[end]?.length <= splits[start].length + 1)) splits[end] = [...splits[start], part];
+      const isShorter = !(splits[end]?.length <= splits[start].length + 1);
+      if (isShorter && isPart(start, end)) splits[end] = [...splits[start], word.slice(start, end)];
     }
   }
-  return splits[word.length];
+  return splits[word.length] ?? splitAtSlash(word);
+}
+
+/** A slash between two values is often read as a letter: "weaklsmall". */
+function splitAtSlash(word) {
+  const { terms } = getLexicon();
+  for (let at = 3; at < word.length - 3; at++) {
+    const parts = [word.slice(0, at), word.slice(at + 1)];
+    if ('li'.includes(word[at]) && parts.every((part) => terms.has(part))) return parts;
+  }
+  return undefined;
 }

@@ -2,16 +2,27 @@
 import { FIELD } from '../fields.js';
 import { DOUBT } from './doubts.js';
 import { AXES, FREE_LABELS, readValues } from './labels.js';
+import { isUnknown } from './tokens.js';
 
 /** Where two statements disagree, the higher rank wins. */
-export const RANK = { mention: 1, bare: 2, labelled: 3 };
+export const RANK = { mention: 1, sentence: 2, bare: 3, labelled: 4 };
+
+/** Stated in a list of settings, not in a sentence or a title. */
+export const isFirm = ({ rank }) => rank >= RANK.bare;
 
 const LOOK_AHEAD = 16;
-const BREAK = /[\n\t,;|•·:()[\]/!\ud800-\udfff\u2190-\u2bff]|\. | - | {2}/;
 
-const isUnknown = (token) => token?.kind === 'word' && !token.aside;
-const followsWord = (token) => isUnknown(token.before) && !BREAK.test(token.gap);
-const leadsWord = (token) => isUnknown(token.after) && !BREAK.test(token.after.gap);
+const followsWord = (token) => isUnknown(token.before) && token.before.clause === token.clause;
+const leadsWord = (token) => isUnknown(token.after) && token.after.clause === token.clause;
+
+/** A picture loses a decimal point ("15") or turns a plus into a digit ("42"). */
+function mendNumber(reading) {
+  const { field, value, token } = reading;
+  const isHalf = FIELD[field].step === 0.5 && /^[0-3]5$/.test(token.text);
+  if (isHalf && (token.cell.recognised || token.text === '05')) return { ...reading, value: value / 10, mended: true };
+  const isPlus = token.cell.recognised && FIELD[field].max <= 9 && !token.signed && /^4\d$/.test(token.text);
+  return isPlus ? { ...reading, value: value - 40, mended: true } : reading;
+}
 
 function doubtOfPicture({ field, value, token }) {
   const { recognised, signsChecked, doubtful } = token.cell;
@@ -37,7 +48,7 @@ function otherValues(pair, { field, value, token: source }) {
     if (!other || other.value === value || (token.means.level && source.means.number !== undefined)) continue;
     if (token.cell.doubtful && token.cell !== source.cell) continue;
     alternatives.push(other.value);
-    offered ||= !remark && !token.aside;
+    offered ||= !token.aside && (!remark || token.signed || !token.means.number);
   }
   if (alternatives.length === 0 || !(sensor || offered)) return {};
   return { alternatives, doubt: sensor ? DOUBT.sensor : DOUBT.conflict };
@@ -46,26 +57,31 @@ function otherValues(pair, { field, value, token: source }) {
 /** A pair inside a sentence may be chance: "the color of 3 cars". A sign or a colon shows that it was meant. */
 function rankOfPair({ label, values, words }) {
   const [first, last] = label.start < values[0].start ? [label, values.at(-1)] : [values[0], label];
-  const isMeant = values[0].signed || label.after.gap.includes(':');
-  const isWordy = followsWord(first) || leadsWord(last);
-  const isShort = label.text.length <= 2 && /^[a-z]/.test(label.text);
-  const isVague = values[0].means.spelt || (values[0].means.level && !values[0].means.strength) || label.doubt;
-  const isNumeric = values[0].means.number < 100 || values[0].means.level;
-  if (!isMeant && ((isWordy && (isVague || (isShort && isNumeric))) || (words > 0 && (isWordy || isShort)))) return 0;
-  if (label.label === 'color' && label.text === 'c' && !isMeant) return 0;
-  if (label.aside || words > 0 || (!isMeant && isNumeric && leadsWord(last))) return RANK.mention;
-  return RANK.labelled;
+  const { signed, means } = values[0];
+  const hasColon = label.after.gap.includes(':');
+  const isNumeric = means.number < 100 || (means.level && !means.strength);
+  const isWordy = followsWord(first) || (leadsWord(last) && (isNumeric || !first.gap.includes('\n')));
+  const isInitial = /^[a-z]{1,2}$/.test(label.text);
+  if (!signed && !hasColon) {
+    const isVague = means.spelt || label.doubt || values[0].doubt || (isNumeric && (isInitial || means.level));
+    // C1 to C7 are slots, not a colour.
+    if ((isWordy && (isVague || words > 0)) || (words > 0 && isInitial) || label.text === 'c') return 0;
+    if (isWordy) return RANK.mention;
+  }
+  if (label.aside || (words > 0 && !hasColon)) return RANK.mention;
+  return followsWord(first) && !hasColon && first.clause.unknown > 1 ? RANK.sentence : RANK.labelled;
 }
 
 function statementsOfPair(pair) {
   const rank = pair.readings.length > 0 && rankOfPair(pair);
   if (!rank) return [];
   const { label } = pair;
-  return pair.readings.map((reading) => {
+  return pair.readings.map(mendNumber).map((reading) => {
     const { field, value, token } = reading;
     const { alternatives, doubt } = label.shared ? {} : otherValues(pair, reading);
-    const prose = rank === RANK.mention ? DOUBT.prose : undefined;
-    const reason = doubt ?? token.doubt ?? label.doubt ?? pair.doubt ?? doubtOfPicture(reading) ?? prose;
+    const prose = rank === RANK.mention || pair.words > 0 ? DOUBT.prose : undefined;
+    const repair = reading.mended ? DOUBT.repaired : (token.doubt ?? label.doubt);
+    const reason = doubt ?? repair ?? pair.doubt ?? doubtOfPicture(reading) ?? prose;
     return { field, value, rank, doubt: reason, alternatives, tokens: [label, ...pair.values], source: token };
   });
 }
@@ -97,15 +113,27 @@ function isRemark({ before, cell, gap }) {
   );
 }
 
+function rankOfValue(token, field) {
+  const { before, after, clause, aside } = token;
+  const isWordy = followsWord(token) || leadsWord(token) || aside || isRemark(token);
+  if (field === 'dynamicRange') return isWordy ? RANK.sentence : RANK.bare;
+  // "Velvia 50" is the name of a film, and a "Daylight" that follows no setting is a tag or a title.
+  const namesFilm = field === 'baseSim' && after.clause === clause && after.means.number >= 25 && !after.pair;
+  const isTag =
+    field === 'wbMode' && !before?.pair && before?.kind !== 'value' && !(after.pair && after.cell === token.cell);
+  if (isWordy || namesFilm || isTag) return RANK.mention;
+  return field === 'baseSim' && (clause.row.unknown > 0 || before?.label === 'name') ? RANK.sentence : RANK.bare;
+}
+
 function statementsOfValue(token) {
   const [field, value] = readAlone(token);
   if (!field) return [];
-  const isMention =
-    field !== 'dynamicRange' && (followsWord(token) || leadsWord(token) || token.aside || isRemark(token));
-  if (isMention && token.doubt) return [];
+  const rank = rankOfValue(token, field);
+  if (rank === RANK.mention && token.doubt) return [];
   const guessed = token.means.simHint && token.text !== 'across' ? DOUBT.incomplete : undefined;
-  const doubt = token.doubt ?? doubtOfPicture({ field, value, token }) ?? (isMention ? DOUBT.prose : guessed);
-  return [{ field, value, rank: isMention ? RANK.mention : RANK.bare, doubt, tokens: [token], source: token }];
+  const doubt =
+    token.doubt ?? doubtOfPicture({ field, value, token }) ?? (rank === RANK.mention ? DOUBT.prose : guessed);
+  return [{ field, value, rank, doubt, tokens: [token], source: token }];
 }
 
 /** "Color Chrome FX" is the blue effect when the plain effect stands near it and the blue one does not. */

@@ -6,21 +6,38 @@ const INSIDE_A_TERM = /^[ ._'・·*(-]{0,3}\n? {0,8}$/;
 const SLASH = /^ ?[/&] ?$/;
 const LONE_DIGITS = { o: 0, l: 1, i: 1 };
 
+/** A word may be cut where its phrase has no space ("High light", "N.R."), but "Auto R" is not "Autor". */
+function fitsJoints({ joints }, words, first, last) {
+  let length = 0;
+  for (let at = first; at < last; at++) {
+    const [part, next] = [words[at].text.length, words[at + 1].text.length];
+    length += part;
+    const isCutWord = Math.min(part, next) > 2 || (part === 1 && next === 1 && words[at + 1].gap === '.');
+    if (!joints.has(length) && !isCutWord) return false;
+  }
+  return true;
+}
+
+const startsLabel = (words, first) => termsFrom(words, first, false).some(({ means }) => means.label);
+
 /** The terms that start at a word, shortest first, as `{ last, means }`. */
-function termsFrom(words, first) {
+function termsFrom(words, first, mayWrap = true) {
   const { terms, beginnings } = getLexicon();
   const found = [];
   let key = words[first].text;
   let slashed = false;
   for (let last = first; beginnings.has(key); key += words[++last].text) {
-    const means = terms.get(key);
-    if (means && (!slashed || means.slashed)) found.push({ last, means });
+    const term = terms.get(key);
+    const fits = term && (!slashed || term.slashed) && (last === first || fitsJoints(term, words, first, last));
+    if (fits) found.push({ last, means: term.means });
     const { kind, gap } = words[last + 1];
     if (kind !== 'word') break;
     if (SLASH.test(gap)) slashed = true;
     else if (!INSIDE_A_TERM.test(gap)) break;
-    // A line may break inside a label, but a finished value does not run on: "Monochrome", then "Color: 0".
-    else if (gap.includes('\n') && means && (!means.label || AXES[means.label]) && !means.mark) break;
+    if (!gap.includes('\n')) continue;
+    // A line may break inside a term, but a value does not run on into a label: "Monochrome", then "Color: 0".
+    const isValue = term && (!term.means.label || AXES[term.means.label]);
+    if (!mayWrap || (isValue && startsLabel(words, last + 1))) break;
   }
   return found;
 }
@@ -62,11 +79,14 @@ function isValueHere(token, before, after) {
     return before?.label === 'baseSim' || !(after.means.strength || before?.means.strength || isNumber(next));
   if (size) return !isNumber(next) && (/^grain/.test(before?.label) || Boolean(before?.means.strength));
   if (!wb) return false;
-  if (label === 'wbMode') return before?.label === 'wbMode' && sameRow(before, token);
+  if (label === 'wbMode') {
+    const isSecondName = /[/(&]/.test(token.gap) && !token.gap.includes(':');
+    return before?.label === 'wbMode' && sameRow(before, token) && !isSecondName;
+  }
   return before?.label === 'wbMode' && (sameRow(before, token) || !(isSmallNumber(next) || after.means.label));
 }
 
-function classify(token, before, after) {
+function classify(token, [before, earlier], after) {
   const { label, mark, numeral } = token.means;
   const standsAlone = /[\n\t]/.test(after.gap) && (/[\n\t]/.test(token.gap) || before?.kind === 'label');
   if (
@@ -75,7 +95,16 @@ function classify(token, before, after) {
     (standsAlone || (before?.label && after.means.label))
   ) {
     Object.assign(token, { kind: 'value', means: { number: LONE_DIGITS[token.text] }, doubt: DOUBT.repaired });
+  } else if (
+    token.kind === 'word' &&
+    /^(m.|.g)$/.test(token.text) &&
+    isNumber(before) &&
+    isSmallNumber(after) &&
+    earlier?.label === 'monoWC'
+  ) {
+    Object.assign(token, { kind: 'label', label: 'monoMG', doubt: DOUBT.repaired });
   } else if (token.kind !== 'term') return;
+  else if (token.text === 'wb' && earlier?.text === 'wr') Object.assign(token, { kind: 'label', label: 'wbShiftB' });
   else if (numeral) Object.assign(token, { kind: 'value', means: { number: Number(numeral), spelt: true } });
   else if (label && !isValueHere(token, before, after)) Object.assign(token, { kind: 'label', label });
   else if (token.means.filter && /^(acros|monochrome)$/.test(before?.means.sim)) token.kind = 'value';
@@ -88,8 +117,8 @@ export function findTerms(words) {
   const tokens = [];
   terms.forEach((token, index) => {
     const after = terms[index + 1];
-    if (after) classify(token, tokens.at(-1), after);
-    if (token.kind === 'mark') after.gap = `${token.gap.slice(-40)}${token.means.mark}${after.gap}`;
+    if (after) classify(token, [tokens.at(-1), tokens.at(-2)], after);
+    if (token.kind === 'mark') after.gap = token.gap.slice(-40) + token.means.mark.trim() + after.gap.replace(/^ /, '');
     else tokens.push(token);
   });
   return tokens;

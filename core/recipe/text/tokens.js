@@ -5,6 +5,10 @@ import { findTerms } from './terms.js';
 import { findWords } from './words.js';
 
 const MOST_SHARED_LABELS = 6;
+const CLAUSE_BREAK = /[\t,;|•·:()[\]/!\ud800-\udfff\u2190-\u2bff]|\. | - | {2}/;
+
+/** A word outside the vocabulary. One or two stray Latin letters are more often an icon, misread. */
+export const isUnknown = (token) => token?.kind === 'word' && !token.aside && !/^[a-z]{1,2}$/.test(token.text);
 
 /** Numbers the remarks in brackets, so that "+3 (sometimes +1)" keeps its +3. Brackets with only terms are no remark. */
 function markAsides(tokens) {
@@ -23,7 +27,7 @@ function markAsides(tokens) {
 }
 
 function isRestated(label, next) {
-  if (/[\n\t|]/.test(next.gap)) return false;
+  if (/[\n\t|]/.test(next.gap) || label.shared) return false;
   return (
     next.label === label.label || (label.label === 'grain' && next.label === 'grainSize' && next.gap.includes(':'))
   );
@@ -52,26 +56,40 @@ function joinLabels(tokens) {
   return joined;
 }
 
-/** Makes a heading of "WB Shift" in "WB Shift: +2 R, -4 B", so that it does not compete for its halves' numbers. */
-function markHeadings(tokens) {
-  tokens.forEach((token, index) => {
-    const half = tokens[index + 1]?.label ? tokens[index + 1] : tokens[index + 2];
-    if (!token.label || WHOLE_OF[half?.label] !== token.label || half.cell.row !== token.cell.row) return;
-    if (half === tokens[index + 1] || half.gap.length <= 1) token.kind = 'heading';
+/** Drops the "WB Shift" of "WB Shift: +2 R, -4 B", so that it does not compete for its halves' numbers. */
+function dropHeadings(tokens) {
+  return tokens.filter((token, index) => {
+    if (!token.label) return true;
+    const next = tokens[index + 1];
+    const half = next.kind === 'value' && tokens[index + 2].gap.length <= 1 ? tokens[index + 2] : next;
+    const isWhole = WHOLE_OF[half.label] === token.label || (half === next && token.shared?.includes(half.label));
+    if (!isWhole || half.cell.row !== token.cell.row) return true;
+    next.gap = token.gap;
+    return false;
   });
-  return tokens.filter((token) => token.kind !== 'heading');
 }
 
-/**
- * The page as tokens of the kinds `label`, `value`, `word` (unknown), `sensor`, `noise` and a final `end`.
- * Each knows its place (`start`, `end`, `cell`), the punctuation before it (`gap`) and its neighbours.
- */
-export function findTokens(page) {
-  const stages = [findTerms, applySigns, joinCompounds, joinLabels, markHeadings, markAsides];
-  const tokens = stages.reduce((result, stage) => stage(result), findWords(page));
+/** Links neighbours, and counts the unknown words of each clause and row: they tell a sentence from a list. */
+function link(tokens) {
+  let row;
+  let clause;
   tokens.forEach((token, index) => {
     token.before = tokens[index - 1];
     token.after = tokens[index + 1];
+    if (token.cell.row !== token.before?.cell.row) row = { unknown: 0 };
+    if (clause?.row !== row || CLAUSE_BREAK.test(token.gap)) clause = { unknown: 0, row };
+    token.clause = clause;
+    if (!isUnknown(token)) return;
+    clause.unknown++;
+    row.unknown++;
   });
   return tokens;
 }
+
+const STAGES = [findTerms, applySigns, joinCompounds, joinLabels, dropHeadings, markAsides, link];
+
+/**
+ * The page as tokens of the kinds `label`, `value`, `word` (unknown), `sensor`, `noise` and a final `end`.
+ * Each knows its place (`start`, `end`, `cell`, `clause`), the punctuation before it (`gap`) and its neighbours.
+ */
+export const findTokens = (page) => STAGES.reduce((tokens, stage) => stage(tokens), findWords(page));

@@ -6,7 +6,7 @@ import { getLexicon } from './vocabulary/index.js';
 
 const LIST_NUMBER = /^ {0,8}\d{1,2}[.)](?= {0,4}[^\d\s])/;
 const NOISE =
-  /https?:\/\/\S+|www\.\S+|[@#][a-z][\w.]*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\bf\/\d[\d.]*|\b[45]g\b/;
+  /https?:\/\/\S+|www\.\S+|[@#][a-z][\w.]*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\bf\/\d[\d.]*|\b[45]g\b|(?<![\d.,])0(?!5\b)\d+|'(?:s|m|d|t|ll|re|ve)(?![a-z'])/;
 const SENSOR =
   /\b(?:x[- ]?trans(?: ?(?:iv|v|i{1,3}|\d)\b)?|x-?(?:pro|[tehsma])-?\d{1,3}s?|x100[a-z]{0,2}|gfx ?\d{0,3}s?)/;
 const NUMBER =
@@ -41,6 +41,9 @@ const makeToken = (kind, text, start, end, gap, cell) => ({
   signed: false,
   aside: 0,
   pair: undefined,
+  clause: undefined,
+  before: undefined,
+  after: undefined,
 });
 
 function cutIntoPieces({ text, cells }) {
@@ -70,11 +73,24 @@ function cutIntoPieces({ text, cells }) {
 function splitToken(token, parts) {
   let { start } = token;
   return parts.map((text, index) => {
-    const end = Math.min(token.end, start + text.length);
+    const end = index === parts.length - 1 ? token.end : Math.min(token.end, start + text.length);
     const part = makeToken('word', text, start, end, index === 0 ? token.gap : '', token.cell);
     start = end;
     return part;
   });
+}
+
+/** Recognition and line ends cut words: "Monoch rome", "Sharp-" and "ness". */
+function joinCutWords(tokens, isKnown) {
+  const joined = [];
+  for (const token of tokens) {
+    const last = joined.at(-1);
+    const isCut = last?.kind === 'word' && token.kind === 'word' && /^( |-?\n)$/.test(token.gap);
+    const text = isCut && !(isKnown(last) && isKnown(token)) && last.text + token.text;
+    if (text?.length > 4 && getLexicon().words.has(text)) Object.assign(last, { text, end: token.end });
+    else joined.push(token);
+  }
+  return joined;
 }
 
 /** Numbers and words, with words that ran together parted and misspelt ones corrected. The last token marks the end. */
@@ -82,7 +98,7 @@ export function findWords(page) {
   const { terms, words } = getLexicon();
   const isKnown = ({ text }) => words.has(text) || terms.has(text);
   const isTelling = (token) => token?.kind === 'value' || (words.has(token?.text) && token.text.length > 1);
-  const tokens = cutIntoPieces(page);
+  const tokens = joinCutWords(cutIntoPieces(page), isKnown);
   return tokens.flatMap((token, index) => {
     if (token.kind !== 'word' || token.text.length < 3 || isKnown(token)) return token;
     const [before, after] = [tokens[index - 1], tokens[index + 1]];
@@ -93,7 +109,9 @@ export function findWords(page) {
     if (parts) return splitToken(token, parts);
     // Most words of a sentence are near some term, so only one that stands beside a term or alone is corrected.
     const alone = /[\n\t]/.test(token.gap) && /[\n\t:]/.test(after.gap) && token.text.length > 4;
-    const beside = [before, after].some((other) => other?.cell.row === token.cell.row && isTelling(other));
+    const beside =
+      [before, after].some((other) => other?.cell.row === token.cell.row && isTelling(other)) ||
+      after.gap.startsWith(':');
     const nearest = (alone || beside) && nearestWord(token.text);
     return nearest ? { ...token, text: nearest, doubt: DOUBT.repaired } : token;
   });

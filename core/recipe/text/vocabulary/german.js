@@ -15,7 +15,7 @@ export default {
     highIsoNR:
       '(hohe iso|high iso|iso|) (rauschminderung|rauschreduktion|rauschreduzierung|rauschunterdrückung)|hohe iso nr|rauschen',
     clarity: 'klarheit',
-    grain: 'körnung|körnungseffekt|koernung|korn (effekt|)|filmkorn|rauheit|stärke',
+    grain: 'körnung|körnungseffekt|koernung|korn (effekt|)|filmkorn|rauheit',
     grainSize: '(korn|körnung|körnungs|) größe',
     colorChromeEffect: '(farbe|farb) (chrome|chrom) (effekt|)|(color|) chrome effekt|farbeffekt',
     chromeFx: '(farbe|farb) (chrome|chrom) fx',
@@ -27,7 +27,7 @@ export default {
     other: 'farbraum|glatte haut (effekt|)|blende|verschlusszeit',
   },
   sim: {
-    classicNeg: '(klassisch|klassisches|classic) (negativ|schwarz)',
+    classicNeg: '(klassisch|klassisches|classic) (negativ|neg|schwarz)',
     nostalgicNeg: '(nostalgisch|nostalgisches|nostalgic) (negativ|neg)',
     monochrome: 'monochrom|schwarzweiß',
   },
@@ -46,5 +46,5 @@ export default {
   auto: { auto: 'automatisch|automatik' },
   strength: { off: 'aus|kein|keine', weak: 'schwach|gering', strong: 'stark' },
   size: { small: 'klein|fein', large: 'groß|grob' },
-  mark: { '&': 'und', '/': 'oder', '~': 'bis', ' ': 'auf|mit|effekt' },
+  mark: { '&': 'und', '/': 'oder', '~': 'bis', ' ': 'auf|mit|effekt|stärke' },
 };

@@ -42,12 +42,13 @@ function buildLexicon() {
   const add = (phrase, kind, meaning) => {
     const parts = wordsIn(phrase).map(foldWord);
     const key = parts.join('');
-    // A phrase written with / or & may have one inside it; no other may.
-    const means = terms.get(key) ?? {};
-    terms.set(key, { [kind]: meaning, ...means, ...(/[/&]/.test(phrase) && { slashed: true }) });
-    for (let length = key.length; length > 0 && !beginnings.has(key.slice(0, length)); length--) {
-      beginnings.add(key.slice(0, length));
-    }
+    if (!terms.has(key)) terms.set(key, { means: {}, joints: new Set(), slashed: false });
+    const term = terms.get(key);
+    term.means[kind] ??= meaning;
+    term.slashed ||= /[/&]/.test(phrase);
+    let length = 0;
+    for (const part of parts) term.joints.add((length += part.length));
+    for (; length > 0 && !beginnings.has(key.slice(0, length)); length--) beginnings.add(key.slice(0, length));
     if (kind !== 'mark' && kind !== 'numeral') parts.forEach((part) => words.add(part));
   };
   for (const table of Object.values(LANGUAGES)) {
@@ -63,7 +64,8 @@ function buildLexicon() {
 let lexicon;
 
 /**
- * All languages at once, since recipes mix them. `terms` maps a phrase, folded and with no spaces, to its meanings;
+ * All languages at once, since recipes mix them. `terms` maps a phrase, folded and with no spaces, to what it `means`,
+ * the `joints` where its words meet, and whether it may be `slashed` by / or &.
  * `beginnings` holds every start of such a key, and `words` the single words. Built on first use.
  */
 export const getLexicon = () => (lexicon ??= buildLexicon());
