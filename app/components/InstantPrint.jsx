@@ -4,7 +4,7 @@ import { Edge, Paper, Window } from './InstantPrint.styles';
 import RecipePicture from './RecipePicture';
 import { Body, Strong } from './Type.styles';
 
-/** A slot or palette tile, as wide as its parent. Without `baseSim` it shows `emptyIcon`. Wrap it in a Tap to choose it. */
+/** A slot or palette tile, as wide as its parent. Without `baseSim` it shows `emptyIcon`. Children lie over its picture. */
 export default function InstantPrint({
   label,
   name,
@@ -12,6 +12,7 @@ export default function InstantPrint({
   photo,
   chosen = false,
   emptyIcon = 'ellipsis-horizontal',
+  children,
 }) {
   return (
     <Edge chosen={chosen}>
@@ -22,6 +23,7 @@ export default function InstantPrint({
           ) : (
             <Icon name={emptyIcon} color={colors.caption} />
           )}
+          {children}
         </Window>
         <Strong fontSize={12} lineHeight={1.1} color={colors.ink} textAlign="center">
           {label}

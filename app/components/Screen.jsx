@@ -16,7 +16,7 @@ const SCROLL_CONTENT = { flexGrow: 1 };
  * The frame of every screen: title bar, safe areas, keyboard room and a fixed footer for the main action.
  * With `scroll={false}` the children fill the page, for a list that scrolls by itself.
  */
-export default function Screen({ title, heading, actions, footer, scroll = true, scrollRef, children }) {
+export default function Screen({ title, heading, actions, footer, back = true, scroll = true, scrollRef, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -26,7 +26,7 @@ export default function Screen({ title, heading, actions, footer, scroll = true,
       <KeyboardAvoidingView behavior="padding" style={FILL}>
         <Page>
           <Bar>
-            {!isTab && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
+            {!isTab && back && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
             <Grow paddingLeft={isTab ? space.md : 0}>
               {heading ?? (
                 <Title fontSize={isTab ? 26 : 18} numberOfLines={1}>

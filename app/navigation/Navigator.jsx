@@ -1,10 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
 import * as screens from '../screens';
+import { getPreference, usePreference } from '../stores/preferences';
 import { colors, fontFamilies } from '../theme';
 import { PAGES, TABS } from './routes';
 import useSignInOnRefusal from './useSignInOnRefusal';
@@ -18,6 +19,9 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 
 const linking = {
   prefixes: [createURL('/')],
+  // A first run starts at onboarding, unless a link names a page.
+  getStateFromPath: (path, config) =>
+    getStateFromPath(/^\/?$/.test(path) && !getPreference('onboarded') ? 'start' : path, config),
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(PAGES) } },
 };
 
@@ -34,6 +38,13 @@ const theme = {
 
 const documentTitle = { formatter: (options) => [options?.title, 'Camera Film Recipe'].filter(Boolean).join(' · ') };
 
+const tabBar = (props) => (
+  <>
+    <screens.TransferBar />
+    <BottomTabBar {...props} />
+  </>
+);
+
 function Tabs() {
   useSignInOnRefusal();
   const insets = useSafeAreaInsets();
@@ -45,7 +56,7 @@ function Tabs() {
     tabBarStyle: { height: 58 + insets.bottom },
   };
   return (
-    <Tab.Navigator screenOptions={options} backBehavior="history">
+    <Tab.Navigator screenOptions={options} backBehavior="history" tabBar={tabBar}>
       {TABS.map(({ name, title, icon }) => (
         <Tab.Screen
           key={name}
@@ -59,9 +70,10 @@ function Tabs() {
 }
 
 export default function Navigator() {
+  const onboarded = usePreference('onboarded', false);
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={onboarded ? 'Tabs' : 'Onboarding'} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {PAGES.map(({ name, title }) => (
           <Stack.Screen key={name} name={name} component={screenOf(name)} options={{ title }} />

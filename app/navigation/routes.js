@@ -15,9 +15,15 @@ export const PAGES = [
   { name: 'Privacy', path: 'privacy', title: 'Privacy' },
 
   // Camera and palettes
+  { name: 'Onboarding', path: 'start', title: 'Get started' },
   { name: 'Pair', path: 'pair', title: 'Pair a camera' },
   { name: 'Send', path: 'send/:id', title: 'Send to slot' },
   { name: 'LoadPalette', path: 'load', title: 'Load all' },
+  { name: 'Transfer', path: 'transfer/:id', title: 'Transfer' },
+  { name: 'Palette', path: 'palette/:id?', title: 'Palette' },
+  { name: 'Backups', path: 'backups', title: 'Backups' },
+  { name: 'Demo', path: 'demo', title: 'Demo camera' },
+  { name: 'Bodies', path: 'supported-cameras', title: 'Supported cameras' },
 
   // Scan
   { name: 'Scan', path: 'scan', title: 'Scan a recipe' },

@@ -6,6 +6,7 @@ import { newId } from '../data/ids';
 import { whileAwake } from '../device/keepAwake';
 import { jobStorage } from './backups';
 import { currentCamera, noteCamera, useCameras } from './cameras';
+import { settleKeptSend } from './keptSends';
 import { bluetoothLinkOf } from './links';
 import { transferLog } from './transferLog';
 
@@ -16,10 +17,18 @@ export const useJob = (id) => useJobs((jobs) => (Object.hasOwn(jobs, id) ? jobs[
 
 export const isActive = ({ state }) => ['queued', 'connecting', 'running'].includes(state);
 
-export const useIsBusy = (camera) =>
-  useJobs((jobs) => Object.values(jobs).some((job) => job.cameraId === camera?.id && isActive(job)));
+const activeAmong = (jobs, camera) => Object.values(jobs).find((job) => job.cameraId === camera?.id && isActive(job));
+
+export const useActiveJob = (camera) => useJobs((jobs) => activeAmong(jobs, camera));
+export const useIsBusy = (camera) => useJobs((jobs) => Boolean(activeAmong(jobs, camera)));
+export const hasActiveJob = (camera) => Boolean(activeAmong(useJobs.getState(), camera));
 
 export const markSeen = (id) => useJobs.setState((jobs) => ({ [id]: { ...jobs[id], seen: true } }));
+
+function onJob(job) {
+  useJobs.setState({ [job.id]: job });
+  if (job.state === 'done') settleKeptSend(job).catch((error) => transferLog.note('kept send not cleared', error));
+}
 
 const queues = new Map();
 
@@ -31,7 +40,7 @@ function queueOf(cameraId) {
       storage: jobStorage,
       log: transferLog,
       linkFor: () => bluetoothLinkOf(useCameras.get(cameraId) ?? { id: cameraId }),
-      onJob: (job) => useJobs.setState({ [job.id]: job }),
+      onJob,
       onRead: ({ camera, slots }) =>
         noteCamera(cameraId, camera, slots).catch((error) => transferLog.note('slots not stored', error)),
     });

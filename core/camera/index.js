@@ -10,6 +10,7 @@ export { describeJob, followUps } from './jobs/describe.js';
 export { createCameraQueue } from './jobs/queue.js';
 export { SLOT_STATUS } from './jobs/report.js';
 export { createTransferLog } from './log.js';
+export { findLook, recipeOfSlot } from './looks.js';
 export { planWrite } from './plan.js';
 export { createVirtualBluetooth } from './virtual/bluetooth/port.js';
 export { DEMO_BODIES, createVirtualBody } from './virtual/body.js';

@@ -1,0 +1,26 @@
+import { colors } from '../theme';
+import Icon from './Icon';
+import { Grow, Row } from './Layout.styles';
+import { Body, Caption } from './Type.styles';
+
+const LINKS = { bluetooth: 'Bluetooth', usb: 'USB' };
+
+const GRADES = {
+  confirmed: { label: 'confirmed by others', icon: 'checkmark-circle-outline', color: colors.success },
+  inferred: { label: 'inferred', icon: 'help-circle-outline', color: colors.accent },
+  unavailable: { label: 'unavailable', icon: 'remove-circle-outline', color: colors.caption },
+};
+
+/** How well it is known that slots can be written over one link. */
+export default function Evidence({ transport, status, message }) {
+  const { label, icon, color } = GRADES[status];
+  return (
+    <Row alignItems="flex-start" gap={10}>
+      <Icon name={icon} size={20} color={color} />
+      <Grow>
+        <Body fontSize={14}>{`${LINKS[transport]}: ${label}`}</Body>
+        <Caption>{message}</Caption>
+      </Grow>
+    </Row>
+  );
+}

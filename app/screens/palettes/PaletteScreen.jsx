@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Button, EmptyState, IconButton, Notice, Screen, TextField, attempt, confirmDiscard, notify } from '../../components';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import useTask from '../../hooks/useTask';
+import { POSITIONS, paletteNameProblem, savePalette, usePalettes } from '../../stores/palettes';
+import Positions from './Positions';
+
+const BLANK = { name: '', slots: Array(POSITIONS).fill(null) };
+
+export default function PaletteScreen({ navigation, route }) {
+  const id = route.params?.id;
+  const stored = usePalettes((state) => state.byId.get(id));
+  const [edits, setEdits] = useState({});
+  const [wasTried, setWasTried] = useState(false);
+  const { busy, error, run } = useTask();
+  const before = stored ?? BLANK;
+  const { name, slots } = { ...before, ...edits };
+  const isChanged = name !== before.name || slots.some((slot, index) => slot !== before.slots[index]);
+  const guard = useLeaveGuard(isChanged, confirmDiscard);
+
+  if (id && !stored && !isChanged) {
+    return (
+      <Screen title="Palette">
+        <EmptyState icon="albums-outline" title="This palette is gone" text="It was deleted, or is on another device." />
+      </Screen>
+    );
+  }
+
+  const nameProblem = paletteNameProblem(name);
+  async function save() {
+    setWasTried(true);
+    const saved = !nameProblem && (await run(() => savePalette({ id, name, slots })));
+    if (!saved) return;
+    setEdits({});
+    navigation.setParams({ id: saved.id });
+    notify('Palette saved');
+  }
+  async function remove() {
+    await usePalettes.remove(id);
+    guard.release();
+    navigation.goBack();
+    notify(`Deleted “${stored.name}”`, { label: 'Undo', onPress: () => attempt(() => savePalette(stored)) });
+  }
+
+  const isSaved = stored && !isChanged;
+  const isEmpty = !slots.some(Boolean);
+  const open = (page) => () => navigation.navigate(page, { paletteId: id });
+  const actions = stored && (
+    <>
+      <IconButton label="Share" icon="share-outline" disabled={!isSaved || isEmpty} onPress={open('Share')} />
+      <IconButton label="Delete" icon="trash-outline" onPress={() => attempt(remove)} />
+    </>
+  );
+  const footer = (
+    <>
+      {error && <Notice tone="danger" text={error.message} />}
+      {isSaved ? (
+        <Button kind="primary" icon="bluetooth-outline" label="Load all" disabled={isEmpty} onPress={open('LoadPalette')} />
+      ) : (
+        <Button kind="primary" label="Save" busy={busy} onPress={save} />
+      )}
+    </>
+  );
+  return (
+    <Screen title={stored ? 'Palette' : 'New palette'} actions={actions} footer={footer}>
+      <TextField
+        label="Name"
+        placeholder="Weekend in Lisbon"
+        value={name}
+        error={wasTried || name !== '' ? nameProblem : null}
+        onChangeText={(text) => setEdits({ ...edits, name: text })}
+      />
+      <Positions slots={slots} onChange={(next) => setEdits({ ...edits, slots: next })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as PaletteScreen } from './PaletteScreen';
+export { default as PalettesScreen } from './PalettesScreen';
