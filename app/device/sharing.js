@@ -7,6 +7,7 @@ export const HAS_SHARE_SHEET = true;
 const TYPES = {
   jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 

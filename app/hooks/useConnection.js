@@ -1,9 +1,12 @@
 import { slotSupport } from '../../core/camera';
+import { isSameCamera } from '../stores/cameras';
 import { useIsConnected } from '../stores/links';
+import { useUsb } from '../stores/usb';
 
 /** The link that a camera's next job would take, whether it is up, and the `support` for slots over it. */
 export default function useConnection(camera) {
-  const isConnected = useIsConnected(camera);
-  const transport = 'bluetooth';
-  return { transport, isConnected, support: camera && slotSupport(camera, transport) };
+  const onBluetooth = useIsConnected(camera);
+  const onCable = useUsb((state) => isSameCamera(camera, state.camera));
+  const transport = onCable || !camera?.pairing ? 'usb' : 'bluetooth';
+  return { transport, isConnected: onCable || onBluetooth, support: camera && slotSupport(camera, transport) };
 }

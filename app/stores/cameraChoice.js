@@ -1,11 +1,13 @@
 // Changing which camera the app works with.
 import { slotSupport } from '../../core/camera';
 import { useJournal } from './backups';
-import { chooseCamera, currentCamera, useCameras } from './cameras';
+import { adoptCamera, chooseCamera, currentCamera, useCameras } from './cameras';
 import { demoBody } from './demo';
 import { hasActiveJob, startReading } from './jobs';
 import { useKeptSends } from './keptSends';
 import { closeLink, createLink, pairCamera } from './links';
+import { transferLog } from './transferLog';
+import { useUsb } from './usb';
 
 /** A camera holds one connection at a time, so an idle one is let go. */
 async function release(camera) {
@@ -46,3 +48,10 @@ export async function forgetCamera(camera) {
   await useJournal.remove(camera.id);
   for (const { id, cameraId } of useKeptSends.all()) if (cameraId === camera.id) await useKeptSends.remove(id);
 }
+
+/** A real camera that is plugged in becomes the current one, whether or not it was ever paired. */
+export const followCable = () =>
+  useUsb.subscribe(({ camera }, before) => {
+    if (!camera || camera.demo || camera.serial === before.camera?.serial) return;
+    adoptCamera(camera).catch((error) => transferLog.note('camera not stored', error));
+  });

@@ -30,7 +30,7 @@ export const slotCountOf = (camera) => bodyOf(camera)?.slotCount ?? camera?.slot
 
 /** Whether a link's camera is the stored one. */
 export function isSameCamera(stored, seen) {
-  if (stored.demo !== Boolean(seen.demo) || stored.model !== seen.model) return false;
+  if (!stored || !seen || stored.demo !== Boolean(seen.demo) || stored.model !== seen.model) return false;
   if (stored.serial && seen.serial) return stored.serial === seen.serial;
   return seen.pairing ? stored.bleId === seen.id : !stored.pairing;
 }

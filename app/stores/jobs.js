@@ -1,14 +1,15 @@
 // Jobs belong to the app and not to a screen, so that they go on wherever the user goes.
 import { create } from 'zustand';
-import { createCameraQueue } from '../../core/camera';
+import { CameraError, createCameraQueue } from '../../core/camera';
 import { completeRecipe } from '../../core/recipe';
 import { newId } from '../data/ids';
 import { whileAwake } from '../device/keepAwake';
 import { jobStorage } from './backups';
-import { currentCamera, noteCamera, useCameras } from './cameras';
+import { currentCamera, isSameCamera, noteCamera, useCameras } from './cameras';
 import { settleKeptSend } from './keptSends';
 import { bluetoothLinkOf } from './links';
 import { transferLog } from './transferLog';
+import { usbLink, useUsb } from './usb';
 
 /** The jobs since start-up by id, oldest first. `seen` marks an ended one whose outcome the user has looked at. */
 export const useJobs = create(() => ({}));
@@ -30,6 +31,14 @@ function onJob(job) {
   if (job.state === 'done') settleKeptSend(job).catch((error) => transferLog.note('kept send not cleared', error));
 }
 
+/** The cable whenever this camera is on it, and otherwise Bluetooth. */
+function linkFor(camera) {
+  if (!camera) throw new CameraError('notPaired');
+  if (isSameCamera(camera, useUsb.getState().camera)) return usbLink();
+  if (!camera.pairing) throw new CameraError('noCable');
+  return bluetoothLinkOf(camera);
+}
+
 const queues = new Map();
 
 function queueOf(cameraId) {
@@ -39,7 +48,7 @@ function queueOf(cameraId) {
       newId,
       storage: jobStorage,
       log: transferLog,
-      linkFor: () => bluetoothLinkOf(useCameras.get(cameraId) ?? { id: cameraId }),
+      linkFor: () => linkFor(useCameras.get(cameraId)),
       onJob,
       onRead: ({ camera, slots }) =>
         noteCamera(cameraId, camera, slots).catch((error) => transferLog.note('slots not stored', error)),

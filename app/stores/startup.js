@@ -1,3 +1,4 @@
+import { followCable } from './cameraChoice';
 import { loadCollections } from './collection';
 import { downloadPhotos } from './photos';
 import { loadPurchases } from './purchases';
@@ -11,6 +12,7 @@ export async function startUp() {
   await loadCollections();
   await loadPurchases();
   watchReminders();
+  followCable();
   watchUsb();
   await restoreSession();
   downloadPhotos();

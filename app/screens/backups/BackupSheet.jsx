@@ -19,13 +19,20 @@ export default function BackupSheet({ backup, camera, onStart, onClose }) {
   }
   async function remove() {
     onClose();
-    const question = { title: 'Delete this backup?', message: 'It cannot be brought back.', action: 'Delete', destructive: true };
+    const question = {
+      title: 'Delete this backup?',
+      message: 'It cannot be brought back.',
+      action: 'Delete',
+      destructive: true,
+    };
     if (await confirm(question)) await attempt(() => removeBackup(backup));
   }
   return (
     <Sheet title={describeScope(backup)} onClose={onClose}>
       <Caption>
-        {[formatMoment(backup.createdAt), cameraName(backup), backup.firmware && `firmware ${backup.firmware}`].filter(Boolean).join(' · ')}
+        {[formatMoment(backup.createdAt), cameraName(backup), backup.firmware && `firmware ${backup.firmware}`]
+          .filter(Boolean)
+          .join(' · ')}
       </Caption>
       {refusal && <Notice tone="warning" text={refusal} />}
       <Column gap={4}>
@@ -36,7 +43,9 @@ export default function BackupSheet({ backup, camera, onStart, onClose }) {
               <Body>{held.name || 'No name'}</Body>
               <Caption>{formatValue('baseSim', held.baseSim)}</Caption>
             </Grow>
-            {slots.length > 1 && !refusal && <Button kind="plain" label={`Only C${slot}`} onPress={() => restore(Number(slot))} />}
+            {slots.length > 1 && !refusal && (
+              <Button kind="plain" label={`Only C${slot}`} onPress={() => restore(Number(slot))} />
+            )}
           </Row>
         ))}
       </Column>

@@ -13,7 +13,12 @@ export default function ScopeSheet({ camera, onStart, onClose }) {
   }
   return (
     <Sheet title="What to back up" onClose={onClose}>
-      <ListRow icon="camera-outline" label="Whole camera" detail="Every slot and menu setting" onPress={() => backUp(null)} />
+      <ListRow
+        icon="camera-outline"
+        label="Whole camera"
+        detail="Every slot and menu setting"
+        onPress={() => backUp(null)}
+      />
       <Body tone="quiet">{hasSlots ? 'Or one slot' : support.message}</Body>
       {hasSlots && <SlotGrid label="Slots" tiles={tiles} onPress={backUp} />}
     </Sheet>

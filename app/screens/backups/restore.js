@@ -11,7 +11,10 @@ export function describeContents(backup) {
 }
 
 export const startRestore = (backup, camera) =>
-  startJob({ kind: 'restore', title: describeScope(backup), backupId: backup.id, whole: backup.scope === 'full' }, camera.id);
+  startJob(
+    { kind: 'restore', title: describeScope(backup), backupId: backup.id, whole: backup.scope === 'full' },
+    camera.id,
+  );
 
 const confirmRestore = (backup, camera) =>
   confirm({

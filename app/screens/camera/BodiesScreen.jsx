@@ -20,7 +20,12 @@ export default function BodiesScreen() {
               <Caption>{`C1 to C${body.slotCount}`}</Caption>
             </Row>
             {['bluetooth', 'usb'].map((transport) => (
-              <Evidence key={transport} transport={transport} status={body[transport].status} message={body[transport].note} />
+              <Evidence
+                key={transport}
+                transport={transport}
+                status={body[transport].status}
+                message={body[transport].note}
+              />
             ))}
           </Card>
         ))}

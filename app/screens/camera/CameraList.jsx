@@ -13,7 +13,10 @@ export default function CameraList({ current, onClose }) {
     attempt(work);
   };
   async function forget(camera) {
-    const bond = camera.pairing && !camera.demo ? ' Before pairing it again, forget it in the phone’s Bluetooth settings too.' : '';
+    const bond =
+      camera.pairing && !camera.demo
+        ? ' Before pairing it again, forget it in the phone’s Bluetooth settings too.'
+        : '';
     const message = `Its slots stay as they are, and so do its backups.${bond}`;
     if (await confirm({ title: `Forget ${cameraName(camera)}?`, message, action: 'Forget', destructive: true }))
       await forgetCamera(camera);
@@ -29,14 +32,23 @@ export default function CameraList({ current, onClose }) {
                 <ListRow
                   role="radio"
                   aria-checked={isCurrent}
-                  leading={<Icon name={isCurrent ? 'radio-button-on' : 'radio-button-off'} color={isCurrent ? colors.accent : colors.caption} />}
+                  leading={
+                    <Icon
+                      name={isCurrent ? 'radio-button-on' : 'radio-button-off'}
+                      color={isCurrent ? colors.accent : colors.caption}
+                    />
+                  }
                   label={cameraName(camera)}
                   detail={`Last seen ${formatMoment(camera.lastSeen)}`}
                   trailing={false}
                   onPress={closeThen(() => switchCamera(camera.id))}
                 />
               </Grow>
-              <IconButton label={`Forget ${cameraName(camera)}`} icon="trash-outline" onPress={closeThen(() => forget(camera))} />
+              <IconButton
+                label={`Forget ${cameraName(camera)}`}
+                icon="trash-outline"
+                onPress={closeThen(() => forget(camera))}
+              />
             </Row>
           );
         })}

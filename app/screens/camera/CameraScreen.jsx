@@ -16,7 +16,12 @@ const TOOLS = [
   { page: 'RawPreview', icon: 'aperture-outline', label: 'RAW preview', detail: 'One RAW in one look, over USB' },
   { page: 'Bracket', icon: 'grid-outline', label: 'Virtual bracket', detail: 'One RAW in every look, over USB' },
 ];
-const DEMO = { page: 'Demo', icon: 'options-outline', label: 'Demo camera panel', detail: 'Its slots, power switch and faults' };
+const DEMO = {
+  page: 'Demo',
+  icon: 'options-outline',
+  label: 'Demo camera panel',
+  detail: 'Its slots, power switch and faults',
+};
 const BODIES = { page: 'Bodies', icon: 'list-outline', label: 'Supported cameras' };
 
 export default function CameraScreen({ navigation }) {

@@ -6,6 +6,7 @@ import useSlotTiles from '../../hooks/useSlotTiles';
 import { startReading, useIsBusy } from '../../stores/jobs';
 import { describeContents } from '../backups/restore';
 import useUndo from '../backups/useUndo';
+import CableHelp from '../send/CableHelp';
 import { formatMoment } from '../send/wording';
 import { saveSlotsAsPalette } from './saveSlots';
 import SlotSheet from './SlotSheet';
@@ -35,10 +36,21 @@ export default function CameraSlots({ camera }) {
           <Heading>On the camera</Heading>
           <Caption>{camera.readAt ? `Read ${formatMoment(camera.readAt)}` : 'Not read yet'}</Caption>
         </Grow>
-        {canRead && <Button kind="plain" icon="refresh-outline" label="Read now" disabled={isBusy} onPress={() => startReading()} />}
+        {canRead && (
+          <Button
+            kind="plain"
+            icon="refresh-outline"
+            label="Read now"
+            disabled={isBusy}
+            onPress={() => startReading()}
+          />
+        )}
       </Row>
       {!canRead && <Notice tone="warning" text={support.message} />}
-      {(canRead || camera.slots) && <SlotGrid label="Slots" tiles={tiles} onPress={camera.slots ? setOpenSlot : undefined} />}
+      <CableHelp camera={camera} />
+      {(canRead || camera.slots) && (
+        <SlotGrid label="Slots" tiles={tiles} onPress={camera.slots ? setOpenSlot : undefined} />
+      )}
       <Column gap={0}>
         {undo && (
           <ListRow
@@ -51,7 +63,13 @@ export default function CameraSlots({ camera }) {
           />
         )}
         {camera.slots && (
-          <ListRow icon="albums-outline" label="Save all as a palette" disabled={isSaving} trailing={false} onPress={opening('Palette', saveAll)} />
+          <ListRow
+            icon="albums-outline"
+            label="Save all as a palette"
+            disabled={isSaving}
+            trailing={false}
+            onPress={opening('Palette', saveAll)}
+          />
         )}
       </Column>
       {openSlot && <SlotSheet tile={tiles[openSlot - 1]} camera={camera} onClose={() => setOpenSlot(null)} />}

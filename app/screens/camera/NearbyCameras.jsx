@@ -26,7 +26,13 @@ export default function NearbyCameras({ found, isSearching, onPair }) {
     <Section title="Nearby cameras">
       <Card gap={0} paddingVertical={4}>
         {found.map((camera) => (
-          <ListRow key={camera.id} icon="camera-outline" label={camera.model} detail={detailOf(camera)} onPress={() => onPair(camera)} />
+          <ListRow
+            key={camera.id}
+            icon="camera-outline"
+            label={camera.model}
+            detail={detailOf(camera)}
+            onPress={() => onPair(camera)}
+          />
         ))}
       </Card>
     </Section>

@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { DEMO_BODIES } from '../../../core/camera';
 import { Body, Button, CameraDrawing, Column, EmptyState, ListRow, Notice, Screen } from '../../components';
-import { cameraName, useCameras } from '../../stores/cameras';
+import { cameraName, isSameCamera, useCameras } from '../../stores/cameras';
+import { useUsb } from '../../stores/usb';
+import CableRow from '../send/CableRow';
 import Remedies from '../send/Remedies';
 import NearbyCameras from './NearbyCameras';
 import NotificationsRow from './NotificationsRow';
@@ -20,7 +23,11 @@ function Pairing({ chosen, step }) {
     <Column flexGrow={1} alignItems="center" justifyContent="center">
       <CameraDrawing />
       <Column>
-        <EmptyState busy title={`Pairing with ${cameraName(chosen)}`} text={step === 'confirming' && !chosen.demo ? confirming : 'Connecting…'} />
+        <EmptyState
+          busy
+          title={`Pairing with ${cameraName(chosen)}`}
+          text={step === 'confirming' && !chosen.demo ? confirming : 'Connecting…'}
+        />
       </Column>
     </Column>
   );
@@ -28,7 +35,11 @@ function Pairing({ chosen, step }) {
 
 export default function PairScreen({ navigation }) {
   const { stage, found, chosen, step, error, cameraId, search, cancel, pair, pairDemo } = usePairing();
-  const camera = useCameras((state) => state.byId.get(cameraId));
+  const [wantsCable, setWantsCable] = useState(false);
+  const cabled = useUsb((state) => wantsCable && state.camera);
+  const camera = useCameras(({ list }) =>
+    list.find((stored) => stored.id === cameraId || isSameCamera(stored, cabled)),
+  );
 
   if (camera) {
     return (
@@ -68,6 +79,7 @@ export default function PairScreen({ navigation }) {
       <Notice tone="warning" title="Before you pair" text={NOTICES.join('\n')} />
       <Column gap={0}>
         <NotificationsRow />
+        <CableRow onOpen={() => setWantsCable(true)} />
         <ListRow icon="list-outline" label="Supported cameras" onPress={() => navigation.navigate('Bodies')} />
         {error && <Remedies errorKind={error.kind} />}
       </Column>

@@ -25,7 +25,10 @@ export default function usePairing() {
   function search() {
     const link = createLink();
     searchLink.current = link;
-    run({ stage: 'searching', found: [] }, 'ready', async (options) => ({ stage: 'searched', found: await link.scan(options) }));
+    run({ stage: 'searching', found: [] }, 'ready', async (options) => ({
+      stage: 'searched',
+      found: await link.scan(options),
+    }));
   }
   function cancel() {
     attempt.current.abort();
@@ -36,8 +39,12 @@ export default function usePairing() {
     search,
     cancel,
     pair: (chosen) =>
-      run({ stage: 'pairing', chosen }, 'searched', (options) => addCamera(searchLink.current, chosen.id, options).then(paired)),
+      run({ stage: 'pairing', chosen }, 'searched', (options) =>
+        addCamera(searchLink.current, chosen.id, options).then(paired),
+      ),
     pairDemo: (model) =>
-      run({ stage: 'pairing', chosen: { model, demo: true } }, 'ready', (options) => addDemoCamera(model, options).then(paired)),
+      run({ stage: 'pairing', chosen: { model, demo: true } }, 'ready', (options) =>
+        addDemoCamera(model, options).then(paired),
+      ),
   };
 }

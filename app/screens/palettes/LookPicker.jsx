@@ -15,7 +15,11 @@ export default function LookPicker({ slot, onPick, onClose }) {
   const coverOf = useCoverOf();
   const [shelf, setShelf] = useState(mine.length > 0 ? 'mine' : 'discover');
   return (
-    <RecipePicker title={`Recipe for C${slot}`} recipes={shelf === 'mine' ? mine : discover} {...{ coverOf, onPick, onClose }}>
+    <RecipePicker
+      title={`Recipe for C${slot}`}
+      recipes={shelf === 'mine' ? mine : discover}
+      {...{ coverOf, onPick, onClose }}
+    >
       <ChoicePills label="Shelf" options={SHELVES} value={shelf} onChange={setShelf} />
     </RecipePicker>
   );

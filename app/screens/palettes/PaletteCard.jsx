@@ -9,14 +9,22 @@ function Mosaic({ positions }) {
     const recipe = positions[index];
     return (
       <Pane key={index}>
-        {recipe ? <RecipePicture baseSim={recipe.baseSim} photo={coverOf(recipe)} /> : <Caption>{`C${index + 1}`}</Caption>}
+        {recipe ? (
+          <RecipePicture baseSim={recipe.baseSim} photo={coverOf(recipe)} />
+        ) : (
+          <Caption>{`C${index + 1}`}</Caption>
+        )}
       </Pane>
     );
   };
   return (
     <View aspectRatio={1.75} gap={2} aria-hidden>
-      <Row flex={4} alignItems="stretch" gap={2}>{[0, 1, 2].map(pane)}</Row>
-      <Row flex={3} alignItems="stretch" gap={2}>{[3, 4, 5, 6].map(pane)}</Row>
+      <Row flex={4} alignItems="stretch" gap={2}>
+        {[0, 1, 2].map(pane)}
+      </Row>
+      <Row flex={3} alignItems="stretch" gap={2}>
+        {[3, 4, 5, 6].map(pane)}
+      </Row>
     </View>
   );
 }

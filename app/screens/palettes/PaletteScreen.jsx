@@ -1,5 +1,15 @@
 import { useState } from 'react';
-import { Button, EmptyState, IconButton, Notice, Screen, TextField, attempt, confirmDiscard, notify } from '../../components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  Screen,
+  TextField,
+  attempt,
+  confirmDiscard,
+  notify,
+} from '../../components';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
 import { POSITIONS, paletteNameProblem, savePalette, usePalettes } from '../../stores/palettes';
@@ -10,18 +20,24 @@ const BLANK = { name: '', slots: Array(POSITIONS).fill(null) };
 export default function PaletteScreen({ navigation, route }) {
   const id = route.params?.id;
   const stored = usePalettes((state) => state.byId.get(id));
-  const [edits, setEdits] = useState({});
+  // `opened` is the palette as it was at the first edit, which a sync may overtake.
+  const [edits, setEdits] = useState(null);
   const [wasTried, setWasTried] = useState(false);
   const { busy, error, run } = useTask();
-  const before = stored ?? BLANK;
-  const { name, slots } = { ...before, ...edits };
+  const before = edits?.opened ?? stored ?? BLANK;
+  const { name, slots } = edits ?? before;
+  const edit = (changes) => setEdits({ opened: before, name, slots, ...changes });
   const isChanged = name !== before.name || slots.some((slot, index) => slot !== before.slots[index]);
   const guard = useLeaveGuard(isChanged, confirmDiscard);
 
   if (id && !stored && !isChanged) {
     return (
       <Screen title="Palette">
-        <EmptyState icon="albums-outline" title="This palette is gone" text="It was deleted, or is on another device." />
+        <EmptyState
+          icon="albums-outline"
+          title="This palette is gone"
+          text="It was deleted, or is on another device."
+        />
       </Screen>
     );
   }
@@ -29,9 +45,13 @@ export default function PaletteScreen({ navigation, route }) {
   const nameProblem = paletteNameProblem(name);
   async function save() {
     setWasTried(true);
-    const saved = !nameProblem && (await run(() => savePalette({ id, name, slots })));
+    if (nameProblem) return;
+    const saved = await run(async () => {
+      if (id) await usePalettes.keepUnseenEdit(before);
+      return savePalette({ id, name, slots });
+    });
     if (!saved) return;
-    setEdits({});
+    setEdits(null);
     navigation.setParams({ id: saved.id });
     notify('Palette saved');
   }
@@ -55,7 +75,13 @@ export default function PaletteScreen({ navigation, route }) {
     <>
       {error && <Notice tone="danger" text={error.message} />}
       {isSaved ? (
-        <Button kind="primary" icon="bluetooth-outline" label="Load all" disabled={isEmpty} onPress={open('LoadPalette')} />
+        <Button
+          kind="primary"
+          icon="bluetooth-outline"
+          label="Load all"
+          disabled={isEmpty}
+          onPress={open('LoadPalette')}
+        />
       ) : (
         <Button kind="primary" label="Save" busy={busy} onPress={save} />
       )}
@@ -68,9 +94,9 @@ export default function PaletteScreen({ navigation, route }) {
         placeholder="Weekend in Lisbon"
         value={name}
         error={wasTried || name !== '' ? nameProblem : null}
-        onChangeText={(text) => setEdits({ ...edits, name: text })}
+        onChangeText={(text) => edit({ name: text })}
       />
-      <Positions slots={slots} onChange={(next) => setEdits({ ...edits, slots: next })} />
+      <Positions slots={slots} onChange={(next) => edit({ slots: next })} />
     </Screen>
   );
 }

@@ -25,7 +25,9 @@ function OwnPalette({ palette: { id, name, slots }, navigation }) {
 }
 
 export default function PalettesScreen({ navigation }) {
-  const palettes = [...usePalettes((state) => state.list)].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  const palettes = [...usePalettes((state) => state.list)].sort(
+    (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+  );
   const create = () => navigation.navigate('Palette');
   const invitation = (
     <Card marginBottom={space.lg}>
@@ -35,7 +37,11 @@ export default function PalettesScreen({ navigation }) {
     </Card>
   );
   return (
-    <Screen title="Palettes" scroll={false} actions={<IconButton label="New palette" icon="add-outline" onPress={create} />}>
+    <Screen
+      title="Palettes"
+      scroll={false}
+      actions={<IconButton label="New palette" icon="add-outline" onPress={create} />}
+    >
       <FlashList
         data={palettes}
         renderItem={({ item }) => <OwnPalette palette={item} navigation={navigation} />}

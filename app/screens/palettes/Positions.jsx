@@ -28,18 +28,32 @@ export default function Positions({ slots, onChange }) {
     <Column>
       <SlotGrid
         label="Positions"
-        tiles={tilesOf(positions).map((tile) => ({ ...tile, emptyIcon: 'add-outline', chosen: Boolean(recipe) && tile.slot === chosen }))}
+        tiles={tilesOf(positions).map((tile) => ({
+          ...tile,
+          emptyIcon: 'add-outline',
+          chosen: Boolean(recipe) && tile.slot === chosen,
+        }))}
         onPress={(slot) => (positions[slot - 1] ? setChosen(slot) : setPicking(slot))}
       />
       {recipe ? (
         <Card padding={12}>
           <Row>
-            <IconButton label="Move earlier" icon="arrow-back-outline" disabled={chosen === 1} onPress={() => moveTo(chosen - 1)} />
+            <IconButton
+              label="Move earlier"
+              icon="arrow-back-outline"
+              disabled={chosen === 1}
+              onPress={() => moveTo(chosen - 1)}
+            />
             <Grow aria-live="polite">
               <Strong textAlign="center">{recipe.name}</Strong>
               <Caption textAlign="center">{`C${chosen} · ${formatValue('baseSim', recipe.baseSim)}`}</Caption>
             </Grow>
-            <IconButton label="Move later" icon="arrow-forward-outline" disabled={chosen === slots.length} onPress={() => moveTo(chosen + 1)} />
+            <IconButton
+              label="Move later"
+              icon="arrow-forward-outline"
+              disabled={chosen === slots.length}
+              onPress={() => moveTo(chosen + 1)}
+            />
           </Row>
           <Row>
             <Button flex={1} label="Change" onPress={() => setPicking(chosen)} />

@@ -31,7 +31,13 @@ export default function StarterPalettes({ addedNames }) {
       {!starters && <FetchState label="Loading starter palettes" fetched={fetched} />}
       {starters?.map((starter) => (
         <PaletteCard key={starter.name} name={starter.name} positions={starter.slots} onOpen={() => setOpened(starter)}>
-          <Button icon="add-outline" label="Add" busy={adding === starter.name} disabled={Boolean(adding)} onPress={() => add(starter)} />
+          <Button
+            icon="add-outline"
+            label="Add"
+            busy={adding === starter.name}
+            disabled={Boolean(adding)}
+            onPress={() => add(starter)}
+          />
         </PaletteCard>
       ))}
       {opened && (

@@ -10,7 +10,9 @@ export default function Destination({ name, camera }) {
     <Column gap={2}>
       <Heading fontSize={22}>{name}</Heading>
       <Caption>{`To ${camera.demo ? '' : 'your '}${cameraName(camera)} over ${transport === 'usb' ? 'USB' : 'Bluetooth'}`}</Caption>
-      <Caption>{camera.readAt ? `Slots as read on ${formatMoment(camera.readAt)}` : 'Its slots have not been read yet'}</Caption>
+      <Caption>
+        {camera.readAt ? `Slots as read on ${formatMoment(camera.readAt)}` : 'Its slots have not been read yet'}
+      </Caption>
     </Column>
   );
 }

@@ -39,7 +39,9 @@ function Loading({ name, positions, camera }) {
   const slotCount = slotCountOf(camera);
   const mustPick = positions.slice(slotCount).some(Boolean);
   const slotOf = (position) => (mustPick ? picked.indexOf(position) + 1 : position);
-  const wanted = positions.flatMap((recipe, index) => (recipe && slotOf(index + 1) ? [[slotOf(index + 1), recipe]] : []));
+  const wanted = positions.flatMap((recipe, index) =>
+    recipe && slotOf(index + 1) ? [[slotOf(index + 1), recipe]] : [],
+  );
   const plan = useWritePlan(camera, Object.fromEntries(wanted));
 
   const tiles = positions.slice(0, mustPick ? undefined : slotCount).map((recipe, index) => ({
@@ -102,7 +104,11 @@ export default function LoadPaletteScreen({ route }) {
       {hasLooks ? (
         <NoCamera text={`Pair your camera, or try the demo camera, to load “${name}”.`} />
       ) : (
-        <EmptyState icon="albums-outline" title="Nothing to load" text="Put a recipe in at least one position of a palette." />
+        <EmptyState
+          icon="albums-outline"
+          title="Nothing to load"
+          text="Put a recipe in at least one position of a palette."
+        />
       )}
     </Screen>
   );

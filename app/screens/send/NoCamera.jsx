@@ -8,7 +8,12 @@ export default function NoCamera({ text }) {
       <CameraDrawing />
       <Column>
         <EmptyState title="No camera yet" text={text}>
-          <Button kind="primary" icon="bluetooth-outline" label="Pair a camera" onPress={() => navigation.navigate('Pair')} />
+          <Button
+            kind="primary"
+            icon="bluetooth-outline"
+            label="Pair a camera"
+            onPress={() => navigation.navigate('Pair')}
+          />
         </EmptyState>
       </Column>
     </Column>

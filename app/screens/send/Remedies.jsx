@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 import { Column, ListRow, attempt, notify } from '../../components';
 import { setCameraOption } from '../../stores/links';
+import CableRow from './CableRow';
 import LogRow from './LogRow';
 
 const NEEDS_PAIRING = ['notPaired', 'pairAgain', 'pairingRefused', 'bondLost', 'otherCamera'];
@@ -23,8 +24,14 @@ export default function Remedies({ errorKind, camera }) {
         <ListRow icon="settings-outline" label="Open settings" onPress={() => attempt(() => Linking.openSettings())} />
       )}
       {camera && errorKind === 'locationDrop' && (
-        <ListRow icon="location-outline" label="Turn location sync off" trailing={false} onPress={() => attempt(stopLocationSync)} />
+        <ListRow
+          icon="location-outline"
+          label="Turn location sync off"
+          trailing={false}
+          onPress={() => attempt(stopLocationSync)}
+        />
       )}
+      {camera && <CableRow />}
       {camera?.demo && (
         <ListRow icon="options-outline" label="Demo camera panel" onPress={() => navigation.navigate('Demo')} />
       )}

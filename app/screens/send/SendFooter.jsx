@@ -7,7 +7,9 @@ export default function SendFooter({ plan, summary, label, ready = true, onSend 
   return (
     <>
       <Body role="status" fontSize={14} tone="quiet" textAlign="center">
-        {plan.blocked && plan.slots.length > 0 ? 'This cannot be sent as it is. See the note above.' : summary + adjusted}
+        {plan.blocked && plan.slots.length > 0
+          ? 'This cannot be sent as it is. See the note above.'
+          : summary + adjusted}
       </Body>
       <Button
         kind="primary"

@@ -3,7 +3,10 @@ import { Body, Caption, Card, Column, Grow, Icon, Row, Strong } from '../../comp
 import { MARKS } from './TransferPicture';
 import { describeDifference, describeLeftOut } from './wording';
 
-const detailsOf = ({ differences, leftOut }) => [...differences.map(describeDifference), ...leftOut.map(describeLeftOut)];
+const detailsOf = ({ differences, leftOut }) => [
+  ...differences.map(describeDifference),
+  ...leftOut.map(describeLeftOut),
+];
 
 /** What the read-back found in each slot. One slot with nothing to add needs no list. */
 export default function SlotReport({ slots }) {

@@ -44,7 +44,9 @@ export default function TransferBar() {
   const running = useJobs((jobs) => Object.values(jobs).find(isActive));
   const ended = useJobs((jobs) => Object.values(jobs).findLast(isNews));
   const [declined, setDeclined] = useState([]);
-  const kept = useKeptSends(({ list }) => list.find((send) => send.cameraId === camera?.id && !declined.includes(send)));
+  const kept = useKeptSends(({ list }) =>
+    list.find((send) => send.cameraId === camera?.id && !declined.includes(send)),
+  );
   useLookout(camera, page === 'Pair');
 
   const open = (job) => job && navigation.navigate('Transfer', { id: job.id });
@@ -58,7 +60,15 @@ export default function TransferBar() {
   if (page !== 'Tabs') return null;
   if (running) {
     const { progress } = running;
-    return <Bar icon="sync-outline" title={captionOf(running)} text={describeJob(running)} {...{ progress }} onOpen={() => open(running)} />;
+    return (
+      <Bar
+        icon="sync-outline"
+        title={captionOf(running)}
+        text={describeJob(running)}
+        {...{ progress }}
+        onOpen={() => open(running)}
+      />
+    );
   }
   if (ended) {
     const isDone = ended.state === 'done';

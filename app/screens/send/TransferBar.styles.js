@@ -22,4 +22,10 @@ export const Opener = tappable({
   paddingVertical: space.sm,
 });
 
-export const Fill = styled(View, { position: 'absolute', left: 0, bottom: 0, height: 2, backgroundColor: colors.accent });
+export const Fill = styled(View, {
+  position: 'absolute',
+  left: 0,
+  bottom: 0,
+  height: 2,
+  backgroundColor: colors.accent,
+});

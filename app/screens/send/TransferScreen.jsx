@@ -34,7 +34,11 @@ function PastTransfer({ id, onLeave }) {
       {camera ? (
         <CutShort entry={entry} camera={camera} />
       ) : (
-        <EmptyState icon="camera-outline" title="This transfer is over" text="The Camera tab shows what each slot holds.">
+        <EmptyState
+          icon="camera-outline"
+          title="This transfer is over"
+          text="The Camera tab shows what each slot holds."
+        >
           <Button label="Done" onPress={onLeave} />
         </EmptyState>
       )}

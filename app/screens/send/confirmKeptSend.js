@@ -8,6 +8,10 @@ export default async function confirmKeptSend(kept, camera) {
     const held = camera.slots?.[slot - 1];
     return `${held ? nameHeld(held) : 'whatever is'} in C${slot}`;
   });
-  const question = { title: `Send ${describeKept(kept)}?`, message: `It replaces ${replaced.join(', ')}.`, action: 'Send' };
+  const question = {
+    title: `Send ${describeKept(kept)}?`,
+    message: `It replaces ${replaced.join(', ')}.`,
+    action: 'Send',
+  };
   return (await confirm(question)) ? startJob(kept.request, camera.id) : null;
 }

@@ -24,7 +24,12 @@ const WORTH_WAITING = ['notReachable', 'bluetoothOff', 'linkLost'];
 
 async function waitForCamera(camera, signal) {
   const connect = () => realClock.sleep(PAUSE_MS, signal).then(() => connectCamera(camera, { signal }));
-  while (await connect().then(() => false, ({ kind }) => WORTH_WAITING.includes(kind)));
+  while (
+    await connect().then(
+      () => false,
+      ({ kind }) => WORTH_WAITING.includes(kind),
+    )
+  );
 }
 
 /** While a kept send or an unchecked write waits for the camera, looks out for it, and checks that write once it is back. */

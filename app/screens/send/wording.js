@@ -6,7 +6,8 @@ export const formatMoment = (date) => format(new Date(date), 'd MMM yyyy, HH:mm'
 export const listSlots = (slots) => slots.map((slot) => `C${slot}`).join(', ');
 
 /** A slot's contents by name, or by simulation when it has none. */
-export const nameHeld = ({ name, baseSim }) => (name ? `“${name}”` : `an unnamed ${formatValue('baseSim', baseSim)} look`);
+export const nameHeld = ({ name, baseSim }) =>
+  name ? `“${name}”` : `an unnamed ${formatValue('baseSim', baseSim)} look`;
 
 export const describeChange = ({ field, from, to }) =>
   `${FIELD[field].label} ${formatValue(field, from)} becomes ${formatValue(field, to)}.`;
