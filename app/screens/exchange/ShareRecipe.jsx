@@ -1,0 +1,82 @@
+import { useRef, useState } from 'react';
+import { completeRecipe, encodeShareCode, searchWords } from '../../../core/recipe';
+import { Body, Button, ChoicePills, Heading, Notice, RecipeUnavailable, Screen } from '../../components';
+import { HAS_SHARE_SHEET, shareFile } from '../../device/sharing';
+import { snapshot } from '../../device/snapshot';
+import useRecipe from '../../hooks/useRecipe';
+import useTask from '../../hooks/useTask';
+import { exportRecipe } from '../../stores/archive';
+import CodeSheet from './CodeSheet';
+import ShareCard from './ShareCard';
+import { describeLost } from './wording';
+
+const FORMS = [
+  { value: 'card', label: 'Card' },
+  { value: 'code', label: 'Code' },
+  { value: 'file', label: 'File' },
+];
+
+const NOTES = {
+  card: 'Scanning the card rebuilds the recipe exactly. Other photos and tags stay behind.',
+  code: 'The code carries every setting, the name, the maker and the advice. Photos and tags stay behind.',
+  file: 'One file with the recipe, its tags and all its photos, without their location or serial number. It opens in Account, Export and import.',
+};
+
+// Only letters and digits of the user's text reach a file name.
+const fileNameOf = ({ name }) => searchWords(name).join('-').normalize().slice(0, 60) || 'recipe';
+
+export default function ShareRecipe({ id }) {
+  const { recipe, photos, isMine, status, retry } = useRecipe(id);
+  const [form, setForm] = useState('card');
+  const [lost, setLost] = useState(0);
+  const card = useRef(null);
+  const { busy, error, run } = useTask();
+  if (!recipe) {
+    return (
+      <Screen title="Share">
+        <RecipeUnavailable status={status} retry={retry} />
+      </Screen>
+    );
+  }
+
+  const code = encodeShareCode(completeRecipe(recipe));
+  const options = FORMS.filter(({ value }) => isMine || value !== 'file');
+  const choice = <ChoicePills label="Share as" options={options} value={form} onChange={setForm} />;
+  if (form === 'code') {
+    return (
+      <CodeSheet code={code} note={NOTES.code}>
+        {choice}
+        <Heading>{recipe.name}</Heading>
+      </CodeSheet>
+    );
+  }
+
+  async function share() {
+    if (form === 'file') setLost((await exportRecipe(recipe, fileNameOf(recipe))).lost);
+    else await shareFile({ uri: await snapshot(card.current), name: `${fileNameOf(recipe)}.jpg` });
+  }
+
+  const footer = (
+    <>
+      {error && <Notice tone="danger" title="Not shared" text={error.message} />}
+      <Button
+        kind="primary"
+        label={`${HAS_SHARE_SHEET ? 'Share' : 'Download'} ${form}`}
+        busy={busy}
+        onPress={() => run(share)}
+      />
+    </>
+  );
+  return (
+    <Screen title="Share" footer={footer}>
+      {choice}
+      {form === 'card' ? (
+        <ShareCard ref={card} recipe={recipe} photo={photos[0]} code={code} />
+      ) : (
+        <Heading>{recipe.name}</Heading>
+      )}
+      <Body tone="quiet">{NOTES[form]}</Body>
+      {form === 'file' && lost > 0 && <Notice tone="warning" text={describeLost(lost)} />}
+    </Screen>
+  );
+}

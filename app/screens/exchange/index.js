@@ -1,0 +1,4 @@
+export { default as ArchiveScreen } from './ArchiveScreen';
+export { default as FromJpegScreen } from './FromJpegScreen';
+export { default as PasteCodeScreen } from './PasteCodeScreen';
+export { default as ShareScreen } from './ShareScreen';
