@@ -1,4 +1,5 @@
 import { followCable } from './cameraChoice';
+import { clearScratch } from '../device/scratchFiles';
 import { loadCollections } from './collection';
 import { downloadPhotos } from './photos';
 import { loadPurchases } from './purchases';
@@ -17,4 +18,5 @@ export async function startUp() {
   await restoreSession();
   downloadPhotos();
   startSync();
+  clearScratch();
 }
