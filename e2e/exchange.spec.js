@@ -3,7 +3,13 @@ import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { storedPlan } from '../core/light/testing/plans.js';
 import { completeRecipe, decodeShareCode, encodeShareCode, findShareCodeInPixels } from '../core/recipe/index.js';
-import { CLASSIC_NEG_TAGS, SERIAL_NUMBER, cameraJpeg, rafAround, u16 } from '../core/recipe/photo/testing/camera-jpeg.js';
+import {
+  CLASSIC_NEG_TAGS,
+  SERIAL_NUMBER,
+  cameraJpeg,
+  rafAround,
+  u16,
+} from '../core/recipe/photo/testing/camera-jpeg.js';
 import { seriousFaults } from './testing/accessibility.js';
 import { chooseExport, confirmImport, download, exportEverything, wipe } from './testing/archives.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
@@ -24,15 +30,26 @@ const QUAY = storedRecipe({
   tags: ['street'],
 });
 const NIGHT = storedRecipe({ id: 'night', name: 'Night', baseSim: 'acrosR', monoWC: -3, monoMG: 2 });
-const WEEKEND = { id: 'weekend', ownerId: null, name: 'Weekend', slots: ['quay', null, 'night', null, null, null, 'quay'], updatedAt: QUAY.updatedAt };
-const SAMPLE = { name: 'sample.zip', mimeType: 'application/zip', buffer: readFileSync(new URL('../samples/archive-v1.zip', import.meta.url)) };
+const WEEKEND = {
+  id: 'weekend',
+  ownerId: null,
+  name: 'Weekend',
+  slots: ['quay', null, 'night', null, null, null, 'quay'],
+  updatedAt: QUAY.updatedAt,
+};
+const SAMPLE = {
+  name: 'sample.zip',
+  mimeType: 'application/zip',
+  buffer: readFileSync(new URL('../samples/archive-v1.zip', import.meta.url)),
+};
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const codeBox = (page) => page.getByRole('textbox', { name: 'Code' });
 const settingsShown = (page) => page.locator('[data-testid^="setting-"]:visible').allInnerTexts();
 const jpegOf = async (tags) => ({ name: 'DSCF0001.JPG', mimeType: 'image/jpeg', buffer: await cameraJpeg(tags) });
 const recordsOf = async (page, kind) => (await readRecords(page, kind)).sort((a, b) => a.id.localeCompare(b.id));
-const libraryOf = (page) => Promise.all(['recipe', 'photo', 'palette', 'plan', 'backup'].map((kind) => recordsOf(page, kind)));
+const libraryOf = (page) =>
+  Promise.all(['recipe', 'photo', 'palette', 'plan', 'backup'].map((kind) => recordsOf(page, kind)));
 
 async function saveDraft(page) {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('From the camera');
@@ -72,7 +89,9 @@ test('acceptance check 4: a code with one character changed is refused', async (
     await codeBox(page).fill(`Classic Chrome for you: ${code.toLowerCase()}`);
     await expect(button(page, 'Save')).toBeEnabled();
     await codeBox(page).fill('');
-    await codeBox(page).fill(`Classic Chrome: ${code.slice(0, at)}${code[at] === '2' ? '3' : '2'}${code.slice(at + 1)}`);
+    await codeBox(page).fill(
+      `Classic Chrome: ${code.slice(0, at)}${code[at] === '2' ? '3' : '2'}${code.slice(at + 1)}`,
+    );
     await expect(page.getByText('Code damaged or incomplete.')).toBeVisible();
     await expect(button(page, 'Save')).toBeDisabled();
   }
@@ -106,7 +125,9 @@ test('acceptance check 5: a camera JPEG fills the editor, and a screenshot has n
 test('a RAF attaches its preview, and an unknown simulation holds Save back', async ({ page }) => {
   const buffer = rafAround(await cameraJpeg({ ...CLASSIC_NEG_TAGS, 0x1401: u16(0xc00) }));
   await page.goto('/from-jpeg');
-  await pickFiles(page, button(page, 'Choose a JPEG or RAF file'), [{ name: 'a.RAF', mimeType: 'application/octet-stream', buffer }]);
+  await pickFiles(page, button(page, 'Choose a JPEG or RAF file'), [
+    { name: 'a.RAF', mimeType: 'application/octet-stream', buffer },
+  ]);
   await expect(page.getByText(/does not know \(0xC00\)/)).toBeVisible();
   await expect(button(page, 'Save')).toBeDisabled();
   await page.getByRole('radio', { name: 'Velvia' }).click();
@@ -126,7 +147,9 @@ test('a palette code rebuilds all seven positions, and reuses a recipe that Mine
   await seedRecords(page, { recipe: [QUAY, NIGHT], palette: [WEEKEND] });
   await page.goto('/share?paletteId=weekend');
   const code = await page.getByTestId('share-code').innerText();
-  await page.evaluate(() => ['recipe:quay', 'palette:weekend'].forEach((key) => localStorage.removeItem(`record:${key}`)));
+  await page.evaluate(() =>
+    ['recipe:quay', 'palette:weekend'].forEach((key) => localStorage.removeItem(`record:${key}`)),
+  );
   await page.goto('/paste-code');
   await codeBox(page).fill(code);
   await expect(page.getByTestId('position-3')).toContainText('Night');
@@ -134,10 +157,18 @@ test('a palette code rebuilds all seven positions, and reuses a recipe that Mine
   await expect(page.getByText('Saved to Palettes')).toBeVisible();
   const [quay, ...others] = (await readRecords(page, 'recipe')).filter(({ id }) => id !== 'night');
   expect([completeRecipe(quay), others]).toEqual([completeRecipe(QUAY), []]);
-  expect(await readRecords(page, 'palette')).toMatchObject([{ name: 'Weekend', slots: [quay.id, null, 'night', null, null, null, quay.id] }]);
+  expect(await readRecords(page, 'palette')).toMatchObject([
+    { name: 'Weekend', slots: [quay.id, null, 'night', null, null, null, quay.id] },
+  ]);
 });
 
-const LONGEST = { ...QUAY, name: '港'.repeat(40), maker: '夜'.repeat(60), isoAdvice: '光'.repeat(60), exposureAdvice: '影'.repeat(60) };
+const LONGEST = {
+  ...QUAY,
+  name: '港'.repeat(40),
+  maker: '夜'.repeat(60),
+  isoAdvice: '光'.repeat(60),
+  exposureAdvice: '影'.repeat(60),
+};
 
 for (const [label, recipe] of Object.entries({ 'a usual': QUAY, 'a very long': LONGEST })) {
   test(`our own card with ${label} code scans back exactly, after a messenger has shrunk it`, async ({ page }) => {

@@ -16,7 +16,10 @@ for (const [id, restored] of Object.entries({ 'sample-slot': [2], 'sample-whole'
 
     assert.equal((await run({ kind: 'restore', backupId: id })).state, 'done');
     const names = body.getSlots().map(({ name }) => name);
-    assert.deepEqual(names.filter((name) => name.startsWith('Look')), restored.map((slot) => `Look ${slot}`));
+    assert.deepEqual(
+      names.filter((name) => name.startsWith('Look')),
+      restored.map((slot) => `Look ${slot}`),
+    );
     assert.equal(checkRestore(backup, { ...camera, demo: false }).refusal.kind, 'demoBackup');
   });
 }

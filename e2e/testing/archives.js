@@ -10,7 +10,8 @@ export async function download(page, button, mimeType) {
 export const exportEverything = (page) =>
   download(page, page.getByRole('button', { name: 'Export everything' }), 'application/zip');
 
-export const chooseExport = (page, file) => pickFiles(page, page.getByRole('button', { name: 'Choose an export' }), [file]);
+export const chooseExport = (page, file) =>
+  pickFiles(page, page.getByRole('button', { name: 'Choose an export' }), [file]);
 
 export async function confirmImport(page) {
   await page.getByRole('button', { name: 'Import', exact: true }).click();
