@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { expect, readRecords, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
 import { skipOnboarding } from './testing/records.js';
@@ -180,6 +181,9 @@ test('profile, password, sign-out and deletion work, and local recipes outlive t
   await button(page, 'Your creator page').click();
   await expect(page.getByText('Shoots <b>harbours</b>.').last()).toBeVisible();
   await button(page, 'Back').click();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download account data').click()]);
+  expect(JSON.parse(await readFile(await download.path())).account).toMatchObject({ email });
 
   await button(page, 'Change password').click();
   await box(page, 'Current password').fill(PASSWORD);

@@ -17,6 +17,7 @@ import { useAccount, useSession } from '../../stores/session';
 import { signOut } from '../../stores/sync';
 import { space } from '../../theme';
 import OwnRecipes from './OwnRecipes';
+import shareAccountData from './shareAccountData';
 import SyncStatus from './SyncStatus';
 
 export default function AccountScreen({ navigation }) {
@@ -72,7 +73,14 @@ export default function AccountScreen({ navigation }) {
         <ListRow icon="lock-closed-outline" label="Privacy and credits" onPress={open('Privacy')} />
       </Section>
       {account && (
-        <Section title="Sign-in" gap={0}>
+        <Section title="Your account" gap={0}>
+          <ListRow
+            icon="server-outline"
+            label="Download account data"
+            detail="All that the server holds, as JSON"
+            trailing={false}
+            onPress={() => attempt(shareAccountData)}
+          />
           <ListRow icon="keypad-outline" label="Change password" onPress={open('Password')} />
           <ListRow
             icon="log-out-outline"
