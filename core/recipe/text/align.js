@@ -11,7 +11,7 @@ const startsCell = (token) => token.cell !== token.before?.cell || /[\t|]| {2}/.
 
 const splitsGrain = (token) => token?.means.size && token.before?.means.strength && !startsCell(token);
 
-/** "R+2 B-4" is already read, but it still answers "WB Shift" in a column of labels. */
+/** Values that are already paired, as in "R+2 B-4", answer the label of their whole and add nothing to it. */
 function proposeAnswer(label, values) {
   const own = values.filter((value) => !value.pair);
   const wholes = [label.label, label.label === 'wbMode' && 'wbShift'];
@@ -56,11 +56,18 @@ function bestAlignment(options, valueCount, leaning) {
   return pairs;
 }
 
+/** Whether rows of other words lie between a typed label and its value. */
+function isInterrupted({ label, values: [value] }) {
+  if (!value || label.cell.frame) return false;
+  const [first, last] = label.start < value.start ? [label, value] : [value, label];
+  return last.before.kind === 'word' && last.before.cell !== first.cell && last.before.cell !== last.cell;
+}
+
 /** Pairs a run of labels with a run of values, in order, and doubts each pair that could as well be another. */
-export function align(labels, values) {
+export function align(labels, values, way) {
   const options = labels.map((label) => values.map((_, first) => optionsAt(label, values, first)));
-  const pairs = bestAlignment(options, values.length, LEANING);
-  const rivals = bestAlignment(options, values.length, -LEANING);
+  const pairs = bestAlignment(options, values.length, way * LEANING);
+  const rivals = bestAlignment(options, values.length, -way * LEANING);
   const unanswered = labels.filter((label) => !pairs.some((pair) => pair.label.label === label.label));
   // One missing value may have moved every other that its label could have taken.
   const couldMove = (pair) =>
@@ -70,8 +77,8 @@ export function align(labels, values) {
   for (const pair of pairs) {
     const isAgreed = rivals.some((rival) => rival.label.label === pair.label.label && isSamePair(pair, rival));
     if (!isAgreed || couldMove(pair)) pair.doubt = DOUBT.column;
-    else if (pairs.length === 1 && pair.distance > FAR_LINES) pair.doubt = DOUBT.pairing;
+    else if (pairs.length === 1 && (pair.distance > FAR_LINES || isInterrupted(pair))) pair.doubt = DOUBT.pairing;
     pair.inColumn = pairs.length > 1;
   }
-  return pairs;
+  return pairs.filter(({ inColumn, distance }) => inColumn || distance < 2 * FAR_LINES);
 }

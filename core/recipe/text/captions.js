@@ -4,6 +4,7 @@ import { runsOf } from './pairs.js';
 
 const LONGEST_TITLE = 60;
 const MOST_TITLE_WORDS = 8;
+const PAGE_FURNITURE = /^\W*(explore|follow|share|back|add comment|(recipe |camera |my )?settings|ingredients)\W*$/i;
 const ADVICE = ['isoAdvice', 'exposureAdvice'];
 const BYLINE = / (?:[-|] )?by (.+)$/i;
 
@@ -52,26 +53,24 @@ function labelledCaptions(tokens, text) {
   return captions;
 }
 
+function isHeading(run) {
+  const [{ cell, label, after }] = run;
+  if (cell.text.length > LONGEST_TITLE || cell.text.trim().split(/ +/).length > MOST_TITLE_WORDS) return false;
+  if (run.some(({ pair }) => pair?.readings.length > 0 && pair.label.cell !== cell)) return false;
+  // Neither a setting, a table's header nor a phone's status bar.
+  if ((label && after.gap.includes(':')) || /%|\d:\d\d|\|.*\|/.test(cell.text)) return false;
+  return run.some(
+    ({ kind, doubt, means, text }) => means.sim || ((kind === 'word' || doubt) && !/^[a-z]{1,2}$/.test(text)),
+  );
+}
+
 /** The heading above the settings: the tallest line in a picture, else the first of the paragraph nearest to them. */
 function findTitle(tokens, firstSetting) {
-  const above = tokens.filter(
-    ({ cell, pair }) => cell.row < firstSetting.cell.row && cell.row >= 0 && !pair?.readings.length,
-  );
-  const headings = runsOf(above, ({ cell }) => cell).filter((run) => {
-    const { text } = run[0].cell;
-    const isShort = text.length <= LONGEST_TITLE && text.trim().split(/ +/).length <= MOST_TITLE_WORDS;
-    const hasOwnWords = run.some(
-      ({ kind, doubt, start, end }) =>
-        (kind === 'word' || doubt) && (end - start > 2 || text[start - run[0].cell.start] > '\u3000'),
-    );
-    return (
-      isShort &&
-      hasOwnWords &&
-      !/^(maker|other|isoAdvice|exposureAdvice)$/.test(run[0].label) &&
-      !/%|\d:\d\d/.test(text)
-    );
-  });
-  const cells = headings.slice(-4).map(([{ cell }]) => cell);
+  const above = tokens.filter(({ kind, cell }) => kind !== 'end' && cell.row < firstSetting.cell.row);
+  const cells = runsOf(above, ({ cell }) => cell)
+    .filter(isHeading)
+    .map(([{ cell }]) => cell)
+    .filter(({ text }) => !PAGE_FURNITURE.test(text));
   if (cells[0]?.frame) return cells.reduce((a, b) => (b.frame.height > a.frame.height * 1.15 ? b : a)).text;
   return cells.findLast((cell, index) => cells[index - 1]?.row !== cell.row - 1)?.text;
 }

@@ -3,24 +3,25 @@
 import { DOUBT } from './doubts.js';
 
 const takesFilter = ({ sim, simHint }) => /^(acros|monochrome)$/.test(sim ?? simHint);
-const isClose = (token) => /^[ (:=_/.+*-]{0,5}$/.test(token.gap) && token.kind !== 'end';
+const isClose = (token) => /^[ (:=_/.+*-]{0,5}$/.test(token.gap);
 const isKelvin = ({ means }) => means.number >= 1000 && means.number < 100000;
 const isRange = ({ means }) => [100, 200, 400].includes(means.number);
 
-function filteredSimulation({ means }, next, afterNext) {
+const isAmount = (token) => token?.means.number < 100 && /^[ :=+-]*$/.test(token.gap);
+
+function filteredSimulation({ means }, next, second, third) {
   if (!takesFilter(means) || means.anyFilter || !next.means.filter || !/^[ (_/+&,*-]{0,5}$/.test(next.gap))
     return undefined;
   const sim = means.sim ?? means.simHint;
   // A list of filters leaves the choice open.
-  if (afterNext.means.filter && !afterNext.gap.includes('\n') && afterNext.means.filter !== next.means.filter) {
-    return { count: 2, means: { sim, anyFilter: true } };
-  }
-  const isShift = afterNext.means.number < 100 && /^[ :=+-]*$/.test(afterNext.gap) && !next.gap.includes('+');
-  return isShift && next.label ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
+  const isList = second.means.filter && second.means.filter !== next.means.filter && second.cell === next.cell;
+  if (isList && !isAmount(third)) return { count: 2, means: { sim, anyFilter: true } };
+  const isShift = next.label && isAmount(second) && !next.gap.includes('+');
+  return isShift ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
 }
 
 /** "Provia/Standard", "Eterna Bleach Bypass" across a line break, or one name in two languages. */
-function describedSimulation({ means }, next) {
+function describedSimulation({ means }, next, afterNext) {
   const { sim, simHint, filter } = next.means;
   if (means.anyFilter && filter && !next.gap.includes('\n')) return { count: 1, means };
   if (means.sim === 'eterna' && sim === 'eternaBleachBypass' && !next.text.startsWith('eterna')) {
@@ -30,7 +31,8 @@ function describedSimulation({ means }, next) {
     (means.sim || takesFilter(means)) &&
     next.kind === 'value' &&
     ((sim ?? simHint) === (means.sim ?? means.simHint) || simHint === 'provia');
-  return describes && isClose(next) ? { count: 1, means } : undefined;
+  const namesAnother = sim && afterNext.means.filter && next.gap.includes('(');
+  return describes && isClose(next) && !namesAnother ? { count: 1, means } : undefined;
 }
 
 function temperature(token, next) {
@@ -86,10 +88,11 @@ const RULES = [
   namedRange,
 ];
 
-function firstMatch(token, next, afterNext) {
-  if (token.kind === 'word' || !next) return undefined;
+function firstMatch(token, tokens, index) {
+  const next = tokens[index + 1];
+  if (token.kind === 'word' || !next || next.kind === 'end') return undefined;
   for (const rule of RULES) {
-    const match = rule(token, next, afterNext ?? next);
+    const match = rule(token, next, tokens[index + 2], tokens[index + 3]);
     if (match) return match;
   }
   return undefined;
@@ -99,7 +102,7 @@ export function joinCompounds(tokens) {
   const joined = [];
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
-    for (let match; (match = firstMatch(token, tokens[index + 1], tokens[index + 2])); index += match.count) {
+    for (let match; (match = firstMatch(token, tokens, index)); index += match.count) {
       const last = tokens[index + match.count];
       Object.assign(token, { kind: 'value', label: undefined, means: match.means, end: last.end });
       token.doubt ??= match.doubt ?? (last.doubt === DOUBT.dash ? undefined : last.doubt);

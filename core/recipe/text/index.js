@@ -2,11 +2,13 @@
 // part the recipes, and judge each field. docs/scanning.md walks through them.
 import { findCaptions } from './captions.js';
 import { judge } from './judge.js';
+import { pairLeftovers } from './leftovers.js';
 import { pairAcrossRows } from './pairAcrossRows.js';
 import { pairInRows } from './pairInRows.js';
+import { isFirm } from './ranks.js';
 import { splitIntoRecipes } from './recipes.js';
 import { layOut } from './rows.js';
-import { findStatements, isFirm } from './statements.js';
+import { findStatements } from './statements.js';
 import { findTokens } from './tokens.js';
 
 export const MAX_TEXT_LENGTH = 100000;
@@ -46,6 +48,7 @@ export function parseRecipeTexts(input) {
   const tokens = findTokens(page);
   pairInRows(tokens);
   pairAcrossRows(tokens);
+  pairLeftovers(tokens);
   const recipes = splitIntoRecipes(findStatements(tokens), tokens);
   return shareTokens(tokens, recipes).map((own, index) => {
     const result = judge(recipes[index], own, page.text);

@@ -2,7 +2,7 @@ import { FIELD, clampToField } from '../fields.js';
 import { DOUBT } from './doubts.js';
 import { frameAround } from './frames.js';
 import { AXES, FREE_LABELS, isInRange, mainFieldOf } from './labels.js';
-import { RANK } from './statements.js';
+import { RANK } from './ranks.js';
 
 const LONGEST_EVIDENCE = 120;
 const MOST_ALTERNATIVES = 4;
@@ -28,15 +28,19 @@ function evidenceOf(tokens, text) {
   };
 }
 
-/** The statement to believe among those about one field: the best ranked, then one in range and beyond doubt, then the first. */
+const worthOf = (statement) => statement.rank * 4 + (isInRange(statement) ? 2 : 0) + (statement.doubt ? 0 : 1);
+
+/** The first of two equal statements stands, unless it is a title above the simulation, or lacks the other's filter. */
+function isBetter(later, earlier) {
+  if (worthOf(later) !== worthOf(earlier)) return worthOf(later) > worthOf(earlier);
+  if (later.field !== 'baseSim' || later.source.cell === earlier.source.cell || later.value === earlier.value)
+    return false;
+  return later.value.startsWith(earlier.value) || (later.rank === RANK.bare && earlier.source.after === later.source);
+}
+
+/** The statement to believe among those about one field, with the values of the others as alternatives. */
 function weigh(statements) {
-  const worth = (statement) => statement.rank * 4 + (isInRange(statement) ? 2 : 0) + (statement.doubt ? 0 : 1);
-  // Of two bare names at the top, the first is the title.
-  const followsTitle = (a, b) =>
-    b.field === 'baseSim' && b.rank === RANK.bare && a.source.after === b.source && a.source.cell !== b.source.cell;
-  const best = statements.reduce((a, b) =>
-    worth(b) > worth(a) || (worth(b) === worth(a) && followsTitle(a, b)) ? b : a,
-  );
+  const best = statements.reduce((earlier, later) => (isBetter(later, earlier) ? later : earlier));
   const { field, value } = best;
   // A title may name another simulation, but any other firm statement that differs is a conflict.
   const floor = field === 'baseSim' ? best.rank : Math.min(best.rank, RANK.bare);
@@ -63,11 +67,13 @@ function reconcileWhiteBalance(chosen) {
 
 /** Labels that plainly had a value, which could not be read. An empty one in typed text is just not stated. */
 function unreadLabels(tokens) {
-  return tokens.filter(({ label, pair, before, after, cell, clause, text, doubt, aside }) => {
+  return tokens.filter(({ label, pair, before, after, cell, clause, text, end, doubt, aside }) => {
     if (!label || pair || doubt || aside || FREE_LABELS.has(label) || !mainFieldOf(label)) return false;
     if (AXES[label] && before?.pair && before.cell === cell) return clause.unknown === 0;
     if (cell.recognised) return text.length > 4 && clause.unknown === 0;
-    return after.gap.includes(':') && after.cell === cell && !after.label && !after.means.unstated;
+    const hasWords =
+      after.cell === cell ? !after.label && !after.means.unstated : /: *[a-z]/i.test(cell.text.slice(end - cell.start));
+    return after.gap.includes(':') && hasWords;
   });
 }
 
@@ -105,6 +111,10 @@ export function judge(statements, tokens, text) {
     if (field in result.evidence) continue;
     result.uncertain.push(field);
     result.evidence[field] = { ...evidenceOf([label], text), reason: DOUBT.unread };
+  }
+  if (result.values.wbMode === 'kelvin' && !('wbKelvin' in result.values)) {
+    result.uncertain.push('wbKelvin');
+    result.evidence.wbKelvin = { ...result.evidence.wbMode, reason: DOUBT.unread, alternatives: [] };
   }
   return result;
 }

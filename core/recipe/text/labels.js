@@ -75,6 +75,7 @@ function readNumberPair(label, tokens) {
 }
 
 function readOneLabel(label, tokens) {
+  if (AXES[label] && tokens.length > 1) return undefined;
   const readings = [];
   const rest = [];
   for (const token of tokens) {

@@ -1,5 +1,6 @@
 // Each label takes the values after it, those before it, or none. The best choice for the row as a whole wins,
 // so "Red -3 Blue +3" and "-3 Red +3 Blue" both come out right.
+import { choose } from './choose.js';
 import { DOUBT } from './doubts.js';
 import { FREE_LABELS } from './labels.js';
 import { MOST_VALUES, isSamePair, proposePair, runsOf, settle } from './pairs.js';
@@ -36,7 +37,10 @@ function optionsAfter(row, at) {
 
 function optionsBefore(row, at) {
   const label = row[at];
-  if (hasColon(label.after) || /[,;!?]|^\. /.test(label.gap) || /^(name|maker|other)$/.test(label.label)) return [];
+  // A colon points forwards, except in "Auto WB: +2 R".
+  const opensRow = at === 1 && row[0].means.auto && label.label === 'wbMode';
+  if ((hasColon(label.after) && !opensRow) || /[,;!?]|^\. /.test(label.gap) || /^(name|maker|other)$/.test(label.label))
+    return [];
   const options = [];
   for (let first = at - 1; row[first]?.kind === 'value' && at - first <= MOST_VALUES; first--) {
     const pair = proposePair(label, row.slice(first, at));
@@ -47,35 +51,13 @@ function optionsBefore(row, at) {
   return options;
 }
 
-/** One option or none for each label, with no value used twice. `leaning` only breaks ties between directions. */
-function choose(optionsByLabel, leaning) {
-  let paths = [{ score: 0 }];
-  for (const options of optionsByLabel) {
-    const best = paths.reduce((a, b) => (b.score > a.score ? b : a));
-    const taken = options.map((option) => {
-      let chosen = { score: -Infinity };
-      for (const previous of paths) {
-        if (previous.option?.to >= option.from) continue;
-        const turn = previous.way === -option.way ? TURN_COST : 0;
-        const score = previous.score + option.score + leaning * option.way - turn;
-        if (score > chosen.score) chosen = { score, option, previous, way: option.way };
-      }
-      return chosen;
-    });
-    paths = [...taken, { score: best.score, previous: best, way: best.way }];
-  }
-  const chosen = [];
-  for (let path = paths.reduce((a, b) => (b.score > a.score ? b : a)); path.previous; path = path.previous) {
-    chosen.push(path.option);
-  }
-  return chosen.reverse();
-}
-
 function pairRow(row) {
   const options = [];
   row.forEach((token, at) => token.label && options.push([...optionsAfter(row, at), ...optionsBefore(row, at)]));
-  const forwards = choose(options, LEANING);
-  const backwards = options.some((each) => each.some(({ way }) => way < 0)) ? choose(options, -LEANING) : forwards;
+  if (options.length === 0) return;
+  const forwards = choose(options, { turnCost: TURN_COST, leaning: LEANING });
+  const hasChoice = options.some((each) => each.some(({ way }) => way < 0));
+  const backwards = hasChoice ? choose(options, { turnCost: TURN_COST, leaning: -LEANING }) : forwards;
   forwards.forEach((pair, index) => {
     if (!pair) return;
     if (!isSamePair(pair, backwards[index])) pair.doubt = DOUBT.pairing;

@@ -20,7 +20,9 @@ export function proposePair(label, values) {
   }
   const readings = readValues(label, values);
   if (!readings) return undefined;
-  const odd = !readings.every(isInRange) || values[0].means.percent;
+  // The last test is for a lone number that stands for two, as in "Shift: 0".
+  const odd =
+    !readings.every(isInRange) || values[0].means.percent || (!label.shared && readings.length > values.length);
   return { label, values, readings, score: PAIR_SCORE + values.length - 1 - (odd ? 4 : 0) };
 }
 

@@ -1,5 +1,6 @@
 import { FIELD, SETTINGS } from '../fields.js';
-import { RANK, isFirm } from './statements.js';
+import { DOUBT } from './doubts.js';
+import { RANK, isFirm } from './ranks.js';
 
 const FEWEST_REPEATS = 2;
 const FURTHEST_HEADING = 4;
@@ -69,13 +70,16 @@ function isDesktopPreset(statements, hasDesktopLabels) {
   return hasDesktopLabels ? wild > 0 : wild >= 2 && wild >= sliders.length / 2;
 }
 
+const GUESSES = [DOUBT.repaired, DOUBT.pairing, DOUBT.column, DOUBT.incomplete];
+
+/** One plain setting makes a recipe. It takes more of the kind that any text may hold by chance. */
 function isRecipe(statements) {
-  const isSure = (statement) =>
-    isFirm(statement) && !statement.doubt && (statement.rank === RANK.labelled || statement.field !== 'wbMode');
-  const countFields = (some) => new Set(some.map(({ field }) => field)).size;
-  const isPlain = ({ rank, tokens }) => rank === RANK.labelled && tokens[0].after.gap.includes(':');
+  const isPlain = ({ rank, doubt, field, tokens }) =>
+    rank === RANK.labelled
+      ? !GUESSES.includes(doubt) || tokens[0].after.gap.includes(':')
+      : rank === RANK.bare && !doubt && field !== 'wbMode';
   const meant = statements.filter(({ rank }) => rank > RANK.mention);
-  return statements.some(isSure) || statements.some(isPlain) || countFields(meant) >= 2 || countFields(statements) >= 3;
+  return statements.some(isPlain) || countTopics(meant) >= 2 || countTopics(statements) >= 3;
 }
 
 /** Beside a full list of settings, the sentences around it are talk, though they may still name the simulation. */
@@ -88,7 +92,11 @@ function withoutTalk(statements) {
     field !== 'baseSim' &&
     (cell.row < first || cell.row > last) &&
     (clause.row.unknown > 3 || cell.row < first - 1);
-  return statements.filter((statement) => !isTalk(statement));
+  const isBeside = ({ rank, field, source: { cell } }) =>
+    rank === RANK.sentence && field !== 'baseSim' && (cell.row < first || cell.row > last);
+  return statements
+    .filter((each) => !isTalk(each))
+    .map((each) => (isBeside(each) ? { ...each, doubt: DOUBT.prose } : each));
 }
 
 /** The statements of each recipe on the page. */

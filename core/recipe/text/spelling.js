@@ -34,18 +34,19 @@ function isOneSlip(a, b) {
   return differing.length === 1 || (differing.length === 2 && a[first] === b[second] && a[second] === b[first]);
 }
 
-/** The known word that is one slip away, or two for a long word. */
-export function nearestWord(word) {
-  if (word.length > LONGEST_WORD) return undefined;
+/** The known words that are one slip away, or two for a long word, likeliest first. */
+export function nearWords(word) {
+  if (word.length > LONGEST_WORD) return [];
   const lookalike = lookalikeOf(word);
-  if (lookalike) return lookalike;
+  if (lookalike) return [lookalike];
   const { byRemainder } = getIndex();
   const letters = lettersOf(word);
   const near = withOneLetterLess(letters).flatMap((key) => byRemainder.get(key) ?? []);
-  return (
-    near.find((known) => known[0] === word[0] && isOneSlip(letters, lettersOf(known))) ??
-    near.find((known) => word.length >= 8 || (word.length > 4 && isOneSlip(letters, lettersOf(known))))
-  );
+  const isClose = (known) => isOneSlip(letters, lettersOf(known));
+  return [
+    ...near.filter((known) => known[0] === word[0] && isClose(known)),
+    ...near.filter((known) => word.length >= 8 || (word.length > 4 && isClose(known))),
+  ];
 }
 
 const SHORT_PARTS = new Set(['wb', 'dr', 'nr', 'fx', 'hi', 'cc']);

@@ -2,7 +2,7 @@ import { DOUBT } from './doubts.js';
 import { AXES } from './labels.js';
 import { getLexicon } from './vocabulary/index.js';
 
-const INSIDE_A_TERM = /^[ ._'・·*(-]{0,3}\n? {0,8}$/;
+const INSIDE_A_TERM = /^[ ._'・·*(-]{0,3}\n{0,2} {0,8}$/;
 const SLASH = /^ ?[/&] ?$/;
 const LONE_DIGITS = { o: 0, l: 1, i: 1 };
 
@@ -26,10 +26,14 @@ function termsFrom(words, first, mayWrap = true) {
   const found = [];
   let key = words[first].text;
   let slashed = false;
+  let head;
+  let headLength = 0;
   for (let last = first; beginnings.has(key); key += words[++last].text) {
     const term = terms.get(key);
     const fits = term && (!slashed || term.slashed) && (last === first || fitsJoints(term, words, first, last));
-    if (fits) found.push({ last, means: term.means });
+    // "WB", then "Shift" on the next line, may be two rows of a column, and means the same read apart.
+    const isTwoLabels = fits && head?.means.label && terms.get(key.slice(headLength))?.means.label === term.means.label;
+    if (fits && !isTwoLabels) found.push({ last, means: term.means });
     const { kind, gap } = words[last + 1];
     if (kind !== 'word') break;
     if (SLASH.test(gap)) slashed = true;
@@ -38,6 +42,7 @@ function termsFrom(words, first, mayWrap = true) {
     // A line may break inside a term, but a value does not run on into a label: "Monochrome", then "Color: 0".
     const isValue = term && (!term.means.label || AXES[term.means.label]);
     if (!mayWrap || (isValue && startsLabel(words, last + 1))) break;
+    [head, headLength] = [term, key.length];
   }
   return found;
 }

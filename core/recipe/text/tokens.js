@@ -1,5 +1,5 @@
 import { joinCompounds } from './compounds.js';
-import { FREE_LABELS, WHOLE_OF } from './labels.js';
+import { AXES, FREE_LABELS, WHOLE_OF } from './labels.js';
 import { applySigns } from './signs.js';
 import { findTerms } from './terms.js';
 import { findWords } from './words.js';
@@ -36,6 +36,7 @@ function isRestated(label, next) {
 function isShared(before, label, next, afterNext) {
   if (FREE_LABELS.has(label.label) || FREE_LABELS.has(next.label) || label.shared?.length >= MOST_SHARED_LABELS)
     return false;
+  if (AXES[next.label] && /^(wbMode|wbShift|mono)$/.test(label.label)) return false;
   const hasColon = afterNext.gap.includes(':');
   // In "Strong Grain / Color +2" each label has a value of its own.
   const followsValue = before?.kind === 'value' && label.gap === ' ' && afterNext.cell.row === next.cell.row;

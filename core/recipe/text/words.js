@@ -1,74 +1,10 @@
 import { DOUBT } from './doubts.js';
-import { WORD, foldWord } from './normalise.js';
-import { mendSlips } from './slips.js';
-import { nearestWord, splitWord } from './spelling.js';
+import { cutIntoPieces, makeToken } from './pieces.js';
+import { nearWords, splitWord } from './spelling.js';
 import { getLexicon } from './vocabulary/index.js';
 
-const LIST_NUMBER = /^ {0,8}\d{1,2}[.)](?= {0,4}[^\d\s])/;
-const NOISE =
-  /https?:\/\/\S+|www\.\S+|[@#][a-z][\w.]*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\bf\/\d[\d.]*|\b[45]g\b|(?<![\d.,])0(?!5\b)\d+|'(?:s|m|d|t|ll|re|ve)(?![a-z'])/;
-const SENSOR =
-  /\b(?:x[- ]?trans(?: ?(?:iv|v|i{1,3}|\d)\b)?|x-?(?:pro|[tehsma])-?\d{1,3}s?|x100[a-z]{0,2}|gfx ?\d{0,3}s?)/;
-const NUMBER =
-  /[1-9]0?[.,]\d\d0(?!\d| ?dr)|[1-9]0? \d{3}(?= ?k\b)|(?:\d )?1\/2(?![\d/])|\d+(?:\.\d+|,[05](?![\d.]|,\d))?|\B\.5(?!\d)/;
-const PIECE = new RegExp(
-  `(${LIST_NUMBER.source})|(${NOISE.source})|(${SENSOR.source})|(${NUMBER.source})|${WORD}`,
-  'gim',
-);
-
-/** `halves` is the other reading of "2,5" and "1/2": two numbers. */
-function readNumber(text) {
-  if (/^\d+[., ]\d{3}$/.test(text)) return { number: Number(text.replace(/\D/, '')) };
-  if (text === '1/2') return { number: 0.5, halves: [1, 2] };
-  if (text.endsWith('1/2')) return { number: Number(text[0]) + 0.5 };
-  return {
-    number: Number(text.replace(',', '.')),
-    halves: text.includes(',') ? text.split(',').map(Number) : undefined,
-  };
-}
-
-/** Every token has one shape. `gap` is the punctuation and space before it. */
-const makeToken = (kind, text, start, end, gap, cell) => ({
-  kind,
-  text,
-  start,
-  end,
-  gap,
-  cell,
-  means: {},
-  label: undefined,
-  doubt: undefined,
-  signed: false,
-  aside: 0,
-  pair: undefined,
-  clause: undefined,
-  before: undefined,
-  after: undefined,
-});
-
-function cutIntoPieces({ text, cells }) {
-  const mended = mendSlips(text);
-  const tokens = [];
-  let cellIndex = 0;
-  let gap = '\n';
-  let end = 0;
-  for (let match = PIECE.exec(mended); match; match = PIECE.exec(mended)) {
-    const [piece, listNumber, noise, sensor, number] = match;
-    gap += mended.slice(end, match.index);
-    end = match.index + piece.length;
-    if (listNumber) continue;
-    while (cells[cellIndex].end < match.index) cellIndex++;
-    const kind = (noise && 'noise') || (sensor && 'sensor') || (number && 'value') || 'word';
-    const token = makeToken(kind, kind === 'word' ? foldWord(piece) : piece, match.index, end, gap, cells[cellIndex]);
-    if (number) token.means = { ...readNumber(number), percent: mended[end] === '%' };
-    const from = number ? Math.max(0, match.index - 1) : match.index;
-    if (mended.slice(from, end) !== text.slice(from, end)) token.doubt = DOUBT.repaired;
-    tokens.push(token);
-    gap = '';
-  }
-  tokens.push(makeToken('end', '', text.length, text.length, gap + mended.slice(end), { row: -1 }));
-  return tokens;
-}
+const isKnown = ({ text }) => getLexicon().words.has(text) || getLexicon().terms.has(text);
+const isTelling = ({ kind, text }) => kind === 'value' || (text.length > 1 && getLexicon().words.has(text));
 
 function splitToken(token, parts) {
   let { start } = token;
@@ -81,7 +17,7 @@ function splitToken(token, parts) {
 }
 
 /** Recognition and line ends cut words: "Monoch rome", "Sharp-" and "ness". */
-function joinCutWords(tokens, isKnown) {
+function joinCutWords(tokens) {
   const joined = [];
   for (const token of tokens) {
     const last = joined.at(-1);
@@ -93,12 +29,22 @@ function joinCutWords(tokens, isKnown) {
   return joined;
 }
 
+/** Most words of a sentence are near some term, so only one that stands beside a term, or alone, is corrected. */
+function correct(token, before, after) {
+  const isAlone = /[\n\t]/.test(token.gap) && /[\n\t]/.test(after.gap) && token.text.length > 4;
+  const isBeside = [before, after].some((other) => other?.cell.row === token.cell.row && isTelling(other));
+  if (!isAlone && !isBeside && !after.gap.startsWith(':')) return;
+  const near = nearWords(token.text);
+  const { beginnings } = getLexicon();
+  const inPhrase = near.find(
+    (word) => beginnings.has(before?.text + word) || (after.text && beginnings.has(word + after.text)),
+  );
+  if (near.length > 0) Object.assign(token, { text: inPhrase ?? near[0], doubt: DOUBT.repaired });
+}
+
 /** Numbers and words, with words that ran together parted and misspelt ones corrected. The last token marks the end. */
 export function findWords(page) {
-  const { terms, words } = getLexicon();
-  const isKnown = ({ text }) => words.has(text) || terms.has(text);
-  const isTelling = (token) => token?.kind === 'value' || (words.has(token?.text) && token.text.length > 1);
-  const tokens = joinCutWords(cutIntoPieces(page), isKnown);
+  const tokens = joinCutWords(cutIntoPieces(page));
   return tokens.flatMap((token, index) => {
     if (token.kind !== 'word' || token.text.length < 3 || isKnown(token)) return token;
     const [before, after] = [tokens[index - 1], tokens[index + 1]];
@@ -107,12 +53,7 @@ export function findWords(page) {
       beforeNumber: after.kind === 'value' && /^[:+-]?$/.test(after.gap),
     });
     if (parts) return splitToken(token, parts);
-    // Most words of a sentence are near some term, so only one that stands beside a term or alone is corrected.
-    const alone = /[\n\t]/.test(token.gap) && /[\n\t:]/.test(after.gap) && token.text.length > 4;
-    const beside =
-      [before, after].some((other) => other?.cell.row === token.cell.row && isTelling(other)) ||
-      after.gap.startsWith(':');
-    const nearest = (alone || beside) && nearestWord(token.text);
-    return nearest ? { ...token, text: nearest, doubt: DOUBT.repaired } : token;
+    correct(token, before, after);
+    return token;
   });
 }

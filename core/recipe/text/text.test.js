@@ -1,0 +1,156 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { needsReference, referencePath } from '../../testing/reference.js';
+import { MAX_TEXT_LENGTH, parseRecipeText, parseRecipeTexts } from '../index.js';
+import { WRITTEN_CASES, readCases } from './testing/cases.js';
+import { settingsIn } from './testing/writing.js';
+
+function checkCase({ id, text, expect, flagged, either = [] }) {
+  const result = parseRecipeText(text);
+  const scored = (values) =>
+    Object.entries(values).filter(
+      ([field, value]) => !either.includes(field) && !(field === 'dRangePriority' && value === 'off'),
+    );
+  assert.deepEqual(Object.fromEntries(scored(settingsIn(result))), Object.fromEntries(scored(expect)), id);
+  assert.deepEqual([...result.clamped].sort(), [...flagged].sort(), id);
+}
+
+test('reads every invented text', () => WRITTEN_CASES.forEach(checkCase));
+test('reads every published text', needsReference, () =>
+  readCases(referencePath('scan/real.jsonl')).forEach(checkCase),
+);
+
+// A text, what it states, and the fields that must be uncertain.
+const READINGS = [
+  ['Colour - 4\nSharpness - -3', { color: 4, sharpness: -3 }],
+  ['Highlights - 1\nShadows + 2', { highlight: -1, shadow: 2 }],
+  ['Colour - 4\nGrain - Weak', { color: 4, grainStrength: 'weak' }, ['color']],
+  ['Red -3 Blue +3', { wbShiftR: -3, wbShiftB: 3 }],
+  ['-3 Red +3 Blue', { wbShiftR: -3, wbShiftB: 3 }],
+  ['AWB -R2 +B5', { wbMode: 'auto', wbShiftR: -2, wbShiftB: 5 }],
+  ['AutoWB: WR -3, WB +2', { wbMode: 'auto', wbShiftR: -3, wbShiftB: 2 }],
+  ['WB Shift: 2,5\nHighlight: 2,5', { wbShiftR: 2, wbShiftB: 5, highlight: 2.5 }],
+  ['WB: 5.600 K\nShadow: 2 1/2', { wbMode: 'kelvin', wbKelvin: 5600, shadow: 2.5 }],
+  ['WB: Daylight (5500K)', { wbMode: 'daylight' }],
+  ['WB: Kelvin', { wbMode: 'kelvin' }, ['wbKelvin']],
+  ['WB: Fluorescent', { wbMode: 'fluorescent1' }, ['wbMode']],
+  ['DR: Auto White Balance: Shade', { dynamicRange: 'auto', wbMode: 'shade' }],
+  ['Highlight:\nContrast: +2\nShadow: +1', { shadow: 1 }],
+  ['Highlight & Shadow: +3', { highlight: 3, shadow: 3 }],
+  ['Color/Sharpness/NR: +1/0/-4', { color: 1, sharpness: 0, highIsoNR: -4 }],
+  ['H0 S+1 SH-1', { highlight: 0, shadow: 1, sharpness: -1 }],
+  ['Color Chrome FX: Weak', { colorChromeEffect: 'weak' }],
+  ['Color Chrome: Strong\nColor Chrome FX: Weak', { colorChromeEffect: 'strong', colorChromeBlue: 'weak' }],
+  ['Monochrome (+Y, +R, +G)\nColor: 0', { baseSim: 'monochrome', color: 0 }],
+  ['Almost Velvia\nClassic Chrome\nColor +4', { baseSim: 'classicChrome', color: 4 }],
+  ['Velvia 50\nAstia\nColor +4', { baseSim: 'astia', color: 4 }],
+  ['D-Range Priority: Auto\nISO 400\n+1/3 EV', { dRangePriority: 'auto' }],
+  ['Highlight: +3 (sometimes +1)', { highlight: 3 }],
+  ['Highlight: +1 or +2', { highlight: 1 }, ['highlight']],
+  ['Color: +1\nShadow: 0\nColor: +2', { color: 1, shadow: 0 }, ['color']],
+  ['Highlight: t2\nShadow: ]\nGolor: +2', { highlight: 2, shadow: 1, color: 2 }, ['highlight', 'shadow', 'color']],
+  ['Color: lots\nShadow: +2', { shadow: 2 }, ['color']],
+  ['Shadow: +2\nClarity:\nFollow\n75\n4,679', { shadow: 2 }],
+  ['Highlight\nShadow\nColor\n+1\n-2', { shadow: 1, color: -2 }, ['shadow', 'color']],
+  [
+    'WB: Auto, +2\nRed & -4 Blue Color Chrome\nEffect: Weak',
+    { wbMode: 'auto', wbShiftR: 2, wbShiftB: -4, colorChromeEffect: 'weak' },
+  ],
+  [
+    'Col. Chr. EffectOffHighlights1Shadows‑1ISO N.R.‑4',
+    { colorChromeEffect: 'off', highlight: 1, shadow: -1, highIsoNR: -4 },
+  ],
+  ['📷 𝗙𝗶𝗹𝗺: 𝗔𝘀𝘁𝗶𝗮\n🔴 Red: +2\n#velvia', { baseSim: 'astia', wbShiftR: 2 }],
+  ['{"baseSim":"acrosR","grainStrength":"weak"}', { baseSim: 'acrosR', grainStrength: 'weak' }],
+  ['Highlights -62\nShadows +41\nClarity +5', {}],
+  ['I love the strong grain, and the color of 3 cars.', {}],
+];
+
+for (const [text, stated, uncertain = []] of READINGS) {
+  test(`reads ${JSON.stringify(text)}`, () => {
+    const result = parseRecipeText(text);
+    assert.deepEqual([settingsIn(result), result.uncertain], [stated, uncertain]);
+  });
+}
+
+test('reads the title, the maker and the advice', () => {
+  const { values } = parseRecipeText(
+    'Summer Haze by Jo\nAstia\nISO: Auto, up to ISO 6400\nExposure: +1/3 to +1\nColor +1',
+  );
+  assert.deepEqual(
+    [values.name, values.maker, values.isoAdvice, values.exposureAdvice],
+    ['Summer Haze', 'Jo', 'Auto, up to ISO 6400', '+1/3 to +1'],
+  );
+});
+
+test('gives the words, the alternatives and the value before clamping', () => {
+  const { values, clamped, evidence } = parseRecipeText('Clarity: 9\nFX Blue: Strong (X-Trans IV), Weak (X-Trans V)');
+  assert.deepEqual([values.clarity, clamped, evidence.clarity], [5, ['clarity'], { text: 'Clarity: 9', original: 9 }]);
+  assert.deepEqual(evidence.colorChromeBlue.alternatives, ['weak']);
+  assert.match(evidence.colorChromeBlue.reason, /sensor/);
+});
+
+test('gives each recipe of a page its own title, advice and opening settings', () => {
+  const text = 'Harbour\nEterna\nColor +2\nShadow +1\nISO 800\n\nMarket\nClarity +1\nVelvia\nColor -3\nShadow 0';
+  assert.deepEqual(
+    parseRecipeTexts(text).map(({ values }) => values),
+    [
+      { name: 'Harbour', baseSim: 'eterna', color: 2, shadow: 1, isoAdvice: '800' },
+      { name: 'Market', clarity: 1, baseSim: 'velvia', color: -3, shadow: 0 },
+    ],
+  );
+});
+
+test('refuses a text past the limit, and input that is no text', () => {
+  assert.deepEqual(parseRecipeTexts(' '.repeat(MAX_TEXT_LENGTH)), []);
+  assert.throws(() => parseRecipeText('x'.repeat(MAX_TEXT_LENGTH + 1)), /longer than 100,000 characters/);
+  assert.throws(() => parseRecipeText([{ text: 'x'.repeat(MAX_TEXT_LENGTH + 1) }]), RangeError);
+  assert.throws(() => parseRecipeText(null), /Give a string/);
+});
+
+const line = (text, left, top, rest) => ({ text, frame: { left, top, width: text.length * 10, height: 20 }, ...rest });
+
+test('doubts a recognised number with no sign, unless the picture rules one out', () => {
+  const { uncertain, evidence } = parseRecipeText([
+    line('NR 4', 0, 0),
+    line('Color 2', 0, 30, { signsChecked: true }),
+    line('Shadow 0', 0, 60),
+    line('Clarity -2', 0, 90, { doubtful: true }),
+  ]);
+  assert.deepEqual(uncertain, ['highIsoNR', 'clarity']);
+  assert.deepEqual(evidence.highIsoNR.alternatives, [-4]);
+  assert.deepEqual(parseRecipeText([{ text: 'NR 4' }]).uncertain, ['highIsoNR']);
+});
+
+test('gives the frame around a label and its value', () => {
+  const { evidence } = parseRecipeText([line('-1', 200, 12, { page: 1 }), line('Shadow', 0, 10, { page: 1 })]);
+  assert.deepEqual(evidence.shadow.frame, { left: 0, top: 10, width: 220, height: 22, page: 1 });
+});
+
+test('joins a label that wraps inside its tile, but not two rows of a table', () => {
+  const tiles = [
+    line('Color Chrome', 0, 0),
+    line('Color', 200, 0),
+    line('FX Blue', 0, 24),
+    line('Weak', 0, 50),
+    line('+2', 200, 50),
+  ];
+  assert.deepEqual(settingsIn(parseRecipeText(tiles)), { colorChromeBlue: 'weak', color: 2 });
+  const table = [line('Color Chrome', 0, 0), line('Off', 200, 0), line('FX Blue', 0, 24), line('Weak', 200, 24)];
+  assert.deepEqual(settingsIn(parseRecipeText(table)), { colorChromeEffect: 'off', colorChromeBlue: 'weak' });
+});
+
+test('reads overlapping screenshots as one recipe', () => {
+  const page = (number, texts) => texts.map((text, row) => line(text, 0, row * 30, { page: number }));
+  const results = parseRecipeTexts([
+    ...page(0, ['Astia', 'Highlight -1', 'Shadow +1', 'Color +2']),
+    ...page(1, ['Highlight -1', 'Shadow +1', 'Color +2', 'Clarity -3']),
+  ]);
+  assert.deepEqual(results.map(settingsIn), [{ baseSim: 'astia', highlight: -1, shadow: 1, color: 2, clarity: -3 }]);
+  assert.deepEqual(results[0].uncertain, []);
+});
+
+test('restores a decimal point that the picture lost, with a doubt', () => {
+  const { values, uncertain } = parseRecipeText([line('Shadow: -15', 0, 0)]);
+  assert.deepEqual([values.shadow, uncertain], [-1.5, ['shadow']]);
+});
