@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { seedCabledDemo } from './testing/cable.js';
+import { button } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
 import { unlock } from './testing/purchases.js';
@@ -17,7 +18,6 @@ const RECIPES = [
   storedRecipe({ id: 'b', name: 'Bright Field', baseSim: 'velvia', color: 3 }),
   storedRecipe({ id: 'c', name: 'Charcoal', baseSim: 'acrosR', shadow: 3 }),
 ];
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function open(page, path, { recipes = RECIPES, switches = { cable: true }, model } = {}) {
   await unlock(page);

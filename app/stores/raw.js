@@ -80,7 +80,10 @@ export function clearRenders(kind) {
 export async function startRendering(kind, source, recipes, { fullSize }) {
   clearRenders(kind);
   const { signal } = (controllers[kind] = new AbortController());
-  const update = (change) => useRaw.setState((state) => ({ [kind]: { ...state[kind], ...change(state[kind]) } }));
+  function update(change) {
+    const isCurrent = controllers[kind]?.signal === signal;
+    if (isCurrent) useRaw.setState((state) => ({ [kind]: { ...state[kind], ...change(state[kind]) } }));
+  }
   update(() => ({ state: 'queued', step: null, progress: 0, error: null, recipes, results: [] }));
 
   async function render() {
@@ -110,5 +113,10 @@ export async function startRendering(kind, source, recipes, { fullSize }) {
   }
 }
 
-/** The render in hand is finished first, and kept. */
-export const cancelRendering = (kind) => controllers[kind].abort();
+/** The render in hand is finished first, and kept. A job that is still waiting its turn ends at once. */
+export function cancelRendering(kind) {
+  controllers[kind].abort();
+  if (useRaw.getState()[kind].state !== 'queued') return;
+  controllers[kind] = null;
+  clearRenders(kind);
+}

@@ -44,9 +44,9 @@ export const CONTROLS = [
 ];
 
 export const CAPTURE = { priority: 0xd207, action: 0xd208, focus: 0xd209 };
-export const PRIORITY = { camera: 1, host: 2 };
-export const ACTION = { focus: 0x0200, shoot: 0x0304 };
-export const FOCUS = { searching: 1, failed: 3 };
+const PRIORITY = { camera: 1, host: 2 };
+const ACTION = { focus: 0x0200, shoot: 0x0304 };
+const FOCUS = { searching: 1, failed: 3 };
 const FOCUS_POLL_MS = 50;
 const FOCUS_LIMIT_MS = 5000;
 

@@ -6,7 +6,7 @@ import { ALL_STORAGE, FORMAT, OPERATION, RESPONSE } from './ptp/codes.js';
 import { encodeObjectInfo } from './ptp/datasets.js';
 
 export const CONVERSION = { trigger: 0xd183, profile: 0xd185 };
-export const RAF_SIGNATURE = 'FUJIFILMCCD-RAW';
+const RAF_SIGNATURE = 'FUJIFILMCCD-RAW';
 const MAX_RAW_BYTES = 256 * 1024 * 1024;
 const POLL_MS = 100;
 const RENDER_LIMIT_MS = 30_000;

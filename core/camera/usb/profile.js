@@ -6,8 +6,8 @@ import { decode, encode } from './ptp/wire.js';
 
 // Fixed: the count at the start of a profile does not say where its cells begin.
 export const cellOffset = (cell) => 509 + 4 * cell;
-export const CELL = { outputType: 2, range: 6, priority: 7, whiteBalanceSource: 11 };
-export const WHITE_BALANCE_SOURCE = { asShot: 1, cell: 2 };
+const CELL = { outputType: 2, range: 6, priority: 7, whiteBalanceSource: 11 };
+const WHITE_BALANCE_SOURCE = { asShot: 1, cell: 2 };
 const JPEG_OUTPUT = 7;
 const SHOT_RANGES = [100, 200, 400];
 

@@ -22,12 +22,10 @@ export const OPERATION = {
 
 export const RESPONSE = {
   ok: 0x2001,
-  generalError: 0x2002,
   noSuchProperty: 0x200a,
   accessDenied: 0x200f,
   malformedUpload: 0x2015,
   busy: 0x2019,
-  valueRefused: 0x201c,
   sessionAlreadyOpen: 0x201e,
 };
 

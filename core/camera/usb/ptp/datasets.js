@@ -34,7 +34,7 @@ export function encodeObjectInfo({ format, size, name, capturedAt }) {
 
 /** A descriptor's data types, in the order of their codes from 1. */
 export const DATA_TYPES = ['i8', 'u8', 'i16', 'u16', 'i32', 'u32'];
-export const FORM = { range: 1, list: 2 };
+const FORM = { range: 1, list: 2 };
 const MAX_RANGE_VALUES = 500;
 
 function readRange({ repeat }, type) {

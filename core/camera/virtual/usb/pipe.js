@@ -1,17 +1,16 @@
 // The camera's end of the bulk endpoints: it takes containers apart and puts answers together, packet rules included.
 import { joinBytes, readU16, readU32, u16, u32 } from '../../bytes.js';
 import { CameraError } from '../../errors.js';
+import { asSource } from '../../usb/ptp/bulk.js';
+import { MALFORMED } from './answers.js';
 
 const PACKET = 512;
 const HEADER = 12;
 const TAKES_DATA = [0x100c, 0x100d, 0x1016, 0x900c, 0x900d];
 // Of a RAW file only the start is kept.
 const KEPT_BYTES = 128 * 1024;
-const MALFORMED = 0x2015;
 
 const header = (type, code, id, size) => joinBytes([u32(HEADER + size), u16(type), u16(code), u32(id)]);
-const asSource = (data) =>
-  data.read ? data : { size: data.length, read: (at, length) => data.subarray(at, at + length) };
 
 /** `answer({ code, id, params, data, size })` resolves to `{ code, data? }`; `data` may be `{ size, read }`. */
 export function createVirtualPipe(answer) {
@@ -22,7 +21,7 @@ export function createVirtualPipe(answer) {
 
   function respond({ malformed, ...request }) {
     command = null;
-    outgoing = Promise.resolve(malformed ? { code: MALFORMED } : answer(request)).then(({ code, data }) => {
+    outgoing = Promise.resolve(malformed ? MALFORMED : answer(request)).then(({ code, data }) => {
       const response = { head: header(3, code, request.id, 0), ...asSource(new Uint8Array(0)), sent: 0 };
       if (!data) return [response];
       const body = asSource(data);
