@@ -70,7 +70,7 @@ test('a paired camera goes over the cable once it is plugged in, and a refused f
   page,
 }) => {
   await pairDemoCamera(page);
-  await flipDemoSwitches(page, 'Cable plugged in', 'Base ISO', 'Records HEIF');
+  await flipDemoSwitches(page, 'Bluetooth off', 'Cable plugged in', 'Base ISO', 'Records HEIF');
   const before = (await storedDemoBody(page)).getSlots();
   await page.goto('/send/harbour');
   await sendTo(page, 2);

@@ -70,7 +70,7 @@ test('a render that times out is never triggered again until the camera restarts
   await assert.rejects(link.renderRaw(raw, LOOK), { kind: 'renderHung' });
   await assert.rejects(link.renderRaw(raw, PALETTE[1]), { kind: 'renderHung' });
   assert.equal(settingWrites(port).filter((code) => code === 0xd183).length, 1);
-  body.setSwitches({ power: 'off', renderHangs: false });
+  body.setSwitches({ power: 'standby', renderHangs: false });
   body.setSwitches({ power: 'on' });
   await new Promise(setImmediate);
   assert.ok((await link.renderRaw(raw, LOOK)).size > 0);

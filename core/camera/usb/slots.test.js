@@ -166,7 +166,7 @@ test('bodies that need a restart before a backup or restore say so', async () =>
   const { link, body } = createUsbRig({ model: 'X-M5' });
   await link.readSlots();
   await assert.rejects(link.backup(), { kind: 'restartFirst' });
-  body.setSwitches({ power: 'off' });
+  body.setSwitches({ power: 'standby' });
   body.setSwitches({ power: 'on' });
   await new Promise(setImmediate);
   assert.ok((await link.backup()).file.length > 0);

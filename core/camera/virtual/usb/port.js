@@ -21,8 +21,8 @@ function deviceInfo({ model, firmware, serial }) {
   return ok(joinBytes([u16(100), u32(6), u16(100), encode('string', ''), u16(0), ...lists, ...names]));
 }
 
-/** The mode that the cable reaches, or null when there is nothing to reach. */
-const modeOf = ({ cable, power, usbMode = 'conversion' }) => (cable && power === 'on' ? usbMode : null);
+/** The mode that the cable reaches, or null. Power 'off' means out of Bluetooth's reach, where a cable still works. */
+const modeOf = ({ cable, power, usbMode = 'conversion' }) => (cable && power !== 'standby' ? usbMode : null);
 
 /**
  * A USB port with `body` on it while its `cable` switch is on; docs/usb.md lists the switches.
