@@ -106,7 +106,7 @@ test('acceptance check 5: a camera JPEG fills the editor, and a screenshot has n
 
   await pickFiles(page, button(page, 'Choose a photo'), [await jpegOf()]);
   const chosen = (id) => page.getByTestId(`field-${id}`).getByRole('radio', { checked: true });
-  await expect(chosen('baseSim')).toContainText('Classic Neg.');
+  await expect(button(page, 'Film simulation: Classic Neg.')).toBeVisible();
   await expect(chosen('grainStrength')).toHaveText('Strong');
   await expect(chosen('grainSize')).toHaveText('Large');
   await expect(page.getByText('1 setting was not stated')).toBeVisible();
@@ -130,6 +130,7 @@ test('a RAF attaches its preview, and an unknown simulation holds Save back', as
   ]);
   await expect(page.getByText(/does not know \(0xC00\)/)).toBeVisible();
   await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Film simulation: Choose').click();
   await page.getByRole('radio', { name: 'Velvia' }).click();
   await saveDraft(page);
   expect(await readRecords(page, 'photo')).toMatchObject([{ width: 900, height: 600 }]);
@@ -152,7 +153,7 @@ test('a palette code rebuilds all seven positions, and reuses a recipe that Mine
   );
   await page.goto('/paste-code');
   await codeBox(page).fill(code);
-  await expect(page.getByTestId('position-3')).toContainText('Night');
+  await expect(page.getByRole('img', { name: 'C3, Night' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText('Saved to Palettes')).toBeVisible();
   const [quay, ...others] = (await readRecords(page, 'recipe')).filter(({ id }) => id !== 'night');

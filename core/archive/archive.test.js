@@ -120,6 +120,17 @@ test('records that are not whole, or not known, are left out and counted', async
   assert.deepEqual([additions.recipe, unreadable], [[recipe('ok')], 6]);
 });
 
+test('records that name another host, or that a screen could not show, are left out', async () => {
+  const uri = 'https://example.invalid/a.jpg';
+  const records = {
+    recipe: [RECORDS.recipe[0], recipe('b', { photos: [{ uri }] }), recipe('c', { createdAt: {} })],
+    photo: [{ ...RECORDS.photo[0], uri }],
+    palette: [{ ...RECORDS.palette[0], name: 'x'.repeat(300) }],
+  };
+  const { additions, unreadable } = await createLibrary().import(archiveWith({ records }));
+  assert.deepEqual([countRecords(additions), unreadable], [1, 4]);
+});
+
 test('a full device leaves no copied files behind, and a later import finishes the job', async () => {
   const library = createLibrary();
   const writeFile = async (path, bytes) =>

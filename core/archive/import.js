@@ -5,9 +5,11 @@ import { countRecords, filesOf, inLinkOrder, rulesOf, withoutLost } from './kind
 const ID = /^[\w-]{1,80}$/;
 const BATCH = 250;
 
-function isSound(shelf, record) {
+function isSound(kind, shelf, record) {
   try {
-    return typeof record.id === 'string' && ID.test(record.id) && Boolean(shelf.isWhole(record));
+    return (
+      typeof record.id === 'string' && ID.test(record.id) && shelf.isWhole(record) && rulesOf(kind).accepts(record)
+    );
   } catch {
     return false;
   }
@@ -46,7 +48,7 @@ export function planImport({ records }, { shelves, newId }) {
   for (const kind of inLinkOrder(Object.keys(shelves))) {
     const shelf = shelves[kind];
     const byId = new Map(
-      (records[kind] ?? []).filter((record) => isSound(shelf, record)).map((record) => [record.id, record]),
+      (records[kind] ?? []).filter((record) => isSound(kind, shelf, record)).map((record) => [record.id, record]),
     );
     const sorted = sortOut({ kind, shelf, records: byId.values(), idOf, newId });
     idsByKind.set(kind, sorted.ids);

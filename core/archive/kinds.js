@@ -1,9 +1,16 @@
 // What the archive knows about each kind of record. Any other kind travels as it is.
-import { FIELDS, completeRecipe, stripMetadata } from '../recipe/index.js';
+import { FIELD, FIELDS, completeRecipe, stripMetadata } from '../recipe/index.js';
 
 const without = (record, keys) => Object.entries(record).filter(([key]) => !keys.includes(key));
 
+const isText = (value) => typeof value === 'string';
+const isTextOrAbsent = (value) => isText(value ?? '');
+// The app gives these to pictures from its own server. From a file they could point it at any host.
+const lacksAddresses = (record) => ['photos', 'listing', 'uri', 'thumbUrl', 'headers'].every((key) => !(key in record));
+
 const PLAIN = {
+  /** What a record from a stranger must meet, beyond its collection's own check. */
+  accepts: () => true,
   /** Equal for two records when one is a duplicate of the other. */
   contentOf: (record) =>
     without(record, ['id', 'ownerId', 'createdAt', 'updatedAt']).sort(([a], [b]) => (a < b ? -1 : 1)),
@@ -13,17 +20,23 @@ const PLAIN = {
 
 const KINDS = {
   recipe: {
+    accepts: (recipe) =>
+      lacksAddresses(recipe) &&
+      recipe.photoIds.every(isText) &&
+      [recipe.createdAt, recipe.libraryId].every(isTextOrAbsent),
     contentOf(record) {
       const recipe = completeRecipe(record);
       return FIELDS.map(({ id }) => recipe[id]);
     },
   },
   photo: {
+    accepts: (photo) => lacksAddresses(photo) && Object.values(photo.credit ?? {}).every(isTextOrAbsent),
     contentOf: ({ id }) => id,
     relink: (photo, idOf) => ({ ...photo, recipeId: idOf('recipe', photo.recipeId) }),
     file: { pathOf: ({ localUri }) => localUri, clean: stripMetadata },
   },
   palette: {
+    accepts: ({ name, slots }) => [...name].length <= FIELD.name.maxLength && slots.every(isTextOrAbsent),
     relink: (palette, idOf) => ({ ...palette, slots: palette.slots.map((id) => idOf('recipe', id)) }),
   },
   plan: {
@@ -34,6 +47,7 @@ const KINDS = {
     }),
   },
   backup: {
+    accepts: ({ firmware, serial }) => [firmware, serial].every(isTextOrAbsent),
     contentOf: ({ id }) => id,
     // One that was saved before a send on another phone must not become this phone's "undo".
     relink: (backup) => ({ ...backup, purpose: 'manual' }),

@@ -47,7 +47,8 @@ function inflate(packed, size) {
 async function findDirectory(file) {
   const tailSize = Math.min(file.size, END.size + LONGEST_COMMENT);
   const tail = await readExactly(file, file.size - tailSize, tailSize);
-  const end = tail.findLastIndex((_, at) => isAt(tail, at, END));
+  let end = tail.length - END.size;
+  while (end >= 0 && !isAt(tail, end, END)) end--;
   if (end < 0) throw new ArchiveError('damaged');
   return {
     count: readU16(tail, end + 10),

@@ -1,22 +1,15 @@
-import { Column, InstantPrint, Wrap } from '../../components';
+import { SlotGrid } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
-import { space } from '../../theme';
 
-/** A palette's seven positions; `slots` holds recipes, with null for an empty one. */
+/** `slots` holds seven recipes, with null for an empty position. */
 export default function PalettePrints({ slots }) {
   const coverOf = useCoverOf();
-  return (
-    <Wrap columnGap={0} rowGap={space.xs} alignItems="flex-start">
-      {slots.map((recipe, index) => (
-        <Column key={index} testID={`position-${index + 1}`} width="25%">
-          <InstantPrint
-            label={`C${index + 1}`}
-            name={recipe?.name ?? 'Empty'}
-            baseSim={recipe?.baseSim}
-            photo={coverOf(recipe)}
-          />
-        </Column>
-      ))}
-    </Wrap>
-  );
+  const tiles = slots.map((recipe, index) => ({
+    slot: index + 1,
+    label: `C${index + 1}`,
+    name: recipe?.name ?? 'Empty',
+    baseSim: recipe?.baseSim,
+    photo: coverOf(recipe),
+  }));
+  return <SlotGrid label="Positions" tiles={tiles} />;
 }

@@ -13,7 +13,7 @@ const ADVICE = TEXTS.filter(({ id }) => id.endsWith('Advice'));
 
 // The browser's snapshot stretches a picture to its box, so the box gets the photo's shape and the window crops it.
 function coveringBox(photo) {
-  const ratio = photo ? photo.width / photo.height / WINDOW_RATIO : 1;
+  const ratio = photo?.height ? photo.width / photo.height / WINDOW_RATIO : 1;
   return { flexShrink: 0, width: `${100 * Math.max(1, ratio)}%`, height: `${100 * Math.max(1, 1 / ratio)}%` };
 }
 

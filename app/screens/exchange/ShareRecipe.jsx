@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { completeRecipe, encodeShareCode, searchWords } from '../../../core/recipe';
-import { Body, Button, ChoicePills, Heading, Notice, RecipeUnavailable, Screen } from '../../components';
+import { Body, Button, ChoicePills, Heading, Notice, RecipeCard, RecipeUnavailable, Screen } from '../../components';
 import { HAS_SHARE_SHEET, shareFile } from '../../device/sharing';
 import { snapshot } from '../../device/snapshot';
 import useRecipe from '../../hooks/useRecipe';
@@ -73,7 +73,7 @@ export default function ShareRecipe({ id }) {
       {form === 'card' ? (
         <ShareCard ref={card} recipe={recipe} photo={photos[0]} code={code} />
       ) : (
-        <Heading>{recipe.name}</Heading>
+        <RecipeCard recipe={recipe} photo={photos[0]} onPress={() => run(share)} />
       )}
       <Body tone="quiet">{NOTES[form]}</Body>
       {form === 'file' && lost > 0 && <Notice tone="warning" text={describeLost(lost)} />}

@@ -1,6 +1,6 @@
 const NOUNS = { backup: 'camera backup', plan: 'shoot plan' };
 
-export const counted = (count, noun) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+export const counted = (count, noun) => `${count.toLocaleString('en')}\u00a0${noun}${count === 1 ? '' : 's'}`;
 
 /** "2 recipes, 1 photo" for `{ kind: [record] }`; empty when there are none. */
 export const describeRecords = (records) =>
