@@ -55,10 +55,11 @@ export function planImport({ records }, { shelves, newId }) {
     additions[kind] = sorted.additions;
     sound += byId.size;
   }
+  const duplicates = sound - countRecords(additions);
   // The photos of a skipped recipe would belong to nothing.
   const wanted = new Set(additions.recipe.flatMap(({ photoIds }) => photoIds));
   additions.photo = additions.photo.filter(({ id }) => wanted.has(id));
-  return { additions, duplicates: sound - countRecords(additions), unreadable: countRecords(records) - sound };
+  return { additions, duplicates, unreadable: countRecords(records) - sound };
 }
 
 async function copyFiles(archive, files, { writeFile, deleteFile }, advance) {
