@@ -31,7 +31,7 @@ export function readAdvert({ id, name, rssi, serviceUuids, manufacturerData: dat
   if (!isFujifilm && !services.some((uuid) => ADVERTISED.includes(uuid))) return null;
   const markLength = isFujifilm && { [SECURE]: 5, [LEGACY]: 4 }[data[2]];
   const mark = markLength && data.length >= 3 + markLength ? hex.encode(data.slice(3, 3 + markLength)) : null;
-  // A legacy body alternates two tokens. Only the one beside the file service opens settings transfers.
+  // A legacy body alternates two tokens. The one beside the file service is taken to be for settings transfers.
   const token = mark && data[2] === LEGACY && services.includes(FILE) ? mark : null;
   const otherToken = mark && data[2] === LEGACY && services.includes(SERVICES.info[1]) ? mark : null;
   const registering = Boolean(token ?? otherToken) || services.includes(SECURE_INFO);

@@ -45,9 +45,9 @@ async function secureKey(context, channel, { saved, signal, onProgress }) {
   return hex.encode(Uint8Array.of(...offered.subarray(0, 3), 0x20));
 }
 
-function legacyKey({ port }, channel, { saved, advert }) {
-  // Firmware with no file service advertises only the older app's token.
-  const key = saved?.key ?? advert?.token ?? (channel.has('FILE_DATA') ? null : advert?.otherToken);
+function legacyKey({ port }, { saved, advert }) {
+  // Some bodies advertise only the other token, and sources disagree on which of the two is for the older app.
+  const key = saved?.key ?? advert?.token ?? advert?.otherToken;
   if (!key) throw new CameraError(port.chooser ? 'tokenHidden' : 'notInPairingMode');
   return key;
 }
@@ -59,7 +59,7 @@ export async function settlePairing(context, channel, options) {
   const secure = channel.has('CLIENT_ID');
   if (!secure && !channel.has('TOKEN')) throw new CameraError('notACamera');
   if (saved && saved.secure !== secure) throw new CameraError('pairAgain');
-  const key = secure ? await secureKey(context, channel, options) : legacyKey(context, channel, options);
+  const key = secure ? await secureKey(context, channel, options) : legacyKey(context, options);
   return saved ?? { format: 1, secure, key, mark: secure ? (advert?.mark ?? null) : key, name: CLIENT_NAME };
 }
 

@@ -11,6 +11,8 @@ import { createSession } from './session.js';
 import { OPTIONS } from './setup.js';
 
 const SCAN_MS = 3000;
+// Longer, since nobody has published how slowly a legacy body alternates its two adverts.
+const TOKEN_WAIT_MS = 6000;
 const UNNAMED = 'Fujifilm camera';
 const SHUTTER = { released: 0, half: 1, full: 2 };
 const transport = 'bluetooth';
@@ -28,36 +30,43 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
   const inTurn = createLock();
   const unfinished = new Set();
 
-  /** Runs `work(signal)` in its turn. `close()` cancels it, so that it cannot connect again behind the caller's back. */
-  function run({ signal } = {}, work) {
+  /** Runs `work(signal)`. `close()` cancels it, so that it cannot scan on or connect again behind the caller's back. */
+  async function untilClosed(signal, work) {
     const controller = follow(signal);
     unfinished.add(controller);
-    return inTurn(async () => {
-      try {
-        throwIfCancelled(controller.signal);
-        return await work(controller.signal);
-      } catch (error) {
-        throw asCameraError(error);
-      } finally {
-        unfinished.delete(controller);
-        controller.abort();
-      }
-    });
+    try {
+      return await work(controller.signal);
+    } catch (error) {
+      throw asCameraError(error);
+    } finally {
+      unfinished.delete(controller);
+      controller.abort();
+    }
   }
+
+  const run = (options, work) =>
+    untilClosed(options?.signal, (signal) =>
+      inTurn(() => {
+        throwIfCancelled(signal);
+        return work(signal);
+      }),
+    );
 
   const remember = (advert) => adverts.set(advert.id, mergeAdverts(adverts.get(advert.id), advert)).get(advert.id);
 
   async function scan({ signal, onFound } = {}) {
     const found = new Map();
     const list = () => [...found.values()].map(({ id, model, rssi }) => ({ id, model: model ?? UNNAMED, rssi }));
-    // Any permission question comes first, so that it does not use up the search.
-    await port.prepare?.();
-    adverts.clear();
     function onCamera(advert) {
       found.set(advert.id, remember(advert));
       onFound?.(list());
     }
-    await listen(context, { ms: port.scanMs ?? SCAN_MS, signal, onCamera });
+    await untilClosed(signal, async (searching) => {
+      // Any permission question comes first, so that it does not use up the search.
+      await port.prepare?.();
+      adverts.clear();
+      await listen(context, { ms: port.scanMs ?? SCAN_MS, signal: searching, onCamera });
+    });
     return list().sort((a, b) => b.rssi - a.rssi);
   }
 
@@ -76,7 +85,7 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
     // A connected camera stops advertising, so a legacy token has to be heard first.
     const suffices = (advert) => Boolean(advert?.token ?? (advert?.mark && !advert.otherToken));
     const onCamera = (advert) => suffices(remember(advert)) && advert.id === id;
-    if (!port.chooser && !suffices(adverts.get(id))) await listen(context, { ms: SCAN_MS, signal, onCamera });
+    if (!port.chooser && !suffices(adverts.get(id))) await listen(context, { ms: TOKEN_WAIT_MS, signal, onCamera });
 
     const advert = adverts.get(id);
     const earlier = session.pairing();

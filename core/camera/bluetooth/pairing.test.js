@@ -4,7 +4,7 @@ import { hex } from '@scure/base';
 import { paddedText } from '../bytes.js';
 import { createBluetoothLink } from '../index.js';
 import { LOOK, createRig, pairedRig } from '../testing/rig.js';
-import { CHARACTERISTICS } from './gatt.js';
+import { CHARACTERISTICS, SERVICES } from './gatt.js';
 
 const writes = (port) =>
   port.operations.filter(({ verb }) => verb === 'write').map(({ name, bytes }) => `${name} ${hex.encode(bytes)}`);
@@ -143,4 +143,40 @@ test('only these characteristics can be written', () => {
     'TOKEN CLIENT_ID CLIENT_NAME CONNECT_WHILE_OFF LOCATION_SYNC SHUTTER BACKUP_REQUEST RESTORE_REQUEST CHUNK_SIZE FILE_INDEX FILE_INFO FILE_DATA FILE_RESULT',
   );
   assert.doesNotMatch(JSON.stringify(CHARACTERISTICS), /b1307521|43070f6c/, 'firmware update and power control');
+});
+
+test('a legacy body that never sends its file advert is given the token that it does send', async () => {
+  const { port, link } = createRig({ model: 'X100VI' });
+  const { scan } = port;
+  const isFileAdvert = ({ serviceUuids }) => serviceUuids.includes(SERVICES.file[0]);
+  let token;
+  function pass(advert, onAdvert) {
+    if (isFileAdvert(advert)) return;
+    token = hex.encode(advert.manufacturerData.slice(3));
+    onAdvert(advert);
+  }
+  port.scan = ({ onAdvert, signal }) => scan({ signal, onAdvert: (advert) => pass(advert, onAdvert) });
+  port.intercept = ({ verb }, proceed) => (verb === 'write' ? Promise.reject(new Error('Seen enough')) : proceed());
+  await assert.rejects(link.pair('demo-X100VI'), { kind: 'linkLost' });
+  assert.deepEqual(writes(port), [`TOKEN ${token}`]);
+});
+
+test('closing ends a search at once', async () => {
+  const { link, clock } = createRig();
+  const searching = timed(clock, link.scan());
+  await clock.sleep(100);
+  await link.close();
+  assert.deepEqual(await searching, { error: null, ms: 100 });
+});
+
+test('setting the phone’s clock back does not hold up the next transfer', async () => {
+  const { port, clock, camera, link } = await pairedRig();
+  await link.close();
+  let offset = 0;
+  const phoneClock = { ...clock, now: () => clock.now() + offset };
+  const later = createBluetoothLink({ port, clock: phoneClock, pairing: camera.pairing });
+  await later.readSlots();
+  offset = -3_600_000;
+  const { error, ms } = await timed(clock, later.readSlots());
+  assert.deepEqual([error, ms < 15_000], [null, true]);
 });

@@ -81,11 +81,14 @@ export function createSession(context, { pairing: savedPairing, onDisconnect }) 
     return channel;
   }
 
+  // Capped, since the phone's clock can be set back.
+  const restLeft = () => Math.min(TRANSFER_GAP_MS, quietFrom - clock.now());
+
   async function attempt(signal, run) {
-    await clock.sleep(channel ? quietFrom - clock.now() : 0, signal);
+    await clock.sleep(channel ? restLeft() : 0, signal);
     const current = await connect(signal);
     if (!current.has('FILE_DATA')) throw new CameraError('noTransfer');
-    await clock.sleep(quietFrom - clock.now(), signal);
+    await clock.sleep(restLeft(), signal);
     const startedAt = clock.now();
     try {
       return await run(current);
