@@ -1,6 +1,6 @@
 // Changing which camera the app works with.
-import { slotSupport } from '../../core/camera';
-import { useJournal } from './backups';
+import { listUndoCopies, slotSupport } from '../../core/camera';
+import { jobStorage, useJournal } from './backups';
 import { adoptCamera, chooseCamera, currentCamera, useCameras } from './cameras';
 import { demoBody } from './demo';
 import { hasActiveJob, startReading } from './jobs';
@@ -43,6 +43,7 @@ export async function addDemoCamera(model, options) {
 /** Its backups stay, and can go on any body of the same model. */
 export async function forgetCamera(camera) {
   if (hasActiveJob(camera)) throw new Error('This camera is in a transfer. Wait for it to end, or cancel it.');
+  await listUndoCopies(jobStorage, camera.id);
   await useCameras.remove(camera.id);
   await closeLink(camera.id);
   await useJournal.remove(camera.id);

@@ -86,8 +86,12 @@ const MESSAGES = {
 
   scrambled:
     'After the upload, the camera’s settings read back in a form that the app does not know. Put every setting back from the copy made just before.',
+  otherSlots:
+    'After the upload, a slot that was not being written has changed. Unless you changed it on the camera just now, put every setting back from the copy made just before.',
 
   // Backups
+  noEffect:
+    'The camera’s settings read back as they were before, so the restore may not have taken effect. Check a setting on the camera, and restore again if it is wrong.',
   otherModel: ({ from, to }) => `This backup is from a different model (${from}) and cannot go on the ${to}.`,
   demoBackup: 'This backup is from the demo camera and cannot go on a real one.',
   backupLayout: 'This backup does not fit the camera’s present firmware. Restore its slots one at a time instead.',

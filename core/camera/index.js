@@ -5,7 +5,15 @@ export { slotName } from './bodies/slot-name.js';
 export { BODIES } from './bodies/table.js';
 export { realClock } from './clock.js';
 export { CameraError, PAIRING_PATH, asCameraError } from './errors.js';
-export { checkRestore, deleteBackup, describeScope, listedBackups, undoRequest } from './jobs/backups.js';
+export {
+  checkRestore,
+  deleteBackup,
+  describeScope,
+  listUndoCopies,
+  listedBackups,
+  partOfBackup,
+  undoRequest,
+} from './jobs/backups.js';
 export { describeJob, followUps } from './jobs/describe.js';
 export { createCameraQueue } from './jobs/queue.js';
 export { SLOT_STATUS } from './jobs/report.js';

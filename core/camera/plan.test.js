@@ -124,3 +124,15 @@ test('what nobody has confirmed is said before sending', () => {
   assert.match(notesOf(X_T50, { dRangePriority: 'weak' }), /Not confirmed on the X-T50.*D-Range Priority/);
   assert.equal(slotSupport({ model: 'X-T3', firmware: '5.11' }, 'bluetooth').status, 'inferred');
 });
+
+test('on the X100VI every Acros filter is marked as not confirmed, since the byte that decides it is inferred', () => {
+  const notesFor = (model, baseSim) =>
+    planWrite({ camera: { model }, recipes: { 1: { ...LOOK, highIsoNR: 0, baseSim } } }).notes.join(' ');
+  assert.match(notesFor('X100VI', 'acrosR'), /check on the camera: Film simulation/);
+  assert.doesNotMatch(notesFor('X100VI', 'velvia') + notesFor('X-T50', 'acrosR'), /Film simulation/);
+});
+
+test('a simulation whose name ends in a full stop gets no second one', () => {
+  const { blocked } = planWrite({ camera: { model: 'X-T3' }, recipes: { 1: { ...LOOK, baseSim: 'classicNeg' } } });
+  assert.equal(blocked, 'The X-T3 does not have Classic Neg. Pick another film simulation.');
+});

@@ -53,7 +53,8 @@ export default function BackupsScreen({ navigation }) {
           contentContainerStyle={LIST_PADDING}
           ListFooterComponent={
             <Caption paddingTop={space.md}>
-              Backups stay on this device. A whole-camera backup holds its serial number and Wi-Fi password.
+              Backups stay on this device unless you export them. Even a backup of one slot can hold the camera’s serial
+              number and Wi-Fi password.
             </Caption>
           }
         />

@@ -1,6 +1,6 @@
-import { checkRestore, describeScope } from '../../../core/camera';
+import { checkRestore, describeScope, partOfBackup } from '../../../core/camera';
 import { confirm } from '../../components';
-import { startJob, startSend } from '../../stores/jobs';
+import { startJob } from '../../stores/jobs';
 import { nameHeld } from '../send/wording';
 
 /** "“Portrait” in C3", or the scope when there are several slots. */
@@ -28,7 +28,7 @@ const confirmRestore = (backup, camera) =>
 
 /** Asks, then restores the backup, or with `slot` that one of its slots. Resolves to the job, if started. */
 export async function askToRestore(backup, camera, slot) {
-  const part = slot ? { ...backup, scope: 'slot', slots: { [slot]: backup.slots[slot] } } : backup;
-  if (!(await confirmRestore(part, camera))) return null;
-  return slot ? startSend(backup.slots[slot], slot, { title: `C${slot} from a backup` }) : startRestore(backup, camera);
+  if (!(await confirmRestore(partOfBackup(backup, slot), camera))) return null;
+  if (!slot) return startRestore(backup, camera);
+  return startJob({ kind: 'restore', title: `C${slot} from a backup`, backupId: backup.id, slot }, camera.id);
 }

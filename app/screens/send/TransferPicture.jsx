@@ -1,4 +1,4 @@
-import { SLOT_STATUS, fitRecipe } from '../../../core/camera';
+import { SLOT_STATUS, fitRecipe, partOfBackup } from '../../../core/camera';
 import { CameraDrawing, Column, SlotGrid } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import useLookFinder from '../../hooks/useLookFinder';
@@ -27,7 +27,8 @@ export default function TransferPicture({ job, camera }) {
   const findLook = useLookFinder(camera);
   const coverOf = useCoverOf();
   const backup = useBackups((state) => state.byId.get(job.request.backupId));
-  const sent = Object.entries(job.request.recipes ?? backup?.slots ?? {}).map(([slot, recipe]) => ({
+  const restored = backup && partOfBackup(backup, job.request.slot).slots;
+  const sent = Object.entries(job.request.recipes ?? restored ?? {}).map(([slot, recipe]) => ({
     slot: Number(slot),
     label: `C${slot}`,
     name: recipe.name || 'No name',

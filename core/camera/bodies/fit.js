@@ -19,7 +19,8 @@ const NEAREST = {
 function blockOf(body, { baseSim, wbMode }) {
   if (!simulationsOf(body).includes(baseSim)) {
     const update = baseSim === 'realaAce' && body.realaFrom ? ` before firmware ${body.realaFrom.toFixed(2)}` : '';
-    return `The ${body.model} does not have ${formatValue('baseSim', baseSim)}${update}. Pick another film simulation.`;
+    const lacks = `The ${body.model} does not have ${formatValue('baseSim', baseSim)}${update}`;
+    return `${lacks.replace(/\.$/, '')}. Pick another film simulation.`;
   }
   if (body.firstGeneration && wbMode.startsWith('custom'))
     return `The app cannot set a custom white balance on the ${body.model}. Pick another white balance.`;

@@ -16,6 +16,10 @@ export const describeScope = (backup) =>
         .map((slot) => `C${slot}`)
         .join(', ');
 
+/** What restoring one `slot` of a backup puts back; with no slot, the backup itself. */
+export const partOfBackup = (backup, slot) =>
+  slot ? { ...backup, scope: 'slot', slot, slots: { [slot]: backup.slots[slot] } } : backup;
+
 /** The copy made before this camera's last change. `spare` ones stand for no change. */
 export const lastCopy = (backups, cameraId) =>
   newestFirst(backups).find((backup) => backup.cameraId === cameraId && backup.purpose !== 'manual' && !backup.spare);
@@ -68,13 +72,25 @@ export async function saveBackup(storage, { camera, snapshot, slots, ...details 
     records: records ? { count: records.length, size: records[0].length } : null,
   };
   await storage.files.writeFile(backup.path, compress(payload));
-  await storage.backups.save(backup);
+  try {
+    await storage.backups.save(backup);
+  } catch (error) {
+    // With no record, nobody could ever delete these private bytes.
+    await storage.files.deleteFile(backup.path);
+    throw error;
+  }
   return backup;
 }
 
 export async function deleteBackup(storage, backup) {
   await storage.backups.remove(backup.id);
   await storage.files.deleteFile(backup.path);
+}
+
+/** For a camera that is forgotten: no later send will replace its unlisted copies, so the user must be able to delete them. */
+export async function listUndoCopies(storage, cameraId) {
+  const unlisted = storage.backups.all().filter((backup) => backup.cameraId === cameraId && backup.purpose === 'undo');
+  for (const backup of unlisted) await storage.backups.save({ ...backup, purpose: 'beforeWrite' });
 }
 
 export async function readPayload(storage, backup) {

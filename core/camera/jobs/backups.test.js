@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkRestore, deleteBackup, describeScope, followUps, listedBackups, undoRequest } from '../index.js';
+import {
+  checkRestore,
+  deleteBackup,
+  describeScope,
+  followUps,
+  listUndoCopies,
+  listedBackups,
+  undoRequest,
+} from '../index.js';
 import { LOOK, PALETTE, countWrites, pairedRig } from '../testing/rig.js';
 
 const C2 = 63356 + 1024;
@@ -91,4 +99,13 @@ test('without “Back up slot first”, only the last send’s copy is kept, unl
   assert.deepEqual(listedBackups(storage.backups.all()), []);
   await run(undoRequest(storage.backups.all(), 'camera'));
   assert.deepEqual([body.getSlot(1).name, body.getSlot(2).name], ['Harbour', 'Landscape']);
+});
+
+test('a forgotten camera leaves no settings file that the list does not show', async () => {
+  const { run, storage } = await pairedRig();
+  await run(send(1, { keepBackup: false }));
+  await listUndoCopies(storage, 'another');
+  assert.equal(listedBackups(storage.backups.all()).length, 0);
+  await listUndoCopies(storage, 'camera');
+  assert.equal(listedBackups(storage.backups.all()).length, storage.files.contents.size);
 });

@@ -2,8 +2,8 @@
 import { findBody } from '../bodies/profile.js';
 import { sameBytes } from '../bytes.js';
 import { CameraError, asCameraError } from '../errors.js';
-import { planWrite } from '../plan.js';
-import { checkRestore, readPayload, savedSlots } from './backups.js';
+import { planWrite, slotDifferences } from '../plan.js';
+import { checkRestore, partOfBackup, readPayload, savedSlots } from './backups.js';
 import { closeJournal, keepCopy } from './journal.js';
 import { buildReport, isSettled } from './report.js';
 
@@ -22,8 +22,9 @@ function sending({ link, camera, request }) {
 }
 
 async function restoring({ link, camera, request, storage }) {
-  const backup = storage.backups.get(request.backupId);
-  if (!backup) throw new CameraError('backupDamaged');
+  const stored = storage.backups.get(request.backupId);
+  if (!stored || (request.slot && !stored.slots[request.slot])) throw new CameraError('backupDamaged');
+  const backup = partOfBackup(stored, request.slot);
   const { refusal } = checkRestore(backup, camera);
   if (refusal) throw refusal;
   const payload = await readPayload(storage, backup);
@@ -38,6 +39,15 @@ async function restoring({ link, camera, request, storage }) {
       })),
     perform: (options) => (whole ? link.restoreFile(payload, options) : link.restoreSlots(saved, options)),
   };
+}
+
+/** An upload of the settings file replaces every slot. These are the ones that it changed and was not meant to. */
+function strayChanges(first, newest, targets) {
+  if (!first.file || !first.slots || !newest.slots) return [];
+  return first.slots
+    .map((before, index) => ({ slot: index + 1, wanted: before, before }))
+    .filter(({ slot }) => !targets.some((target) => target.slot === slot))
+    .filter(({ slot, wanted }) => slotDifferences(newest.slots[slot - 1], wanted).length > 0);
 }
 
 /** Resolves to `{ error, report }`, and rejects only when it stopped before reading the camera. */
@@ -59,6 +69,8 @@ export async function runChange(context) {
     try {
       const backup = await keepCopy(context, snapshot, whole ? null : targets().map(({ slot }) => slot));
       const intent = { id: job.cameraId, jobId: job.id, request, backupId: backup.id, targets: targets(), whole };
+      // An earlier attempt's copy that already stands for a change goes on doing so, whatever comes of this one.
+      intent.changedEarlier = backup.id === request.continues && !backup.spare;
       await storage.journal.save(intent);
       entry = intent;
       update({ backupId: backup.id });
@@ -85,15 +97,17 @@ export async function runChange(context) {
 
   const rewritten = ({ slot }) =>
     first.records && newest.records && !sameBytes(first.records[slot - 1], newest.records[slot - 1]);
+  const strays = whole ? [] : strayChanges(first, newest, targets());
+  if (strays.length > 0) error = new CameraError('otherSlots', { cause: error });
   const report = buildReport({
     body: findBody(camera.model),
-    targets: targets().map((target) => ({ ...target, rewritten: rewritten(target) })),
+    targets: [...targets().map((target) => ({ ...target, rewritten: rewritten(target) })), ...strays],
     slots: newest.slots,
     isCurrent,
     whole: whole && { restored: !error },
   });
 
-  if (entry && isCurrent) await closeJournal(context, entry, report);
+  if (entry && isCurrent) await closeJournal(context, entry, report, { restored: !error });
 
   // The reading has the last word, even over a link that was content.
   if (!report.slots.every(isSettled)) error ??= new CameraError('mismatch');

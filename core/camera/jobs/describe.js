@@ -28,7 +28,7 @@ export function followUps({ state, request, report, errorKind, backupId, transpo
   if (state !== 'failed' && state !== 'cancelled') return [];
   if (['blocked', 'unsupported', 'otherModel', 'demoBackup', 'backupDamaged', 'backupLayout'].includes(errorKind))
     return [];
-  if (errorKind === 'scrambled')
+  if (errorKind === 'scrambled' || errorKind === 'otherSlots')
     return [{ id: 'restoreAll', label: 'Put every setting back', request: { kind: 'restore', backupId, whole: true } }];
   const again = { ...request, ...(backupId && request.kind !== 'backup' && { continues: backupId }) };
   if (!request.recipes) return [{ id: 'retry', label: 'Try again', request: again }];

@@ -21,18 +21,20 @@ export async function keepCopy({ storage, request, camera, job, backupDetails },
   return earlier;
 }
 
-async function close(storage, { id: cameraId, backupId, request, whole }, report) {
+async function close(storage, { id: cameraId, backupId, whole, changedEarlier }, report, restored) {
   const backup = storage.backups.get(backupId);
-  const changed = whole || report.slots.some(hasChanged);
-  // Undo goes back one change, so it passes over this copy when nothing changed, and needs no older one when all did.
-  if (backup && !changed && request.continues !== backupId) await storage.backups.save({ ...backup, spare: true });
-  if (changed && report.slots.every(isSettled)) {
+  const changed = whole || changedEarlier || report.slots.some(hasChanged);
+  // Matching slots say nothing of a whole restore, whose source may be the only copy of the other settings.
+  const complete = report.slots.every(isSettled) && (!whole || restored);
+  // Undo goes back one change, so it passes over this copy when nothing changed, or when an undo is still to finish.
+  if (backup && (!changed || (backup.beforeUndo && !complete))) await storage.backups.save({ ...backup, spare: true });
+  if (changed && complete) {
     const isStale = (other) => other.cameraId === cameraId && other.purpose === 'undo' && other.id !== backupId;
     for (const stale of storage.backups.all().filter(isStale)) await deleteBackup(storage, stale);
   }
   await storage.journal.remove(cameraId);
 }
 
-/** An entry that cannot be closed stays, and the next connection settles it again. */
-export const closeJournal = ({ storage, log }, entry, report) =>
-  close(storage, entry, report).catch((failure) => log.note('journal entry kept', failure));
+/** An entry that cannot be closed stays, and the next connection settles it again. `restored` is for a whole restore. */
+export const closeJournal = ({ storage, log }, entry, report, { restored = false } = {}) =>
+  close(storage, entry, report, restored).catch((failure) => log.note('journal entry kept', failure));

@@ -8,7 +8,7 @@ import { LAYOUTS } from './layouts.js';
 import { readRecord, undecodable, writeRecord } from './record.js';
 
 const SIGNATURE = 'FUJIFILMX-BACKUP0100';
-const HEADER_SIZE = 0xa8;
+export const HEADER_SIZE = 0xa8;
 const SLOT_COUNT = 7;
 
 /** `{ model, demo }`, or null unless the signature, version and both lengths are right. */

@@ -3,6 +3,7 @@ import { FIELD, applies } from '../../recipe/index.js';
 import { X_T3_CODES, X_T50_CODES, X_T5_CODES } from './codes.js';
 
 // `fields` are offsets in a record. `variants` hold the last Acros and Monochrome filter chosen.
+// `counters` are offsets in the file that move when the camera saves.
 // `inferred` offsets were never measured on that body; `doubted` values were not, or their sources disagree.
 const UNMEASURED_BALANCES = ['autoWhite', 'custom1', 'custom2', 'custom3'];
 
@@ -13,6 +14,7 @@ const X_T3 = {
     wbMode: 12, wbKelvin: 13, highIsoNR: 38, baseSim: 46, dynamicRange: 50, color: 55, sharpness: 57, highlight: 58,
     shadow: 59, colorChromeEffect: 60, grainStrength: 61,
   },
+  counters: [248, 380, 408, 3276],
   variants: {},
   inferred: [],
   doubted: {},
@@ -59,6 +61,7 @@ export const LAYOUTS = {
       dRangePriority: 226, color: 227, sharpness: 229, highlight: 231, shadow: 233, colorChromeEffect: 235,
       colorChromeBlue: 236, grainStrength: 237, grainSize: 238,
     },
+    counters: [0x584],
     variants: { acros: 211, monochrome: 214 },
     inferred: [],
     disputed: ['monoWC', 'monoMG'],
@@ -73,8 +76,12 @@ export function unconfirmedNote(model, recipes) {
   const layout = LAYOUTS[model];
   if (!layout) return null;
   const unsure = [...layout.inferred, ...(layout.disputed ?? [])];
-  const isUnconfirmed = (id, value) =>
-    unsure.includes(id) ? value !== undefined && value !== FIELD[id].default : layout.doubted[id]?.includes(value);
+  function isUnconfirmed(id, value) {
+    if (unsure.includes(id)) return value !== undefined && value !== FIELD[id].default;
+    // The remembered filter wins over the simulation byte, so where its place is a guess, so is the whole family.
+    const isGuessed = (family) => unsure.includes(family) && value?.startsWith(family);
+    return layout.doubted[id]?.includes(value) || (id === 'baseSim' && Object.keys(layout.variants).some(isGuessed));
+  }
   const labels = Object.keys(layout.fields)
     .filter((id) => recipes.some((recipe) => applies(id, recipe) && isUnconfirmed(id, recipe[id])))
     .map((id) => FIELD[id].label);

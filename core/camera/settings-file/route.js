@@ -3,21 +3,12 @@ import { findBody } from '../bodies/profile.js';
 import { sameBytes } from '../bytes.js';
 import { throwIfCancelled } from '../clock.js';
 import { CameraError } from '../errors.js';
-import { plannedRecipes, slotDifferences, slotProblem } from '../plan.js';
+import { plannedRecipes, slotProblem } from '../plan.js';
 import { openSettingsFile, readHeader } from './file.js';
+import { holds, requireRestored } from './verify.js';
 
 // One X-T5 refused files once its seven names passed about this many characters. The cause is disputed.
 const RISKY_NAMES_LENGTH = 95;
-// Slot records end the file, and no known body has fewer bytes of them than this.
-const SMALLEST_SLOT_AREA = 1024;
-
-/** A camera may tidy bytes that we do not know, so this compares every slot's settings and each byte that was changed. */
-const holds = (after, sent, before) =>
-  sent.records.every(
-    (record, index) =>
-      slotDifferences(after.slots[index], sent.slots[index]).length === 0 &&
-      record.every((byte, at) => byte === before.records[index][at] || byte === after.records[index][at]),
-  );
 
 function explainFailure(error, sent) {
   if (error.kind === 'layoutChanged') return new CameraError('scrambled', { cause: error });
@@ -120,12 +111,7 @@ export function createFileRoute({ transport, camera, download, upload }) {
     await options.beforeWrite?.(before);
     await write(file);
     const after = await read('verifying', openIfKnown);
-    // Other parts of the file change by themselves, so only the slots can be compared.
-    const restored =
-      before.slots && after.slots
-        ? holds(after, sent, before)
-        : sameBytes(after.file.subarray(-SMALLEST_SLOT_AREA), file.subarray(-SMALLEST_SLOT_AREA));
-    if (!restored) throw new CameraError('mismatch');
+    requireRestored(after, sent, before);
     return after;
   }
 
