@@ -10,5 +10,5 @@ export const tamaguiConfig = createTamagui({
   tokens: { space, radius, size: {}, color: {}, zIndex: {} },
   themes: { dark: { background: colors.ground, color: colors.text } },
   fonts: { body: font(fontFamilies.body), strong: font(fontFamilies.strong) },
-  settings: { defaultFont: 'body', styleCompat: 'react-native', disableSSR: true },
+  settings: { defaultFont: 'body', styleCompat: 'react-native', defaultPosition: 'relative', disableSSR: true },
 });
