@@ -45,12 +45,15 @@ export function loadRecogniser() {
   return starting;
 }
 
-async function decode(uri) {
+async function openImage(uri) {
   const image = Object.assign(new Image(), { src: uri });
   await image.decode().catch((cause) => {
     throw new Error(NOT_A_PICTURE, { cause });
   });
-  const size = readingSize({ width: image.naturalWidth, height: image.naturalHeight });
+  return image;
+}
+
+function pixelsOf(image, size) {
   const context = Object.assign(document.createElement('canvas'), size).getContext('2d', { willReadFrequently: true });
   // Grey behind a transparent picture shows both black and white lettering.
   context.fillStyle = 'gray';
@@ -61,14 +64,15 @@ async function decode(uri) {
 }
 
 export async function recognisePicture({ uri }, { onProgress }) {
-  const [worker, pixels] = await Promise.all([loadRecogniser(), decode(uri)]);
+  const [worker, image] = await Promise.all([loadRecogniser(), openImage(uri)]);
+  const source = { width: image.naturalWidth, height: image.naturalHeight, decode: (size) => pixelsOf(image, size) };
   reportProgress = onProgress;
   // The search for a QR code runs on this thread while the worker reads.
-  const [text, shareCode] = await Promise.all([
-    readWithTesseract(pixels, worker),
-    new Promise((resolve) => setTimeout(resolve)).then(() => findShareCodeInPixels(pixels)),
+  const [{ size, ...text }, shareCode] = await Promise.all([
+    readWithTesseract(source, worker),
+    new Promise((resolve) => setTimeout(resolve)).then(() => findShareCodeInPixels(source.decode(readingSize(source)))),
   ]).catch((cause) => {
     throw new Error('Text recognition failed in this browser. Try again, or paste the text.', { cause });
   });
-  return { picture: { uri, width: pixels.width, height: pixels.height }, ...text, shareCode };
+  return { picture: { uri, ...size }, ...text, shareCode };
 }

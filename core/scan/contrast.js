@@ -1,4 +1,4 @@
-import { median } from './geometry.js';
+import { median, quantile } from './geometry.js';
 
 function shadeAt(shades, { x, y }) {
   const isInside = x >= 0 && y >= 0 && x < shades.width && y < shades.height;
@@ -19,7 +19,8 @@ export function contrastOf({ left, right, top, bottom, size, letters }, shades, 
     const x = left + ((right - left) * step) / 12;
     for (const y of [top - 1 - 0.15 * size, bottom + 1 + 0.15 * size]) ground.push(shadeAt(shades, onPicture(x, y)));
   }
-  return shadeOfLetters(letters, shades) - median(ground);
+  // Below the median, since half of the points may lie on a rule.
+  return shadeOfLetters(letters, shades) - quantile(ground, 0.4);
 }
 
 /** Whether the place of a sign before a figure holds faint ink, glare or the picture's edge. */

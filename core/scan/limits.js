@@ -17,14 +17,18 @@ export function refusePictures(pictures) {
   return pictures.map(refusalOf).find(Boolean) ?? null;
 }
 
-/**
- * The size to decode a picture at. Photographs shrink, small pictures grow so that their letters come apart,
- * and a long scrolling screenshot keeps enough width to stay legible.
- */
-export function readingSize({ width, height }) {
-  const scaleFor = (megapixels) => Math.sqrt((megapixels * 1e6) / (width * height));
-  const shortSide = Math.min(width, height);
-  const usual = Math.min(scaleFor(2.3), 2, Math.max(1, 1000 / shortSide));
-  const scale = Math.min(scaleFor(10), Math.max(usual, Math.min(1, 800 / shortSide)));
-  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+const scaleFor = ({ width, height }, megapixels) => Math.sqrt((megapixels * 1e6) / (width * height));
+const scaled = ({ width, height }, scale) => ({
+  width: Math.max(1, Math.round(width * scale)),
+  height: Math.max(1, Math.round(height * scale)),
+});
+
+/** The size to decode a picture at. Photographs shrink and small pictures grow, and a long screenshot stays legible. */
+export function readingSize(picture) {
+  const shortSide = Math.min(picture.width, picture.height);
+  const usual = Math.min(scaleFor(picture, 2.3), 2, Math.max(1, 1000 / shortSide));
+  return scaled(picture, Math.min(scaleFor(picture, 10), Math.max(usual, Math.min(1, 800 / shortSide))));
 }
+
+/** A reading size grown by `zoom`, as far as memory allows. */
+export const zoomedSize = (size, zoom) => scaled(size, Math.min(zoom, scaleFor(size, 12)));

@@ -1,9 +1,16 @@
 const FAINTEST_INK = 26;
-const SHARE_OF_STRONGEST = 0.5;
+const SHARE_OF_STRONGEST = 0.43;
+const WIDEST_STROKE = 110;
 const TALLEST_LETTER = 150;
 
-function findRuns({ data, strongest, width, height }) {
-  const isInk = (at) => data[at] >= FAINTEST_INK && data[at] >= SHARE_OF_STRONGEST * strongest[at];
+const inkTest =
+  ({ data, strongest }) =>
+  (at) =>
+    data[at] >= FAINTEST_INK && data[at] >= SHARE_OF_STRONGEST * strongest[at];
+
+function findRuns(ink) {
+  const { data, width, height } = ink;
+  const isInk = inkTest(ink);
   const runs = [];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -11,7 +18,8 @@ function findRuns({ data, strongest, width, height }) {
       const run = { y, from: x, to: x, peak: 0, parent: runs.length };
       for (; x < width && isInk(y * width + x); x++) run.peak = Math.max(run.peak, data[y * width + x]);
       run.to = x;
-      runs.push(run);
+      // Without a table's rules, the letters that touch them come free.
+      if (run.to - run.from <= WIDEST_STROKE) runs.push(run);
     }
   }
   return runs;
@@ -40,10 +48,16 @@ function groupRuns(runs) {
 }
 
 /** Each connected patch of ink that is small enough for a letter, as its runs `{ y, from, to, peak }` from top to bottom. */
-export const findPatches = (ink) =>
-  groupRuns(findRuns(ink)).filter(
-    (runs) => runs.at(-1).y - runs[0].y < TALLEST_LETTER && (runs.length > 1 || runs[0].to - runs[0].from > 2),
-  );
+export function findPatches(ink) {
+  const isInk = inkTest(ink);
+  const meetsRule = ({ y, from }, step) => isInk((y + step) * ink.width + from);
+  return groupRuns(findRuns(ink)).filter((runs) => {
+    const [first, last] = [runs[0], runs.at(-1)];
+    const isSpeck = runs.length === 1 && first.to - first.from <= 2;
+    const isCellWall = meetsRule(first, -1) && meetsRule(last, 1);
+    return last.y - first.y < TALLEST_LETTER && !isSpeck && !isCellWall;
+  });
+}
 
 /** A patch with its box, once `level` has moved its points. */
 export function measureMark(runs, level) {

@@ -1,6 +1,9 @@
-import { parseRecipeTexts } from '../recipe/index.js';
+import { SETTINGS, parseRecipeTexts } from '../recipe/index.js';
 import { cornersOf, frameAround } from './geometry.js';
 import { slanting } from './slant.js';
+
+// Among the scraps read from any photograph, one may pass for a setting.
+const holdsRecipe = ({ values }) => SETTINGS.filter(({ id }) => id in values).length >= 2;
 
 function onPicture(evidence, pages) {
   if (!evidence.frame) return evidence;
@@ -12,8 +15,10 @@ function onPicture(evidence, pages) {
 /** The recipes on recognised pages (`{ lines, slant }`) that continue one another. Evidence frames point into the pictures. */
 export function recipesOnPages(pages) {
   const lines = pages.flatMap((recognised, page) => recognised.lines.map((line) => ({ ...line, page })));
-  return parseRecipeTexts(lines).map((result) => ({
-    ...result,
-    evidence: Object.fromEntries(Object.entries(result.evidence).map(([id, found]) => [id, onPicture(found, pages)])),
-  }));
+  return parseRecipeTexts(lines)
+    .filter(holdsRecipe)
+    .map((result) => ({
+      ...result,
+      evidence: Object.fromEntries(Object.entries(result.evidence).map(([id, found]) => [id, onPicture(found, pages)])),
+    }));
 }

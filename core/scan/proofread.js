@@ -3,6 +3,8 @@ import { CAPITAL } from './sheet.js';
 
 const SURE_OF_DIGIT = 90;
 const SURE_OF_WORDS = 55;
+// An icon read as "S0" would pass for a setting, so letters with digits must be surer.
+const SURE_OF_MIXED = 80;
 
 const ZERO_LIKE = /[0OoQ©®@Øe]/;
 const ONE_LIKE = /[Il|\]!]/;
@@ -61,7 +63,8 @@ function correct(character, at, word) {
   return character;
 }
 
-const isNotEcho = ({ text }, at, word) => text !== '+' || word[at - 1]?.text !== '+';
+// One sign read twice: "++Ye", "-=7".
+const isNotEcho = ({ text, glyph }, at, word) => isSign(glyph) || !/^(\+\+|-[-=])$/.test(word[at - 1]?.text + text);
 
 // Typewriter faces give an "i" as much room as an "m", so narrow glyphs count as wider.
 const slackOf = ({ left, right }) => Math.max(0, 0.6 * CAPITAL - (right - left)) / 2;
@@ -90,7 +93,10 @@ function wordsWithGlyphs(recognised, glyphs) {
     const own = glyphs.filter(within(word));
     const previous = glyphs[glyphs.indexOf(own[0]) - 1];
     if (skippedSigns.includes(previous) && own[0].left - previous.right < 0.45 * CAPITAL) own.unshift(previous);
-    const characters = pair(word.symbols, own);
+    const paired = pair(word.symbols, own);
+    // Glyphs left over may be a point or a figure that the engine passed by.
+    const characters =
+      own.length > paired.length ? paired.map((character) => ({ ...character, confidence: 0 })) : paired;
     return splitAtGaps(characters, usualGap).map((part) => part.map(correct).filter(isNotEcho));
   });
 }
@@ -98,17 +104,19 @@ function wordsWithGlyphs(recognised, glyphs) {
 // Three digits make a temperature or a range, which has no sign.
 const UNSIGNED = /(?<![-+−–—\d]|\d[.,])(?:0[.,]5|[1-9]\d?(?!\d))/g;
 
-function rulesOutSigns(word, hasRoomForSign) {
+function rulesOutSigns(word, mayHideSign) {
   return [...textOf(word).matchAll(UNSIGNED)].every(({ index }) => {
     const glyph = word[index]?.glyph;
-    return isFigure(glyph) && !hasRoomForSign(glyph);
+    return isFigure(glyph) && !mayHideSign(glyph);
   });
 }
 
 const isDoubtful = (word) =>
-  word.some(
-    ({ text, confidence, glyph }) => /\d/.test(text) && (confidence < SURE_OF_DIGIT || glyph?.shape === 'small'),
-  );
+  word.some(({ text, confidence, glyph }, at) => {
+    const before = word[at - 1];
+    const hasOddMinus = before?.text === '-' && before.glyph && before.glyph.shape !== '-';
+    return /\d/.test(text) && (confidence < SURE_OF_DIGIT || glyph?.shape === 'small' || hasOddMinus);
+  });
 
 /**
  * Holds the engine's words for one phrase against the shapes of its glyphs.
@@ -120,7 +128,8 @@ export function proofread(recognised, glyphs, mayHideSign) {
   const doubtful = words.some(isDoubtful);
   const isNumber = /^[-+]?\d[\d.,]*$/.test(text) && words[0].every(({ glyph }) => glyph);
   const isLegible =
-    recognised.some(({ confidence }) => confidence >= SURE_OF_WORDS) || /\p{L}{3}|\d{3}|[-+]\d(?!\d)/u.test(text);
+    recognised.some(({ confidence }) => confidence >= (/\d/.test(text) ? SURE_OF_MIXED : SURE_OF_WORDS)) ||
+    /\p{L}{3}|\d{3}|[-+]\d(?!\d)/u.test(text);
   if (!/[\p{L}\d]/u.test(text) || !(isNumber || isLegible)) return null;
   return {
     text,

@@ -1,7 +1,9 @@
 import { mayHideSign } from './contrast.js';
 import { findText } from './findText.js';
-import { frameAround, middleX, middleY } from './geometry.js';
+import { frameAround, middleX, middleY, quantile } from './geometry.js';
 import { glyphsOf } from './glyphs.js';
+import { isWord } from './lettering.js';
+import { readingSize, zoomedSize } from './limits.js';
 import { proofread } from './proofread.js';
 import { toPgm, typeset } from './sheet.js';
 import { slanting } from './slant.js';
@@ -34,10 +36,30 @@ const frameOf = ({ left, right, baseline, size }) =>
     { x: right, y: baseline + 0.25 * size },
   ]);
 
-/** Reads RGBA pixels with a tesseract.js worker. Resolves to `{ lines, slant }`, one line for each phrase. */
-export async function readWithTesseract(pixels, worker) {
-  const { phrases, slant } = findText(pixels);
-  if (phrases.length === 0) return { lines: [], slant };
+// Below this height of a capital, points and minus signs are lost and letters run together.
+const SMALL_PRINT = 12;
+const GOOD_PRINT = 18;
+
+async function findAtGoodSize(picture) {
+  const size = readingSize(picture);
+  const found = findText(await picture.decode(size));
+  const print =
+    quantile(
+      found.phrases.filter(isWord).flatMap(({ letters, size: capital }) => letters.map(() => capital)),
+      0.3,
+    ) ?? GOOD_PRINT;
+  if (print >= SMALL_PRINT) return { ...found, size };
+  const larger = zoomedSize(size, GOOD_PRINT / print);
+  return { ...findText(await picture.decode(larger)), size: larger };
+}
+
+/**
+ * Reads a picture with a tesseract.js worker. `picture` is `{ width, height, decode(size) }`, which gives RGBA pixels.
+ * Resolves to `{ lines, slant, size }`: one line for each phrase, with frames in the pixels of `size`.
+ */
+export async function readWithTesseract(picture, worker) {
+  const { phrases, slant, size } = await findAtGoodSize(picture);
+  if (phrases.length === 0) return { lines: [], slant, size };
   const { sheet, places } = typeset(phrases, slanting(slant));
   const { data } = await worker.recognize(toPgm(sheet), {}, { text: false, blocks: true });
   const wordsAt = new Map(places.map((place) => [place, []]));
@@ -51,5 +73,5 @@ export async function readWithTesseract(pixels, worker) {
     );
     return line ? { ...line, frame: frameOf(phrase) } : [];
   });
-  return { lines, slant };
+  return { lines, slant, size };
 }

@@ -2,7 +2,6 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
 import { createWorker } from 'tesseract.js';
-import { readingSize } from '../limits.js';
 import { TESSERACT_PARAMETERS, readWithTesseract } from '../tesseract.js';
 
 const language = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
@@ -16,13 +15,16 @@ export async function startEngine() {
   await worker.setParameters(TESSERACT_PARAMETERS);
   return {
     async read(file) {
-      const size = readingSize(await sharp(file).metadata());
-      const data = await sharp(file)
-        .resize({ ...size, fit: 'fill', kernel: 'cubic' })
-        .ensureAlpha()
-        .raw()
-        .toBuffer();
-      return readWithTesseract({ data, ...size }, worker);
+      const { width, height } = await sharp(file).metadata();
+      const decode = async (size) => ({
+        ...size,
+        data: await sharp(file)
+          .resize({ ...size, fit: 'fill', kernel: 'cubic' })
+          .ensureAlpha()
+          .raw()
+          .toBuffer(),
+      });
+      return readWithTesseract({ width, height, decode }, worker);
     },
     close: () => worker.terminate(),
   };
