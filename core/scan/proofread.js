@@ -7,6 +7,7 @@ const SURE_OF_WORDS = 55;
 const SURE_OF_MIXED = 80;
 
 const ZERO_LIKE = /[0OoQ©®@Øe]/;
+const SIGN_READ_TWICE = /^[-+4t=~_—*]{2}$/;
 const ONE_LIKE = /[Il|\]!]/;
 const isLetter = (character) => /\p{L}/u.test(character?.text ?? '');
 const isSign = (glyph) => glyph?.shape === '+' || glyph?.shape === '-';
@@ -38,7 +39,7 @@ function pair(symbols, glyphs) {
   const after = glyphs.length - at - 1;
   const readForSign = symbols.length - after - at;
   if (at < 0) return withoutStutter(symbols, glyphs);
-  if (readForSign !== 0 && readForSign !== 2) return symbols;
+  if (readForSign !== 0 && !(readForSign === 2 && SIGN_READ_TWICE.test(textOf(symbols.slice(at, at + 2))))) return symbols;
   // Where figures touch, fewer glyphs than characters follow the sign, and none may be thrown away.
   if (glyphs.slice(at + 1).some(({ shape }) => shape === 'wide')) return symbols;
   return pair([...symbols.slice(0, at), seen(glyphs[at].shape), ...symbols.slice(-after)], glyphs);
