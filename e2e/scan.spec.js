@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { drawCard, wearCard } from '../core/scan/testing/cards.js';
 import { seriousFaults } from './testing/accessibility.js';
 import { launchOptions } from './testing/browser.js';
+import { button, pairDemoCamera, storedDemoBody } from './testing/camera.js';
 import { expect, readRecords, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
 
@@ -31,7 +32,6 @@ const STATED = {
   shadow: 1,
   color: 0,
   highIsoNR: -4,
-  source: 'scan',
 };
 const TEXT = ROWS.map((row) => row.join(': ')).join('\n');
 
@@ -45,7 +45,6 @@ test.use({
 });
 test.afterAll(() => rm(VIEW, { force: true }));
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const screenshot = async (rows, title = '') => ({
   name: 'screenshot.png',
   mimeType: 'image/png',
@@ -66,7 +65,8 @@ async function save(page) {
   return readRecords(page, 'recipe');
 }
 
-test('pasted text is reviewed and saved', async ({ page }) => {
+test('pasted text is reviewed, saved and sent to a slot of the virtual camera', async ({ page }) => {
+  await pairDemoCamera(page);
   await page.goto('/scan');
   await button(page, 'Paste text').click();
   await paste(page, `${TEXT}\nClarity: +8`);
@@ -74,6 +74,13 @@ test('pasted text is reviewed and saved', async ({ page }) => {
   await expect(button(page, 'Save')).toBeDisabled();
   await button(page, 'Looks right').click();
   expect(await save(page)).toMatchObject([{ ...STATED, clarity: 5 }]);
+
+  await button(page, 'Send to slot…').click();
+  await page.getByRole('radio', { name: /^C3/ }).click();
+  await button(page, 'Send to C3').click();
+  await expect
+    .poll(async () => (await storedDemoBody(page)).getSlots()[2])
+    .toMatchObject({ ...STATED, name: 'Harbour', clarity: 5 });
 });
 
 test('two overlapping screenshots make one recipe, and a doubt shows its strip of the picture', async ({ page }) => {
@@ -104,7 +111,7 @@ test('the camera reads a card held at a slant, after a retake', async ({ page, c
   await page.waitForFunction(hasView);
   await button(page, 'Take photo').click();
   await button(page, 'Read recipe').click();
-  expect(await save(page)).toMatchObject([STATED]);
+  expect(await save(page)).toMatchObject([{ ...STATED, source: 'scan' }]);
 });
 
 test('a denied camera leaves screenshots and text', async ({ page, context }) => {

@@ -1,8 +1,14 @@
-import { middleX } from './geometry.js';
+import { median, middleX } from './geometry.js';
 import { levelling, noSlant } from './slant.js';
 
 const DEGREE = Math.PI / 180;
 const MOST_LETTERS = 500;
+const WIDEST_FAN = 0.72;
+
+function around(middle, reach, step) {
+  const steps = Math.round(reach / step);
+  return Array.from({ length: 2 * steps + 1 }, (_, at) => middle + (at - steps) * step);
+}
 
 // Letters stand on common baselines, so at the right slant their feet pile up on a few rows.
 function pileUp(letters, slant, rowHeight, rows) {
@@ -11,8 +17,8 @@ function pileUp(letters, slant, rowHeight, rows) {
   for (const letter of letters) {
     const y = level(middleX(letter), letter.bottom).y / rowHeight + rows.length / 4;
     const row = Math.floor(y);
-    rows[row] += letter.peak ** 2 * (row + 1 - y);
-    rows[row + 1] += letter.peak ** 2 * (y - row);
+    rows[row] += letter.peak * (row + 1 - y);
+    rows[row + 1] += letter.peak * (y - row);
   }
   let score = 0;
   for (const weight of rows) score += weight * weight;
@@ -23,33 +29,26 @@ function pileUp(letters, slant, rowHeight, rows) {
 export function findSlant(allLetters, picture) {
   const letters = [...allLetters].sort((a, b) => b.peak - a.peak).slice(0, MOST_LETTERS);
   const span = picture.width + picture.height;
-  const rowsOf = (rowHeight) => new Float64Array(Math.ceil((2 * span) / rowHeight));
+  const flat = noSlant(picture);
+  // Angles are tried at the middle of the text, where the best one hardly depends on the fan.
+  const drop = (median(letters.map(({ bottom }) => bottom)) ?? 0) - flat.centre.y;
 
-  function search(start, { rowHeight, angles, angleStep, fans, fanStep }) {
-    const rows = rowsOf(rowHeight);
-    let best = { slant: start, score: 0 };
-    for (let turns = -angles; turns <= angles; turns++) {
-      for (let spreads = -fans; spreads <= fans; spreads++) {
-        const slant = {
-          ...start,
-          angle: start.angle + turns * angleStep * DEGREE,
-          fan: start.fan + (spreads * fanStep) / span,
-        };
+  function search(angles, fans, rowHeight) {
+    const rows = new Float64Array(Math.ceil((2 * span) / rowHeight));
+    let best = { slant: flat, degrees: 0, score: 0 };
+    for (const degrees of angles) {
+      for (const spread of fans) {
+        const slant = { ...flat, angle: degrees * DEGREE - Math.atan((drop * spread) / span), fan: spread / span };
         const score = pileUp(letters, slant, rowHeight, rows);
-        if (score > best.score) best = { slant, score };
+        if (score > best.score) best = { slant, degrees, score };
       }
     }
-    return best.slant;
+    return best;
   }
 
-  const flat = noSlant(picture);
-  const turned = search(flat, { rowHeight: 2, angles: 150, angleStep: 0.1, fans: 0, fanStep: 0 });
-  const rough = search(flat, { rowHeight: 5, angles: 30, angleStep: 0.5, fans: 12, fanStep: 0.06 });
-  const fanned = search(rough, { rowHeight: 2, angles: 6, angleStep: 0.1, fans: 6, fanStep: 0.012 });
-  // Screenshots are level, so each further freedom must win clearly.
-  const scoreOf = (slant) => pileUp(letters, slant, 2, rowsOf(2));
-  return [turned, fanned].reduce(
-    (simpler, freer) => (scoreOf(freer) > 1.05 * scoreOf(simpler) ? freer : simpler),
-    flat,
-  );
+  const level = search([0], [0], 2);
+  const rough = search(around(0, 15, 0.5), around(0, WIDEST_FAN, 0.06), 5);
+  const best = search(around(rough.degrees, 1, 0.08), around(0, WIDEST_FAN, 0.015), 2);
+  // Screenshots are level, so a slant must win clearly.
+  return best.score > 1.05 * level.score ? best.slant : flat;
 }

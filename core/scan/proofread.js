@@ -39,7 +39,8 @@ function pair(symbols, glyphs) {
   const after = glyphs.length - at - 1;
   const readForSign = symbols.length - after - at;
   if (at < 0) return withoutStutter(symbols, glyphs);
-  if (readForSign !== 0 && !(readForSign === 2 && SIGN_READ_TWICE.test(textOf(symbols.slice(at, at + 2))))) return symbols;
+  if (readForSign !== 0 && !(readForSign === 2 && SIGN_READ_TWICE.test(textOf(symbols.slice(at, at + 2)))))
+    return symbols;
   // Where figures touch, fewer glyphs than characters follow the sign, and none may be thrown away.
   if (glyphs.slice(at + 1).some(({ shape }) => shape === 'wide')) return symbols;
   return pair([...symbols.slice(0, at), seen(glyphs[at].shape), ...symbols.slice(-after)], glyphs);
