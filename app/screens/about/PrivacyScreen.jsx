@@ -4,7 +4,7 @@ const PRIVACY = {
   'On this device': [
     'Recipes, photos, palettes and plans are stored here first, and work with no account.',
     'Scanning happens here: no picture or text that you scan is uploaded. Attached photos are encoded anew, without their location or serial number.',
-    'Camera backups hold the camera’s serial number and Wi-Fi password. They are never synced, and are exported only when you ask.',
+    'Camera backups hold the camera’s serial number and Wi-Fi password. The app never syncs them, and exports them only when you ask. The phone’s own system backup, if you use one, may include them.',
   ],
   'On the server': [
     'The app talks to its own server alone, and has no advertising or analytics of its own. Searches of Discover and of places go there.',
