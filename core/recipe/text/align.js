@@ -1,7 +1,7 @@
 import { DOUBT } from './doubts.js';
 import { linesBetween } from './frames.js';
 import { FREE_LABELS, WHOLE_OF } from './labels.js';
-import { MOST_VALUES, PAIR_SCORE, isSamePair, proposePair } from './pairs.js';
+import { MOST_VALUES, PAIR_SCORE, couldTake, isSamePair, makePair, proposePair } from './pairs.js';
 
 const LEANING = 0.0001;
 const FAR_LINES = 3;
@@ -16,8 +16,9 @@ function proposeAnswer(label, values) {
   const own = values.filter((value) => !value.pair);
   const wholes = [label.label, label.label === 'wbMode' && 'wbShift'];
   if (values.some((value) => value.pair && !wholes.includes(WHOLE_OF[value.pair.label.label]))) return undefined;
-  const pair = own.length > 0 ? proposePair(label, own) : { label, values: [], readings: [], score: PAIR_SCORE - 1 };
-  return pair && { ...pair, score: pair.score + (values.length - own.length) / 2 };
+  const pair = own.length > 0 ? proposePair(label, own) : makePair(label, [], [], PAIR_SCORE - 1);
+  if (pair) pair.score += (values.length - own.length) / 2;
+  return pair;
 }
 
 function optionsAt(label, values, first) {
@@ -32,7 +33,7 @@ function optionsAt(label, values, first) {
     const distance = distanceOf(label, values[first]);
     const splitsCell = end < values.length && !startsCell(values[end]);
     const score = pair.score - Math.min(4, Math.max(0, distance)) - (splitsCell ? 0.5 : 0);
-    options.push({ ...pair, score, end, distance });
+    options.push(Object.assign(pair, { score, to: end, distance }));
   }
   return options;
 }
@@ -45,8 +46,8 @@ function bestAlignment(options, valueCount, leaning) {
     for (let value = valueCount - 1; value >= 0; value--) {
       if (row[value + 1].score > row[value].score) row[value] = row[value + 1];
       for (const pair of options[label][value]) {
-        const score = pair.score + below[pair.end].score + leaning * (label - value);
-        if (score > row[value].score) row[value] = { score, pair, rest: below[pair.end] };
+        const score = pair.score + below[pair.to].score + leaning * (label - value);
+        if (score > row[value].score) row[value] = { score, pair, rest: below[pair.to] };
       }
     }
     below = row;
@@ -70,10 +71,7 @@ export function align(labels, values, way) {
   const rivals = bestAlignment(options, values.length, -way * LEANING);
   const unanswered = labels.filter((label) => !pairs.some((pair) => pair.label.label === label.label));
   // One missing value may have moved every other that its label could have taken.
-  const couldMove = (pair) =>
-    pairs.length > 1 &&
-    pair.values.length > 0 &&
-    unanswered.some((label) => proposePair(label, pair.values)?.readings.length === pair.values.length);
+  const couldMove = (pair) => pairs.length > 1 && unanswered.some((label) => couldTake(label, pair));
   for (const pair of pairs) {
     const isAgreed = rivals.some((rival) => rival.label.label === pair.label.label && isSamePair(pair, rival));
     if (!isAgreed || couldMove(pair)) pair.doubt = DOUBT.column;

@@ -2,26 +2,31 @@
 // and returns how many of those it takes and what the whole then means.
 import { DOUBT } from './doubts.js';
 
-const takesFilter = ({ sim, simHint }) => /^(acros|monochrome)$/.test(sim ?? simHint);
+const takesFilter = ({ sim, simHint }) => (sim ?? simHint) === 'acros' || (sim ?? simHint) === 'monochrome';
+const isNumbered = ({ kind, means }) => kind === 'value' && (means.wb === 'fluorescent' || means.wb === 'custom');
 const isClose = (token) => /^[ (:=_/.+*-]{0,5}$/.test(token.gap);
 const isKelvin = ({ means }) => means.number >= 1000 && means.number < 100000;
 const isRange = ({ means }) => [100, 200, 400].includes(means.number);
 
 const isAmount = (token) => token?.means.number < 100 && /^[ :=+-]*$/.test(token.gap);
 
+/** A filter on a row of its own must be unmistakable, since a bare "Red" there is the white balance shift. */
+const isFilterNear = ({ gap, label }) =>
+  /^[ (_/+&,*:-]{0,5}$/.test(gap) || (/^\s*[:+]?\s*$/.test(gap) && (!label || /[:+]/.test(gap)));
+
 function filteredSimulation({ means }, next, second, third) {
-  if (!takesFilter(means) || means.anyFilter || !next.means.filter || !/^[ (_/+&,*-]{0,5}$/.test(next.gap))
-    return undefined;
+  if (!takesFilter(means) || means.anyFilter || !next.means.filter || !isFilterNear(next)) return undefined;
   const sim = means.sim ?? means.simHint;
   // A list of filters leaves the choice open.
   const isList = second.means.filter && second.means.filter !== next.means.filter && second.cell === next.cell;
   if (isList && !isAmount(third)) return { count: 2, means: { sim, anyFilter: true } };
-  const isShift = next.label && isAmount(second) && !next.gap.includes('+');
+  const isShift = next.label && isAmount(second) && !/^ ?\+ ?$/.test(next.gap);
   return isShift ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
 }
 
 /** "Provia/Standard", "Eterna Bleach Bypass" across a line break, or one name in two languages. */
 function describedSimulation({ means }, next, afterNext) {
+  if (!means.sim && !means.simHint) return undefined;
   const { sim, simHint, filter } = next.means;
   if (means.anyFilter && filter && !next.gap.includes('\n')) return { count: 1, means };
   if (means.sim === 'eterna' && sim === 'eternaBleachBypass' && !next.text.startsWith('eterna')) {
@@ -46,16 +51,17 @@ function temperature(token, next) {
   return named ? { count: 1, means: { kelvin: next.means.number } } : undefined;
 }
 
-function numberedWhiteBalance({ means, kind }, next) {
-  const fits = kind === 'value' && /^(fluorescent|custom)$/.test(means.wb) && /^[ _(#-]{0,2}$/.test(next.gap);
+function numberedWhiteBalance(token, next) {
   const number = Math.abs(next.means.number);
-  const isSigned = next.gap === ' -';
-  return fits && !isSigned && [1, 2, 3].includes(number) ? { count: 1, means: { wb: means.wb + number } } : undefined;
+  if (!isNumbered(token) || !(number >= 1 && number <= 3 && Number.isInteger(number))) return undefined;
+  const whole = { count: 1, means: { wb: token.means.wb + number } };
+  if (next.gap === '\n') return { ...whole, doubt: DOUBT.pairing };
+  return /^[ _(#-]{0,2}$/.test(next.gap) && next.gap !== ' -' ? whole : undefined;
 }
 
 function autoWithPriority({ means }, next) {
   const isAuto = ({ auto, wb }) => auto || wb === 'auto';
-  if (!/^[ (,:/_-]{0,4}$/.test(next.gap)) return undefined;
+  if (!/^[ (,:/_-]{0,4}\n?$/.test(next.gap)) return undefined;
   if (isAuto(means) && /^auto./.test(next.means.wb) && !next.text.startsWith('auto'))
     return { count: 1, means: next.means };
   if (isAuto(means) && next.text === 'white' && next.kind === 'word') return { count: 1, means: { wb: 'autoWhite' } };
@@ -90,7 +96,8 @@ const RULES = [
 
 function firstMatch(token, tokens, index) {
   const next = tokens[index + 1];
-  if (token.kind === 'word' || !next || next.kind === 'end') return undefined;
+  const mayLead = token.kind === 'value' || token.text === 'dr';
+  if (!mayLead || next.kind === 'end' || next.gap === '\t') return undefined;
   for (const rule of RULES) {
     const match = rule(token, next, tokens[index + 2], tokens[index + 3]);
     if (match) return match;
@@ -107,7 +114,7 @@ export function joinCompounds(tokens) {
       Object.assign(token, { kind: 'value', label: undefined, means: match.means, end: last.end });
       token.doubt ??= match.doubt ?? (last.doubt === DOUBT.dash ? undefined : last.doubt);
     }
-    if (/^(fluorescent|custom)$/.test(token.means.wb) && token.kind === 'value') {
+    if (isNumbered(token)) {
       Object.assign(token, { means: { wb: `${token.means.wb}1` }, doubt: DOUBT.incomplete });
     }
     joined.push(token);

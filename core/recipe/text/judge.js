@@ -28,7 +28,12 @@ function evidenceOf(tokens, text) {
   };
 }
 
-const worthOf = (statement) => statement.rank * 4 + (isInRange(statement) ? 2 : 0) + (statement.doubt ? 0 : 1);
+const hasColon = ({ tokens }) => tokens[0].after.gap.includes(':');
+const worthOf = (statement) =>
+  [isInRange(statement), !statement.doubt, hasColon(statement)].reduce(
+    (worth, holds) => worth * 2 + holds,
+    statement.rank,
+  );
 
 /** The first of two equal statements stands, unless it is a title above the simulation, or lacks the other's filter. */
 function isBetter(later, earlier) {
@@ -44,10 +49,14 @@ function weigh(statements) {
   const { field, value } = best;
   // A title may name another simulation, but any other firm statement that differs is a conflict.
   const floor = field === 'baseSim' ? best.rank : Math.min(best.rank, RANK.bare);
-  const rivals = statements.filter((other) => other.rank >= floor && other.value !== value && !isSlider(other));
+  const isForSensor = ({ source }) => source.clause.row.hasSensor && source.cell.row >= best.source.cell.row;
+  const rivals = statements.filter(
+    (other) => other.value !== value && !isSlider(other) && (other.rank >= floor || isForSensor(other)),
+  );
+  const conflict = rivals.some(isForSensor) ? DOUBT.sensor : DOUBT.conflict;
   const alternatives = [...(best.alternatives ?? []), ...rivals.map((rival) => rival.value)];
   if (best.doubt === DOUBT.dash || best.doubt === DOUBT.unsigned) alternatives.push(-value);
-  return { ...best, alternatives, doubt: best.doubt ?? (rivals.length > 0 ? DOUBT.conflict : undefined) };
+  return { ...best, alternatives, doubt: best.doubt ?? (rivals.length > 0 ? conflict : undefined) };
 }
 
 /** A temperature means Kelvin white balance, unless a named one stands beside it, as in "Daylight (5500K)". */
@@ -56,7 +65,7 @@ function reconcileWhiteBalance(chosen) {
   if (!kelvin || mode?.value === 'kelvin') return;
   const isCustom = /^custom/.test(mode?.value) && mode.doubt === DOUBT.incomplete;
   if (!mode || isCustom || mode.rank < kelvin.rank) {
-    const doubt = kelvin.rank === RANK.mention ? kelvin.doubt : undefined;
+    const doubt = [DOUBT.prose, DOUBT.pairing, DOUBT.column].includes(kelvin.doubt) ? kelvin.doubt : undefined;
     chosen.set('wbMode', { ...kelvin, field: 'wbMode', value: 'kelvin', alternatives: [], doubt });
     return;
   }

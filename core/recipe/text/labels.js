@@ -6,7 +6,7 @@ export const AXES = { wbShiftR: 'wbShift', wbShiftB: 'wbShift', monoWC: 'mono', 
 export const WHOLE_OF = { ...AXES, highlight: 'tones', shadow: 'tones' };
 
 /** Labels whose values are free text, or belong to no setting. */
-export const FREE_LABELS = new Set(['isoAdvice', 'exposureAdvice', 'name', 'maker', 'desktop', 'other']);
+export const FREE_LABELS = new Set(['isoAdvice', 'exposureAdvice', 'name', 'maker', 'foreign', 'other']);
 
 const read = (field, value) => (value === undefined ? undefined : [field, value]);
 const plainNumber = ({ number, percent }) => (percent || Math.abs(number) > 100 ? undefined : number);
@@ -30,7 +30,7 @@ function dynamicRange({ range, auto, number, level }) {
 const READERS = {
   baseSim: ({ sim, simHint }) => read('baseSim', sim ?? simHint),
   wbMode: whiteBalance,
-  wbShiftR: amount('wbShiftR'),
+  wbShiftR: (means) => read('wbShiftR', plainNumber(means)),
   wbShiftB: (means) => read('wbShiftB', plainNumber(means)) ?? read('colorChromeBlue', means.strength),
   dynamicRange,
   dRangePriority: (means) => read('dRangePriority', means.auto ?? strengthOf(means)),

@@ -1,6 +1,6 @@
 import { DOUBT } from './doubts.js';
 import { AXES, FREE_LABELS } from './labels.js';
-import { proposePair, settle } from './pairs.js';
+import { couldTake, proposePair, settle } from './pairs.js';
 import { roleOf } from './roles.js';
 
 const MOST_STRAYS = 40;
@@ -9,10 +9,11 @@ const MOST_STRAYS = 40;
 function completePair(token) {
   const pair = token.before?.pair;
   if (token.kind !== 'value' || token.pair || !pair || token.aside || FREE_LABELS.has(pair.label.label)) return;
+  if (token.cell !== token.before.cell && roleOf(token) !== 'value') return;
   const isPair = token.after.means.number !== undefined && !token.after.pair && token.means.number !== undefined;
   const values = [...pair.values, token, ...(isPair ? [token.after] : [])];
   const longer = (isPair || !(token.means.number < 1000)) && !pair.label.shared && proposePair(pair.label, values);
-  if (longer) settle(Object.assign(pair, longer));
+  if (longer) settle(Object.assign(pair, { values, readings: longer.readings }));
 }
 
 /** A line may break between a number and the colour that follows it: "+2", then "Red & -4 Blue". */
@@ -46,9 +47,22 @@ function pairStrays(tokens) {
   }
 }
 
+/** While a label has no value, any value of a column that it could take may be its own. */
+function doubtColumns(tokens) {
+  const answered = new Set(tokens.map(({ pair }) => pair?.label.label));
+  const unanswered = tokens
+    .filter((token) => roleOf(token) === 'label' && !answered.has(token.label))
+    .slice(0, MOST_STRAYS);
+  for (const { label, pair } of tokens) {
+    if (label && pair?.inColumn && unanswered.some((other) => couldTake(other, pair))) pair.doubt ??= DOUBT.column;
+  }
+}
+
 /** The last chance for labels and values that neither rows nor runs have paired. */
 export function pairLeftovers(tokens) {
   tokens.forEach(completePair);
   tokens.forEach(pairWrappedHalf);
-  if (!tokens[0].cell.frame && tokens.some(({ pair }) => pair?.inColumn)) pairStrays(tokens);
+  if (tokens[0].cell.frame || !tokens.some(({ pair }) => pair?.inColumn)) return;
+  doubtColumns(tokens);
+  pairStrays(tokens);
 }

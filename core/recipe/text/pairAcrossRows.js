@@ -7,7 +7,7 @@ import { DOUBT } from './doubts.js';
 import { PAIR_SCORE, isSamePair, runsOf, settle } from './pairs.js';
 import { roleOf } from './roles.js';
 
-const LONGEST_RUN = 30;
+const LONGEST_RUN = 28;
 const LEANING = 0.2;
 const hasColon = ({ after }) => /^ ?:/.test(after.gap);
 
@@ -54,6 +54,7 @@ function pairSequences(tokenLists, doubt) {
 }
 
 export function pairAcrossRows(tokens) {
+  if (tokens.every(({ label, pair }) => !label || pair)) return;
   pairSequences(tokens[0].cell.frame ? columnsOf(tokens) : [tokens]);
   // What is left breaks the page's own pattern.
   pairSequences([tokens], DOUBT.pairing);

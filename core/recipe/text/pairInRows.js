@@ -30,7 +30,7 @@ function optionsAfter(row, at) {
   const options = [];
   for (let last = first; row[last]?.kind === 'value' && last - first < MOST_VALUES; last++) {
     const pair = proposePair(label, row.slice(first, last + 1));
-    if (pair) options.push({ ...pair, score: pair.score + nudge, from: at, to: last, way: 1, words });
+    if (pair) options.push(Object.assign(pair, { score: pair.score + nudge, from: at, to: last, words }));
   }
   return options;
 }
@@ -45,7 +45,7 @@ function optionsBefore(row, at) {
   for (let first = at - 1; row[first]?.kind === 'value' && at - first <= MOST_VALUES; first--) {
     const pair = proposePair(label, row.slice(first, at));
     if (pair)
-      options.push({ ...pair, score: pair.score + closeness(label.gap), from: first, to: at, way: -1, words: 0 });
+      options.push(Object.assign(pair, { score: pair.score + closeness(label.gap), from: first, to: at, way: -1 }));
     if (FREE_LABELS.has(label.label) && row[first].gap !== '/') break;
   }
   return options;

@@ -6,25 +6,43 @@ export const MOST_VALUES = 6;
 export const PAIR_SCORE = 10;
 
 const FREE_VALUES = {
-  isoAdvice: ({ auto, number }) => auto || number >= 50,
+  isoAdvice: ({ auto, number }) => Boolean(auto) || number >= 50,
   exposureAdvice: ({ number }) => Math.abs(number) <= 5,
 };
 
-/** A label with these values, as `{ label, values, readings, score }`, or undefined when they do not fit it. */
+/** Every pair has one shape, which keeps the engines fast. The stage that proposes it fills in the rest. */
+export const makePair = (label, values, readings, score) => ({
+  label,
+  values,
+  readings,
+  score,
+  from: 0,
+  to: 0,
+  way: 1,
+  words: 0,
+  distance: 0,
+  inColumn: false,
+  doubt: undefined,
+});
+
+/** A label with these values, or undefined when they do not fit it. */
 export function proposePair(label, values) {
   if (FREE_LABELS.has(label.label)) {
     const namesSetting = values.some(({ means }) => means.sim || means.range || means.kelvin);
-    const accepts = FREE_VALUES[label.label] ?? (() => label.label !== 'name');
-    const fits = accepts(values[0].means) && !namesSetting;
-    return fits ? { label, values, readings: [], score: PAIR_SCORE - 1 + values.length / 2 } : undefined;
+    const accepts = FREE_VALUES[label.label]?.(values[0].means) ?? label.label !== 'name';
+    return accepts && !namesSetting ? makePair(label, values, [], PAIR_SCORE - 1 + values.length / 2) : undefined;
   }
   const readings = readValues(label, values);
   if (!readings) return undefined;
-  // The last test is for a lone number that stands for two, as in "Shift: 0".
-  const odd =
-    !readings.every(isInRange) || values[0].means.percent || (!label.shared && readings.length > values.length);
-  return { label, values, readings, score: PAIR_SCORE + values.length - 1 - (odd ? 4 : 0) };
+  // As in "Shift: 0".
+  const standsForTwo = !label.shared && readings.length > values.length;
+  const isOdd = standsForTwo || values[0].means.percent || !readings.every(isInRange);
+  return makePair(label, values, readings, PAIR_SCORE + values.length - 1 - (isOdd ? 4 : 0));
 }
+
+/** Whether a label could have had a pair's values in place of its own label. */
+export const couldTake = (label, { values }) =>
+  values.length > 0 && proposePair(label, values)?.readings.length === values.length;
 
 /** Ties a pair's tokens to it, so that no later stage takes them. */
 export function settle(pair) {

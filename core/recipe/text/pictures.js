@@ -16,5 +16,6 @@ export function doubtOfPicture({ field, value, token }) {
   if (!recognised || typeof value !== 'number') return undefined;
   const mayLackSign = FIELD[field].min < 0 && value > 0 && !token.signed && !token.means.level;
   if (mayLackSign && !signsChecked) return DOUBT.unsigned;
-  return doubtful ? DOUBT.blurred : undefined;
+  // An icon is often read as a digit with a stroke beside it.
+  return doubtful || /^[|([{\]]\d$|^\d[|)\]}[]$/.test(token.cell.text) ? DOUBT.blurred : undefined;
 }

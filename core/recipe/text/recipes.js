@@ -61,13 +61,14 @@ function splitAtRepeats(statements) {
   return [...groups, statements.slice(start)];
 }
 
-/** Desktop editors share the camera's labels, but their sliders run to 100. */
-function isDesktopPreset(statements, hasDesktopLabels) {
+/** Desktop editors and other makes of camera share labels with ours, but have others too, or sliders that run to 100. */
+function isForeign(statements, foreignLabels) {
+  const states = (fields) => statements.some(({ field, source }) => fields.test(field) && source.means.number !== 0);
+  if (states(/^(dynamicRange|dRangePriority|colorChrome|grainStrength)/)) return false;
   const sliders = statements.filter(({ field }) => FIELD[field].min < 0 && FIELD[field].max < 9);
   const wild = sliders.filter(({ value }) => Math.abs(value) >= 10).length;
-  const hasCameraSettings = statements.some(({ field }) => /^(dynamicRange|colorChrome|grainStrength)/.test(field));
-  if (hasCameraSettings) return false;
-  return hasDesktopLabels ? wild > 0 : wild >= 2 && wild >= sliders.length / 2;
+  if (wild > 0) return foreignLabels > 0 || (wild >= 2 && wild >= sliders.length / 2);
+  return foreignLabels >= 2 && !states(/^baseSim/);
 }
 
 const GUESSES = [DOUBT.repaired, DOUBT.pairing, DOUBT.column, DOUBT.incomplete];
@@ -101,8 +102,8 @@ function withoutTalk(statements) {
 
 /** The statements of each recipe on the page. */
 export function splitIntoRecipes(statements, tokens) {
-  const hasDesktopLabels = tokens.some(({ label, pair }) => label === 'desktop' && pair);
+  const foreignLabels = tokens.filter(({ label, pair }) => label === 'foreign' && pair).length;
   return splitAtRepeats(statements)
     .map(withoutTalk)
-    .filter((group) => isRecipe(group) && !isDesktopPreset(group, hasDesktopLabels));
+    .filter((group) => isRecipe(group) && !isForeign(group, foreignLabels));
 }

@@ -15,14 +15,22 @@ function isFreeLabel(token) {
   return clause.unknown === 0 || after.gap.includes(':');
 }
 
+/** Likes and page numbers such as "3/8" stand alone too. */
+function isCounter({ means, signed, cell, before }) {
+  // In a picture, a number of two digits may be a half that lost its point.
+  if (signed || cell.frame || means.number === undefined) return false;
+  if (/^\s*\d\d?\/\d\d?\s*$/.test(cell.text))
+    return ![before, before?.before].some((token) => token?.label === 'exposureAdvice' || token?.shared);
+  const isRangeIsoOrKelvin = means.number % (means.number < 2000 ? 100 : 10) === 0;
+  return cell !== before?.cell && means.number >= 10 && !isRangeIsoOrKelvin;
+}
+
 function isFreeValue(token) {
-  const { means, signed, clause, cell, before } = token;
+  const { means, clause, cell, before } = token;
   if (followsWord(token) || (clause.unknown > 0 && means.number !== undefined)) return false;
-  // Counts of likes stand alone too. In a picture, such a number may be a half that lost its point.
-  const isCount = !signed && means.number >= 10 && means.number < 100 && cell !== before?.cell && !cell.frame;
   // What is left of a row that has its pair is a remark on it.
   const isRemark = before?.pair && before.cell === cell && !WHOLE_OF[before.pair.label.label];
-  return !isCount && !isRemark;
+  return !isRemark && !isCounter(token);
 }
 
 /** What a token is once rows are paired: a free 'label' or 'value', a 'wall' that no run crosses, or nothing. */

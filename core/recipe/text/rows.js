@@ -46,9 +46,10 @@ export function layOut(input) {
   const cells = [];
   let text = '';
   rowsOf(input).forEach((row, index) => {
-    row.forEach((cell, column) => {
-      cells.push({ ...cell, row: index, start: text.length, end: text.length + cell.text.length });
-      text += cell.text + (column < row.length - 1 ? '\t' : '\n');
+    row.forEach(({ text: words, page, frame, recognised, signsChecked, doubtful }, column) => {
+      const [start, end] = [text.length, text.length + words.length];
+      cells.push({ text: words, start, end, row: index, page, frame, recognised, signsChecked, doubtful });
+      text += words + (column < row.length - 1 ? '\t' : '\n');
     });
   });
   return { text, cells };

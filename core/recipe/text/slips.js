@@ -17,8 +17,8 @@ const NUMBER_SLIPS = [
 ];
 
 function mendWord(chunk) {
-  // A final 5 is a number more often than the s of a plural.
-  if (!/[a-z]{2}/i.test(chunk) || !/[015]/.test(chunk) || chunk.endsWith('5')) return chunk;
+  // Two final digits are a number, and so is a final 5 more often than it is the s of a plural.
+  if (!/[015]/.test(chunk) || !/[a-z]{2}/i.test(chunk) || /(5|\d\d)$/.test(chunk)) return chunk;
   const word = lookalikeOf(chunk.toLowerCase());
   return word?.length === chunk.length ? word : chunk;
 }

@@ -49,21 +49,24 @@ export function nearWords(word) {
   ];
 }
 
-const SHORT_PARTS = new Set(['wb', 'dr', 'nr', 'fx', 'hi', 'cc']);
+const SHORT_PARTS = new Set(['wb', 'dr', 'nr', 'fx', 'hi', 'cc', 'wc', 'mg', 'hl', 'ev']);
 const FILTER_AFTER_NAME = /(?:acros|mono|monochrome)(?:r|g|y|ye)$/;
 
 /**
  * The known words that ran together when line breaks were lost, as in "chromegrain".
- * A single letter counts only where it touches a number, as in "5200kgrain", or ends a name such as "acrosr".
+ * A single letter counts only where it touches a number, as in "5200kgrain", or belongs to a term or a filter.
  */
-export function splitWord(word, { afterNumber, beforeNumber }) {
-  if (word.length < 4 || word.length > LONGEST_WORD) return undefined;
+export function splitWord(word, { previous, following, afterNumber, beforeNumber }) {
+  if (word.length > LONGEST_WORD) return undefined;
   const { terms, words } = getLexicon();
   const isPart = (start, end) => {
     const part = word.slice(start, end);
     if (!words.has(part) && !(terms.has(part) && (part.length > 4 || terms.get(part).means.label))) return false;
     const atNumber = (start === 0 && afterNumber) || (end === word.length && beforeNumber);
-    return part.length >= 3 || SHORT_PARTS.has(part) || atNumber || FILTER_AFTER_NAME.test(word.slice(0, end));
+    const endsTerm = start === 0 && previous && terms.has(previous + part);
+    const startsTerm = end === word.length && following && terms.has(part + following);
+    if (part.length >= 3 || SHORT_PARTS.has(part) || atNumber || endsTerm || startsTerm) return true;
+    return FILTER_AFTER_NAME.test(previous + word.slice(0, end));
   };
   const splits = [[]];
   for (let start = 0; start < word.length; start++) {

@@ -6,7 +6,7 @@ import { doubtOfPicture, mendNumber } from './pictures.js';
 import { RANK, rankOfPair } from './ranks.js';
 
 const LOOK_AHEAD = 16;
-const NEIGHBOURS = 10;
+const NEIGHBOURS = 14;
 
 /** Other values that the rest of the row offers for a field, as in "+1 or +2" and "Strong (X-Trans IV), Weak". */
 function otherValues(pair, { field, value, token: source }) {
@@ -47,7 +47,7 @@ function statementsOfPair(pair) {
 /** Labels with a second meaning, which holds when a neighbour has taken the first and none has the second. */
 const SECOND_MEANINGS = [
   { fits: ({ label }) => label === 'chromeFx', first: 'colorChromeEffect', second: 'colorChromeBlue' },
-  { fits: ({ text }) => text === 'sh', first: 'shadow', second: 'sharpness' },
+  { fits: ({ text }) => text === 'sh', first: 'shadow', second: 'sharpness', mayRepeat: true },
 ];
 
 function resolveMeanings(statements) {
@@ -56,7 +56,13 @@ function resolveMeanings(statements) {
     if (!meaning) return;
     const near = statements.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
     const isTaken = (field) => near.some((other) => other.field === field && !meaning.fits(other.tokens[0]));
-    if (isTaken(meaning.first) && !isTaken(meaning.second)) statement.field = meaning.second;
+    // A card may show the same setting twice, in short and in full.
+    const isRepeat =
+      meaning.mayRepeat &&
+      near.some(
+        (other) => other.field === meaning.first && other.value === statement.value && other.tokens[0].text.length > 2,
+      );
+    if (isTaken(meaning.first) && !isTaken(meaning.second) && !isRepeat) statement.field = meaning.second;
   });
   return statements;
 }

@@ -62,6 +62,20 @@ const READINGS = [
   ],
   ['📷 𝗙𝗶𝗹𝗺: 𝗔𝘀𝘁𝗶𝗮\n🔴 Red: +2\n#velvia', { baseSim: 'astia', wbShiftR: 2 }],
   ['{"baseSim":"acrosR","grainStrength":"weak"}', { baseSim: 'acrosR', grainStrength: 'weak' }],
+  [
+    'Sim: Acros +RWhite Balance: AutoD-Range Priority: Off',
+    { baseSim: 'acrosR', wbMode: 'auto', dRangePriority: 'off' },
+  ],
+  ['Sim: Acros\nFilter: Red\nRed: +1', { baseSim: 'acrosR', wbShiftR: 1 }],
+  ['Sim: Monochrome Color: 0', { baseSim: 'monochrome', color: 0 }],
+  ['Grain\nEffect: Off | Red -3 Blue\n+3', { grainStrength: 'off', wbShiftR: -3, wbShiftB: 3 }],
+  ['Astia (X-Trans III: Provia)\nColor +1', { baseSim: 'astia', color: 1 }, ['baseSim']],
+  [
+    'Grain\nWeak\nWB\nShade\n-1\nHighlight\n+2\nShadow',
+    { grainStrength: 'weak', wbMode: 'shade', highlight: -1, shadow: 2 },
+    ['highlight', 'shadow'],
+  ],
+  ['Saturation +2\nHue 0\nContrast +1\nSharpness -1', {}],
   ['Highlights -62\nShadows +41\nClarity +5', {}],
   ['I love the strong grain, and the color of 3 cars.', {}],
 ];

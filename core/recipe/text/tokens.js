@@ -61,7 +61,10 @@ function joinLabels(tokens) {
 function dropHeadings(tokens) {
   return tokens.filter((token, index) => {
     if (!token.label) return true;
+    const isAfterHalves =
+      token.gap === ' ' && AXES[tokens[index - 2]?.label] === token.label && tokens[index - 1].kind === 'value';
     const next = tokens[index + 1];
+    if (isAfterHalves && !next.gap.includes(':')) return false;
     const half = next.kind === 'value' && tokens[index + 2].gap.length <= 1 ? tokens[index + 2] : next;
     const isWhole = WHOLE_OF[half.label] === token.label || (half === next && token.shared?.includes(half.label));
     if (!isWhole || half.cell.row !== token.cell.row) return true;
@@ -77,9 +80,10 @@ function link(tokens) {
   tokens.forEach((token, index) => {
     token.before = tokens[index - 1];
     token.after = tokens[index + 1];
-    if (token.cell.row !== token.before?.cell.row) row = { unknown: 0 };
+    if (token.cell.row !== token.before?.cell.row) row = { unknown: 0, hasSensor: false };
     if (clause?.row !== row || CLAUSE_BREAK.test(token.gap)) clause = { unknown: 0, row };
     token.clause = clause;
+    row.hasSensor ||= token.kind === 'sensor';
     if (!isUnknown(token)) return;
     clause.unknown++;
     row.unknown++;

@@ -49,6 +49,8 @@ export function findWords(page) {
     if (token.kind !== 'word' || token.text.length < 3 || isKnown(token)) return token;
     const [before, after] = [tokens[index - 1], tokens[index + 1]];
     const parts = splitWord(token.text, {
+      previous: before?.text ?? '',
+      following: after.text,
       afterNumber: before?.kind === 'value' && token.gap.length <= 1,
       beforeNumber: after.kind === 'value' && /^[:+-]?$/.test(after.gap),
     });

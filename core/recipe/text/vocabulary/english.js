@@ -29,9 +29,10 @@ export default {
     exposureAdvice: '(exposure|exp|ev) (compensation|comp|bias|advice|)|compensation|ec|push/pull',
     name: '(recipe|preset|) (name|title)|(film simulation|film sim|film|) recipe',
     maker: 'author|creator|maker|credit|credits|(recipe|created|made|) by',
-    desktop: 'whites|blacks|vibrance|dehaze|texture|vignette|luminance|lightroom',
+    foreign:
+      'whites|blacks|vibrance|dehaze|texture|vignette|luminance|contrast|hue|brightness|brilliance|gamma|fade|black (level|point)',
     other:
-      'smooth skin (effect|)|(color|colour) space|long exposure (nr|noise reduction)|lens (modulation|) (optimizer|optimiser)|lens|lmo|image (size|quality)|aspect (ratio|)|shutter (speed|)|aperture|metering|photometry|contrast|tint|focal length|camera|sensor|flash|(lens|diffusion|mist) filter|notes|note',
+      'smooth skin (effect|)|(color|colour) space|long exposure (nr|noise reduction)|lens (modulation|) (optimizer|optimiser)|lens|lmo|image (size|quality)|aspect (ratio|)|shutter (speed|)|aperture|metering|photometry|tint|focal length|camera|sensor|flash|(lens|diffusion|mist) filter|notes|note',
   },
   sim: {
     provia: 'provia',

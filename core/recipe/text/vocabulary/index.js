@@ -15,17 +15,18 @@ export const LANGUAGES = { english, japanese, chinese, korean, german, french, s
 
 /** Every phrase that a table's spellings stand for. */
 export function phrasesOf(spellings) {
+  const parts = spellings.match(/[()|]|[^()|]+/g);
   let at = 0;
   function readChoices() {
     const finished = [];
     let open = [''];
-    while (at < spellings.length && spellings[at] !== ')') {
-      const character = spellings[at++];
-      if (character === '|') {
+    while (at < parts.length && parts[at] !== ')') {
+      const part = parts[at++];
+      if (part === '|') {
         finished.push(...open);
         open = [''];
       } else {
-        const endings = character === '(' ? readChoices() : [character];
+        const endings = part === '(' ? readChoices() : [part];
         open = open.flatMap((start) => endings.map((ending) => start + ending));
       }
     }
