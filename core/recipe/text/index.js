@@ -1,15 +1,15 @@
 // The stages, in order: lay the input out as rows, find labels and values, pair them, collect what they state,
 // part the recipes, and judge each field. docs/scanning.md walks through them.
-import { findCaptions } from './captions.js';
-import { judge } from './judge.js';
-import { pairLeftovers } from './leftovers.js';
-import { pairAcrossRows } from './pairAcrossRows.js';
-import { pairInRows } from './pairInRows.js';
-import { isFirm } from './ranks.js';
-import { splitIntoRecipes } from './recipes.js';
-import { layOut } from './rows.js';
-import { findStatements } from './statements.js';
-import { findTokens } from './tokens.js';
+import { findCaptions } from './judging/captions.js';
+import { judge } from './judging/judge.js';
+import { isFirm } from './judging/ranks.js';
+import { splitIntoRecipes } from './judging/recipes.js';
+import { findStatements } from './judging/statements.js';
+import { layOut } from './layout/rows.js';
+import { pairLeftovers } from './pairing/leftovers.js';
+import { pairAcrossRows } from './pairing/pairAcrossRows.js';
+import { pairInRows } from './pairing/pairInRows.js';
+import { findTokens } from './tokens/index.js';
 
 export const MAX_TEXT_LENGTH = 100000;
 

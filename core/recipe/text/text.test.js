@@ -102,6 +102,8 @@ test('gives the words, the alternatives and the value before clamping', () => {
   assert.deepEqual([values.clarity, clamped, evidence.clarity], [5, ['clarity'], { text: 'Clarity: 9', original: 9 }]);
   assert.deepEqual(evidence.colorChromeBlue.alternatives, ['weak']);
   assert.match(evidence.colorChromeBlue.reason, /sensor/);
+  assert.equal(evidence.colorChromeBlue.text, 'FX Blue: Strong (X-Trans IV), Weak (X-Trans V)');
+  assert.equal(parseRecipeText('Color +1\nColour: +2').evidence.color.text, 'Colour: +2 … Color +1');
 });
 
 test('gives each recipe of a page its own title, advice and opening settings', () => {

@@ -1,6 +1,6 @@
 // Each language is one table: `{ kind of meaning: { meaning: spellings } }`. In spellings, `|` parts the choices and
 // brackets group them, so 'white (balance|bal) (mode|)' is four phrases. Case, accents and spaces do not matter.
-import { foldWord, wordsIn } from '../normalise.js';
+import { foldWord, wordsIn } from '../layout/normalise.js';
 import chinese from './chinese.js';
 import english from './english.js';
 import french from './french.js';

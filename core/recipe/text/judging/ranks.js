@@ -1,5 +1,5 @@
-import { FREE_LABELS } from './labels.js';
-import { isUnknown } from './tokens.js';
+import { FREE_LABELS } from '../labels.js';
+import { isUnknown } from '../tokens/index.js';
 
 /** How plainly the text states something. Where two statements disagree, the higher rank wins. */
 export const RANK = { mention: 1, sentence: 2, bare: 3, labelled: 4 };

@@ -1,4 +1,4 @@
-import { sharedWidth } from './frames.js';
+import { sharedWidth } from '../layout/frames.js';
 import { runsOf } from './pairs.js';
 import { roleOf } from './roles.js';
 

@@ -1,5 +1,5 @@
-import { DOUBT } from './doubts.js';
-import { AXES } from './labels.js';
+import { DOUBT } from '../doubts.js';
+import { AXES } from '../labels.js';
 import { doubtOfPicture } from './pictures.js';
 import { RANK, followsWord, leadsWord, rankOfValue } from './ranks.js';
 

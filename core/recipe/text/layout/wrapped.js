@@ -1,6 +1,6 @@
+import { getLexicon } from '../vocabulary/index.js';
 import { frameAround, linesBetween, sharedWidth } from './frames.js';
 import { foldWord, wordsIn } from './normalise.js';
-import { getLexicon } from './vocabulary/index.js';
 
 const MOST_CELLS = 8;
 const LONGEST_LABEL = 40;
@@ -31,6 +31,7 @@ export function joinWrapped(rows) {
   return rows.flatMap((row, index) =>
     row.flatMap((upper) => {
       if (used.has(upper)) return [];
+      if (row.length > MOST_CELLS) return upper;
       // A value that is centred beside a wrapped label makes a row between its two lines.
       for (const lowerRow of rows.slice(index + 1, index + 3)) {
         const lower = lowerRow

@@ -1,5 +1,5 @@
-import { isMono } from '../simulations.js';
-import { DOUBT } from './doubts.js';
+import { isMono } from '../../simulations.js';
+import { DOUBT } from '../doubts.js';
 import { mergeWords } from './phrases.js';
 
 const LONE_DIGITS = new Map(Object.entries({ o: 0, l: 1, i: 1 }));

@@ -1,7 +1,7 @@
 // A statement is one thing that the text says: `{ field, value, rank, doubt, alternatives, tokens, source }`.
+import { DOUBT } from '../doubts.js';
+import { readValues } from '../labels.js';
 import { statementsOfValue } from './bareValues.js';
-import { DOUBT } from './doubts.js';
-import { readValues } from './labels.js';
 import { doubtOfPicture, mendNumber } from './pictures.js';
 import { RANK, rankOfPair } from './ranks.js';
 
@@ -14,20 +14,23 @@ function otherValues(pair, { field, value, token: source }) {
   let sensor = pair.label.after.kind === 'sensor';
   let offered = false;
   let remark = false;
+  let last;
   let token = pair.label.start > source.start ? pair.label.after : pair.values.at(-1).after;
   for (let steps = 0; steps < LOOK_AHEAD && token.cell.row === source.cell.row; steps++, token = token.after) {
     if (token.label || token.pair) break;
     sensor ||= token.kind === 'sensor';
     remark ||= token.kind === 'word';
+    if (token.kind === 'sensor') last = token;
     const other = token.kind === 'value' && readValues(pair.label, [token])?.find((each) => each.field === field);
     // The words in "-2 (Low)" only describe the number.
     if (!other || other.value === value || (token.means.level && source.means.number !== undefined)) continue;
     if (token.cell.doubtful && token.cell !== source.cell) continue;
     alternatives.push(other.value);
+    last = token;
     offered ||= !token.aside && (!remark || token.signed || !token.means.number);
   }
   if (alternatives.length === 0 || !(sensor || offered)) return {};
-  return { alternatives, doubt: sensor ? DOUBT.sensor : DOUBT.conflict };
+  return { alternatives, last, doubt: sensor ? DOUBT.sensor : DOUBT.conflict };
 }
 
 function statementsOfPair(pair) {
@@ -36,11 +39,12 @@ function statementsOfPair(pair) {
   const { label } = pair;
   return pair.readings.map(mendNumber).map((reading) => {
     const { field, value, token } = reading;
-    const { alternatives, doubt } = label.shared ? {} : otherValues(pair, reading);
+    const { alternatives, last, doubt } = label.shared ? {} : otherValues(pair, reading);
     const prose = rank === RANK.mention || pair.words > 0 ? DOUBT.prose : undefined;
     const repair = reading.mended ? DOUBT.repaired : (token.doubt ?? label.doubt);
     const reason = doubt ?? repair ?? pair.doubt ?? doubtOfPicture(reading) ?? prose;
-    return { field, value, rank, doubt: reason, alternatives, tokens: [label, ...pair.values], source: token };
+    const tokens = [label, ...pair.values, ...(last ? [last] : [])];
+    return { field, value, rank, doubt: reason, alternatives, tokens, source: token };
   });
 }
 

@@ -1,6 +1,6 @@
-import { sharedWidth } from './frames.js';
-import { AXES } from './labels.js';
-import { getLexicon } from './vocabulary/index.js';
+import { AXES } from '../labels.js';
+import { sharedWidth } from '../layout/frames.js';
+import { getLexicon } from '../vocabulary/index.js';
 
 const INSIDE_A_TERM = /^[ ._'・·*(-]{0,3}\n{0,2} {0,8}$/;
 const BREAK = /\n| {2}/;

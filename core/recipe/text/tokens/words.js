@@ -1,7 +1,7 @@
-import { DOUBT } from './doubts.js';
+import { DOUBT } from '../doubts.js';
+import { getLexicon } from '../vocabulary/index.js';
 import { cutIntoPieces, makeToken } from './pieces.js';
 import { nearWords, splitWord } from './spelling.js';
-import { getLexicon } from './vocabulary/index.js';
 
 const isKnown = ({ text }) => getLexicon().words.has(text) || getLexicon().terms.has(text);
 const isTelling = ({ kind, text }) => kind === 'value' || (text.length > 1 && getLexicon().words.has(text));

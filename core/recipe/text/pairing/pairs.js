@@ -1,4 +1,4 @@
-import { FREE_LABELS, isInRange, readValues } from './labels.js';
+import { FREE_LABELS, isInRange, readValues } from '../labels.js';
 
 export const MOST_VALUES = 6;
 

@@ -1,9 +1,9 @@
 // Labels and values that found no partner in their row: a label above or below its value, tiles, and two columns
 // that were read one after the other. All of them are a run of labels beside a run of values.
+import { DOUBT } from '../doubts.js';
 import { align } from './align.js';
 import { choose } from './choose.js';
 import { columnsOf } from './columns.js';
-import { DOUBT } from './doubts.js';
 import { PAIR_SCORE, isSamePair, runsOf, settle } from './pairs.js';
 import { roleOf } from './roles.js';
 

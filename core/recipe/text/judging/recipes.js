@@ -1,5 +1,5 @@
-import { FIELD, SETTINGS } from '../fields.js';
-import { DOUBT } from './doubts.js';
+import { FIELD, SETTINGS } from '../../fields.js';
+import { DOUBT } from '../doubts.js';
 import { RANK, isFirm } from './ranks.js';
 
 const FEWEST_REPEATS = 2;

@@ -1,5 +1,5 @@
-import { DOUBT } from './doubts.js';
-import { AXES } from './labels.js';
+import { DOUBT } from '../doubts.js';
+import { AXES } from '../labels.js';
 
 const SIGN_AT_END = /([+±−-])([ *_"'`]{0,3})$/;
 const DASH_FIRST = /^[*_]{0,2}( ?) {0,8}-+( ?)/;

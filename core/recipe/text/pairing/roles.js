@@ -1,5 +1,5 @@
-import { WHOLE_OF } from './labels.js';
-import { isUnknown } from './tokens.js';
+import { WHOLE_OF } from '../labels.js';
+import { isUnknown } from '../tokens/index.js';
 
 const adjoins = (token, next) => token.cell === next.cell && !/[\t|]| {2}/.test(next.gap);
 const followsWord = (token) => isUnknown(token.before) && adjoins(token.before, token);
@@ -19,7 +19,7 @@ function isFreeLabel(token) {
 function isCounter({ means, signed, cell, before }) {
   // In a picture, a number of two digits may be a half that lost its point.
   if (signed || cell.frame || means.number === undefined) return false;
-  if (/^\s*\d\d?\/\d\d?\s*$/.test(cell.text))
+  if (cell.text.length < 12 && /^\s*\d\d?\/\d\d?\s*$/.test(cell.text))
     return ![before, before?.before].some((token) => token?.label === 'exposureAdvice' || token?.shared);
   const isRangeIsoOrKelvin = means.number % (means.number < 2000 ? 100 : 10) === 0;
   return cell !== before?.cell && means.number >= 10 && !isRangeIsoOrKelvin;

@@ -1,5 +1,5 @@
-import { DOUBT } from './doubts.js';
-import { WORD, foldWord } from './normalise.js';
+import { DOUBT } from '../doubts.js';
+import { WORD, foldWord } from '../layout/normalise.js';
 import { mendSlips } from './slips.js';
 
 const LIST_NUMBER = /^ {0,8}\d{1,2}[.)](?= {0,4}[^\d\s])/;
@@ -25,13 +25,17 @@ function readNumber(text) {
   };
 }
 
+// Only the ends of a long run of punctuation matter, and later patterns then take a bounded time.
+const shorten = (gap) =>
+  gap.length <= 60 ? gap : gap.slice(0, 28) + (gap.includes('\n') ? '\n' : '') + gap.slice(-28);
+
 /** Every token has one shape. `gap` is the punctuation and space before it. */
 export const makeToken = (kind, text, start, end, gap, cell) => ({
   kind,
   text,
   start,
   end,
-  gap,
+  gap: shorten(gap),
   cell,
   means: {},
   label: undefined,

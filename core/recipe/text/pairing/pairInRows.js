@@ -1,8 +1,8 @@
 // Each label takes the values after it, those before it, or none. The best choice for the row as a whole wins,
 // so "Red -3 Blue +3" and "-3 Red +3 Blue" both come out right.
+import { DOUBT } from '../doubts.js';
+import { FREE_LABELS } from '../labels.js';
 import { choose } from './choose.js';
-import { DOUBT } from './doubts.js';
-import { FREE_LABELS } from './labels.js';
 import { MOST_VALUES, isSamePair, proposePair, runsOf, settle } from './pairs.js';
 
 const MOST_WORDS_BETWEEN = 3;

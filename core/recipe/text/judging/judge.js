@@ -1,32 +1,14 @@
-import { FIELD, clampToField } from '../fields.js';
-import { DOUBT } from './doubts.js';
-import { frameAround } from './frames.js';
-import { AXES, FREE_LABELS, isInRange, mainFieldOf } from './labels.js';
+import { FIELD, clampToField } from '../../fields.js';
+import { DOUBT } from '../doubts.js';
+import { AXES, FREE_LABELS, isInRange, mainFieldOf } from '../labels.js';
+import { evidenceOf } from './evidence.js';
 import { RANK } from './ranks.js';
 
-const LONGEST_EVIDENCE = 120;
 const MOST_ALTERNATIVES = 4;
 
 // Notes on editing afterwards use the same labels, with sliders that run to 100.
 const isSlider = (statement) => !isInRange(statement) && Math.abs(statement.value) >= 10;
 const toField = (field, value) => (FIELD[field].kind === 'number' ? clampToField(field, value) : value);
-
-/** The words behind some tokens, and their place in the picture. */
-function evidenceOf(tokens, text) {
-  const ordered = [...tokens].sort((a, b) => a.start - b.start);
-  const [first, last] = [ordered[0], ordered.at(-1)];
-  const withSign = ({ start, gap, signed }) => start - (signed ? (/[+±-] ?$/.exec(gap.slice(-2))?.[0].length ?? 0) : 0);
-  const words =
-    first.cell.row === last.cell.row
-      ? text.slice(withSign(first), last.end)
-      : ordered.map((token) => text.slice(withSign(token), token.end)).join(' ');
-  const { frame, page } = last.cell;
-  const frames = ordered.filter(({ cell }) => cell.page === page).map(({ cell }) => cell.frame);
-  return {
-    text: words.replace(/\s+/g, ' ').slice(0, LONGEST_EVIDENCE),
-    ...(frame && { frame: { ...frameAround(frames), page } }),
-  };
-}
 
 const hasColon = ({ tokens }) => tokens[0].after.gap.includes(':');
 const worthOf = (statement) =>
@@ -56,7 +38,12 @@ function weigh(statements) {
   const conflict = rivals.some(isForSensor) ? DOUBT.sensor : DOUBT.conflict;
   const alternatives = [...(best.alternatives ?? []), ...rivals.map((rival) => rival.value)];
   if (best.doubt === DOUBT.dash || best.doubt === DOUBT.unsigned) alternatives.push(-value);
-  return { ...best, alternatives, doubt: best.doubt ?? (rivals.length > 0 ? conflict : undefined) };
+  return {
+    ...best,
+    alternatives,
+    rivals: rivals.slice(0, MOST_ALTERNATIVES),
+    doubt: best.doubt ?? (rivals.length > 0 ? conflict : undefined),
+  };
 }
 
 /** A temperature means Kelvin white balance, unless a named one stands beside it, as in "Daylight (5500K)". */
@@ -66,12 +53,12 @@ function reconcileWhiteBalance(chosen) {
   const isCustom = /^custom/.test(mode?.value) && mode.doubt === DOUBT.incomplete;
   if (!mode || isCustom || mode.rank < kelvin.rank) {
     const doubt = [DOUBT.prose, DOUBT.pairing, DOUBT.column].includes(kelvin.doubt) ? kelvin.doubt : undefined;
-    chosen.set('wbMode', { ...kelvin, field: 'wbMode', value: 'kelvin', alternatives: [], doubt });
+    chosen.set('wbMode', { ...kelvin, field: 'wbMode', value: 'kelvin', alternatives: [], rivals: [], doubt });
     return;
   }
   chosen.delete('wbKelvin');
   if (kelvin.rank === mode.rank && !kelvin.source.gap.includes('('))
-    chosen.set('wbMode', { ...mode, doubt: DOUBT.conflict, alternatives: ['kelvin'] });
+    chosen.set('wbMode', { ...mode, doubt: DOUBT.conflict, alternatives: ['kelvin'], rivals: [kelvin] });
 }
 
 /** Labels that plainly had a value, which could not be read. An empty one in typed text is just not stated. */
@@ -97,8 +84,8 @@ export function judge(statements, tokens, text) {
   reconcileWhiteBalance(chosen);
 
   const result = { values: {}, uncertain: [], clamped: [], evidence: {} };
-  for (const [field, { value, doubt, alternatives, tokens: sources }] of chosen) {
-    const evidence = evidenceOf(sources, text);
+  for (const [field, { value, doubt, alternatives, rivals, tokens: sources }] of chosen) {
+    const evidence = evidenceOf(sources, text, rivals);
     const held = toField(field, value);
     result.values[field] = held;
     result.evidence[field] = evidence;

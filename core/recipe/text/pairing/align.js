@@ -1,6 +1,6 @@
-import { DOUBT } from './doubts.js';
-import { linesBetween } from './frames.js';
-import { FREE_LABELS, WHOLE_OF } from './labels.js';
+import { DOUBT } from '../doubts.js';
+import { FREE_LABELS, WHOLE_OF } from '../labels.js';
+import { linesBetween } from '../layout/frames.js';
 import { MOST_VALUES, PAIR_SCORE, couldTake, isSamePair, makePair, proposePair } from './pairs.js';
 
 const LEANING = 0.0001;

@@ -1,4 +1,4 @@
-import { getLexicon } from './vocabulary/index.js';
+import { getLexicon } from '../vocabulary/index.js';
 
 const LONGEST_WORD = 48;
 const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', 5: 's', g: 'c' };

@@ -1,6 +1,6 @@
 // What only recognised text needs.
-import { FIELD } from '../fields.js';
-import { DOUBT } from './doubts.js';
+import { FIELD } from '../../fields.js';
+import { DOUBT } from '../doubts.js';
 
 /** A picture loses a decimal point ("15") or turns a plus into a digit ("42"). */
 export function mendNumber(reading) {

@@ -1,4 +1,4 @@
-import { foldText } from '../search.js';
+import { foldText } from '../../search.js';
 
 const LETTERS = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0370-\\u052f\\u0590-\\u0e7f\\u1e00-\\u1eff';
 const UNSPACED = '\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3';

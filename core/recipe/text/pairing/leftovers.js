@@ -1,5 +1,5 @@
-import { DOUBT } from './doubts.js';
-import { AXES, FREE_LABELS } from './labels.js';
+import { DOUBT } from '../doubts.js';
+import { AXES, FREE_LABELS } from '../labels.js';
 import { couldTake, proposePair, settle } from './pairs.js';
 import { roleOf } from './roles.js';
 

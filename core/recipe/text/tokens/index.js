@@ -1,5 +1,5 @@
+import { AXES, FREE_LABELS, WHOLE_OF } from '../labels.js';
 import { joinCompounds } from './compounds.js';
-import { AXES, FREE_LABELS, WHOLE_OF } from './labels.js';
 import { applySigns } from './signs.js';
 import { findTerms } from './terms.js';
 import { findWords } from './words.js';

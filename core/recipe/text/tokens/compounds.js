@@ -1,6 +1,6 @@
 // Values of several words become one token. Each rule looks at the token so far and the ones after it,
 // and returns how many of those it takes and what the whole then means.
-import { DOUBT } from './doubts.js';
+import { DOUBT } from '../doubts.js';
 
 const takesFilter = ({ sim, simHint }) => (sim ?? simHint) === 'acros' || (sim ?? simHint) === 'monochrome';
 const isNumbered = ({ kind, means }) => kind === 'value' && (means.wb === 'fluorescent' || means.wb === 'custom');

@@ -1,6 +1,6 @@
 // The words that travel with a recipe: its name and maker, and advice on ISO and exposure.
-import { FIELD } from '../fields.js';
-import { runsOf } from './pairs.js';
+import { FIELD } from '../../fields.js';
+import { runsOf } from '../pairing/pairs.js';
 
 const LONGEST_TITLE = 60;
 const MOST_TITLE_WORDS = 8;
