@@ -21,7 +21,8 @@ function pileUp(letters, slant, rowHeight, rows) {
     rows[row + 1] += letter.peak * (y - row);
   }
   let score = 0;
-  for (const weight of rows) score += weight * weight;
+  // Smoothed, or a baseline that falls between two rows would score half as much as one that falls on a row.
+  for (let row = 2; row < rows.length; row++) score += (rows[row - 2] + 2 * rows[row - 1] + rows[row]) ** 2;
   return score;
 }
 
@@ -32,6 +33,7 @@ export function findSlant(allLetters, picture) {
   const flat = noSlant(picture);
   // Angles are tried at the middle of the text, where the best one hardly depends on the fan.
   const drop = (median(letters.map(({ bottom }) => bottom)) ?? 0) - flat.centre.y;
+  const offset = (median(letters.map(middleX)) ?? 0) - flat.centre.x;
 
   function search(angles, fans, rowHeight) {
     const rows = new Float64Array(Math.ceil((2 * span) / rowHeight));
@@ -39,16 +41,17 @@ export function findSlant(allLetters, picture) {
     for (const degrees of angles) {
       for (const spread of fans) {
         const slant = { ...flat, angle: degrees * DEGREE - Math.atan((drop * spread) / span), fan: spread / span };
-        const score = pileUp(letters, slant, rowHeight, rows);
+        // A fan shrinks one side of the page, which must not pass for better alignment.
+        const score = pileUp(letters, slant, rowHeight / (1 + slant.fan * offset), rows);
         if (score > best.score) best = { slant, degrees, score };
       }
     }
     return best;
   }
 
-  const level = search([0], [0], 2);
-  const rough = search(around(0, 15, 0.5), around(0, WIDEST_FAN, 0.06), 5);
-  const best = search(around(rough.degrees, 1, 0.08), around(0, WIDEST_FAN, 0.015), 2);
+  const level = search([0], [0], 1);
+  const rough = search(around(0, 15, 0.5), around(0, WIDEST_FAN, 0.06), 3);
+  const best = search(around(rough.degrees, 1, 0.1), around(0, WIDEST_FAN, 0.02), 1);
   // Screenshots are level, so a slant must win clearly.
   return best.score > 1.05 * level.score ? best.slant : flat;
 }

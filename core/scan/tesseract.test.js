@@ -35,6 +35,13 @@ test('a table seen at a slant comes back level, each value on the row of its lab
   }
 });
 
+test('a screenshot is never taken for a slanted page', async () => {
+  for (const layout of ['table', 'columns', 'tiles3']) {
+    const { slant } = await engine.read(await card({ layout, size: 27 }));
+    assert.deepEqual([slant.angle, slant.fan], [0, 0], layout);
+  }
+});
+
 test('a sign is ruled out on clear ground, and not where the picture ends before it', async () => {
   const file = await card({ layout: 'tiles2' });
   const { signsChecked, frame } = lineOf(await engine.read(file), '2');
