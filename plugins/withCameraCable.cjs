@@ -1,12 +1,12 @@
+// Android only. iOS asks for an attached camera in the same words as for the phone's own: see expo-camera in app.json.
 const { mkdir, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod, withInfoPlist } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 const ATTACHED = 'android.hardware.usb.action.USB_DEVICE_ATTACHED';
 const FILTER = 'camera_cable_filter';
 // Fujifilm's vendor id, which Android wants in decimal.
 const FILTER_XML = '<resources>\n  <usb-device vendor-id="1227" />\n</resources>\n';
-const REASON = 'Controls your Fujifilm camera over a USB-C cable.';
 
 // Android then offers the app when a camera is plugged in, and can remember the permission.
 const withAttachIntent = (config) =>
@@ -29,13 +29,4 @@ const withDeviceFilter = (config) =>
     },
   ]);
 
-// iOS asks for an attached camera under the same key as for the phone's own, so the text gives both reasons.
-// Listed first in app.json, this runs after the plugins that set that key.
-const withControlReason = (config) =>
-  withInfoPlist(config, (mod) => {
-    const text = mod.modResults.NSCameraUsageDescription ?? '';
-    if (!text.includes(REASON)) mod.modResults.NSCameraUsageDescription = `${text} ${REASON}`.trim();
-    return mod;
-  });
-
-module.exports = (config) => withControlReason(withDeviceFilter(withAttachIntent(config)));
+module.exports = (config) => withDeviceFilter(withAttachIntent(config));
