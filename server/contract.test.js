@@ -24,7 +24,10 @@ test('the stand-in and the server answer each route alike', async () => {
   async function both(address, content, client = curator) {
     const [method, path] = address.split(' ');
     const real = await client.call(address, content);
-    const fixed = await standIn.fetch(path, { method, headers: { authorization: client.token } });
+    const fixed = await standIn.fetch(`https://stand-in.test${path}`, {
+      method,
+      headers: { authorization: client.token },
+    });
     assert.deepEqual([fixed.status, shapeOf(await fixed.json())], [real.status, shapeOf(real.body)], address);
     return real.body;
   }

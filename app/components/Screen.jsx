@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme';
 import IconButton from './IconButton';
 import { Grow } from './Layout.styles';
 import { Bar, Content, Footer, Ground, Page } from './Screen.styles';
+import Scroller from './Scroller';
 import { Title } from './Type.styles';
 
 const FILL = { flex: 1 };
@@ -37,14 +38,9 @@ export default function Screen({ title, heading, actions, footer, back = true, s
             {actions}
           </Bar>
           {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={SCROLL_CONTENT}
-              tabIndex={0}
-            >
+            <Scroller ref={scrollRef} contentContainerStyle={SCROLL_CONTENT} tabIndex={0}>
               <Content>{children}</Content>
-            </ScrollView>
+            </Scroller>
           ) : (
             <Grow>{children}</Grow>
           )}

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 import IconButton from './IconButton';
 import { Grow } from './Layout.styles';
+import Scroller from './Scroller';
 import { Head, Panel, backdrop, content } from './Sheet.styles';
 import { Heading } from './Type.styles';
 
@@ -20,13 +21,7 @@ export default function Sheet({ title, onClose, scroll = true, children }) {
             </Grow>
             <IconButton label="Close" icon="close-outline" onPress={onClose} />
           </Head>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <Grow>{children}</Grow>
-          )}
+          {scroll ? <Scroller contentContainerStyle={content}>{children}</Scroller> : <Grow>{children}</Grow>}
         </Panel>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,8 @@
 import { Toast, toast } from '@tamagui/toast';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../device/keyboard';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { TARGET, colors, radius, space } from '../theme';
 import Button from './Button';
 import { Grow, Row } from './Layout.styles';
@@ -20,14 +23,32 @@ export async function attempt(work) {
   }
 }
 
-function renderToast({ toast: message, index, handleClose }) {
+const ON_PHONES = Platform.select({
+  native: {
+    // The toasts hang above a viewport of no height, where TalkBack cannot find them. A tap on it would fan them out and
+    // stop their timers.
+    viewport: { height: 200, onPress: () => {} },
+    // As one element, a toast would hide its action from VoiceOver.
+    item: { tabIndex: -1 },
+  },
+  default: {},
+});
+
+function Message({ toast: message, index, handleClose }) {
+  useAnnouncement(message.title);
   const action = message.data?.action;
   const act = () => {
     handleClose();
     action.onPress();
   };
   return (
-    <Toast.Item toast={message} index={index} borderRadius={radius.control} backgroundColor={colors.raised}>
+    <Toast.Item
+      toast={message}
+      index={index}
+      borderRadius={radius.control}
+      backgroundColor={colors.raised}
+      {...ON_PHONES.item}
+    >
       <Row minHeight={TARGET + space.sm} paddingLeft={space.lg} paddingRight={space.sm}>
         <Grow paddingVertical={space.sm}>
           <Body tone={message.type === 'error' ? 'danger' : undefined}>{message.title}</Body>
@@ -40,12 +61,13 @@ function renderToast({ toast: message, index, handleClose }) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   // Above the tab bar and the footers, which hold the next thing to press.
-  const offset = { bottom: insets.bottom + 144, left: space.lg, right: space.lg };
+  const offset = { bottom: Math.max(insets.bottom, keyboardHeight) + 144, left: space.lg, right: space.lg };
   return (
     <Toast position="bottom-center" visibleToasts={2}>
-      <Toast.Viewport offset={offset}>
-        <Toast.List renderItem={renderToast} />
+      <Toast.Viewport offset={offset} {...ON_PHONES.viewport}>
+        <Toast.List renderItem={(props) => <Message {...props} />} />
       </Toast.Viewport>
     </Toast>
   );

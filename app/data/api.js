@@ -1,6 +1,10 @@
 // The client of the app's own backend. The web app is served by it, so there the address may be empty.
+import { Platform } from 'react-native';
+
 const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
 const TIMEOUT_MS = 15_000;
+
+const NO_SERVER = 'This build of the app has no server address, so Discover, accounts and place search are off.';
 
 const MESSAGES = {
   unreachable: 'The server cannot be reached. Check your connection.',
@@ -37,6 +41,13 @@ function withQuery(path, query = {}) {
   return text ? `${path}?${text}` : path;
 }
 
+// On Android, a body that was cut off resolves as if it were whole.
+async function wholeBody(response) {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (bytes.length < Number(response.headers.get('content-length'))) throw new Error('The answer was cut off.');
+  return bytes;
+}
+
 async function exchange(path, { method = 'GET', query, body, contentType, bytes }, token, signal) {
   const isJson = body !== undefined && !contentType;
   const type = isJson ? 'application/json' : contentType;
@@ -51,7 +62,7 @@ async function exchange(path, { method = 'GET', query, body, contentType, bytes 
     const { message, field } = status < 500 ? await response.json().catch(() => ({})) : {};
     throw new ApiError(kindOf(status), { message, field, status });
   }
-  if (bytes) return new Uint8Array(await response.arrayBuffer());
+  if (bytes) return wholeBody(response);
   return status === 204 ? null : response.json();
 }
 
@@ -60,6 +71,7 @@ async function exchange(path, { method = 'GET', query, body, contentType, bytes 
  * Long work passes the `token` that it began with, so that it never goes on under another account.
  */
 export async function request(path, options = {}) {
+  if (!SERVER_URL && Platform.OS !== 'web') throw new ApiError('unreachable', { message: NO_SERVER });
   const token = options.token ?? session.token();
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);

@@ -29,10 +29,19 @@ export async function storing(write) {
 const UNREAD = Symbol('unread');
 
 // One oversized or corrupt row fails a whole multiGet, so after a failure each key is read alone.
-const readTexts = (keys) =>
+const readBatch = (keys) =>
   AsyncStorage.multiGet(keys).catch(() =>
     Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => UNREAD)])),
   );
+
+// On phones, the cost of a multiGet grows with the square of its keys.
+const BATCH = 200;
+
+async function readTexts(keys) {
+  const texts = [];
+  for (let at = 0; at < keys.length; at += BATCH) texts.push(...(await readBatch(keys.slice(at, at + BATCH))));
+  return texts;
+}
 
 function openRecord(id, text, isWhole) {
   if (text === UNREAD) return { fault: 'unread' };
@@ -59,7 +68,7 @@ export async function readRecords(kind, isWhole) {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const records = [];
   const problems = [];
-  for (const [key, text] of keys.length > 0 ? await readTexts(keys) : []) {
+  for (const [key, text] of await readTexts(keys)) {
     const id = key.slice(prefix.length);
     const { data, fault } = openRecord(id, text, isWhole);
     if (data) records.push(data);

@@ -19,6 +19,8 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 
 const linking = {
   prefixes: [createURL('/')],
+  // The link that opens a development build names its bundler, not a page.
+  filter: (url) => !url.includes('://expo-development-client'),
   // A first run starts at onboarding, unless a link names a page.
   getStateFromPath: (path, config) =>
     getStateFromPath(/^\/?$/.test(path) && !getPreference('onboarded') ? 'start' : path, config),
@@ -35,6 +37,9 @@ const theme = {
     border: colors.hairline,
   },
 };
+
+// From iOS 26 a swipe anywhere goes back, which would take the drags meant for rulers and photos.
+const PAGE_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const documentTitle = { formatter: (options) => [options?.title, 'Camera Film Recipe'].filter(Boolean).join(' · ') };
 
@@ -73,7 +78,7 @@ export default function Navigator() {
   const onboarded = usePreference('onboarded', false);
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
-      <Stack.Navigator initialRouteName={onboarded ? 'Tabs' : 'Onboarding'} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={onboarded ? 'Tabs' : 'Onboarding'} screenOptions={PAGE_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {PAGES.map(({ name, title }) => (
           <Stack.Screen key={name} name={name} component={screenOf(name)} options={{ title }} />

@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://server.test';
+
 // Stand-ins for the native halves that Jest does not have.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -67,7 +67,7 @@ export function createStandInServer() {
   }
 
   standIn.fetch = async (url, { method = 'GET', headers = {}, signal } = {}) => {
-    const route = `${method} ${url.split('?')[0].replace(/[0-9a-f-]{36}/, ':id')}`;
+    const route = `${method} ${new URL(url).pathname.replace(/[0-9a-f-]{36}/, ':id')}`;
     standIn.calls.push(route);
     if (standIn.delayMs > 0) await wait(standIn.delayMs, signal);
     if (standIn.isDown) throw new TypeError('Network request failed');

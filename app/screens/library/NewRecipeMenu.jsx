@@ -23,6 +23,8 @@ export default function NewRecipeMenu() {
         from={anchor}
         isVisible={open}
         placement="bottom"
+        // Otherwise it adds the status bar to a position that, edge to edge, already counts it.
+        statusBarTranslucent={false}
         animationConfig={QUICK}
         popoverStyle={menu}
         backgroundStyle={behindMenu}

@@ -1,0 +1,3 @@
+// A browser makes room for its keyboard by itself.
+export const revealFocusedInput = () => {};
+export const useKeyboardHeight = () => 0;
