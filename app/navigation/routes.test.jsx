@@ -46,7 +46,7 @@ describe.each([
       await renderApp(`${path.replace(/:\w+\??|\*/g, ID)}?id=${ID}&paletteId=${ID}`);
       await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 
-      expect(screen.queryAllByText('There is no page at this address')).toHaveLength(name === 'NotFound' ? 1 : 0);
+      expect(screen.queryAllByText('There is no page at this address').length).toBe(name === 'NotFound' ? 1 : 0);
       expect(phoneFaults(screen.toJSON())).toEqual([]);
       expect(logged.mock.calls.filter(([message]) => !/not wrapped in act/.test(message))).toEqual([]);
     },

@@ -3,6 +3,7 @@ import { Button, CheckRow, ListRow, RecipePicker, Row, Screen, Section } from '.
 import useCoverOf from '../../hooks/useCoverOf';
 import { startRendering, useRaw } from '../../stores/raw';
 import { useRecipes } from '../../stores/recipes';
+import { sortRecipes } from '../library/filter';
 import Paywall from '../purchases/Paywall';
 import BracketGrid from './BracketGrid';
 import KeptRenders from './KeptRenders';
@@ -20,7 +21,7 @@ export default function BracketScreen() {
   const [picking, setPicking] = useState(false);
   if (job) return <BracketGrid job={job} />;
 
-  const recipes = [...mine].sort((a, b) => a.name.localeCompare(b.name));
+  const recipes = sortRecipes(mine, 'name');
   const chosen = recipes.filter(({ id }) => !skipped.has(id));
   const start = () => startRendering('bracket', source, chosen, { fullSize });
   const footer = (

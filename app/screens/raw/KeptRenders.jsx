@@ -50,7 +50,7 @@ export default function KeptRenders() {
   const kept = useKeptRenders((state) => state.list);
   const [shown, setShown] = useState(PAGE);
   if (kept.length === 0) return null;
-  const newestFirst = [...kept].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const newestFirst = [...kept].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
   return (
     <Section title="Kept pictures">
       {newestFirst.slice(0, shown).map((picture) => (

@@ -35,7 +35,7 @@ export async function listRaws(session, { signal, onProgress } = {}) {
     if (/\.RAF$/i.test(name)) raws.push({ handle, name, size, capturedAt });
     onProgress?.((index + 1) / handles.length);
   }
-  return raws.sort((a, b) => b.capturedAt.localeCompare(a.capturedAt) || b.handle - a.handle);
+  return raws.sort((a, b) => (a.capturedAt < b.capturedAt) - (a.capturedAt > b.capturedAt) || b.handle - a.handle);
 }
 
 /** A small JPEG, or null when the camera has none for that file. */
