@@ -1,5 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer, getStateFromPath } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, getStateFromPath, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,13 +43,6 @@ const PAGE_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const documentTitle = { formatter: (options) => [options?.title, 'Camera Film Recipe'].filter(Boolean).join(' · ') };
 
-const tabBar = (props) => (
-  <>
-    <screens.TransferBar />
-    <BottomTabBar {...props} />
-  </>
-);
-
 function Tabs() {
   useSignInOnRefusal();
   const insets = useSafeAreaInsets();
@@ -60,6 +53,13 @@ function Tabs() {
     tabBarLabelStyle: { fontFamily: fontFamilies.body, fontSize: 11, lineHeight: 15 },
     tabBarStyle: { height: 58 + insets.bottom },
   };
+  const page = useNavigationState(({ routes }) => routes.at(-1).name);
+  const tabBar = (props) => (
+    <>
+      <screens.TransferBar page={page} />
+      <BottomTabBar {...props} />
+    </>
+  );
   return (
     <Tab.Navigator screenOptions={options} backBehavior="history" tabBar={tabBar}>
       {TABS.map(({ name, title, icon }) => (

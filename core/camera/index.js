@@ -16,7 +16,7 @@ export {
 } from './jobs/backups.js';
 export { describeJob, followUps } from './jobs/describe.js';
 export { createCameraQueue } from './jobs/queue.js';
-export { SLOT_STATUS } from './jobs/report.js';
+export { SLOT_STATUS, listSlots } from './jobs/report.js';
 export { createTransferLog } from './log.js';
 export { findLook, recipeOfSlot } from './looks.js';
 export { planWrite } from './plan.js';

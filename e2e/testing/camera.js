@@ -6,7 +6,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
-const transferBar = (page) => page.getByRole('region', { name: 'Transfers' });
+export const transferBar = (page) => page.getByRole('region', { name: 'Transfers' });
 
 /** Pairs the demo camera as a user would, and ends on the Camera tab with its slots read where Bluetooth can read them. */
 export async function pairDemoCamera(page, model = 'X-T50') {
@@ -50,3 +50,11 @@ export async function storedDemoBody(page, model = 'X-T50') {
 
 export const demoSlotNames = async (page, model) =>
   (await storedDemoBody(page, model)).getSlots().map(({ name }) => name);
+
+export const headline = (page, name) => page.getByRole('heading', { name, exact: true, level: 2 });
+
+/** From the Send screen. */
+export async function sendTo(page, slot) {
+  await page.getByRole('radio', { name: new RegExp(`^C${slot},`) }).click();
+  await button(page, `Send to C${slot}`).click();
+}

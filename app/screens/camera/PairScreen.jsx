@@ -76,7 +76,7 @@ export default function PairScreen({ navigation }) {
         <NearbyCameras found={found} isSearching={stage === 'searching'} onPair={pair} />
       )}
       <PairingSteps />
-      <Notice tone="warning" title="Before you pair" text={NOTICES.join('\n')} />
+      <Notice tone="warning" title="Before you pair" text={NOTICES.join('\n\n')} />
       <Column gap={0}>
         <NotificationsRow />
         <CableRow onOpen={() => setWantsCable(true)} />

@@ -13,7 +13,7 @@ const FAN = [
 export default function PrintFan() {
   const { recipes } = useListing({});
   return (
-    <View width={288} height={272} alignSelf="center" alignItems="center" justifyContent="flex-end" aria-hidden>
+    <View width={288} height={280} alignSelf="center" alignItems="center" justifyContent="flex-end" aria-hidden>
       {FAN.map(({ slot, baseSim, left, top, turn }, index) => {
         const recipe = recipes?.at(index);
         return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { listSlots } from '../../../core/camera';
 import { Body, Caption, CheckRow, Column, EmptyState, Notice, Row, Screen, SlotGrid, Strong } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import { slotCountOf, useCurrentCamera } from '../../stores/cameras';
@@ -10,7 +11,7 @@ import { PlanEvidence, PlanWarnings } from './PlanNotes';
 import SendFooter from './SendFooter';
 import usePositions from './usePositions';
 import useWritePlan from './useWritePlan';
-import { listSlots, nameHeld } from './wording';
+import { nameHeld } from './wording';
 
 const TITLE = 'Load all';
 

@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { describeJob } from '../../../core/camera';
 import { Caption, Grow, Icon, IconButton, Strong, notify } from '../../components';
@@ -36,9 +36,8 @@ function Bar({ icon, color = colors.accent, title, text, progress, onOpen, onDis
 }
 
 /** Sits above the tabs: the running transfer, else an outcome that nobody has seen, else a kept send whose camera is back. */
-export default function TransferBar() {
+export default function TransferBar({ page }) {
   const navigation = useNavigation();
-  const page = useNavigationState(({ routes }) => routes.at(-1).name);
   const camera = useCurrentCamera();
   const { isConnected } = useConnection(camera);
   const running = useJobs((jobs) => Object.values(jobs).find(isActive));

@@ -1,9 +1,8 @@
 import { format } from 'date-fns';
+import { listSlots } from '../../../core/camera';
 import { FIELD, formatValue } from '../../../core/recipe';
 
 export const formatMoment = (date) => format(new Date(date), 'd MMM yyyy, HH:mm');
-
-export const listSlots = (slots) => slots.map((slot) => `C${slot}`).join(', ');
 
 /** A slot's contents by name, or by simulation when it has none. */
 export const nameHeld = ({ name, baseSim }) =>

@@ -2,6 +2,7 @@
 import { joinBytes } from '../bytes.js';
 import { CameraError } from '../errors.js';
 import { compress, expand } from '../settings-file/compression.js';
+import { listSlots } from './report.js';
 
 const slotNumbersOf = (backup) => Object.keys(backup.slots).map(Number);
 const newestFirst = (backups) =>
@@ -9,12 +10,7 @@ const newestFirst = (backups) =>
 
 export const listedBackups = (backups) => newestFirst(backups.filter(({ purpose }) => purpose !== 'undo'));
 
-export const describeScope = (backup) =>
-  backup.scope === 'full'
-    ? 'Whole camera'
-    : slotNumbersOf(backup)
-        .map((slot) => `C${slot}`)
-        .join(', ');
+export const describeScope = (backup) => (backup.scope === 'full' ? 'Whole camera' : listSlots(slotNumbersOf(backup)));
 
 /** What restoring one `slot` of a backup puts back; with no slot, the backup itself. */
 export const partOfBackup = (backup, slot) =>

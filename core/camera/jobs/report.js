@@ -24,9 +24,9 @@ function statusOf({ wanted, before, rewritten }, now, isCurrent) {
 }
 
 /** "C1 to C3 and C5" */
-function listSlots(rows) {
+export function listSlots(slots) {
   const runs = [];
-  for (const { slot } of rows) {
+  for (const slot of slots.map(Number)) {
     if (runs.at(-1)?.at(-1) === slot - 1) runs.at(-1).push(slot);
     else runs.push([slot]);
   }
@@ -51,7 +51,7 @@ function summarise(rows) {
   return Object.entries(SENTENCES)
     .map(([status, sentence]) => [sentence, rows.filter((row) => row.status === status)])
     .filter(([, some]) => some.length > 0)
-    .map(([sentence, some]) => sentence(listSlots(some)))
+    .map(([sentence, some]) => sentence(listSlots(some.map(({ slot }) => slot))))
     .join(' ');
 }
 
