@@ -76,6 +76,8 @@ const READINGS = [
     ['highlight', 'shadow'],
   ],
   ['Saturation +2\nHue 0\nContrast +1\nSharpness -1', {}],
+  ['Color: Red\nSize: Large', {}],
+  ['Shadows +1\nThree days in the sun', { shadow: 1 }],
   ['Highlights -62\nShadows +41\nClarity +5', {}],
   ['I love the strong grain, and the color of 3 cars.', {}],
 ];
@@ -95,6 +97,11 @@ test('reads the title, the maker and the advice', () => {
     [values.name, values.maker, values.isoAdvice, values.exposureAdvice],
     ['Summer Haze', 'Jo', 'Auto, up to ISO 6400', '+1/3 to +1'],
   );
+});
+
+test('reads advice that stands under its label, or after a longer one', () => {
+  const { values } = parseRecipeText('1. Harbour\nAstia\nISO\nAuto up to ISO 1600\nEV suggestion: -1/3');
+  assert.deepEqual([values.name, values.isoAdvice, values.exposureAdvice], ['Harbour', 'Auto up to ISO 1600', '-1/3']);
 });
 
 test('gives the words, the alternatives and the value before clamping', () => {

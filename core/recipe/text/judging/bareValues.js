@@ -1,7 +1,7 @@
 import { DOUBT } from '../doubts.js';
 import { AXES } from '../labels.js';
 import { doubtOfPicture } from './pictures.js';
-import { RANK, followsWord, leadsWord, rankOfValue } from './ranks.js';
+import { RANK, rankOfValue } from './ranks.js';
 
 /** The field that a value names with no label: "Classic Chrome", "DR400", "5300K", "Weak, Small". */
 function readAlone(token) {
@@ -11,7 +11,7 @@ function readAlone(token) {
   if (means.range) return ['dynamicRange', means.range];
   if (means.kelvin) return ['wbKelvin', means.kelvin];
   if (means.number >= 2500 && leadsShift) return ['wbKelvin', means.number];
-  if (followsWord(token) || leadsWord(token) || token.aside) return leadsShift && means.wb ? ['wbMode', means.wb] : [];
+  if (token.clause.unknown > 0 || token.aside) return leadsShift && means.wb ? ['wbMode', means.wb] : [];
   if (means.auto && leadsShift) return ['wbMode', 'auto'];
   if (means.wb && (leadsShift || !/^(custom|kelvin)/.test(means.wb)) && !means.size) return ['wbMode', means.wb];
   if (means.strength && after.means.size && !after.pair && !after.label) return ['grainStrength', means.strength];

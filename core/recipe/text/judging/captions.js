@@ -6,6 +6,8 @@ const LONGEST_TITLE = 60;
 const MOST_TITLE_WORDS = 8;
 const PAGE_FURNITURE = /^\W*(explore|follow|share|back|add comment|(recipe |camera |my )?settings|ingredients)\W*$/i;
 const ADVICE = ['isoAdvice', 'exposureAdvice'];
+const REST_OF_LABEL = /^(?:[ a-z()]{1,20}:|\))/i;
+const NUMBERING = /^\s*(?:\d\d?[.)]|[<‹]) /;
 const BYLINE = / (?:[-|] )?by (.+)$/i;
 
 function tidy(field, words) {
@@ -34,8 +36,10 @@ function wordsAfter(label, text) {
   return text.slice(label.end, Math.min(start.cell.end, end.start));
 }
 
-function cellFrom(start, { values }, text) {
-  const isShared = values.at(-1).after.cell === start.cell && values.at(-1).after.pair;
+/** The value's cell under or over a label, less the values of neighbouring tiles. */
+function cellFrom(start, { label, values }, text) {
+  const { after } = values.at(-1);
+  const isShared = after.cell === start.cell && after.pair && after.pair.label.label !== label.label;
   return text.slice(start.start - (start.signed ? 1 : 0), isShared ? values.at(-1).end : start.cell.end);
 }
 
@@ -47,7 +51,7 @@ function labelledCaptions(tokens, text) {
     const opensRow = /[\n\t]/.test(token.gap);
     const isStated = ADVICE.includes(field) ? token.pair : field === 'maker' && opensRow;
     if (!isStated && !/^["*_ ]{0,3}[:=]/.test(token.after.gap)) continue;
-    const words = tidy(field, wordsAfter(token, text));
+    const words = tidy(field, wordsAfter(token, text).replace(REST_OF_LABEL, ''));
     if (words) captions[field] = words;
   }
   return captions;
@@ -64,14 +68,18 @@ function isHeading(run) {
   );
 }
 
-/** The heading above the settings: the tallest line in a picture, else the first of the paragraph nearest to them. */
+// Scraps of a photograph are read as tall lines too, but of few and short words.
+const prominenceOf = ({ text, frame }) =>
+  frame.height * Math.min(10, (text.match(/[^\s\d]{4,}/g) ?? []).join('').length + 1) ** 0.5;
+
+/** The heading above the settings: the most prominent line in a picture, else the first of the paragraph nearest to them. */
 function findTitle(tokens, firstSetting) {
   const above = tokens.filter(({ kind, cell }) => kind !== 'end' && cell.row < firstSetting.cell.row);
   const cells = runsOf(above, ({ cell }) => cell)
     .filter(isHeading)
     .map(([{ cell }]) => cell)
     .filter(({ text }) => !PAGE_FURNITURE.test(text));
-  if (cells[0]?.frame) return cells.reduce((a, b) => (b.frame.height > a.frame.height * 1.15 ? b : a)).text;
+  if (cells[0]?.frame) return cells.reduce((a, b) => (prominenceOf(b) > prominenceOf(a) * 1.1 ? b : a)).text;
   return cells.findLast((cell, index) => cells[index - 1]?.row !== cell.row - 1)?.text;
 }
 
@@ -79,7 +87,7 @@ export function findCaptions(tokens, firstSetting, text) {
   const captions = labelledCaptions(tokens, text);
   const title = captions.name ? undefined : findTitle(tokens, firstSetting);
   if (!title) return captions;
-  const name = tidy('name', title.replace(BYLINE, ''));
+  const name = tidy('name', title.replace(NUMBERING, '').replace(BYLINE, ''));
   const maker = tidy('maker', BYLINE.exec(title)?.[1] ?? '');
   return { ...(name && { name }), ...(maker && { maker }), ...captions };
 }

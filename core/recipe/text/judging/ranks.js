@@ -7,8 +7,8 @@ export const RANK = { mention: 1, sentence: 2, bare: 3, labelled: 4 };
 /** Stated in a list of settings, not in a sentence or a title. */
 export const isFirm = ({ rank }) => rank >= RANK.bare;
 
-export const followsWord = (token) => isUnknown(token.before) && token.before.clause === token.clause;
-export const leadsWord = (token) => isUnknown(token.after) && token.after.clause === token.clause;
+const followsWord = (token) => isUnknown(token.before) && token.before.clause === token.clause;
+const leadsWord = (token) => isUnknown(token.after) && token.after.clause === token.clause;
 
 /** A pair inside a sentence may be chance: "the color of 3 cars". A sign or a colon shows that it was meant. */
 export function rankOfPair({ label, values, words }) {

@@ -79,8 +79,9 @@ function isRecipe(statements) {
     rank === RANK.labelled
       ? !GUESSES.includes(doubt) || tokens[0].after.gap.includes(':')
       : rank === RANK.bare && !doubt && field !== 'wbMode';
-  const meant = statements.filter(({ rank }) => rank > RANK.mention);
-  return statements.some(isPlain) || countTopics(meant) >= 2 || countTopics(statements) >= 3;
+  // Many things besides grain have a size.
+  const meant = statements.filter(({ rank, field }) => rank > RANK.mention && field !== 'grainSize');
+  return meant.some(isPlain) || countTopics(meant) >= 2 || countTopics(statements) >= 3;
 }
 
 /** Beside a full list of settings, the sentences around it are talk, though they may still name the simulation. */
@@ -102,7 +103,9 @@ function withoutTalk(statements) {
 
 /** The statements of each recipe on the page. */
 export function splitIntoRecipes(statements, tokens) {
-  const foreignLabels = tokens.filter(({ label, pair }) => label === 'foreign' && pair).length;
+  const foreignLabels = tokens.filter(
+    ({ label, pair, gap }) => label === 'foreign' && (pair || gap.includes('\n')),
+  ).length;
   return splitAtRepeats(statements)
     .map(withoutTalk)
     .filter((group) => isRecipe(group) && !isForeign(group, foreignLabels));

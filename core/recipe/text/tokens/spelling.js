@@ -61,6 +61,7 @@ export function splitWord(word, { previous, following, afterNumber, beforeNumber
   const { terms, words } = getLexicon();
   const isPart = (start, end) => {
     const part = word.slice(start, end);
+    if (part === word) return false;
     if (!words.has(part) && !(terms.has(part) && (part.length > 4 || terms.get(part).means.label))) return false;
     const atNumber = (start === 0 && afterNumber) || (end === word.length && beforeNumber);
     const endsTerm = start === 0 && previous && terms.has(previous + part);

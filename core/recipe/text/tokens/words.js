@@ -46,7 +46,10 @@ function correct(token, before, after) {
 export function findWords(page) {
   const tokens = joinCutWords(cutIntoPieces(page));
   return tokens.flatMap((token, index) => {
-    if (token.kind !== 'word' || token.text.length < 3 || isKnown(token)) return token;
+    const shortest = tokens[index - 1]?.kind === 'word' && token.gap.endsWith('+') ? 2 : 3;
+    // A long term with no space in it may be a value and the start of a label: "MonochromeColor Chrome".
+    const isWhole = getLexicon().words.has(token.text) || (token.text.length < 12 && isKnown(token));
+    if (token.kind !== 'word' || token.text.length < shortest || isWhole) return token;
     const [before, after] = [tokens[index - 1], tokens[index + 1]];
     const parts = splitWord(token.text, {
       previous: before?.text ?? '',
@@ -55,7 +58,7 @@ export function findWords(page) {
       beforeNumber: after.kind === 'value' && /^[:+-]?$/.test(after.gap),
     });
     if (parts) return splitToken(token, parts);
-    correct(token, before, after);
+    if (!isKnown(token)) correct(token, before, after);
     return token;
   });
 }
