@@ -1,3 +1,4 @@
+import { pairDemoCamera } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -163,4 +164,24 @@ test('the library works by keyboard, with Back and reload', async ({ page }) => 
   await expect(page.getByRole('heading', { name: 'Beach' })).toBeVisible();
   await page.goBack();
   await expectNames(page, ['Tromsø', 'Beach', 'Café Noir']);
+});
+
+test('a paired body filters the library, and greys what it lacks in the editor', async ({ page }) => {
+  await seedRecords(page, {
+    recipe: [
+      ...MINE,
+      storedRecipe({ id: 'd', name: 'Soft', clarity: -3 }),
+      storedRecipe({ id: 'e', name: 'New', baseSim: 'realaAce' }),
+    ],
+  });
+  await pairDemoCamera(page, 'X-T3');
+  await page.goto('/?shelf=mine');
+  await page.getByRole('checkbox', { name: 'Works on my camera' }).click();
+  await expectNames(page, ['Tromsø', 'Beach', 'Café Noir']);
+
+  await page.goto('/edit/d');
+  await expect(page.getByTestId('field-clarity')).toContainText('The X-T3 does not have this setting.');
+  await expect(page.getByRole('textbox', { name: 'Clarity' })).not.toBeEditable();
+  await button(page, 'Film simulation:').click();
+  await expect(page.getByRole('radio', { name: 'Reala Ace' })).toBeDisabled();
 });
