@@ -11,7 +11,7 @@ const namesOnScreen = (page) =>
   cards(page).evaluateAll((nodes) =>
     nodes
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((node) => node.ariaLabel.split(',')[0]),
+      .map((node) => node.querySelector('[data-testid=recipe-name]').textContent),
   );
 const expectNames = (page, names) => expect.poll(() => namesOnScreen(page)).toEqual(names);
 

@@ -10,12 +10,16 @@ import { Caption, Strong } from './Type.styles';
 export default function RecipeCard({ recipe, photo, onPress }) {
   const byline = [formatValue('baseSim', recipe.baseSim), recipe.maker].filter(Boolean).join(' · ');
   return (
-    <Frame
-      testID="recipe-card"
-      aria-label={`${recipe.name}, ${byline}${recipe.favourite ? ', favourite' : ''}`}
-      onPress={onPress}
-    >
+    <Frame testID="recipe-card" onPress={onPress}>
       <RecipePicture baseSim={recipe.baseSim} photo={photo} />
+      <LinearGradient colors={SHADE} locations={SHADE_STOPS} style={caption}>
+        <Strong testID="recipe-name" fontSize={18} numberOfLines={1}>
+          {recipe.name}
+        </Strong>
+        <Caption color={colors.text} numberOfLines={1}>
+          {byline}
+        </Caption>
+      </LinearGradient>
       <Marks>
         {photo?.illustration && (
           <Mark>
@@ -25,19 +29,11 @@ export default function RecipeCard({ recipe, photo, onPress }) {
           </Mark>
         )}
         {recipe.favourite && (
-          <Mark>
+          <Mark role="img" aria-label="Favourite">
             <Icon name="heart" size={16} color={colors.accent} />
           </Mark>
         )}
       </Marks>
-      <LinearGradient colors={SHADE} locations={SHADE_STOPS} style={caption}>
-        <Strong fontSize={18} numberOfLines={1}>
-          {recipe.name}
-        </Strong>
-        <Caption color={colors.text} numberOfLines={1}>
-          {byline}
-        </Caption>
-      </LinearGradient>
     </Frame>
   );
 }
