@@ -64,7 +64,8 @@ async function publish(page, name, { clarity, anonymous = false }) {
 async function openQueue(browser, server) {
   const page = await secondDevice(browser, server.url);
   await server.makeCurator(await enter(page, { displayName: 'Test Curator' }));
-  await page.reload();
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('tab', { name: 'Account' }).click();
   await button(page, 'Curator queue').click();
   return page;
 }
@@ -91,6 +92,9 @@ test('acceptance check 12: publish and review, credited and anonymous', async ({
   const curator = await openQueue(browser, server);
   await decide(curator, 'Unsigned Look', 'Approve');
   await decide(curator, 'Signed Look', 'Approve');
+  await button(curator, 'Back').click();
+  await curator.getByRole('tab', { name: 'Library' }).click();
+  await expect(card(curator, /Signed Look/)).toBeVisible();
 
   await page.reload();
   await expect(card(page, 'Unsigned Look')).toContainText('Anonymous');

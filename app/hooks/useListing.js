@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { fetchPage, useSeen } from '../stores/discover';
+import { fetchPage, useEdition, useSeen } from '../stores/discover';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -8,7 +8,7 @@ const TYPING_PAUSE_MS = 200;
  * `recipes` is null until the first page arrives; `error` is the last request's failure.
  */
 export default function useListing(filter) {
-  const key = JSON.stringify(filter);
+  const key = JSON.stringify([filter, useEdition()]);
   const seen = useSeen();
   const [stored, setListing] = useState(null);
   const listing = stored?.key === key ? stored : { key, recipes: null, cursor: null, error: null, loading: 'first' };
@@ -17,7 +17,7 @@ export default function useListing(filter) {
   useEffect(() => {
     if (!loading) return;
     let wanted = true;
-    const query = JSON.parse(key);
+    const [query] = JSON.parse(key);
     const settle = (change) =>
       wanted &&
       setListing((old) => {

@@ -1,5 +1,5 @@
 import { request } from '../data/api';
-import { forgetLibraryRecipe, recipeOfEntry } from './discover';
+import { forgetLibraryRecipe, noteLibraryAddition, recipeOfEntry } from './discover';
 import { useSession } from './session';
 
 const post = (path, body) => request(path, { method: 'POST', body });
@@ -24,6 +24,7 @@ export async function fetchQueue() {
 /** `decision` is approve, reject, takedown or dismiss. */
 export async function decide(id, decision, reason) {
   await post(`/curator/${encodeURIComponent(id)}/${decision}`, reason ? { reason } : undefined);
+  if (decision === 'approve') noteLibraryAddition();
   if (decision === 'takedown') await forgetLibraryRecipe(id);
 }
 

@@ -17,6 +17,11 @@ export const useCachedRecipes = () => useCache((state) => state.byId.get(CACHE_I
 /** Every library recipe seen since start-up, by id. Null marks one that the server no longer has. */
 export const useSeen = create(() => ({}));
 
+/** Counts the recipes that this device has added to the library, so that open listings load again. */
+export const useEdition = create(() => 0);
+
+export const noteLibraryAddition = () => useEdition.setState((edition) => edition + 1);
+
 /** A library entry in the shape that cards, the detail screen and sending share with Mine. */
 export function recipeOfEntry({ id, recipe, photos, ...listing }) {
   return { ...recipe, id, listing, photos: photos.map(({ url, ...photo }) => ({ ...photo, remoteUrl: url })) };

@@ -42,8 +42,13 @@ export async function restoreSession() {
   // The keychain outlives an uninstall on iOS, and can be unreadable after a restore on Android: both mean signed out.
   const token = account && (await readSecret(TOKEN).catch(() => null));
   useSession.setState({ account, token });
+  refreshSession();
+}
+
+/** Extends the session, and learns of a new role or a profile changed elsewhere. Offline, the stored session stands. */
+export function refreshSession() {
+  const { token } = useSession.getState();
   if (!token) return;
-  // Offline, the stored session stands.
   post('/auth/refresh')
     .then((renewed) => useSession.getState().token === token && begin(renewed))
     .catch(() => {});

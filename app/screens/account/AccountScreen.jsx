@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   Avatar,
   Body,
@@ -13,7 +14,7 @@ import {
   Section,
   attempt,
 } from '../../components';
-import { useAccount, useSession } from '../../stores/session';
+import { refreshSession, useAccount, useSession } from '../../stores/session';
 import { signOut } from '../../stores/sync';
 import { space } from '../../theme';
 import OwnRecipes from './OwnRecipes';
@@ -23,6 +24,7 @@ import SyncStatus from './SyncStatus';
 export default function AccountScreen({ navigation }) {
   const account = useAccount();
   const hasEnded = useSession((state) => Boolean(state.account) && !state.token);
+  useFocusEffect(refreshSession);
   const open = (route, params) => () => navigation.navigate(route, params);
   return (
     <Screen title="Account">
