@@ -16,7 +16,7 @@ const MESSAGES = {
   failed: 'The server had a problem. Try again later.',
 };
 
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(kind, { message, field, status } = {}) {
     super(message ?? MESSAGES[kind]);
     Object.assign(this, { kind, field, status });

@@ -5,7 +5,7 @@ const FORMAT = 1;
 const keyOf = (kind, id) => `record:${kind}:${id}`;
 const asideKeyOf = (kind, id) => `damaged:${kind}:${id}`;
 
-export class StorageError extends Error {
+class StorageError extends Error {
   constructor(cause) {
     const full = /quota|full|no space|ENOSPC/i.test(`${cause?.name} ${cause?.message}`);
     super(

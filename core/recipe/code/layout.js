@@ -10,7 +10,7 @@ const SIMULATIONS = words(`provia velvia astia classicChrome realaAce proNegHi p
 const WHITE_BALANCES = words(`auto autoWhite autoAmbience daylight shade fluorescent1 fluorescent2 fluorescent3
   incandescent underwater kelvin custom1 custom2 custom3`);
 
-export const SETTING_COLUMNS = [
+const SETTING_COLUMNS = [
   column('baseSim', 6, SIMULATIONS),
   column('monoWC', 6, range(-18, 18)),
   column('monoMG', 6, range(-18, 18)),

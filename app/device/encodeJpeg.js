@@ -1,0 +1,22 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+export async function encodeJpeg(uri, { longEdge, quality }) {
+  // A 40 MP photo holds 160 MB outside JavaScript, which the collector may not free before the next one is opened.
+  const held = [];
+  async function render(context) {
+    held.push(context);
+    held.push(await context.renderAsync());
+    return held.at(-1);
+  }
+  try {
+    let picture = await render(ImageManipulator.manipulate(uri));
+    if (Math.max(picture.width, picture.height) > longEdge) {
+      const size = picture.width > picture.height ? { width: longEdge } : { height: longEdge };
+      picture = await render(ImageManipulator.manipulate(picture).resize(size));
+    }
+    const saved = await picture.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    return { uri: saved.uri, width: saved.width, height: saved.height };
+  } finally {
+    held.forEach((object) => object.release());
+  }
+}
