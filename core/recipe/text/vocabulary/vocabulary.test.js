@@ -12,7 +12,7 @@ const AFTER_LABEL = {
   dynamicRange: ['200', { dynamicRange: 'DR200' }],
   tones: ['+1 / -2', { highlight: 1, shadow: -2 }],
   grain: ['Weak', { grainStrength: 'weak' }],
-  grainSize: ['Large', { grainSize: 'large' }],
+  grainSize: ['Large\nColor: 0', { grainSize: 'large', color: 0 }],
   chromeFx: ['Weak', { colorChromeEffect: 'weak' }],
   mono: ['+2', { monoWC: 2 }],
 };
