@@ -1,0 +1,50 @@
+import { indexByRow, middleX, middleY, quantile } from './geometry.js';
+
+const FAINTEST = 20;
+
+export const isWord = ({ standing, evenness, left, right, size }) =>
+  standing >= 3 && evenness > 0.55 && right - left > 1.8 * size;
+
+const weightOf = ({ left, right, size, contrast, evenness }) => (right - left) * size * contrast * evenness;
+
+function isHidden(phrase, between) {
+  return between(phrase.top - phrase.size, phrase.bottom + phrase.size).some(
+    (other) =>
+      weightOf(other) > weightOf(phrase) &&
+      middleX(phrase) > other.left &&
+      middleX(phrase) < other.right &&
+      middleY(phrase) > other.top &&
+      middleY(phrase) < other.bottom,
+  );
+}
+
+const isSquare = ({ left, right, size, letters }) =>
+  letters.length === 1 && Math.abs((right - left) / size - 1.02) < 0.13;
+
+// A short value cannot show by its shape that it is text, so it must sit beside, above or below a word like itself.
+function belongsTo(word, phrase) {
+  const drop = Math.abs(phrase.baseline - word.baseline);
+  const beside = drop < 0.5 * word.size;
+  const stacked = drop < 5 * word.size && phrase.right > word.left - 4 * word.size && phrase.left < word.right;
+  // A large square is an icon, and a round one would be read as a zero.
+  const largest = isSquare(phrase) ? 1.3 : 2.6;
+  return (
+    (beside || (stacked && phrase.layer === word.layer)) &&
+    phrase.size > 0.7 * word.size &&
+    phrase.size < largest * word.size &&
+    phrase.contrast > 0.6 * word.contrast
+  );
+}
+
+/** The phrases that are lettering, without the grain of a photograph, icons, or the gaps between letters. */
+export function keepLettering(phrases) {
+  const distinct = phrases.filter(({ contrast, peak }) => contrast > FAINTEST && contrast > 0.4 * peak);
+  const contrasts = distinct.filter(isWord).map(({ contrast }) => contrast);
+  const boldest = quantile(contrasts, 0.9) ?? 0;
+  const between = indexByRow(distinct);
+  const visible = distinct.filter((phrase) => phrase.contrast > 0.2 * boldest && !isHidden(phrase, between));
+  const wordsBetween = indexByRow(visible.filter(isWord));
+  const isByWord = (phrase) =>
+    wordsBetween(phrase.top - 7 * phrase.size, phrase.bottom + 7 * phrase.size).some((word) => belongsTo(word, phrase));
+  return visible.filter((phrase) => isWord(phrase) || isByWord(phrase));
+}
