@@ -40,7 +40,7 @@ const filesIn = (folder, ending) =>
     .filter((name) => name.endsWith(ending))
     .map((name) => join(folder, name));
 
-/** Gradle merges each library's manifest into the app's, less what the app's removes. */
+/** Gradle merges each library's manifest into the app's, less what the app's removes. Those on Maven are out of sight. */
 function androidPermissions(project) {
   const { dependencies } = JSON.parse(readFileSync('package.json'));
   const libraries = Object.keys(dependencies).filter((name) => readdirSync(`node_modules/${name}`).includes('android'));

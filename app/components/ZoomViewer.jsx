@@ -1,4 +1,5 @@
-import { ImageZoom } from '@likashefqet/react-native-image-zoom';
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import { Image } from 'expo-image';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +15,17 @@ export default function ZoomViewer({ uri, label, onClose }) {
   return (
     <Modal animationType="fade" aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView style={FILL}>
-        <ImageZoom uri={uri} accessibilityLabel={label} maxScale={8} isDoubleTapEnabled />
+        <Zoomable maxScale={8} isDoubleTapEnabled>
+          {/* Phones would otherwise decode only as many pixels as the screen has, and zoom into those. */}
+          <Image
+            source={{ uri }}
+            allowDownscaling={false}
+            cachePolicy="none"
+            contentFit="contain"
+            accessibilityLabel={label}
+            style={FILL}
+          />
+        </Zoomable>
         <View
           position="absolute"
           top={insets.top + space.sm}
