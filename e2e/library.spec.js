@@ -1,3 +1,4 @@
+import { seriousFaults } from './testing/accessibility.js';
 import { pairDemoCamera } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 
@@ -153,6 +154,34 @@ test('a truncated record is reported and kept aside, and the others stay', async
   await expect(page.getByRole('alert')).toContainText('One stored recipe is damaged');
   await expectNames(page, ['Beach', 'Café Noir']);
   expect(await page.evaluate(() => localStorage.getItem('damaged:recipe:b'))).toHaveLength(90);
+});
+
+test('a long list behind a recipe keeps its place and its few cards', async ({ page }) => {
+  await seedRecords(page, {
+    recipe: Array.from({ length: 300 }, (_, index) => storedRecipe({ id: `r${index}`, name: `Look ${index}` })),
+  });
+  await page.goto('/?shelf=mine');
+  const [first] = await cards(page)
+    .first()
+    .hover()
+    .then(() => namesOnScreen(page));
+  await page.mouse.wheel(0, 20_000);
+  await expect.poll(() => namesOnScreen(page)).not.toContain(first);
+  const name = (await namesOnScreen(page))[2];
+  await cards(page)
+    .filter({ has: page.getByText(name, { exact: true }) })
+    .click();
+  await page.getByRole('checkbox', { name: 'Favourite', exact: true }).click();
+  expect(await page.getByTestId('recipe-card').count()).toBeLessThan(60);
+  await page.goBack();
+  await expect(page.getByText(name, { exact: true })).toBeInViewport();
+});
+
+test('a tab that is not showing is out of the keyboard’s reach', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+  expect(await seriousFaults(page)).toEqual([]);
 });
 
 test('the library works by keyboard, with Back and reload', async ({ page }) => {

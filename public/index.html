@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* A screen behind another keeps its layout, or its list would measure rows as empty and mount them all. */
+      #root [aria-hidden='true']:has([role='main']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

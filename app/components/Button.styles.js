@@ -10,6 +10,7 @@ export const LABEL_COLORS = {
 
 export const Frame = tappable({
   minHeight: 48,
+  maxWidth: '100%',
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',

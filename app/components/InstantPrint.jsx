@@ -28,7 +28,16 @@ export default function InstantPrint({
         <Strong fontSize={12} lineHeight={1.1} color={colors.ink} textAlign="center">
           {label}
         </Strong>
-        <Body fontSize={11} lineHeight={1.2} minHeight={27} color={colors.inkSoft} textAlign="center" numberOfLines={2}>
+        <Body
+          fontSize={11}
+          lineHeight={1.2}
+          minHeight={27}
+          marginHorizontal={-3}
+          letterSpacing={-0.2}
+          color={colors.inkSoft}
+          textAlign="center"
+          numberOfLines={2}
+        >
           {name}
         </Body>
       </Paper>

@@ -30,7 +30,7 @@ export default function Screen({ title, heading, actions, footer, back = true, s
             {!isTab && back && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
             <Grow paddingLeft={isTab ? space.md : 0}>
               {heading ?? (
-                <Title fontSize={isTab ? 26 : 18} numberOfLines={1}>
+                <Title fontSize={isTab ? 26 : 18} maxFontSizeMultiplier={isTab ? 1 : 1.4} numberOfLines={1}>
                   {title}
                 </Title>
               )}

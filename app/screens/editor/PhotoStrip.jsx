@@ -38,7 +38,7 @@ export default function PhotoStrip({ baseSim, photos, onChange }) {
         {room > 0 && (
           <AddTile disabled={busy} onPress={() => run(add)}>
             {busy ? <ActivityIndicator color={colors.accent} aria-hidden /> : <Icon name="image-outline" size={26} />}
-            <Caption>Add photos</Caption>
+            <Caption textAlign="center">Add photos</Caption>
           </AddTile>
         )}
       </Wrap>

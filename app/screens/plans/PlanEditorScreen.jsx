@@ -40,9 +40,9 @@ const blankDraft = () => ({
   recipeIds: [],
 });
 
-function ClockField({ mode, label, draft, onChange, flex }) {
+function ClockField({ mode, label, draft, onChange }) {
   return (
-    <Grow flex={flex} gap={6}>
+    <Grow gap={6} minWidth={150}>
       <Body>{label}</Body>
       <ClockPicker
         mode={mode}
@@ -92,9 +92,9 @@ function PlanForm({ plan, navigation }) {
       />
       <PlaceField place={errors.place ? null : draft} error={tried && errors.place} onChange={change} />
       <Section title="Start, on the clock there">
-        <Row alignItems="flex-start">
-          <ClockField mode="date" label="Date" flex={1.2} draft={draft} onChange={change} />
-          <ClockField mode="time" label="Time" flex={1} draft={draft} onChange={change} />
+        <Row alignItems="flex-start" flexWrap="wrap">
+          <ClockField mode="date" label="Date" draft={draft} onChange={change} />
+          <ClockField mode="time" label="Time" draft={draft} onChange={change} />
         </Row>
         <FieldNote error={errors.date ?? errors.time} hint={errors.place && 'Choose a place to see its light.'} />
         {!errors.place && !errors.date && (
