@@ -5,13 +5,21 @@ import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { TamaguiProvider } from 'tamagui';
-import { ConfirmHost, ToastHost } from './components';
+import { ConfirmHost, EmptyState, ToastHost } from './components';
 import Navigator from './navigation/Navigator';
 import { startUp } from './stores/startup';
 import { FONT_FILES, colors } from './theme';
 import { tamaguiConfig } from './theme/tamagui';
 
 const ROOT = { flex: 1, backgroundColor: colors.ground };
+
+// A browser keeps random ids, Bluetooth, USB and the camera from a page on plain HTTP.
+const IS_INSECURE = Platform.OS === 'web' && !window.isSecureContext;
+const NEEDS_HTTPS = {
+  icon: 'lock-open-outline',
+  title: 'This address is not secure',
+  text: 'Open the app over HTTPS, or as localhost on the computer that serves it.',
+};
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -26,7 +34,7 @@ export default function App() {
       <SafeAreaProvider>
         <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
           <StatusBar style="light" />
-          {canDraw && <Navigator />}
+          {canDraw && (IS_INSECURE ? <EmptyState {...NEEDS_HTTPS} /> : <Navigator />)}
           <ToastHost />
           <ConfirmHost />
         </TamaguiProvider>
