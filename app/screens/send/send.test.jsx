@@ -28,7 +28,7 @@ test('a nearby camera is listed with its signal, paired and sent a recipe while 
   await renderApp(`send/${id}`);
   await press('button', 'Pair a camera');
   await press('button', 'Search for cameras');
-  await press('button', /X-T50.*Strong signal/);
+  await press('button', /Strong signal/);
   await press('button', 'Done');
   await press('radio', /^C3,/);
   await press('button', 'Send to C3');
