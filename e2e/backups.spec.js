@@ -30,7 +30,7 @@ test('acceptance check 9: restoring C2 puts it back and leaves the other slots a
   await seedPalette(page);
   await pairDemoCamera(page);
   const original = await slotsOf(page);
-  await backUp(page, 'C2, Landscape');
+  await backUp(page, 'C2 Landscape');
   await overwrite(page, 2);
   await overwrite(page, 5);
   const changed = await slotsOf(page);

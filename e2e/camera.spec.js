@@ -28,15 +28,15 @@ test('slots are matched to the library by their settings, and saved to Mine or a
   await seedRecords(page, { recipe: [vivid] });
   await pairDemoCamera(page);
   expect(await seriousFaults(page)).toEqual([]);
-  await button(page, 'C2, Landscape').click();
+  await button(page, 'C2 Landscape').click();
   await expect(page.getByText('These are the settings of “Vivid”, in Mine.')).toBeVisible();
   await button(page, 'Close').click();
-  await button(page, 'C4, Street Mono').click();
+  await button(page, 'C4 Street Mono').click();
   await button(page, 'Save to Mine').click();
   await expect(page.getByText('Saved “Street Mono” to Mine')).toBeVisible();
 
   await button(page, 'Save all as a palette').click();
-  await expect(button(page, 'C2, Vivid')).toBeVisible();
+  await expect(button(page, 'C2 Vivid')).toBeVisible();
   const recipes = await readRecords(page, 'recipe');
   expect(recipes.filter(({ name }) => name === 'Street Mono')).toMatchObject([{ baseSim: 'acrosR', shadow: 2 }]);
 });
@@ -63,5 +63,5 @@ test('a camera on the cable needs no pairing', async ({ page }) => {
   await expect(headline(page, 'Connected')).toBeVisible();
   await button(page, 'Done').click();
   await button(page, 'Read now').click();
-  await expect(button(page, 'C3, Portrait')).toBeVisible();
+  await expect(button(page, 'C3 Portrait')).toBeVisible();
 });

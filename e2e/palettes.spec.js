@@ -102,9 +102,9 @@ test('a starter palette is added, reordered, emptied in one position and saved',
   await expect(button(page, 'Add')).toHaveCount(2);
   const [{ slots }] = await readRecords(page, 'palette');
   await button(page, 'Open City Weekend').click();
-  await button(page, 'C1, Market Red').click();
+  await button(page, 'C1 Market Red').click();
   await button(page, 'Move later').click();
-  await button(page, 'C7, Last Ferry').click();
+  await button(page, 'C7 Last Ferry').click();
   await button(page, 'Remove').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(' ');
   await expect(page.getByText('Name is required.')).toBeVisible();
@@ -114,4 +114,20 @@ test('a starter palette is added, reordered, emptied in one position and saved',
   expect(await readRecords(page, 'palette')).toMatchObject([
     { name: 'Porto', slots: [slots[1], slots[0], ...slots.slice(2, 6), null] },
   ]);
+});
+
+test('a new palette is filled from Mine, saved, deleted and brought back', async ({ page }) => {
+  await seedPalette(page);
+  await page.goto('/palettes');
+  await button(page, 'New palette').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Second');
+  await button(page, 'C3 Empty').click();
+  await button(page, /^Look 5/).click();
+  await button(page, 'Save').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Open Second')).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Open Second')).toBeVisible();
+  const saved = (await readRecords(page, 'palette')).find(({ name }) => name === 'Second');
+  expect(saved.slots).toEqual([null, null, 'look-5', null, null, null, null]);
 });

@@ -25,7 +25,7 @@ test('acceptance check 6: a recipe from Discover goes to C3 in three taps, and t
   await page.getByText('Harbour Evening').click();
   await button(page, 'Send to slot…').click();
   await expect(page.getByRole('checkbox', { name: /^Back up slot first/ })).toBeChecked();
-  await page.getByRole('radio', { name: 'C3, Portrait' }).click();
+  await page.getByRole('radio', { name: 'C3 Portrait' }).click();
   await expect(page.getByText('Replaces “Portrait” in C3.')).toBeVisible();
   await button(page, 'Send to C3').click();
   await expect(page.getByText('C3 written and read back.')).toBeVisible();
@@ -35,7 +35,7 @@ test('acceptance check 6: a recipe from Discover goes to C3 in three taps, and t
   expect(diff((await storedDemoBody(page)).getSlot(3), items[0].recipe)).toEqual([]);
   expect(await readRecords(page, 'backup')).toMatchObject([{ slot: 3, slots: { 3: { name: 'Portrait' } } }]);
   await page.goto('/camera');
-  await expect(button(page, 'C3, Harbour Evening')).toBeVisible();
+  await expect(button(page, 'C3 Harbour Evening')).toBeVisible();
 });
 
 test('acceptance check 7: an unreachable camera is reported after 20 s; the send is kept and offered when it is back', async ({
@@ -46,7 +46,7 @@ test('acceptance check 7: an unreachable camera is reported after 20 s; the send
   await flipDemoSwitches(page, 'Bluetooth off');
   await page.clock.install();
   await page.goto('/send/dusk');
-  await page.getByRole('radio', { name: /^C2,/ }).click();
+  await page.getByRole('radio', { name: /^C2/ }).click();
   await page.clock.pauseAt(Date.now() + 60_000);
   await button(page, 'Send to C2').click();
   await expect(page.getByText('Connecting to the camera…')).toBeVisible();
@@ -94,7 +94,7 @@ test('an older body names what it cuts, rounds and leaves out, and waits for a s
   await seedRecords(page, { recipe: [recipe] });
   await pairDemoCamera(page, 'X-T3');
   await page.goto('/send/new');
-  await page.getByRole('radio', { name: /^C5,/ }).click();
+  await page.getByRole('radio', { name: /^C5/ }).click();
   await expect(button(page, 'Send to C5')).toBeDisabled();
   await button(page, 'Pick a film simulation').click();
   await page.getByRole('radio', { name: 'Classic Chrome' }).click();

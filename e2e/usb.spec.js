@@ -25,7 +25,7 @@ for (const model of ['X-T50', 'X-T3', 'X-H2']) {
     await expect(heading(page, 'Sent')).toBeVisible();
     await expect.poll(async () => (await demoSlotNames(page, model))[2]).toBe('Harbour');
     await page.goto('/camera');
-    await expect(button(page, 'C3, Harbour')).toBeVisible();
+    await expect(button(page, 'C3 Harbour')).toBeVisible();
   });
 }
 

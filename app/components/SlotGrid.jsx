@@ -32,7 +32,6 @@ export default function SlotGrid({ label, tiles, role = 'button', tileWidth = '2
             key={tile.slot}
             width={tileWidth}
             role={role}
-            aria-label={nameOf(tile)}
             aria-checked={role === 'button' ? undefined : Boolean(tile.chosen)}
             disabled={tile.disabled}
             onPress={() => onPress(tile.slot)}

@@ -14,7 +14,7 @@ export async function pairDemoCamera(page, model = 'X-T50') {
   await button(page, 'Pair a camera').click();
   await button(page, 'Try the demo camera').click();
   await button(page, 'Done').click();
-  await expect(button(page, 'C1, Everyday')).toBeVisible();
+  await expect(button(page, 'C1 Everyday')).toBeVisible();
   if (model !== 'X-T50') {
     await onDemoPanel(page, async () => {
       await page.getByRole('radio', { name: model, exact: true }).click();
@@ -55,6 +55,6 @@ export const headline = (page, name) => page.getByRole('heading', { name, exact:
 
 /** From the Send screen. */
 export async function sendTo(page, slot) {
-  await page.getByRole('radio', { name: new RegExp(`^C${slot},`) }).click();
+  await page.getByRole('radio', { name: new RegExp(`^C${slot}`) }).click();
   await button(page, `Send to C${slot}`).click();
 }

@@ -59,7 +59,7 @@ export default function PaletteScreen({ navigation, route }) {
     await usePalettes.remove(id);
     guard.release();
     navigation.goBack();
-    notify(`Deleted “${stored.name}”`, { label: 'Undo', onPress: () => attempt(() => savePalette(stored)) });
+    notify(`Deleted “${before.name}”`, { label: 'Undo', onPress: () => attempt(() => savePalette(stored)) });
   }
 
   const isSaved = stored && !isChanged;

@@ -8,7 +8,7 @@ import { connectUsb, useUsb } from '../../stores/usb';
 export default function UsbPrompt({ mode, reason }) {
   const { camera, connecting, error } = useUsb();
   const current = useCurrentCamera();
-  const setUpDemo = () => demoBody(current.model).setSwitches({ cable: true, usbMode: mode, power: 'on' });
+  const setUpDemo = () => demoBody(current?.model).setSwitches({ cable: true, usbMode: mode, power: 'on' });
 
   if (camera?.mode === mode) return null;
   if (camera) {

@@ -20,7 +20,7 @@ export default function TransferActions({ job, camera, onLeave }) {
     onLeave();
   }
   const [retry, ...otherWays] = camera ? followUps(job) : [];
-  const again = ({ label, request }) => ({ label, onPress: () => show(startJob(request, camera.id)) });
+  const again = ({ label, request }) => ({ label, onPress: () => show(startJob(request, job.cameraId)) });
   const canKeep = retry && job.request.recipes && OUT_OF_REACH.includes(job.errorKind);
   const canUndo = job.backupId && undo?.backup.id === job.backupId && job.kind !== 'restore';
   const done = { label: retry ? 'Close' : 'Done', onPress: onLeave };

@@ -30,7 +30,7 @@ test('a nearby camera is listed with its signal, paired and sent a recipe while 
   await press('button', 'Search for cameras');
   await press('button', /Strong signal/);
   await press('button', 'Done');
-  await press('radio', /^C3,/);
+  await press('radio', /^C3/);
   await press('button', 'Send to C3');
   expect(await screen.findByText('C3 written and read back.')).toBeOnTheScreen();
   expect(useCameras.all()[0].slots[2]).toMatchObject({ name: 'Dusk', baseSim: 'astia' });
