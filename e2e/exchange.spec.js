@@ -153,7 +153,7 @@ test('a palette code rebuilds all seven positions, and reuses a recipe that Mine
   );
   await page.goto('/paste-code');
   await codeBox(page).fill(code);
-  await expect(page.getByRole('img', { name: 'C3 Night' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'C3, Night' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText('Saved to Palettes')).toBeVisible();
   const [quay, ...others] = (await readRecords(page, 'recipe')).filter(({ id }) => id !== 'night');

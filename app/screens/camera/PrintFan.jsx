@@ -1,5 +1,4 @@
 import { View } from 'tamagui';
-import { formatValue } from '../../../core/recipe';
 import { CameraDrawing, InstantPrint } from '../../components';
 import useListing from '../../hooks/useListing';
 
@@ -18,12 +17,7 @@ export default function PrintFan() {
         const recipe = recipes?.at(index);
         return (
           <View key={slot} position="absolute" width={116} left={left} top={top} rotate={turn}>
-            <InstantPrint
-              label={`C${slot}`}
-              name={recipe?.name ?? formatValue('baseSim', baseSim)}
-              baseSim={recipe?.baseSim ?? baseSim}
-              photo={recipe?.photos[0]}
-            />
+            <InstantPrint label={`C${slot}`} baseSim={recipe?.baseSim ?? baseSim} photo={recipe?.photos[0]} />
           </View>
         );
       })}
