@@ -1,6 +1,7 @@
 // The stages, in order: lay the input out as rows, find labels and values, pair them, collect what they state,
 // part the recipes, and judge each field. docs/scanning.md walks through them.
 import { findCaptions } from './judging/captions.js';
+import { doubtEditorNotes } from './judging/editors.js';
 import { judge } from './judging/judge.js';
 import { isFirm } from './judging/ranks.js';
 import { splitIntoRecipes } from './judging/recipes.js';
@@ -49,7 +50,7 @@ export function parseRecipeTexts(input) {
   pairInRows(tokens);
   pairAcrossRows(tokens);
   pairLeftovers(tokens);
-  const recipes = splitIntoRecipes(findStatements(tokens), tokens);
+  const recipes = splitIntoRecipes(doubtEditorNotes(findStatements(tokens), page.text), tokens);
   return shareTokens(tokens, recipes).map((own, index) => {
     const result = judge(recipes[index], own, page.text);
     Object.assign(result.values, findCaptions(own, firstFirm(recipes[index]), page.text));

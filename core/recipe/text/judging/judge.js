@@ -33,11 +33,14 @@ function weigh(statements) {
   const floor = field === 'baseSim' ? best.rank : Math.min(best.rank, RANK.bare);
   const isForSensor = ({ source }) => source.clause.row.hasSensor && source.cell.row >= best.source.cell.row;
   const rivals = statements.filter(
-    (other) => other.value !== value && !isSlider(other) && (other.rank >= floor || isForSensor(other)),
+    (other) =>
+      other.value !== value &&
+      !isSlider(other) &&
+      (other.rank >= floor || isForSensor(other) || other.source.clause.row.corrects),
   );
   const conflict = rivals.some(isForSensor) ? DOUBT.sensor : DOUBT.conflict;
   const alternatives = [...(best.alternatives ?? []), ...rivals.map((rival) => rival.value)];
-  if (best.doubt === DOUBT.dash || best.doubt === DOUBT.unsigned) alternatives.push(-value);
+  if ([DOUBT.dash, DOUBT.mark, DOUBT.unsigned].includes(best.doubt)) alternatives.push(-value);
   return {
     ...best,
     alternatives,

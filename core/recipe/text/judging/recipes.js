@@ -91,6 +91,7 @@ function withoutTalk(statements) {
   const [first, last] = [firm[0].source.cell.row, firm.at(-1).source.cell.row];
   const isTalk = ({ rank, field, source: { cell, clause } }) =>
     rank === RANK.mention &&
+    !clause.row.corrects &&
     field !== 'baseSim' &&
     (cell.row < first || cell.row > last) &&
     (clause.row.unknown > 3 || cell.row < first - 1);

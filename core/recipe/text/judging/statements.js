@@ -3,20 +3,28 @@ import { DOUBT } from '../doubts.js';
 import { readValues } from '../labels.js';
 import { statementsOfValue } from './bareValues.js';
 import { doubtOfPicture, mendNumber } from './pictures.js';
+import { doubtOfQualifier } from './qualifiers.js';
 import { RANK, rankOfPair } from './ranks.js';
 
 const LOOK_AHEAD = 16;
 const NEIGHBOURS = 14;
 
+/** Whether a token is in a value's row, or carries that row on: after a final "or", or as a note on another sensor. */
+function continuesRow({ cell, gap, clause }, source) {
+  const isNote = clause.row.hasSensor && clause.row.unknown === 0;
+  return cell.row === source.cell.row || (cell.row === source.cell.row + 1 && (isNote || /^ \/\n/.test(gap)));
+}
+
 /** Other values that the rest of the row offers for a field, as in "+1 or +2" and "Strong (X-Trans IV), Weak". */
 function otherValues(pair, { field, value, token: source }) {
   const alternatives = [];
   let sensor = pair.label.after.kind === 'sensor';
+  const isUnderSensor = source.before?.kind === 'sensor' && source.cell.row > pair.label.cell.row;
   let offered = false;
   let remark = false;
   let last;
   let token = pair.label.start > source.start ? pair.label.after : pair.values.at(-1).after;
-  for (let steps = 0; steps < LOOK_AHEAD && token.cell.row === source.cell.row; steps++, token = token.after) {
+  for (let steps = 0; steps < LOOK_AHEAD && continuesRow(token, source); steps++, token = token.after) {
     if (token.label || token.pair) break;
     sensor ||= token.kind === 'sensor';
     remark ||= token.kind === 'word';
@@ -29,6 +37,7 @@ function otherValues(pair, { field, value, token: source }) {
     last = token;
     offered ||= !token.aside && (!remark || token.signed || !token.means.number);
   }
+  if (isUnderSensor) return { alternatives, last, doubt: DOUBT.sensor };
   if (alternatives.length === 0 || !(sensor || offered)) return {};
   return { alternatives, last, doubt: sensor ? DOUBT.sensor : DOUBT.conflict };
 }
@@ -42,7 +51,7 @@ function statementsOfPair(pair) {
     const { alternatives, last, doubt } = label.shared ? {} : otherValues(pair, reading);
     const prose = rank === RANK.mention || pair.words > 0 ? DOUBT.prose : undefined;
     const repair = reading.mended ? DOUBT.repaired : (token.doubt ?? label.doubt);
-    const reason = doubt ?? repair ?? pair.doubt ?? doubtOfPicture(reading) ?? prose;
+    const reason = doubt ?? repair ?? pair.doubt ?? doubtOfPicture(reading) ?? prose ?? doubtOfQualifier(pair, reading);
     const tokens = [label, ...pair.values, ...(last ? [last] : [])];
     return { field, value, rank, doubt: reason, alternatives, tokens, source: token };
   });

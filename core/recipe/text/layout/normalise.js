@@ -14,21 +14,43 @@ export function foldWord(word) {
   return /^[a-z]+$/i.test(word) ? word.toLowerCase() : foldText(word);
 }
 
+const NAMED_CHARACTERS = {
+  amp: '&',
+  nbsp: ' ',
+  minus: '-',
+  ndash: '-',
+  mdash: '-',
+  plus: '+',
+  plusmn: '±',
+  frac12: '½',
+  quot: '"',
+};
+const NUMERALS = { one: 1, two: 2, three: 3 };
+
 const BEFORE_UNICODE_FOLDING = [
+  // Copied source escapes its signs, and a minus that stayed escaped would be lost.
+  [/&(?:amp;)?([a-z]{3,6}|frac12);/gi, (escape, name) => NAMED_CHARACTERS[name.toLowerCase()] ?? escape],
+  [/&#(\d{2,5});/g, (_, code) => String.fromCodePoint(Number(code))],
+  [/&#x([\da-f]{2,4});|\\u([\da-f]{4})/gi, (_, html, json) => String.fromCharCode(parseInt(html ?? json, 16))],
   [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff\ufe0e\ufe0f]/g, ''],
   [/\d\u20e3/g, '•'],
   [/(\d) ?½/g, '$1.5'],
   [/½/g, '0.5'],
+  [/\b(one|two|three|\d) and a half\b/gi, (_, whole) => `${NUMERALS[whole.toLowerCase()] ?? whole}.5`],
   [/(\d)([⅓⅔])/g, '$1 $2'],
   [/[™®©º]/g, ' '],
 ];
 
 const AFTER_UNICODE_FOLDING = [
   [/\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|\\n/gi, '\n'],
-  [/<\/?(?:p|li|ul|ol|tr|td|th|div|span|b|i|em|strong|h\d|table|tbody)>|&nbsp;/gi, ' '],
-  [/&amp;/gi, '&'],
-  [/[\u2010-\u2015\u2212\u2796\u2500\u02d7]/g, '-'],
+  // A forum's [b] is not the blue shift.
+  [/\[([biu])\]([^[\n]{0,80})\[\/\1\]/gi, '$2'],
+  // What is struck through has been taken back.
+  [/(^|[^~])~~[^~\s][^~\n]{0,40}~~(?!~)|<(del|s)>[^<\n]{1,40}<\/\2>/gi, '$1'],
+  [/<\/?(?:p|li|ul|ol|tr|td|th|div|span|b|i|em|strong|h\d|table|tbody)(?: [a-z-]{1,20}=[^<>\n]{0,200})?>/gi, ' '],
+  [/[\u2010-\u2015\u2043\u2212\u2796\u2500\u2501\u02d7]|\u4e00(?=\d)/g, '-'],
   [/\u2795/g, '+'],
+  [/\(([+-])\)(?= ?\d)/g, '$1'],
   [/\+\/?-(?= ?0)/g, '±'],
   [/\u2044/g, '/'],
   [/[、。]/g, ','],

@@ -64,6 +64,12 @@ function isInterrupted({ label, values: [value] }) {
   return last.before.kind === 'word' && last.before.cell !== first.cell && last.before.cell !== last.cell;
 }
 
+/** Whether a pair inside one cell steps over something, as the "very" of "Color: very high". */
+const skipsWords = ({ label, values }) =>
+  values.some(
+    (value, at) => value.cell === label.cell && label.start < value.start && value.before !== (values[at - 1] ?? label),
+  );
+
 /** Pairs a run of labels with a run of values, in order, and doubts each pair that could as well be another. */
 export function align(labels, values, way) {
   const options = labels.map((label) => values.map((_, first) => optionsAt(label, values, first)));
@@ -75,7 +81,8 @@ export function align(labels, values, way) {
   for (const pair of pairs) {
     const isAgreed = rivals.some((rival) => rival.label.label === pair.label.label && isSamePair(pair, rival));
     if (!isAgreed || couldMove(pair)) pair.doubt = DOUBT.column;
-    else if (pairs.length === 1 && (pair.distance > FAR_LINES || isInterrupted(pair))) pair.doubt = DOUBT.pairing;
+    else if (pairs.length === 1 && (pair.distance > FAR_LINES || isInterrupted(pair) || skipsWords(pair)))
+      pair.doubt = DOUBT.pairing;
     pair.inColumn = pairs.length > 1;
   }
   return pairs.filter(({ inColumn, distance }) => inColumn || distance < 2 * FAR_LINES);

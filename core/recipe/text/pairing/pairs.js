@@ -34,8 +34,9 @@ export function proposePair(label, values) {
   }
   const readings = readValues(label, values);
   if (!readings) return undefined;
-  // As in "Shift: 0".
-  const standsForTwo = !label.shared && readings.length > values.length;
+  // As in "Shift: 0". After a white balance, though, "(2,5)" is plainly two numbers.
+  const isTwoNumbers = values.length > 1 && /^\d,\d$/.test(values.at(-1).text);
+  const standsForTwo = !label.shared && !isTwoNumbers && readings.length > values.length;
   const isOdd = standsForTwo || values[0].means.percent || !readings.every(isInRange);
   return makePair(label, values, readings, PAIR_SCORE + values.length - 1 - (isOdd ? 4 : 0));
 }

@@ -2,6 +2,8 @@
 // and returns how many of those it takes and what the whole then means.
 import { DOUBT } from '../doubts.js';
 
+const PRIORITY_INITIALS = new Map(Object.entries({ w: 'autoWhite', a: 'autoAmbience' }));
+
 const takesFilter = ({ sim, simHint }) => (sim ?? simHint) === 'acros' || (sim ?? simHint) === 'monochrome';
 const isNumbered = ({ kind, means }) => kind === 'value' && (means.wb === 'fluorescent' || means.wb === 'custom');
 const isClose = (token) => /^[ (:=_/.+*-]{0,5}$/.test(token.gap);
@@ -19,9 +21,17 @@ function filteredSimulation({ means }, next, second, third) {
   const sim = means.sim ?? means.simHint;
   // A list of filters leaves the choice open.
   const isList = second.means.filter && second.means.filter !== next.means.filter && second.cell === next.cell;
+  if (isList && second.gap.includes('(') && !isAmount(third))
+    return { count: 2, means: { sim: sim + next.means.filter }, doubt: DOUBT.conflict };
   if (isList && !isAmount(third)) return { count: 2, means: { sim, anyFilter: true } };
   const isShift = next.label && isAmount(second) && !/^ ?\+ ?$/.test(next.gap);
   return isShift ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
+}
+
+/** "Film Simulation: Red Acros". Elsewhere the colour may end a white balance shift. */
+function leadingFilter({ means, gap }, next) {
+  const leads = means.filter && /: ?$/.test(gap) && next.gap === ' ' && takesFilter({ sim: next.means.sim });
+  return leads ? { count: 1, means: { sim: next.means.sim + means.filter } } : undefined;
 }
 
 /** "Provia/Standard", "Eterna Bleach Bypass" across a line break, or one name in two languages. */
@@ -59,12 +69,14 @@ function numberedWhiteBalance(token, next) {
   return /^[ _(#-]{0,2}$/.test(next.gap) && next.gap !== ' -' ? whole : undefined;
 }
 
-function autoWithPriority({ means }, next) {
+function autoWithPriority({ means }, next, afterNext) {
   const isAuto = ({ auto, wb }) => auto || wb === 'auto';
   if (!/^[ (,:/_-]{0,4}\n?$/.test(next.gap)) return undefined;
   if (isAuto(means) && /^auto./.test(next.means.wb) && !next.text.startsWith('auto'))
     return { count: 1, means: next.means };
   if (isAuto(means) && next.text === 'white' && next.kind === 'word') return { count: 1, means: { wb: 'autoWhite' } };
+  const initial = isAuto(means) && /^ ?\(?$/.test(next.gap) && PRIORITY_INITIALS.get(next.text);
+  if (initial && /^ ?[),\n]/.test(afterNext.gap)) return { count: 1, means: { wb: initial }, doubt: DOUBT.incomplete };
   return /^auto./.test(means.wb) && next.means.auto && /^ ?\(?$/.test(next.gap) ? { count: 1, means } : undefined;
 }
 
@@ -87,6 +99,7 @@ function namedRange(token, next, afterNext) {
 
 const RULES = [
   filteredSimulation,
+  leadingFilter,
   describedSimulation,
   temperature,
   numberedWhiteBalance,
@@ -96,7 +109,7 @@ const RULES = [
 
 function firstMatch(token, tokens, index) {
   const next = tokens[index + 1];
-  const mayLead = token.kind === 'value' || token.text === 'dr';
+  const mayLead = token.kind === 'value' || token.text === 'dr' || token.means.filter;
   if (!mayLead || next.kind === 'end' || next.gap === '\t') return undefined;
   for (const rule of RULES) {
     const match = rule(token, next, tokens[index + 2], tokens[index + 3]);

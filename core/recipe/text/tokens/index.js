@@ -5,6 +5,8 @@ import { findTerms } from './terms.js';
 import { findWords } from './words.js';
 
 const MOST_SHARED_LABELS = 6;
+const SLIDER = /^(highlight|shadow|color|sharpness|highIsoNR|clarity)$/;
+const CORRECTION = /^\W{0,4}(?:edit|update|correction)\b/i;
 const CLAUSE_BREAK = /[\t,;|•·:()[\]/!\ud800-\udfff\u2190-\u2bff]|\. | - | {2}/;
 
 /** A word outside the vocabulary. One or two stray Latin letters are more often an icon, misread. */
@@ -38,9 +40,20 @@ function isShared(before, label, next, afterNext) {
     return false;
   if (AXES[next.label] && /^(wbMode|wbShift|mono)$/.test(label.label)) return false;
   const hasColon = afterNext.gap.includes(':');
+  // "Highlight, Shadow: -1, +2" and "highlights, shadows and color at +1".
+  const opensList =
+    next.gap === ', ' && label.gap.includes('\n') && [label, next].every((each) => SLIDER.test(each.label));
+  if (opensList) return afterNext.cell === next.cell && (hasColon || afterNext.gap === ' &');
   // In "Strong Grain / Color +2" each label has a value of its own.
   const followsValue = before?.kind === 'value' && label.gap === ' ' && afterNext.cell.row === next.cell.row;
   return /^ *[&/+] *$/.test(next.gap) && (hasColon || !followsValue || next.gap === '/');
+}
+
+/** "Blue Color Chrome", unless the Blue ends a white balance shift that wrapped. */
+function isBlueEffect([earlier, before, label], next) {
+  const endsShift = before?.means.number !== undefined && /^wb(Mode|Shift|ShiftR)$/.test(earlier?.label);
+  const opensRow = label.label === 'wbShiftB' && label.gap.includes('\n');
+  return opensRow && !endsShift && next.gap === ' ' && /^(colorChromeEffect|chromeFx)$/.test(next.label);
 }
 
 /** One token for a label that is said twice ("Noise Reduction (NR)"), and for labels that share their values. */
@@ -50,6 +63,8 @@ function joinLabels(tokens) {
     const label = joined.at(-1);
     if (!token.label || !label?.label) joined.push(token);
     else if (isRestated(label, token)) Object.assign(label, { end: token.end, label: token.label });
+    else if (isBlueEffect([joined.at(-3), joined.at(-2), label], token))
+      Object.assign(label, { end: token.end, label: 'colorChromeBlue' });
     else if (isShared(joined.at(-2), label, token, tokens[index + 1])) {
       Object.assign(label, { end: token.end, shared: [...(label.shared ?? [label.label]), token.label] });
     } else joined.push(token);
@@ -80,7 +95,8 @@ function link(tokens) {
   tokens.forEach((token, index) => {
     token.before = tokens[index - 1];
     token.after = tokens[index + 1];
-    if (token.cell.row !== token.before?.cell.row) row = { unknown: 0, hasSensor: false };
+    if (token.cell.row !== token.before?.cell.row)
+      row = { unknown: 0, hasSensor: false, corrects: CORRECTION.test(token.cell.text) };
     if (clause?.row !== row || CLAUSE_BREAK.test(token.gap)) clause = { unknown: 0, row };
     token.clause = clause;
     row.hasSensor ||= token.kind === 'sensor';

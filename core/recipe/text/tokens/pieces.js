@@ -4,11 +4,11 @@ import { mendSlips } from './slips.js';
 
 const LIST_NUMBER = /^ {0,8}\d{1,2}[.)](?= {0,4}[^\d\s])/;
 const NOISE =
-  /https?:\/\/\S+|www\.\S+|@[a-z][\w.]*|#[a-z]\w*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\bf\/\d[\d.]*|\b[45]g\b|(?<![\d.,])0(?!5\b)\d+|'(?:s|m|d|t|ll|re|ve)(?![a-z'])/;
+  /https?:\/\/\S+|www\.\S+|@[a-z][\w.]*|#[a-z]\w*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\b1\/\d{2,5}(?:s| ?sec)\b|\bf\/\d[\d.]*|\b[45]g\b|(?<![\d.,])0(?!5\b)\d+|'(?:s|m|d|t|ll|re|ve)(?![a-z'])/;
 const SENSOR =
   /\b(?:x[- ]?trans(?: ?(?:iv|v|i{1,3}|\d)\b)?|x-?(?:pro|[tehsma])-?\d{1,3}s?|x100[a-z]{0,2}|gfx ?\d{0,3}s?)/;
 const NUMBER =
-  /[1-9]0?[.,]\d{3}(?!\d| ?dr)|[1-9]0? \d{3}(?= ?k\b)|(?:\d )?1\/2(?![\d/])|\d+(?:\.\d+|,[05](?![\d.]|,\d))?|\B\.5(?!\d)/;
+  /[1-9]0?[.,]\d{3}(?!\d| ?dr)|[1-9]0? \d{3}(?= ?k\b)|(?:\d )?1\/2(?![\d/])|\d+(?:\.\d+|,(?:0|50?)(?![\d.]|,\d))?|\B\.5(?!\d)/;
 const PIECE = new RegExp(
   `(${LIST_NUMBER.source})|(${NOISE.source})|(${SENSOR.source})|(${NUMBER.source})|${WORD}`,
   'gim',
@@ -21,7 +21,7 @@ function readNumber(text) {
   if (text.endsWith('1/2')) return { number: Number(text[0]) + 0.5 };
   return {
     number: Number(text.replace(',', '.')),
-    halves: text.includes(',') ? text.split(',').map(Number) : undefined,
+    halves: /,\d$/.test(text) ? text.split(',').map(Number) : undefined,
   };
 }
 

@@ -2,15 +2,22 @@ import { DOUBT } from '../doubts.js';
 import { AXES } from '../labels.js';
 
 const SIGN_AT_END = /([+±−-])([ *_"'`]{0,3})$/;
-const DASH_FIRST = /^[*_]{0,2}( ?) {0,8}-+( ?)/;
+const DASH_FIRST = /^[*_]{0,2}( ?) {0,8}(:?)-+( ?)/;
+const LEADER = /---$|-- $/;
 const BULLET = /\n {0,8}- +$/;
+
+// A minus that was misread or mistyped. Quotes and emphasis close again after the number.
+const STRAY_MARK = /(?:^|[^_*"])([~_*"▲△])$/;
+const ARROW_DOWN = /[↓⬇▼▽] ?$/;
+const MINUS_AFTER = /^ \(?(?:minus|negative|down|less|cool|magenta)(?:$|[),.;|])/i;
+const NEARBY = 12;
 
 const isNumber = (token) => token.means.number !== undefined;
 
-/** The spacing of the dash that follows a label, such as ' - ', or undefined when there is none. */
+/** The spacing of the dash that follows a label, such as ' - ' or ':-', or undefined when there is none. */
 function dashAfterLabel(before, token) {
   const match = before?.kind === 'label' && DASH_FIRST.exec(token.gap);
-  return match ? `${match[1]}-${match[2]}` : undefined;
+  return match ? `${match[1]}${match[2]}-${match[3]}` : undefined;
 }
 
 /** What the text's other dashes show about its writer's habits. */
@@ -33,6 +40,7 @@ function surveyDashes(tokens) {
 /** Whether a lone dash before a number is its sign, and whether that is sure. */
 function judgeDash(token, before, spaced, habits) {
   if (BULLET.test(token.gap)) return { minus: !habits.bullets, sure: !habits.bullets };
+  if (LEADER.test(token.gap)) return { minus: false, sure: false };
   const dash = /-.*-/.test(token.gap) ? undefined : dashAfterLabel(before, token);
   if (!dash) return { minus: true, sure: !spaced || /[:=(,\t|-].*-/.test(token.gap) };
   if (AXES[before.label] && !spaced) return { minus: true, sure: true };
@@ -43,17 +51,31 @@ function judgeDash(token, before, spaced, habits) {
   return { minus: !spaced || before.label === 'highIsoNR', sure: false };
 }
 
+/** What the characters around a number with no sign suggest. Small words are punctuation in a gap, so this reads the cell. */
+function hintedSign({ cell, start, end }) {
+  const [from, to] = [start - cell.start, end - cell.start];
+  const [before, after] = [cell.text.slice(Math.max(0, from - NEARBY), from), cell.text.slice(to, to + NEARBY)];
+  if (ARROW_DOWN.test(before) || MINUS_AFTER.test(after)) return { minus: true, sure: false, doubt: DOUBT.mark };
+  const mark = STRAY_MARK.exec(before)?.[1];
+  return mark && !after.includes(mark) ? { minus: false, sure: false, doubt: DOUBT.mark } : undefined;
+}
+
 function signOf(tokens, index, habits) {
   const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const [, sign, space] = SIGN_AT_END.exec(token.gap.slice(-4)) ?? [];
+  if (/(?:\+\/?-|±) ?$/.test(token.gap)) return { minus: sign === '-', sure: false, doubt: DOUBT.mark };
   if (sign === '-') return judgeDash(token, before, space.includes(' '), habits);
   if (sign) return { minus: sign === '−', sure: true };
   // The sign may stand before the letter, as in "-R2 +B5", or after the number.
   const early = AXES[before?.label] && token.gap === '' && /[^a-z]([+-])$/.exec(before.gap);
   if (early) return { minus: early[1] === '-', sure: true };
+  if (AXES[before?.label] && /[^\s-] -$/.test(before.gap)) return { minus: true, sure: false };
   if (/[•·«»]$/.test(token.gap) && before?.label) return { minus: false, sure: false };
   if (/^-[\s,]/.test(after.gap) && !isNumber(after)) return { minus: true, sure: false };
-  return undefined;
+  // A line break or a wide space may part a minus from its number.
+  if (before?.label && /^[^-\n]*-\s+$/.test(token.gap))
+    return { minus: judgeDash(token, before, true, habits).minus, sure: false };
+  return hintedSign(token);
 }
 
 /** Gives each number its sign. A dash may be a minus or a separator, so the whole text decides. */
@@ -63,8 +85,8 @@ export function applySigns(tokens) {
     const sign = isNumber(token) && signOf(tokens, index, habits);
     if (!sign) return;
     const { means } = token;
-    token.signed = true;
-    if (!sign.sure && means.number > 0 && means.number < 100) token.doubt ??= DOUBT.dash;
+    token.signed = /[+±−-]/.test(token.gap) || !sign.doubt;
+    if (!sign.sure && means.number > 0 && means.number < 100) token.doubt ??= sign.doubt ?? DOUBT.dash;
     if (!sign.minus || means.number >= 100) return;
     means.number = 0 - means.number;
     if (means.halves) means.halves[0] = 0 - means.halves[0];

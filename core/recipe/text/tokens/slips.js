@@ -18,7 +18,7 @@ const NUMBER_SLIPS = [
 
 function mendWord(chunk) {
   // Two final digits are a number, and so is a final 5 more often than it is the s of a plural.
-  if (!/[015]/.test(chunk) || !/[a-z]{2}/i.test(chunk) || /(5|\d\d)$/.test(chunk)) return chunk;
+  if (!/[015]|^8/.test(chunk) || !/[a-z]{2}/i.test(chunk) || /(5|\d\d)$/.test(chunk)) return chunk;
   const word = lookalikeOf(chunk.toLowerCase());
   return word?.length === chunk.length ? word : chunk;
 }

@@ -1,10 +1,10 @@
 import { getLexicon } from '../vocabulary/index.js';
 
 const LONGEST_WORD = 48;
-const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', 5: 's', g: 'c' };
+const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', 5: 's', 8: 'b', g: 'c' };
 const RUN_TOGETHER = { rn: 'm', vv: 'w', ri: 'n', ti: 'n', ii: 'h' };
 
-const lettersOf = (word) => word.replace(/[01l5g]/g, (letter) => LOOKALIKES[letter]);
+const lettersOf = (word) => word.replace(/[01l58g]/g, (letter) => LOOKALIKES[letter]);
 const shapeOf = (word) => lettersOf(word).replace(/rn|vv|ri|ti|ii/g, (letters) => RUN_TOGETHER[letters]);
 const withOneLetterLess = (word) => [word, ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1))];
 

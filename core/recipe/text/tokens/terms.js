@@ -15,7 +15,9 @@ function isValueHere(token, [before, earlier], after) {
   const next = sameRow(token, after) && !/[,;|]/.test(after.gap) ? after : undefined;
   if (simHint)
     return before?.label === 'baseSim' || !(after.means.strength || before?.means.strength || isNumber(next));
-  if (size) return !isNumber(next) && (/^grain/.test(before?.label) || Boolean(before?.means.strength));
+  const followsEffect = /^(colorChrome|chromeFx)/.test(before?.label) && sameRow(before, token);
+  if (size)
+    return !isNumber(next) && (/^grain/.test(before?.label) || followsEffect || Boolean(before?.means.strength));
   if (label === 'wbMode') {
     const isSecondName = /[/(&]/.test(token.gap) && !token.gap.includes(':');
     return before?.label === 'wbMode' && sameRow(before, token) && !isSecondName;
@@ -48,6 +50,8 @@ function classify(token, behind, after) {
   }
   const half = secondHalf(token, behind, after);
   if (half || token.kind === 'word') return half;
+  // The camera marks ambience priority with an A.
+  if (token.text === 'a' && before?.means.auto && /^ ?[),\n]/.test(after.gap)) return { kind: 'word' };
   if (numeral) return { kind: 'value', means: { number: Number(numeral), spelt: true } };
   if (label && !isValueHere(token, behind, after)) return { kind: 'label', label };
   return { kind: mark && !(filter && isMono(before?.means.sim)) ? 'mark' : 'value' };

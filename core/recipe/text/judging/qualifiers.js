@@ -1,0 +1,32 @@
+// A word that was not understood, beside a pair that was, may change what the pair means.
+import { FIELD } from '../../fields.js';
+import { DOUBT } from '../doubts.js';
+import { isUnknown } from '../tokens/index.js';
+
+const HAS_VARIANTS = { baseSim: /^(acros|monochrome|eterna)$/, wbMode: /^auto$/ };
+const MOST_QUALIFYING_WORDS = 2;
+
+/** "Face Detail: 2". In a picture, the word before a label is more often an icon. */
+function isLabelQualified({ gap, before, cell, after }) {
+  if (gap !== ' ' || cell.recognised || before.text.length < 3 || !after.gap.includes(':')) return false;
+  return (isUnknown(before) || before.doubt === DOUBT.repaired) && before.gap.includes('\n');
+}
+
+/** "Acros (orange)" or "Auto warm": a few words that end the clause, where a filter or a priority would stand. */
+function isValueQualified({ after, cell }) {
+  const isLoose = (token) =>
+    token.cell === cell && !token.pair && (token.kind === 'word' || token.label || token.doubt);
+  if (!isLoose(after) || !/^ ?[(+-]?$/.test(after.gap) || (cell.recognised && after.text.length < 3)) return false;
+  let end = after;
+  for (let count = 0; count < MOST_QUALIFYING_WORDS && isLoose(end); count++) end = end.after;
+  return /[\n),]/.test(end.gap);
+}
+
+export function doubtOfQualifier({ label }, { field, value, token }) {
+  if (FIELD[field].min < 0 && isLabelQualified(label)) return DOUBT.qualified;
+  if (HAS_VARIANTS[field]?.test(value) && isValueQualified(token)) return DOUBT.qualified;
+  // "Shift: +2, -4 (blue, red)" names its order afterwards.
+  const next = label.pair.values.at(-1).after;
+  const namesOrder = label.label === 'wbShift' && next.label === 'wbShiftB' && !next.pair && next.cell === token.cell;
+  return namesOrder ? DOUBT.pairing : undefined;
+}
