@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, readRecords, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
 import { skipOnboarding } from './testing/records.js';
-import { startThrowawayServer } from './testing/server.js';
+import { serverFixture } from './testing/server.js';
 
 const PASSWORD = 'a long password';
 const button = (page, name) => page.getByRole('button', { name }).last();
@@ -12,14 +12,7 @@ const card = (page, name) => page.getByTestId('recipe-card').filter({ hasText: n
 
 // These tests change the library, so they get a server that no other file sees.
 test.use({
-  server: [
-    async ({}, use) => {
-      const server = await startThrowawayServer();
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
+  server: serverFixture(),
 });
 
 async function enter(page, { email = `${randomUUID()}@example.com`, displayName }) {

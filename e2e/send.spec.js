@@ -126,3 +126,16 @@ test('a busy camera is explained, and the exported log names no serial', async (
   expect(log).toContain('sendSlot ended (busy');
   expect(log).not.toContain((await storedDemoBody(page)).serial);
 });
+
+test('a send can be cancelled while it connects, and changes nothing', async ({ page }) => {
+  await seedRecords(page, { recipe: [DUSK] });
+  await pairDemoCamera(page);
+  await flipDemoSwitches(page, 'Bluetooth off');
+  const before = await demoSlotNames(page);
+  await page.goto('/send/dusk');
+  await page.getByRole('radio', { name: /^C2/ }).click();
+  await button(page, 'Send to C2').click();
+  await button(page, 'Cancel').click();
+  await expect(headline(page, 'Cancelled')).toBeVisible();
+  expect(await demoSlotNames(page)).toEqual(before);
+});

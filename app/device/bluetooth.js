@@ -4,8 +4,6 @@ import { ScanMode, fullUUID } from 'react-native-ble-plx';
 import { bleManager, requestBluetoothAccess, wordBleError } from './bluetoothAccess';
 import { openConnection } from './bluetoothConnection';
 
-export { requestBluetoothAccess };
-
 // Duplicates matter: a legacy body alternates two adverts, and only one has the right token.
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
 

@@ -10,7 +10,7 @@ const chosen = new Map();
 
 const bytesOf = (view) => new Uint8Array(view.buffer.slice(view.byteOffset, view.byteOffset + view.byteLength));
 
-export async function requestBluetoothAccess() {
+async function requestBluetoothAccess() {
   if (!(await navigator.bluetooth?.getAvailability())) throw new CameraError('bluetoothUnavailable');
 }
 

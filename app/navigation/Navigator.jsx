@@ -14,7 +14,7 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const SCREENS = new Map(Object.entries(screens));
-const screenOf = (name) => SCREENS.get(`${name}Screen`) ?? screens.NotFoundScreen;
+const screenOf = (name) => SCREENS.get(`${name}Screen`);
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 const linking = {

@@ -20,7 +20,6 @@ export const isActive = ({ state }) => ['queued', 'connecting', 'running'].inclu
 
 const activeAmong = (jobs, camera) => Object.values(jobs).find((job) => job.cameraId === camera?.id && isActive(job));
 
-export const useActiveJob = (camera) => useJobs((jobs) => activeAmong(jobs, camera));
 export const useIsBusy = (camera) => useJobs((jobs) => Boolean(activeAmong(jobs, camera)));
 export const hasActiveJob = (camera) => Boolean(activeAmong(useJobs.getState(), camera));
 

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../App';
 import { loadCollections } from '../stores/collection';
 import { setPreference } from '../stores/preferences';
 import { files } from './memoryFiles';
+
+// The whole app renders, which a busy machine does not always manage within the default second.
+configure({ asyncUtilTimeout: 30_000 });
 
 /** An installed app with no records, past onboarding, whose server cannot be reached. Call it in `beforeEach`. */
 export async function resetApp() {
@@ -19,5 +22,5 @@ export async function resetApp() {
 export async function renderApp(path = '') {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`camerafilmrecipe:///${path}`);
   render(<App />);
-  await screen.findAllByRole('heading', {}, { timeout: 60_000 });
+  await screen.findAllByRole('heading');
 }

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { skipOnboarding } from './records.js';
-import { startThrowawayServer } from './server.js';
+import { serverFixture } from './server.js';
 
 export { readRecords, seedRecords, storedRecipe } from './records.js';
 export { expect };
@@ -10,14 +10,7 @@ export const test = base.extend({
   // `test.use({ freshInstall: true })` starts at onboarding.
   freshInstall: [false, { option: true }],
 
-  server: [
-    async ({}, use) => {
-      const server = await startThrowawayServer();
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
+  server: serverFixture(),
 
   baseURL: ({ server }, use) => use(server.url),
 

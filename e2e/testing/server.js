@@ -25,3 +25,13 @@ export async function startThrowawayServer() {
     },
   };
 }
+
+/** A Playwright fixture: one such server for each worker. */
+export const serverFixture = () => [
+  async ({}, use) => {
+    const server = await startThrowawayServer();
+    await use(server);
+    await server.close();
+  },
+  { scope: 'worker', timeout: 180_000 },
+];
