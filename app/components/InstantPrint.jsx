@@ -33,6 +33,7 @@ export default function InstantPrint({
           lineHeight={1.2}
           minHeight={27}
           marginHorizontal={-3}
+          maxWidth="120%"
           letterSpacing={-0.2}
           color={colors.inkSoft}
           textAlign="center"
