@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { createLock } from '../../core/lock';
 import { conflictCopy } from '../../core/sync';
 import { newId } from '../data/ids';
 import { readRecords, removeRecord, writeRecord } from '../data/records';
@@ -18,12 +19,7 @@ export function createCollection(kind, { noun = kind, personal = false, isWhole 
   const publish = (byId, rest) => store.setState({ byId, list: [...byId.values()], ...rest });
 
   // Reads and writes take turns, so that a slow read cannot undo a later save.
-  let lastTurn = Promise.resolve();
-  function inTurn(work) {
-    const result = lastTurn.then(work);
-    lastTurn = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createLock();
 
   async function read() {
     try {

@@ -1,3 +1,4 @@
+import { createLock } from '../../core/lock';
 import { request } from '../data/api';
 import { newId } from '../data/ids';
 import { storing } from '../data/records';
@@ -36,15 +37,14 @@ async function downloadPhoto({ id, remoteUrl }) {
   await usePhotos.update(id, (photo) => photo && { ...photo, localUri: photoPath(id) });
 }
 
-let downloads = Promise.resolve();
+const inTurn = createLock();
 
 /** Copies each photo that is only on the server into the app's storage. One that fails waits for the next call. */
 export function downloadPhotos() {
-  downloads = downloads.then(async () => {
+  return inTurn(async () => {
     for (const photo of usePhotos.all().filter(({ localUri, remoteUrl }) => !localUri && remoteUrl)) {
       const failure = await downloadPhoto(photo).catch((error) => error);
       if (['unreachable', 'timeout'].includes(failure?.kind)) return;
     }
   });
-  return downloads;
 }

@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { createLock } from '../../core/lock';
 import { claimRecords, createPrinter, markId, noteDeletion, releaseRecords, synchronise } from '../../core/sync';
 import { request } from '../data/api';
 import { newId } from '../data/ids';
@@ -65,7 +66,7 @@ async function exchange(accountId, token) {
 
 let timer;
 let failures = 0;
-let lastRun = Promise.resolve();
+const inTurn = createLock();
 
 function syncIn(delay) {
   clearTimeout(timer);
@@ -90,10 +91,7 @@ async function run() {
 }
 
 /** Resolves once a run that began after this call has ended; `useSync` holds its outcome. */
-export function syncNow() {
-  lastRun = lastRun.then(run);
-  return lastRun;
-}
+export const syncNow = () => inTurn(run);
 
 /** Ties the work done so far to the account that is, or last was, signed in. Call it before that account changes. */
 export async function settleOwnership() {
@@ -114,8 +112,7 @@ export async function deleteAccount(password) {
   await syncNow();
   await request('/auth/delete-account', { method: 'POST', body: { password } });
   await endSession();
-  await lastRun;
-  await releaseRecords(ledger, account.id);
+  await inTurn(() => releaseRecords(ledger, account.id));
 }
 
 let isWatching = false;

@@ -1,7 +1,7 @@
 // The camera on the cable. A real one wins over the demo camera, which counts only while it is the current camera.
 import { create } from 'zustand';
 import { CameraError } from '../../core/camera';
-import { createLock } from '../../core/camera/clock';
+import { createLock } from '../../core/lock';
 import { createUsbLink } from '../../core/camera/usb';
 import { createVirtualUsb } from '../../core/camera/virtual/usb';
 import { NO_USB_REASON, usbPort } from '../device/usbPort';

@@ -1,5 +1,5 @@
 // One connection, spoken to by characteristic name: one operation at a time, each with a deadline.
-import { createLock } from '../clock.js';
+import { createLock } from '../../lock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { CHARACTERISTICS } from './gatt.js';
 

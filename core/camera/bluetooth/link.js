@@ -1,6 +1,7 @@
 import { findBody, slotSupport } from '../bodies/profile.js';
 import { u16 } from '../bytes.js';
-import { createLock, follow, realClock, throwIfCancelled } from '../clock.js';
+import { createLock } from '../../lock.js';
+import { follow, realClock, throwIfCancelled } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { createTransferLog } from '../log.js';
 import { plannedRecipes, slotProblem } from '../plan.js';

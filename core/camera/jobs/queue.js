@@ -1,5 +1,6 @@
 // One camera's jobs, run one whole job at a time over whichever CameraLink is at hand. See ../README.md.
-import { createLock, follow, realClock } from '../clock.js';
+import { createLock } from '../../lock.js';
+import { follow, realClock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { createTransferLog } from '../log.js';
 import { slotProblem } from '../plan.js';

@@ -1,5 +1,6 @@
 import { findBody, slotSupport } from '../bodies/profile.js';
-import { createLock, follow, realClock } from '../clock.js';
+import { createLock } from '../../lock.js';
+import { follow, realClock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { createTransferLog } from '../log.js';
 import { slotProblem } from '../plan.js';
