@@ -83,7 +83,14 @@ export const TEXTS = [
 ];
 
 export const FIELDS = [...TEXTS, ...SETTINGS];
-export const FIELD = Object.fromEntries(FIELDS.map((field) => [field.id, field]));
+
+/** The owner's own records of a recipe. They are not among `FIELDS`, so no share code, card or publication carries them. */
+export const ANNOTATIONS = [
+  { ...text('notes', 'Notes', 20000), multiline: true },
+  { ...text('sourceUrl', 'Source link', 2000), link: true },
+];
+
+export const FIELD = Object.fromEntries([...FIELDS, ...ANNOTATIONS].map((field) => [field.id, field]));
 
 export const MAX_PHOTOS = 6;
 export const MAX_TAGS = 12;
@@ -97,6 +104,10 @@ export function completeRecipe(values) {
   for (const { id, nullable } of SETTINGS) if (nullable && !applies(id, recipe)) recipe[id] = null;
   return recipe;
 }
+
+/** Those of `notes` and `sourceUrl` that `values` states. */
+export const annotationsOf = (values) =>
+  Object.fromEntries(ANNOTATIONS.flatMap(({ id }) => (typeof values[id] === 'string' ? [[id, values[id]]] : [])));
 
 /** The nearest value that a number field can hold. */
 export function clampToField(id, value) {

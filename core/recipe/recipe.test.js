@@ -62,3 +62,13 @@ test('clamping finds the nearest value that a field holds', () => {
 test('search text ignores case and accents', () => {
   assert.equal(foldText('Café TROMSØ Straße'), 'cafe tromso strasse');
 });
+
+test('notes may have lines, a source is a web address, and neither travels with the fields', () => {
+  const annotations = { notes: 'Best at dusk.\n\tTry +1/3.', sourceUrl: 'https://example.com/harbour?x=1' };
+  assert.deepEqual(validateRecipe({ ...recipe(), ...annotations }), {});
+  assert.deepEqual(recipe(annotations), recipe());
+  for (const sourceUrl of ['javascript:alert(1)', 'example.com', 'https://', 'https://a b'])
+    assert.deepEqual(Object.keys(validateRecipe({ ...recipe(), sourceUrl })), ['sourceUrl'], sourceUrl);
+  for (const notes of ['\0', 'x'.repeat(20001), 3])
+    assert.deepEqual(Object.keys(validateRecipe({ ...recipe(), notes })), ['notes']);
+});

@@ -1,7 +1,13 @@
-import { FIELDS, MAX_PHOTOS, MAX_TAGS, MAX_TAG_LENGTH, applies } from './fields.js';
+import { FIELD, MAX_PHOTOS, MAX_TAGS, MAX_TAG_LENGTH, applies } from './fields.js';
 import { formatValue } from './format.js';
 
 const CONTROL_CHARACTER = /\p{Cc}/u;
+const CONTROL_CHARACTER_BESIDES_SPACING = /[^\P{Cc}\n\t]/u;
+// "https://example.com/harbour"
+const WEB_ADDRESS = /^https?:\/\/[^\s/?#]+([/?#]\S*)?$/i;
+
+export const isWebAddress = (text) => WEB_ADDRESS.test(text);
+
 const characterCount = (text) => [...text].length;
 
 const CHECKS = {
@@ -15,8 +21,11 @@ const CHECKS = {
     return step === 1 ? `${label} must be a whole number.` : `${label} goes in steps of ${step}.`;
   },
 
-  text({ label, maxLength, optional }, value) {
-    if (typeof value !== 'string' || CONTROL_CHARACTER.test(value)) return `${label} must be one line of text.`;
+  text({ label, maxLength, optional, multiline, link }, value) {
+    const forbidden = multiline ? CONTROL_CHARACTER_BESIDES_SPACING : CONTROL_CHARACTER;
+    if (typeof value !== 'string' || forbidden.test(value))
+      return `${label} must be ${multiline ? 'plain' : 'one line of'} text.`;
+    if (link && value !== '' && !isWebAddress(value)) return `${label} must start with http:// or https://.`;
     if (!optional && value.trim() === '') return `${label} is required.`;
     return characterCount(value) > maxLength ? `${label} can have at most ${maxLength} characters.` : null;
   },
@@ -44,7 +53,7 @@ function checkPhotos(photoIds) {
 /** `{ [field]: message }`, empty when the recipe is valid. */
 export function validateRecipe(recipe) {
   const messages = [
-    ...FIELDS.map((field) => [field.id, checkField(field, recipe ?? {})]),
+    ...Object.values(FIELD).map((field) => [field.id, checkField(field, recipe ?? {})]),
     ['tags', checkTags(recipe?.tags ?? [])],
     ['photoIds', checkPhotos(recipe?.photoIds ?? [])],
   ];
