@@ -1,7 +1,8 @@
 import { FIELD, describeSettings } from '../../core/recipe';
 import { colors, space } from '../theme';
 import Icon from './Icon';
-import { Grow, Row, Wrap } from './Layout.styles';
+import { Grow, Wrap } from './Layout.styles';
+import { PlainCell, PressableCell } from './SettingsGrid.styles';
 import { Body, Caption } from './Type.styles';
 
 const ICONS = {
@@ -33,21 +34,37 @@ const adviceOf = (recipe) =>
     .filter((id) => recipe[id])
     .map((id) => ({ id, label: `${FIELD[id].label}, set by hand`, text: recipe[id] }));
 
-/** Every setting that applies, in the camera's menu order. `missing` greys fields out, each with its reason. */
-export default function SettingsGrid({ recipe, missing = {} }) {
+function Setting({ id, label, text, note, tone, onPress }) {
+  const Cell = onPress ? PressableCell : PlainCell;
   return (
-    <Wrap alignItems="flex-start" columnGap={0} rowGap={space.md}>
-      {[...describeSettings(recipe), ...adviceOf(recipe)].map(({ id, label, text }) => (
-        <Row key={id} testID={`setting-${id}`} width="50%" paddingRight={space.sm}>
-          <Icon name={ICONS[id]} size={18} color={missing[id] ? colors.outline : colors.accent} />
-          <Grow>
-            <Caption fontSize={12}>{label}</Caption>
-            <Body figures tone={missing[id] ? 'quiet' : undefined}>
-              {text}
-            </Body>
-            {missing[id] && <Caption fontSize={12}>{missing[id]}</Caption>}
-          </Grow>
-        </Row>
+    <Cell testID={`setting-${id}`} onPress={onPress}>
+      <Icon name={ICONS[id]} size={18} color={tone === 'quiet' ? colors.outline : colors.accent} />
+      <Grow>
+        <Caption fontSize={12}>{label}</Caption>
+        <Body figures tone={tone}>
+          {text}
+        </Body>
+        {note ? <Caption fontSize={12}>{note}</Caption> : null}
+      </Grow>
+    </Cell>
+  );
+}
+
+/**
+ * Every setting that applies, in the camera's menu order. `missing` greys fields out, each with its reason.
+ * `marks` gives a field another `{ text, note, tone }`. With `onPressSetting(id)`, each is a button.
+ */
+export default function SettingsGrid({ recipe, missing = {}, marks = {}, onPressSetting }) {
+  return (
+    <Wrap alignItems="flex-start" columnGap={0} rowGap={space.sm}>
+      {[...describeSettings(recipe), ...adviceOf(recipe)].map((setting) => (
+        <Setting
+          key={setting.id}
+          {...setting}
+          {...(missing[setting.id] && { note: missing[setting.id], tone: 'quiet' })}
+          {...marks[setting.id]}
+          onPress={onPressSetting && (() => onPressSetting(setting.id))}
+        />
       ))}
     </Wrap>
   );

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { cropInPixels } from '../../core/scan/cover';
 
-export async function encodeJpeg(uri, { longEdge, quality }) {
+export async function encodeJpeg(uri, { longEdge, quality, crop }) {
   // A 40 MP photo holds 160 MB outside JavaScript, which the collector may not free before the next one is opened.
   const held = [];
   async function render(context) {
@@ -10,6 +11,10 @@ export async function encodeJpeg(uri, { longEdge, quality }) {
   }
   try {
     let picture = await render(ImageManipulator.manipulate(uri));
+    if (crop) {
+      const { left: originX, top: originY, width, height } = cropInPixels(crop, picture);
+      picture = await render(ImageManipulator.manipulate(picture).crop({ originX, originY, width, height }));
+    }
     if (Math.max(picture.width, picture.height) > longEdge) {
       const size = picture.width > picture.height ? { width: longEdge } : { height: longEdge };
       picture = await render(ImageManipulator.manipulate(picture).resize(size));

@@ -14,11 +14,16 @@ export async function pickPictures(limit) {
   return assets ?? [];
 }
 
-/** A temporary JPEG no longer than `longEdge`, as `{ uri, width, height }`. Encoding it anew drops GPS and serial numbers. */
-export async function shrinkPicture(uri, longEdge = LONG_EDGE) {
+/**
+ * A temporary JPEG no longer than `longEdge`, as `{ uri, width, height }`. Encoding it anew drops GPS and serial numbers.
+ * `crop` keeps only a part, given in fractions of the picture.
+ */
+export async function shrinkPicture(uri, longEdge = LONG_EDGE, crop = undefined) {
   try {
-    return await encodeJpeg(uri, { longEdge, quality: 0.85 });
+    return await encodeJpeg(uri, { longEdge, quality: 0.85, crop });
   } catch (cause) {
     throw new Error('That file could not be opened as a picture. Choose a JPEG or PNG.', { cause });
   }
 }
+
+export const cropPicture = (uri, crop) => shrinkPicture(uri, LONG_EDGE, crop);

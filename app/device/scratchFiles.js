@@ -32,7 +32,22 @@ export async function pickFile() {
   return assets ? describe(new File(assets[0].uri), assets[0].name) : null;
 }
 
-/** The same, from the photo library. With any other options the picker encodes the photo anew and loses its maker note. */
+/** Copies of the files that the user chose. */
+export async function pickFiles() {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, multiple: true });
+  return (assets ?? []).map(({ uri, name }) => describe(new File(uri), name));
+}
+
+/** A copy of a file that another app lent to this one. */
+export async function copyToScratch(id, uri) {
+  const lent = new File(uri);
+  const copy = new File(scratch(), id, lent.name);
+  copy.parentDirectory.create({ intermediates: true, idempotent: true });
+  await lent.copy(copy);
+  return describe(copy, lent.name);
+}
+
+/** A copy of one photo from the photo library, or null. With any other options the picker encodes the photo anew and loses its maker note. */
 export async function pickOriginalPhoto() {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],

@@ -1,7 +1,8 @@
 // Blobs, which the browser keeps outside the page's memory and pages to disk.
 import { getDocumentAsync } from 'expo-document-picker';
 
-function describe(blob, name) {
+/** A blob, or a `File` with its own name, as a scratch file. */
+export function describeBlob(blob, name = blob.name) {
   const uri = URL.createObjectURL(blob);
   const read = async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
   return { uri, name, size: blob.size, read, discard: () => URL.revokeObjectURL(uri) };
@@ -10,18 +11,21 @@ function describe(blob, name) {
 export function createSink(id, name) {
   const pieces = [];
   const type = /\.jpg$/i.test(name) ? 'image/jpeg' : '';
-  return { write: (bytes) => pieces.push(new Blob([bytes])), finish: () => describe(new Blob(pieces, { type }), name) };
+  return {
+    write: (bytes) => pieces.push(new Blob([bytes])),
+    finish: () => describeBlob(new Blob(pieces, { type }), name),
+  };
 }
 
-async function pick(type) {
-  const { assets } = await getDocumentAsync({ type, base64: false });
-  if (!assets) return null;
-  URL.revokeObjectURL(assets[0].uri);
-  return describe(assets[0].file, assets[0].name);
+async function pick(options) {
+  const { assets } = await getDocumentAsync({ ...options, base64: false });
+  assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
+  return (assets ?? []).map(({ file }) => describeBlob(file));
 }
 
-export const pickFile = () => pick('*/*');
-export const pickOriginalPhoto = () => pick('image/*');
+export const pickFile = async () => (await pick())[0] ?? null;
+export const pickFiles = () => pick({ multiple: true });
+export const pickOriginalPhoto = async () => (await pick({ type: 'image/*' }))[0] ?? null;
 
 /** Blobs end with the page. */
 export const clearScratch = () => {};

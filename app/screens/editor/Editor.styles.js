@@ -40,5 +40,5 @@ export const AddTile = tappable({
   borderColor: colors.outline,
 });
 
-export const dial = { height: 44, borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.surface };
+export const dial = { height: 52, borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.surface };
 export const grid = { alignSelf: 'center', marginTop: space.md };

@@ -22,7 +22,7 @@ async function store({ recipe, photos }, stored, draft) {
   return saveRecipe(recipe, { id, source, libraryId, photos });
 }
 
-export default function RecipeForm({ recipe: stored, photos, draft }) {
+export default function RecipeForm({ recipe: stored, photos, draft, startAt }) {
   const navigation = useNavigation();
   const editor = useRecipeForm({ recipe: stored, photos, draft });
   const saving = useTask();
@@ -31,10 +31,17 @@ export default function RecipeForm({ recipe: stored, photos, draft }) {
   const page = useRef(null);
   const blocks = useRef({});
 
-  const show = (id) =>
+  const pendingStart = useRef(startAt);
+
+  const show = (id, animated = true) =>
     blocks.current[id]?.measureLayout(page.current, (_, top) =>
-      scroller.current.scrollTo({ y: Math.max(0, top - 48) }),
+      scroller.current.scrollTo({ y: Math.max(0, top - 48), animated }),
     );
+
+  function showStart() {
+    show(pendingStart.current, false);
+    pendingStart.current = null;
+  }
 
   async function save() {
     const isNewLook = !stored || diff(stored, editor.recipe).length > 0;
@@ -54,7 +61,7 @@ export default function RecipeForm({ recipe: stored, photos, draft }) {
       scrollRef={scroller}
       footer={<SaveBar editor={editor} saving={saving} onShow={show} onSave={save} />}
     >
-      <View ref={page} collapsable={false} style={sections}>
+      <View ref={page} collapsable={false} style={sections} onLayout={showStart}>
         {draft && <ReadingSummary result={draft.result} editor={editor} />}
         <PhotoStrip baseSim={editor.form.baseSim} photos={editor.photos} onChange={editor.setPhotos} />
         {SECTIONS.map(({ title: heading, ids }) => (

@@ -11,6 +11,8 @@ const PROMPTS = {
   },
   isoAdvice: { placeholder: 'Auto, up to 6400' },
   exposureAdvice: { placeholder: '0 to +2/3' },
+  notes: { multiline: true, hint: 'Search finds them. They are never shared or published.' },
+  sourceUrl: { placeholder: 'https://', inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
 };
 
 function makerPrompt(stored, source) {

@@ -1,6 +1,7 @@
-import { FIELDS, applies, completeRecipe, validateRecipe } from '../../../core/recipe';
+import { FIELD, annotationsOf, applies, completeRecipe, validateRecipe } from '../../../core/recipe';
 
 export const UNTITLED = 'Untitled';
+const FORM_FIELDS = Object.values(FIELD);
 
 const readTags = (text) => [
   ...new Set(
@@ -22,17 +23,19 @@ export function formOf(given, doubts = []) {
   const start = ({ id, kind, default: fallback }) =>
     values[id] ?? (doubts.includes(id) && kind !== 'text' ? null : fallback);
   return {
-    ...Object.fromEntries(FIELDS.map((field) => [field.id, start(field)])),
+    ...Object.fromEntries(FORM_FIELDS.map((field) => [field.id, start(field)])),
     tags: (values.tags ?? []).join(', '),
   };
 }
 
 /** The recipe that the form holds, and its errors by field. A hidden field's fault is dropped with its value. */
 export function readForm(form) {
-  const entered = Object.fromEntries(FIELDS.map(({ id, kind }) => [id, kind === 'text' ? form[id].trim() : form[id]]));
+  const entered = Object.fromEntries(
+    FORM_FIELDS.map(({ id, kind }) => [id, kind === 'text' ? form[id].trim() : form[id]]),
+  );
   const tags = readTags(form.tags);
   const faults = validateRecipe({ ...entered, tags });
   const errors = Object.fromEntries(Object.entries(faults).filter(([id]) => id === 'tags' || applies(id, entered)));
   for (const id of Object.keys(faults)) if (!errors[id]) delete entered[id];
-  return { recipe: { ...completeRecipe(entered), tags }, errors };
+  return { recipe: { ...completeRecipe(entered), ...annotationsOf(entered), tags }, errors };
 }

@@ -8,6 +8,7 @@ export const SECTIONS = [
   { title: 'Tone curve', ids: ['dynamicRange', 'dRangePriority', 'highlight', 'shadow'] },
   { title: 'Color and detail', ids: ['color', 'sharpness', 'highIsoNR', 'clarity'] },
   { title: 'Set by hand on the camera', ids: ['isoAdvice', 'exposureAdvice'] },
+  { title: 'Only for you', ids: ['notes', 'sourceUrl'] },
 ];
 
 export const FIELD_ORDER = SECTIONS.flatMap(({ ids }) => ids);

@@ -1,0 +1,15 @@
+import { View, styled } from 'tamagui';
+import { TARGET, space } from '../theme';
+import { tappable } from './Tap';
+
+const CELL = {
+  width: '50%',
+  minHeight: TARGET,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 6,
+  paddingRight: space.xs,
+};
+
+export const PlainCell = styled(View, CELL);
+export const PressableCell = tappable(CELL);
