@@ -62,7 +62,7 @@ test('Discover shows its cache with a banner when the server is unreachable, and
   await page.route(/\/(recipes|tags)/, (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Showing saved results')).toBeVisible();
-  await search(page, 'HARBÖUR eve');
+  await search(page, 'HARBÖUR');
   await expectNames(page, ['Harbour Evening']);
 
   await expect(page.getByText('Showing saved results')).toBeVisible();

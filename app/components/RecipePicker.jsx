@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'tamagui';
-import { filterRecipes, formatValue } from '../../core/recipe';
+import { formatValue, searchRecipes } from '../../core/recipe';
 import { colors, radius, space } from '../theme';
 import EmptyState from './EmptyState';
 import Icon from './Icon';
@@ -40,7 +40,7 @@ export default function RecipePicker({ title, recipes, coverOf, chosenIds, onPic
         {children}
       </View>
       <FlashList
-        data={filterRecipes(recipes, { query })}
+        data={searchRecipes(recipes, { query }).recipes}
         renderItem={renderItem}
         keyExtractor={(recipe) => recipe.id}
         keyboardShouldPersistTaps="handled"

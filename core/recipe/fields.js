@@ -29,12 +29,13 @@ const WHITE_BALANCES = choices({
   custom3: 'Custom 3',
 });
 
-const mono = { applies: (recipe) => isMono(recipe.baseSim), nullable: 'Acros and Monochrome' };
-const manualTone = { applies: (recipe) => (recipe.dRangePriority ?? 'off') === 'off' };
+const mono = { dependsOn: 'baseSim', applies: (recipe) => isMono(recipe.baseSim), nullable: 'Acros and Monochrome' };
+const manualTone = { dependsOn: 'dRangePriority', applies: (recipe) => (recipe.dRangePriority ?? 'off') === 'off' };
 
 /**
  * What a camera slot holds, in the camera's menu order.
- * `applies` says when the camera uses the field. A `nullable` field must be null at other times; its text says when it is not.
+ * `applies` says when the camera uses the field, by the one that it `dependsOn`.
+ * A `nullable` field must be null at other times; its text says when it is not.
  * An `optional` field may be missing, which means its default.
  */
 export const SETTINGS = [
@@ -43,6 +44,7 @@ export const SETTINGS = [
   number('monoMG', 'Mono magenta/green', -9, 9, { ...mono, optional: true }),
   choice('grainStrength', 'Grain', STRENGTHS),
   choice('grainSize', 'Grain size', choices({ small: 'Small', large: 'Large' }), {
+    dependsOn: 'grainStrength',
     applies: (recipe) => recipe.grainStrength !== 'off',
   }),
   choice('colorChromeEffect', 'Color Chrome effect', STRENGTHS),
@@ -52,6 +54,7 @@ export const SETTINGS = [
     step: 10,
     default: 5500,
     unit: 'K',
+    dependsOn: 'wbMode',
     applies: (recipe) => recipe.wbMode === 'kelvin',
     nullable: 'Kelvin white balance',
   }),
@@ -66,7 +69,7 @@ export const SETTINGS = [
   choice('dRangePriority', 'D-Range Priority', [...STRENGTHS, { value: 'auto', label: 'Auto' }], { optional: true }),
   number('highlight', 'Highlight', -2, 4, { step: 0.5, ...manualTone }),
   number('shadow', 'Shadow', -2, 4, { step: 0.5, ...manualTone }),
-  number('color', 'Color', -4, 4, { applies: (recipe) => isColour(recipe.baseSim) }),
+  number('color', 'Color', -4, 4, { dependsOn: 'baseSim', applies: (recipe) => isColour(recipe.baseSim) }),
   number('sharpness', 'Sharpness', -4, 4),
   number('highIsoNR', 'High ISO NR', -4, 4),
   number('clarity', 'Clarity', -5, 5),

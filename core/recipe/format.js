@@ -1,3 +1,4 @@
+import { diff } from './diff.js';
 import { FIELD, SETTINGS, applies, completeRecipe } from './fields.js';
 
 export const formatSigned = (value) => (value > 0 ? `+${value}` : String(value).replace('-', '−'));
@@ -19,4 +20,14 @@ export function describeSettings(values) {
     label,
     text: formatValue(id, recipe[id]),
   }));
+}
+
+/** What changed from one recipe to another, as in "Shadow +2 → +3". A setting that stopped applying is left out. */
+export function describeChanges(before, after) {
+  return diff(before, after)
+    .filter(({ to }) => to !== null)
+    .map(({ field, from, to }) => {
+      const values = from === null ? [to] : [from, to];
+      return `${FIELD[field].label} ${values.map((value) => formatValue(field, value)).join(' → ')}`;
+    });
 }

@@ -1,9 +1,13 @@
-export { diff, lookKey } from './diff.js';
+export { closestRecipes } from './closest.js';
+export { compareRecipes, diff, lookKey } from './diff.js';
 export * from './fields.js';
-export { describeSettings, formatSigned, formatValue } from './format.js';
-export { filterRecipes, foldText, searchTextOf, searchWords } from './search.js';
+export { prepareSearch, searchRecipes } from './find.js';
+export { describeChanges, describeSettings, formatSigned, formatValue } from './format.js';
+export { LIGHTS, lightsOf } from './lights.js';
+export { foldText, searchTextOf, searchWords } from './search.js';
 export { SIMULATIONS, isColour, isMono } from './simulations.js';
 export { MAX_TEXT_LENGTH, parseRecipeText, parseRecipeTexts } from './text/index.js';
 export { isWebAddress, validateRecipe } from './validate.js';
+export { MAX_VERSIONS, isValidHistory, mergeHistories, settingsOf, versionsOf, withVersion } from './versions.js';
 export * from './code/index.js';
 export * from './photo/index.js';

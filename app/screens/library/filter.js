@@ -1,5 +1,5 @@
 import { fitRecipe } from '../../../core/camera';
-import { filterRecipes } from '../../../core/recipe';
+import { searchRecipes } from '../../../core/recipe';
 
 export const NO_FILTER = { query: '', baseSims: [], tags: [], sort: 'newest', favourites: false, onMyCamera: false };
 
@@ -20,7 +20,7 @@ export function worksOn(body, recipe) {
 }
 
 export const applyFilter = (recipes, filter, body) =>
-  filterRecipes(recipes, filter).filter(
+  searchRecipes(recipes, filter).recipes.filter(
     (recipe) => (!filter.favourites || recipe.favourite) && (!filter.onMyCamera || !body || worksOn(body, recipe)),
   );
 
