@@ -1,5 +1,5 @@
 // The browser's Bluetooth port. Web Bluetooth has a chooser in place of a scan, and shows pages no advert data.
-import { COMPANY_ID, SERVICES } from '../../core/camera/bluetooth/gatt.js';
+import { COMPANY_ID, SERVICES } from '../../core/camera/links/bluetooth/gatt.js';
 import { CameraError } from '../../core/camera/index.js';
 
 const CHOICE = {

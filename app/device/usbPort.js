@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { CameraError } from '../../core/camera/errors';
-import { FUJIFILM_VENDOR_ID, createBulkConnection, createCommandConnection } from '../../core/camera/usb';
+import { FUJIFILM_VENDOR_ID, createBulkConnection, createCommandConnection } from '../../core/camera/links/usb';
 import cable from '../../modules/camera-cable';
 
 const KINDS = { ERR_DENIED: 'usbDenied', ERR_BUSY: 'usbBusy' };

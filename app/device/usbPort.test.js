@@ -1,9 +1,9 @@
 // Each platform's port, over a stand-in for its system that leads to the virtual camera. None has met a real device.
 import { Platform } from 'react-native';
 import { createVirtualBody } from '../../core/camera';
-import { createBulkConnection, createUsbLink } from '../../core/camera/usb';
-import { decodeHeader, encodeMessage } from '../../core/camera/usb/ptp/containers';
-import { createReader } from '../../core/camera/usb/ptp/wire';
+import { createBulkConnection, createUsbLink } from '../../core/camera/links/usb';
+import { decodeHeader, encodeMessage } from '../../core/camera/ptp/containers';
+import { createReader } from '../../core/camera/ptp/wire';
 import { completeRecipe } from '../../core/recipe';
 import { createDemoRaw, createVirtualUsb } from '../../core/camera/virtual/usb';
 import cable from '../../modules/camera-cable';

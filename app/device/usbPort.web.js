@@ -1,5 +1,5 @@
 import { CameraError } from '../../core/camera/errors';
-import { FUJIFILM_VENDOR_ID, createBulkConnection } from '../../core/camera/usb';
+import { FUJIFILM_VENDOR_ID, createBulkConnection } from '../../core/camera/links/usb';
 
 const STILL_IMAGE_CLASS = 6;
 const { usb } = navigator;

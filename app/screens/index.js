@@ -1,6 +1,5 @@
 export * from './about';
 export * from './account';
-export * from './backups';
 export * from './camera';
 export * from './editor';
 export * from './exchange';
@@ -9,8 +8,5 @@ export * from './palettes';
 export * from './plans';
 export * from './publishing';
 export * from './purchases';
-export * from './raw';
 export * from './recipe';
-export * from './remote';
 export * from './scan';
-export * from './send';

@@ -1,7 +1,7 @@
 // The RAW file in hand and what the camera has made of it. The store holds only handles: the bytes stay in files.
 import { create } from 'zustand';
 import { CameraError } from '../../core/camera';
-import { checkRaw, runBracket } from '../../core/camera/usb';
+import { checkRaw, runBracket } from '../../core/camera/links/usb';
 import { createDemoRaw } from '../../core/camera/virtual/usb';
 import { foldText } from '../../core/recipe';
 import { newId } from '../data/ids';

@@ -1,6 +1,6 @@
 // A run of the shutter belongs to the app, so that it goes on while the user looks at another screen.
 import { create } from 'zustand';
-import { runShutter } from '../../core/camera/remote/shutter-run';
+import { runShutter } from '../../core/camera/jobs/shutter-run';
 import { whileAwake } from '../device/keepAwake';
 import { currentCamera } from './cameras';
 import { inTurn } from './jobs';

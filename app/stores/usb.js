@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import { CameraError } from '../../core/camera';
 import { createLock } from '../../core/lock';
-import { createUsbLink } from '../../core/camera/usb';
+import { createUsbLink } from '../../core/camera/links/usb';
 import { createVirtualUsb } from '../../core/camera/virtual/usb';
 import { NO_USB_REASON, usbPort } from '../device/usbPort';
 import { currentCamera, useCameras } from './cameras';

@@ -1,8 +1,8 @@
-export { createBluetoothLink } from './bluetooth/link.js';
-export { fitRecipe } from './bodies/fit.js';
-export { findBody, missingFields, simulationsOf, slotSupport } from './bodies/profile.js';
-export { slotName } from './bodies/slot-name.js';
-export { BODIES } from './bodies/table.js';
+export { createBluetoothLink } from './links/bluetooth/link.js';
+export { fitRecipe } from './profiles/fit.js';
+export { findBody, missingFields, simulationsOf, slotSupport } from './profiles/profile.js';
+export { slotName } from './profiles/slot-name.js';
+export { BODIES } from './profiles/table.js';
 export { realClock } from './clock.js';
 export { CameraError, PAIRING_PATH, asCameraError } from './errors.js';
 export {

@@ -1,6 +1,6 @@
 // From what a slot holds back to recipes.
 import { SETTINGS, clampToField, completeRecipe, lookKey } from '../recipe/index.js';
-import { fitRecipe } from './bodies/fit.js';
+import { fitRecipe } from './profiles/fit.js';
 
 /** The first of `recipes` that would put the `held` settings in a slot of this body, preferring one of the same name. */
 export function findLook(body, held, recipes) {

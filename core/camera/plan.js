@@ -1,8 +1,8 @@
 import { SETTINGS, applies, diff, validateRecipe } from '../recipe/index.js';
-import { fitRecipe } from './bodies/fit.js';
-import { findBody, missingFields, slotSupport } from './bodies/profile.js';
+import { fitRecipe } from './profiles/fit.js';
+import { findBody, missingFields, slotSupport } from './profiles/profile.js';
 import { CameraError } from './errors.js';
-import { unconfirmedNote } from './settings-file/layouts.js';
+import { unconfirmedNote } from './routes/settings-file/layouts.js';
 
 const MOST_SLOTS = 7;
 

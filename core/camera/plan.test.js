@@ -13,7 +13,7 @@ import {
   slotName,
   slotSupport,
 } from './index.js';
-import { LAYOUTS } from './settings-file/layouts.js';
+import { LAYOUTS } from './routes/settings-file/layouts.js';
 import { LOOK } from './testing/rig.js';
 
 const X_T50 = { model: 'X-T50', firmware: '1.32' };

@@ -3,7 +3,7 @@ import { Button, Column, Grow, Icon, IconButton, ListRow, Row, Sheet, attempt, c
 import { forgetCamera, switchCamera } from '../../stores/cameraChoice';
 import { cameraName, useCameras } from '../../stores/cameras';
 import { colors } from '../../theme';
-import { formatMoment } from '../send/wording';
+import { formatMoment } from './send/wording';
 
 export default function CameraList({ current, onClose }) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Column, IconButton, ListRow, Screen, Section } from '../../components';
 import { useCurrentCamera } from '../../stores/cameras';
-import LogRow from '../send/LogRow';
-import NoCamera from '../send/NoCamera';
+import LogRow from './send/LogRow';
+import NoCamera from './send/NoCamera';
 import CameraCard from './CameraCard';
 import CameraList from './CameraList';
 import CameraSlots from './CameraSlots';

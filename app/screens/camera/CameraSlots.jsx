@@ -4,10 +4,10 @@ import { Button, Caption, Column, Grow, Heading, ListRow, Notice, Row, SlotGrid,
 import useConnection from '../../hooks/useConnection';
 import useSlotTiles from '../../hooks/useSlotTiles';
 import { startReading, useIsBusy } from '../../stores/jobs';
-import { describeContents } from '../backups/restore';
-import useUndo from '../backups/useUndo';
-import CableHelp from '../send/CableHelp';
-import { formatMoment } from '../send/wording';
+import { describeContents } from './backups/restore';
+import useUndo from './backups/useUndo';
+import CableHelp from './send/CableHelp';
+import { formatMoment } from './send/wording';
 import { saveSlotsAsPalette } from './saveSlots';
 import SlotSheet from './SlotSheet';
 

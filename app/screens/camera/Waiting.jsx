@@ -3,9 +3,9 @@ import { Button, Notice, attempt } from '../../components';
 import { useJournal } from '../../stores/backups';
 import { useIsBusy } from '../../stores/jobs';
 import { useKeptSends } from '../../stores/keptSends';
-import confirmKeptSend from '../send/confirmKeptSend';
-import CutShort from '../send/CutShort';
-import { describeKept } from '../send/wording';
+import confirmKeptSend from './send/confirmKeptSend';
+import CutShort from './send/CutShort';
+import { describeKept } from './send/wording';
 
 /** What waits for this camera: a write that has not been checked, and sends kept for later. */
 export default function Waiting({ camera }) {

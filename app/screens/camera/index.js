@@ -3,3 +3,7 @@ export { default as CameraScreen } from './CameraScreen';
 export { default as DemoScreen } from './DemoScreen';
 export { default as OnboardingScreen } from './OnboardingScreen';
 export { default as PairScreen } from './PairScreen';
+export * from './backups';
+export * from './raw';
+export * from './remote';
+export * from './send';

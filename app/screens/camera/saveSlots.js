@@ -3,7 +3,7 @@ import { recipeOfSlot } from '../../../core/camera';
 import { confirm } from '../../components';
 import { savePalette } from '../../stores/palettes';
 import { findSameLook, keepInMine, saveRecipe } from '../../stores/recipes';
-import { describeChange } from '../send/wording';
+import { describeChange } from './send/wording';
 
 function acceptsClamping(tiles) {
   const lines = tiles.flatMap(({ held, slot }) =>

@@ -1,7 +1,7 @@
 // A backup is a small record and a file of bytes. The bytes hold the serial number and Wi-Fi password, and stay private.
 import { joinBytes } from '../bytes.js';
 import { CameraError } from '../errors.js';
-import { compress, expand } from '../settings-file/compression.js';
+import { compress, expand } from '../routes/settings-file/compression.js';
 import { listSlots } from './report.js';
 
 const slotNumbersOf = (backup) => Object.keys(backup.slots).map(Number);

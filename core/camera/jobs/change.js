@@ -1,5 +1,5 @@
 // A job that changes the camera: save what is replaced, note the intent, write, and report from a read-back.
-import { findBody } from '../bodies/profile.js';
+import { findBody } from '../profiles/profile.js';
 import { sameBytes } from '../bytes.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { planWrite, slotDifferences } from '../plan.js';

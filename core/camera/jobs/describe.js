@@ -1,5 +1,5 @@
 // What to say about a job, and what to offer when it has not gone through.
-import { slotName } from '../bodies/slot-name.js';
+import { slotName } from '../profiles/slot-name.js';
 import { isSettled } from './report.js';
 
 // Seven names of this length stay under the 95 characters that one X-T5 seemed to allow.

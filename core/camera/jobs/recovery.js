@@ -1,4 +1,4 @@
-import { findBody } from '../bodies/profile.js';
+import { findBody } from '../profiles/profile.js';
 import { CameraError } from '../errors.js';
 import { closeJournal } from './journal.js';
 import { buildReport, isSettled } from './report.js';

@@ -1,6 +1,6 @@
 import { completeRecipe } from '../../recipe/index.js';
-import { fitRecipe } from '../bodies/fit.js';
-import { findBody } from '../bodies/profile.js';
+import { fitRecipe } from '../profiles/fit.js';
+import { findBody } from '../profiles/profile.js';
 import { realClock } from '../clock.js';
 import { CameraError } from '../errors.js';
 import { plannedRecipes, slotDifferences } from '../plan.js';

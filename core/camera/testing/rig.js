@@ -1,6 +1,6 @@
 // A virtual camera, its link and its queue on a simulated clock.
 import { completeRecipe } from '../../recipe/index.js';
-import { CHARACTERISTICS } from '../bluetooth/gatt.js';
+import { CHARACTERISTICS } from '../links/bluetooth/gatt.js';
 import {
   createBluetoothLink,
   createCameraQueue,

@@ -1,8 +1,8 @@
 // Puts each fault at each operation of a send, a palette and a restore, and checks what every run must keep true.
 import assert from 'node:assert/strict';
 import { completeRecipe, diff } from '../../recipe/index.js';
-import { fitRecipe } from '../bodies/fit.js';
-import { findBody } from '../bodies/profile.js';
+import { fitRecipe } from '../profiles/fit.js';
+import { findBody } from '../profiles/profile.js';
 import { LOOK, PALETTE } from './rig.js';
 
 /** Two silences at every stage, a reconnection and a read-back still fit in this. */

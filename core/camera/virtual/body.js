@@ -1,7 +1,7 @@
 // A camera in memory. Its Bluetooth and USB sides both work on this one body.
 import { base64 } from '@scure/base';
-import { findBody } from '../bodies/profile.js';
-import { compress, expand } from '../settings-file/compression.js';
+import { findBody } from '../profiles/profile.js';
+import { compress, expand } from '../routes/settings-file/compression.js';
 import { createMemory } from './memory.js';
 
 const SAVE_FORMAT = 1;

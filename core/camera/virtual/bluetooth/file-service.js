@@ -1,6 +1,6 @@
 // The camera's half of a settings file transfer, with its own framing.
 import { joinBytes, paddedText, readU16, readU32, sumOf, u16, u32 } from '../../bytes.js';
-import { compress, expand } from '../../settings-file/compression.js';
+import { compress, expand } from '../../routes/settings-file/compression.js';
 
 const ERROR = [0, 0, 0, 0];
 const STARTED = [1, 0, 0, 0];

@@ -1,6 +1,6 @@
 // USB CARD READER: a card with three RAW files and a JPEG.
 import { paddedText } from '../../bytes.js';
-import { encodeObjectInfo } from '../../usb/ptp/datasets.js';
+import { encodeObjectInfo } from '../../ptp/datasets.js';
 import { GENERAL_ERROR, handleList, ok } from './answers.js';
 import { drawDemoPicture } from './picture.js';
 

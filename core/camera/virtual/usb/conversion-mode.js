@@ -1,7 +1,7 @@
 // USB RAW CONV./BACKUP RESTORE: the processor, joined with the slots and settings that the same mode offers.
 import { readText, readU16, readU32, u16, u32 } from '../../bytes.js';
-import { encodeObjectInfo } from '../../usb/ptp/datasets.js';
-import { decode, encode } from '../../usb/ptp/wire.js';
+import { encodeObjectInfo } from '../../ptp/datasets.js';
+import { decode, encode } from '../../ptp/wire.js';
 import { BUSY, GENERAL_ERROR, MALFORMED, REFUSED, handleList, ok } from './answers.js';
 import { LOOK_TABLE } from './looks.js';
 import { drawDemoPicture } from './picture.js';

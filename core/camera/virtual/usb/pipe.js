@@ -1,7 +1,7 @@
 // The camera's end of the bulk endpoints: it takes containers apart and puts answers together, packet rules included.
 import { joinBytes, readU16, readU32, u16, u32 } from '../../bytes.js';
 import { CameraError } from '../../errors.js';
-import { asSource } from '../../usb/ptp/bulk.js';
+import { asSource } from '../../ptp/bulk.js';
 import { MALFORMED } from './answers.js';
 
 const PACKET = 512;

@@ -2,8 +2,8 @@
 import { joinBytes, u16, u32 } from '../../bytes.js';
 import { realClock } from '../../clock.js';
 import { CameraError } from '../../errors.js';
-import { createBulkConnection } from '../../usb/ptp/bulk.js';
-import { encode } from '../../usb/ptp/wire.js';
+import { createBulkConnection } from '../../ptp/bulk.js';
+import { encode } from '../../ptp/wire.js';
 import { ALREADY_OPEN, BUSY, GENERAL_ERROR, NO_PROPERTY, ok } from './answers.js';
 import { createCardMode } from './card-mode.js';
 import { createConversionMode } from './conversion-mode.js';

@@ -1,8 +1,8 @@
 // USB RAW CONV./BACKUP RESTORE, less the conversion: slots, the live look and the settings file.
-import { findBody } from '../../bodies/profile.js';
+import { findBody } from '../../profiles/profile.js';
 import { readU16, readU32, u16 } from '../../bytes.js';
-import { encodeObjectInfo } from '../../usb/ptp/datasets.js';
-import { decode, encode } from '../../usb/ptp/wire.js';
+import { encodeObjectInfo } from '../../ptp/datasets.js';
+import { decode, encode } from '../../ptp/wire.js';
 import { DENIED, NO_PROPERTY, REFUSED, ok } from './answers.js';
 import { LOOK_TABLE, changesOf } from './looks.js';
 

@@ -1,7 +1,7 @@
 // USB TETHER SHOOTING: exposure and the shutter.
 import { joinBytes, readU16, u16 } from '../../bytes.js';
-import { DATA_TYPES } from '../../usb/ptp/datasets.js';
-import { decode, encode } from '../../usb/ptp/wire.js';
+import { DATA_TYPES } from '../../ptp/datasets.js';
+import { decode, encode } from '../../ptp/wire.js';
 import { DENIED, NO_PROPERTY, REFUSED, ok } from './answers.js';
 
 const THIRDS = Array.from({ length: 19 }, (_, index) => Math.round(((index - 9) * 1000) / 3));

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { Caption, Grow, Notice, Row, Strong } from '../../../components';
+
+const TICK_MS = 250;
+
+function formatWait(seconds) {
+  if (seconds < 60) return `${seconds} s`;
+  const minutes = Math.floor(seconds / 60);
+  return minutes < 60 ? `${minutes} min ${seconds % 60} s` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+function Countdown({ to }) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  const seconds = Math.ceil((to - now) / 1000);
+  return <Caption figures>{seconds > 0 ? `Next in ${formatWait(seconds)}` : 'Shooting…'}</Caption>;
+}
+
+export default function RunCounter({ run: { frames, taken, nextAt, active, error } }) {
+  const count = `${taken} of ${frames} ${frames === 1 ? 'frame' : 'frames'} taken`;
+  if (error) return <Notice tone="danger" title={`Stopped: ${count}`} text={error} />;
+  return (
+    <Row>
+      <Grow>
+        <Strong role="status" figures fontSize={18} tone={active ? 'accent' : undefined}>
+          {count}
+        </Strong>
+      </Grow>
+      {active && (nextAt ? <Countdown key={nextAt} to={nextAt} /> : <Caption>Waiting for the camera…</Caption>)}
+    </Row>
+  );
+}

@@ -1,0 +1,16 @@
+import { Button, Notice } from '../../../components';
+import { startReading, useIsBusy } from '../../../stores/jobs';
+
+/** For a write in the journal that no running job accounts for. */
+export default function CutShort({ entry, camera }) {
+  const isBusy = useIsBusy(camera);
+  return (
+    <Notice
+      tone="warning"
+      title="A transfer was cut short"
+      text={`“${entry.request.title}” may or may not have reached the camera. The next connection reads the slots and says which changed.`}
+    >
+      <Button label="Check now" busy={isBusy} onPress={() => startReading(camera.id)} />
+    </Notice>
+  );
+}

@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { describeJob } from '../../../../core/camera';
+import { Body, Button, Caption, Column, EmptyState, Heading, ProgressBar, Screen } from '../../../components';
+import { useJournal } from '../../../stores/backups';
+import { cameraName, useCameras } from '../../../stores/cameras';
+import { isActive, markSeen, useJob } from '../../../stores/jobs';
+import CutShort from './CutShort';
+import Remedies from './Remedies';
+import TransferActions from './TransferActions';
+import TransferOutcome from './TransferOutcome';
+import TransferPicture from './TransferPicture';
+import { headlineOf, titleOf } from './wording';
+
+function Progress({ job }) {
+  return (
+    <Column aria-live="polite">
+      <ProgressBar label={describeJob(job)} value={job.progress} />
+      <Caption>
+        {job.state === 'connecting'
+          ? 'Keep the camera close. The app looks for it for up to 20 seconds.'
+          : 'You can leave this screen. Keep the app open until the transfer ends.'}
+      </Caption>
+    </Column>
+  );
+}
+
+/** Jobs last only while the app runs, so after a restart all that remains of one is its journal entry, if any. */
+function PastTransfer({ id, onLeave }) {
+  const entry = useJournal(({ list }) => list.find(({ jobId }) => jobId === id));
+  const camera = useCameras((state) => state.byId.get(entry?.id));
+  return (
+    <Screen title="Transfer">
+      {camera ? (
+        <CutShort entry={entry} camera={camera} />
+      ) : (
+        <EmptyState
+          icon="camera-outline"
+          title="This transfer is over"
+          text="The Camera tab shows what each slot holds."
+        >
+          <Button label="Done" onPress={onLeave} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+export default function TransferScreen({ navigation, route }) {
+  const { id } = route.params;
+  const job = useJob(id);
+  const camera = useCameras((state) => state.byId.get(job?.cameraId));
+  const isOnShow = useIsFocused() && job && !isActive(job) && !job.seen;
+  useEffect(() => {
+    if (isOnShow) markSeen(id);
+  }, [id, isOnShow]);
+
+  if (!job) return <PastTransfer id={id} onLeave={navigation.goBack} />;
+  return (
+    <Screen title={titleOf(job)} footer={<TransferActions job={job} camera={camera} onLeave={navigation.goBack} />}>
+      <TransferPicture job={job} camera={camera} />
+      <Column gap={2}>
+        <Heading fontSize={24} textAlign="center" aria-live="polite">
+          {headlineOf(job)}
+        </Heading>
+        <Body tone="quiet" textAlign="center">
+          {[job.request.title, camera && cameraName(camera)].filter(Boolean).join(' · ')}
+        </Body>
+      </Column>
+      {isActive(job) ? <Progress job={job} /> : <TransferOutcome job={job} camera={camera} />}
+      {job.state === 'failed' && <Remedies errorKind={job.errorKind} camera={camera} />}
+    </Screen>
+  );
+}
