@@ -1,20 +1,24 @@
-// What can be checked of the phone apps with no Xcode and no Android SDK: their bytecode builds, and they ask for only
-// the permissions that the app uses.
+// What can be checked of the phone apps with no Xcode and no Android SDK: their packages suit the Expo SDK, their generated
+// projects ask for only what the app uses, and their bytecode builds. `--projects-only` leaves out that slow last part.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import semver from 'semver';
 
 const ANDROID = {
   ACCESS_COARSE_LOCATION: 'the place of a shoot plan',
-  ACCESS_FINE_LOCATION: 'the same, and Bluetooth scans before Android 12',
+  ACCESS_FINE_LOCATION: 'the same, joining the camera’s Wi-Fi, and Bluetooth scans before Android 12',
   ACCESS_NETWORK_STATE: 'loading photos',
+  ACCESS_WIFI_STATE: 'the camera’s Wi-Fi',
   BLUETOOTH: 'the camera, before Android 12',
   BLUETOOTH_ADMIN: 'the same',
   BLUETOOTH_CONNECT: 'the camera',
   BLUETOOTH_SCAN: 'finding the camera',
   CAMERA: 'scanning',
+  CHANGE_NETWORK_STATE: 'sending sockets over the camera’s Wi-Fi',
+  CHANGE_WIFI_STATE: 'joining it',
   INTERNET: 'the backend',
   POST_NOTIFICATIONS: 'leave reminders',
   RECEIVE_BOOT_COMPLETED: 'reminders that outlive a restart',
@@ -25,10 +29,24 @@ const ANDROID = {
 const IOS = {
   BluetoothAlways: 'the camera',
   Camera: 'scanning, and the camera on a cable',
-  LocalNetwork: 'development builds; a release build strips it',
+  LocalNetwork: 'the camera’s Wi-Fi',
   LocationWhenInUse: 'the place of a shoot plan',
   PhotoLibrary: 'choosing photos',
 };
+
+const IOS_ENTITLEMENTS = {
+  'com.apple.developer.networking.HotspotConfiguration': 'joining the camera’s Wi-Fi',
+  'com.apple.developer.networking.wifi-info': 'confirming that it was joined',
+};
+
+// <key>NSCameraUsageDescription</key>
+const USAGE_KEY = /(?<=<key>NS)\w+(?=UsageDescription)/g;
+// <key>aps-environment</key>
+const PLIST_KEY = /(?<=<key>)[^<]+/g;
+
+const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
+const { dependencies, devDependencies } = readJson('package.json');
+const PACKAGES = Object.keys({ ...dependencies, ...devDependencies });
 
 function expo(args, cwd) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
@@ -40,10 +58,19 @@ const filesIn = (folder, ending) =>
     .filter((name) => name.endsWith(ending))
     .map((name) => join(folder, name));
 
+function checkVersions() {
+  const wanted = readJson('node_modules/expo/bundledNativeModules.json');
+  const strays = PACKAGES.filter((name) => wanted[name]).flatMap((name) => {
+    const { version } = readJson(`node_modules/${name}/package.json`);
+    return semver.satisfies(version, wanted[name]) ? [] : `${name} is ${version}; Expo asks for ${wanted[name]}`;
+  });
+  assert.deepEqual(strays, []);
+  console.log('Every package has the version that the Expo SDK asks for.');
+}
+
 /** Gradle merges each library's manifest into the app's, less what the app's removes. Those on Maven are out of sight. */
 function androidPermissions(project) {
-  const { dependencies } = JSON.parse(readFileSync('package.json'));
-  const libraries = Object.keys(dependencies).filter((name) => readdirSync(`node_modules/${name}`).includes('android'));
+  const libraries = PACKAGES.filter((name) => readdirSync(`node_modules/${name}`).includes('android'));
   const manifests = [join(project, 'android/app'), ...libraries.map((name) => `node_modules/${name}/android`)].flatMap(
     (folder) => filesIn(folder, join('src', 'main', 'AndroidManifest.xml')),
   );
@@ -53,30 +80,44 @@ function androidPermissions(project) {
   return [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort();
 }
 
-const project = mkdtempSync(join(tmpdir(), 'camera-film-recipe-native-'));
-try {
-  for (const path of ['app.json', 'package.json', 'assets', 'modules', 'plugins'])
-    cpSync(path, join(project, path), { recursive: true });
-  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
-  expo(['prebuild', '--no-install'], project);
-  const readIos = (ending) => readFileSync(filesIn(join(project, 'ios'), ending)[0], 'utf8');
+function checkIosProject(project) {
+  const read = (path) => readFileSync(join(project, 'ios', path), 'utf8');
+  const infoPlist = read('CameraFilmRecipe/Info.plist');
+  assert.deepEqual(infoPlist.match(USAGE_KEY).sort(), Object.keys(IOS));
+  // A release build strips the development launcher's own local network text.
+  assert.doesNotMatch(infoPlist, /Allow \$\(PRODUCT_NAME\)|UIBackgroundModes|Expo Dev Launcher/);
+  const entitlements = read('CameraFilmRecipe/CameraFilmRecipe.entitlements');
+  assert.deepEqual(entitlements.match(PLIST_KEY).sort(), Object.keys(IOS_ENTITLEMENTS));
 
-  assert.deepEqual(androidPermissions(project), Object.keys(ANDROID));
-  assert.deepEqual(
-    readIos('Info.plist')
-      .match(/(?<=<key>NS)\w+(?=UsageDescription)/g)
-      .sort(),
-    Object.keys(IOS),
-  );
-  assert.doesNotMatch(readIos('Info.plist'), /Allow \$\(PRODUCT_NAME\)|UIBackgroundModes/);
-  assert.doesNotMatch(readIos('.entitlements'), /<key>/);
-  console.log('The native projects ask for only the permissions in use.');
+  // Without scenes, an app built with Xcode 27 stops at launch on iOS 27.
+  assert.match(infoPlist, /UIApplicationSceneManifest[^]+<string>EXExpoAppSceneDelegate</);
+  assert.match(read('CameraFilmRecipe/AppDelegate.swift'), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.match(read('Podfile'), /GoogleMLKit.*'9\.0\.0'/);
+}
 
+function checkProjects() {
+  const project = mkdtempSync(join(tmpdir(), 'camera-film-recipe-native-'));
+  try {
+    for (const path of ['app.json', 'package.json', 'assets', 'modules', 'plugins'])
+      cpSync(path, join(project, path), { recursive: true });
+    symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+    expo(['prebuild', '--no-install'], project);
+    assert.deepEqual(androidPermissions(project), Object.keys(ANDROID));
+    checkIosProject(project);
+    console.log('The native projects ask for only the permissions in use, and the iOS one adopts scenes.');
+  } finally {
+    rmSync(project, { recursive: true });
+  }
+}
+
+function checkBundles() {
   // The Hermes compiler is not built for Linux on Arm.
   const compiles = !(process.platform === 'linux' && process.arch === 'arm64');
   expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist-native', ...(compiles ? [] : ['--no-bytecode'])]);
   assert.equal(filesIn('dist-native/_expo', compiles ? '.hbc' : '.js').length, 2);
   console.log(`The iOS and Android ${compiles ? 'bytecode builds' : 'bundles build, without bytecode'}.`);
-} finally {
-  rmSync(project, { recursive: true });
 }
+
+checkVersions();
+checkProjects();
+if (!process.argv.includes('--projects-only')) checkBundles();

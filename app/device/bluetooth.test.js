@@ -1,12 +1,13 @@
 import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { createBluetoothLink, createVirtualBody } from '../../core/camera/index.js';
+import { createClock } from '../../core/camera/clock.js';
 import { completeRecipe } from '../../core/recipe/index.js';
 import { createNativeBlePlx } from './testing/nativeBlePlx';
 
 const { native, radio } = createNativeBlePlx();
 NativeModules.BlePlx = native;
 // ble-plx looks for its native half as it loads.
-const { bluetoothPort } = jest.requireActual('./bluetooth');
+const { createBluetoothPort } = jest.requireActual('./bluetooth');
 
 const LOOK = completeRecipe({ name: 'Harbour', baseSim: 'classicChrome', shadow: 2 });
 const onAndroid = Platform.OS === 'android' ? describe : describe.skip;
@@ -18,12 +19,33 @@ const setAndroidVersion = (version) => jest.spyOn(Platform, 'Version', 'get').mo
 
 const eventsDelivered = () => new Promise((resolve) => setTimeout(resolve, 20));
 
+/** A clock that moves only when told to. */
+function createManualClock() {
+  const timers = new Set();
+  let now = 0;
+  function after(ms, callback) {
+    const timer = { at: now + ms, callback };
+    timers.add(timer);
+    return () => timers.delete(timer);
+  }
+  function advance(ms) {
+    now += ms;
+    for (const timer of timers) if (timer.at <= now && timers.delete(timer)) timer.callback();
+  }
+  return { ...createClock({ now: () => now, after }), advance };
+}
+
+let scanClock;
+let bluetoothPort;
 let link;
 const pair = async () => link.pair((await link.scan())[0].id);
 
 beforeEach(() => {
   radio.reset(createVirtualBody());
   answerWith('granted');
+  scanClock = createManualClock();
+  radio.now = scanClock.now;
+  bluetoothPort = createBluetoothPort(scanClock);
   link = createBluetoothLink({ port: { ...bluetoothPort, scanMs: 50, transferGapMs: 5 } });
 });
 afterEach(async () => {
@@ -53,7 +75,7 @@ test('a drop during an upload is reported, and the next call connects again', as
 test('two searches share one native scan', async () => {
   const other = createBluetoothLink({ port: { ...bluetoothPort, scanMs: 400 } });
   const [first, second] = await Promise.all([link.scan(), other.scan()]);
-  expect([first.length, second.length, radio.scans, radio.scanning]).toEqual([1, 1, 1, null]);
+  expect([first.length, second.length, radio.scanStarts.length, radio.scanning]).toEqual([1, 1, 1, null]);
 });
 
 test.each([
@@ -88,7 +110,33 @@ test('cancelling stops a connection that is still being tried', async () => {
   expect(radio.calls).toContain('cancelDeviceConnection');
 });
 
+test('a camera that has deleted the pairing says to forget it, at the first try', async () => {
+  await pair();
+  await link.close();
+  radio.connectError = { iosErrorCode: 14 };
+  await expect(link.connect()).rejects.toMatchObject({ kind: 'bondLost', message: expect.stringMatching(/Forget/) });
+});
+
 onAndroid('on Android', () => {
+  test('eight searches in a row all find the camera, and the scan then ends by itself', async () => {
+    for (let search = 0; search < 8; search += 1) expect(await link.scan()).toHaveLength(1);
+    expect(radio.scanStarts).toHaveLength(5);
+    scanClock.advance(31_000);
+    await eventsDelivered();
+    expect(radio.scanning).toBeNull();
+    expect(await link.scan()).toHaveLength(1);
+  });
+
+  test('after five failed scans, the next waits its turn and is not refused', async () => {
+    radio.scanError = 601;
+    for (let search = 0; search < 5; search += 1) await link.scan().catch(() => {});
+    radio.scanError = null;
+    const searching = link.scan();
+    await eventsDelivered();
+    scanClock.advance(31_000);
+    expect(await searching).toHaveLength(1);
+  });
+
   test.each([
     [30, ['android.permission.ACCESS_FINE_LOCATION'], 'locationDenied'],
     [31, ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT'], 'bluetoothDenied'],

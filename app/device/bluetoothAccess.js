@@ -18,9 +18,14 @@ const ERROR_KINDS = {
   [BleErrorCode.LocationServicesDisabled]: 'locationOff',
 };
 
+// CoreBluetooth's peerRemovedPairingInformation, which ble-plx passes on but does not name.
+const IOS_PAIRING_REMOVED = 14;
+
 /** Words the failures that only the user can mend, and leaves the rest to be retried. */
-export const wordBleError = (error) =>
-  ERROR_KINDS[error.errorCode] ? new CameraError(ERROR_KINDS[error.errorCode], { cause: error }) : error;
+export function wordBleError(error) {
+  const kind = error.iosErrorCode === IOS_PAIRING_REMOVED ? 'bondLost' : ERROR_KINDS[error.errorCode];
+  return kind ? new CameraError(kind, { cause: error }) : error;
+}
 
 /** ble-plx shares one manager. Making it shows the iOS permission question, so that waits for the first use. */
 export const bleManager = () => new BleManager();

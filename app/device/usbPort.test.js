@@ -33,6 +33,7 @@ function iosSystem(socket) {
       connection = createBulkConnection(socket.openPipe());
       await connection.exchange({ code: 0x1002, id: (id = 0), params: [1] });
     },
+    getListing: async () => ({ isComplete: true, itemCount: 0 }),
     async exchange(command, bytes, fromUri, toUri) {
       const { code, size } = decodeHeader(command);
       const params = createReader(command, 12).repeat('u32', size / 4);
@@ -104,6 +105,32 @@ describe.each([
     body.setSwitches({ cable: false });
     await disconnected;
     await expect(link.readSlots()).rejects.toMatchObject({ kind: 'noCable' });
+  });
+});
+
+(Platform.OS === 'ios' ? describe : describe.skip)('while iOS lists the card', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  // Commands queue until the listing has ended.
+  async function connectDuring(listingMs, getListing) {
+    const { link } = plugIn(nativePort);
+    const { exchange } = cable;
+    const startedAt = Date.now();
+    const listed = new Promise((resolve) => setTimeout(resolve, listingMs));
+    cable.getListing = async () => getListing(Date.now() - startedAt);
+    cable.exchange = (...request) => listed.then(() => exchange(...request));
+    const connecting = link.connect().catch((error) => error);
+    await jest.advanceTimersByTimeAsync(listingMs + 5000);
+    return connecting;
+  }
+
+  test.each([
+    ['a card that takes 90 s', 90_000, (ms) => ({ isComplete: ms >= 90_000, itemCount: Math.floor(ms / 18) })],
+    ['a listing that reports no progress', 32_000, (ms) => ({ isComplete: ms >= 32_000, itemCount: 0 })],
+    ['a mode that never reports one', 0, () => ({ isComplete: false, itemCount: 0 })],
+  ])('%s still connects', async (name, listingMs, getListing) => {
+    expect(await connectDuring(listingMs, getListing)).toMatchObject({ model: 'X-T50' });
   });
 });
 

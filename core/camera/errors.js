@@ -10,7 +10,7 @@ const MESSAGES = {
   locationDenied:
     'This version of Android finds Bluetooth devices only for apps with the Location permission. Allow it and try again.',
   locationOff: 'This version of Android finds Bluetooth devices only while Location is on. Turn it on and try again.',
-  scanFailed: 'The search for cameras could not start. Turn Bluetooth off and on, then try again.',
+  scanFailed: 'The search for cameras could not start. Wait half a minute, then try again.',
   chooseAgain: 'The browser needs you to pick the camera again. Try again and choose it from the list.',
   mtuTooSmall:
     'This Bluetooth connection carries packets too small for a transfer. Turn Bluetooth off and on, or use USB.',

@@ -1,14 +1,16 @@
 // A stand-in for ble-plx's native half, written from its Android and iOS sources, with the virtual camera in range.
 // The library's own JavaScript runs on top of it.
 import { base64 } from '@scure/base';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createVirtualBluetooth } from '../../../core/camera/index.js';
 import { tableOf } from '../../../core/camera/virtual/bluetooth/profile.js';
 
 const EVENTS = ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'RestoreStateEvent', 'DisconnectionEvent'];
 const TIMING = { setupMs: 1, transferMs: 0, gapMs: 0 };
 
-const errorText = (errorCode) => JSON.stringify({ errorCode });
+const ANDROID_SCAN_LIMIT = { starts: 5, ms: 30_000 };
+
+const errorText = (errorCode, more) => JSON.stringify({ errorCode, ...more });
 const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
 
 /** `native` goes in as NativeModules.BlePlx, and `radio` sets the scene. */
@@ -20,7 +22,9 @@ export function createNativeBlePlx() {
         state: 'PoweredOn',
         scanError: null,
         mtu: 255,
-        scans: 0,
+        connectError: null,
+        now: Date.now,
+        scanStarts: [],
         scanning: null,
         calls: [],
       });
@@ -56,7 +60,10 @@ export function createNativeBlePlx() {
     state: async () => radio.state,
 
     async startDeviceScan(uuids, options) {
-      radio.scans += 1;
+      const recent = radio.scanStarts.filter((at) => radio.now() - at < ANDROID_SCAN_LIMIT.ms);
+      if (Platform.OS === 'android' && recent.length >= ANDROID_SCAN_LIMIT.starts)
+        return emit('ScanEvent', [errorText(600, { reason: 'Undocumented scan throttle' }), null]);
+      radio.scanStarts.push(radio.now());
       radio.scanning = new AbortController();
       if (radio.scanError) return emit('ScanEvent', [errorText(radio.scanError), null]);
       const seen = new Set();
@@ -73,7 +80,13 @@ export function createNativeBlePlx() {
           { id: 'earbuds', name: 'Buds', rssi: -40, serviceUUIDs: null, manufacturerData: null },
         ]);
       }
-      return void radio.port.scan({ onAdvert, signal: radio.scanning.signal });
+      const { signal } = radio.scanning;
+      const heard = [];
+      radio.port.scan({ onAdvert: (advert) => heard.push(advert), signal });
+      // A real body advertises many times a second.
+      const timer = setInterval(() => heard.slice(-2).forEach(onAdvert), 5);
+      signal.addEventListener('abort', () => clearInterval(timer));
+      heard.forEach(onAdvert);
     },
     async stopDeviceScan() {
       radio.scanning?.abort();
@@ -82,6 +95,7 @@ export function createNativeBlePlx() {
 
     isDeviceConnected: async () => connection !== null,
     async connectToDevice(id) {
+      if (radio.connectError) throw new Error(errorText(200, radio.connectError));
       connecting = new AbortController();
       connection = await radio.port.connect(id, connecting).catch(() => Promise.reject(new Error(errorText(2))));
       connection.onDisconnect(() => {

@@ -36,7 +36,7 @@ export function createAttachment({ port, clock, log, onDisconnect }) {
     for (let tries = 1; ; tries += 1) {
       if (!(await port.isAttached())) throw new CameraError('noCable');
       try {
-        return await clock.within(OPEN_MS, port.open(), { kind: 'usbSilent', signal });
+        return await clock.within(port.openMs ?? OPEN_MS, port.open(), { kind: 'usbSilent', signal });
       } catch (error) {
         if (error.kind !== 'usbBusy' || tries === OPEN_TRIES) throw error;
         await clock.sleep(OPEN_PAUSE_MS, signal);
