@@ -31,6 +31,8 @@ export default defineConfig([
   globalIgnores(['dist/', 'dist-native/', 'public/ocr/', 'ios/', 'android/', '.expo/', 'test-results/']),
   expo,
   {
+    // For import attributes, with which Node imports JSON.
+    languageOptions: { ecmaVersion: 2025 },
     rules: {
       eqeqeq: 'error',
       'import/named': 'error',

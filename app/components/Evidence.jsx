@@ -7,6 +7,7 @@ const LINKS = { bluetooth: 'Bluetooth', usb: 'USB' };
 
 const GRADES = {
   confirmed: { label: 'confirmed by others', icon: 'checkmark-circle-outline', color: colors.success },
+  learned: { label: 'set up on this camera', icon: 'checkmark-circle-outline', color: colors.success },
   inferred: { label: 'inferred', icon: 'help-circle-outline', color: colors.accent },
   unavailable: { label: 'unavailable', icon: 'remove-circle-outline', color: colors.caption },
 };

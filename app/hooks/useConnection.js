@@ -1,5 +1,4 @@
-import { slotSupport } from '../../core/camera';
-import { isSameCamera } from '../stores/cameras';
+import { isSameCamera, profileOf } from '../stores/cameras';
 import { useIsConnected } from '../stores/links';
 import { useUsb } from '../stores/usb';
 
@@ -8,5 +7,5 @@ export default function useConnection(camera) {
   const onBluetooth = useIsConnected(camera);
   const onCable = useUsb((state) => isSameCamera(camera, state.camera));
   const transport = onCable || !camera?.pairing ? 'usb' : 'bluetooth';
-  return { transport, isConnected: onCable || onBluetooth, support: camera && slotSupport(camera, transport) };
+  return { transport, isConnected: onCable || onBluetooth, support: camera && profileOf(camera).support[transport] };
 }

@@ -1,7 +1,7 @@
 // Changing which camera the app works with.
-import { listUndoCopies, slotSupport } from '../../core/camera';
+import { listUndoCopies } from '../../core/camera';
 import { jobStorage, useJournal } from './backups';
-import { adoptCamera, chooseCamera, currentCamera, useCameras } from './cameras';
+import { adoptCamera, chooseCamera, currentCamera, profileOf, useCameras } from './cameras';
 import { demoBody } from './demo';
 import { hasActiveJob, startReading } from './jobs';
 import { useKeptSends } from './keptSends';
@@ -25,7 +25,7 @@ export async function addCamera(link, foundId, options) {
   const before = currentCamera();
   const camera = await pairCamera(link, foundId, options);
   await release(before);
-  if (slotSupport(camera, 'bluetooth').status !== 'unavailable') startReading(camera.id);
+  if (profileOf(camera).support.bluetooth.status !== 'unavailable') startReading(camera.id);
   return camera;
 }
 

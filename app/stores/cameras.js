@@ -1,4 +1,4 @@
-import { findBody } from '../../core/camera';
+import { findBody, resolveProfile } from '../../core/camera';
 import { newId } from '../data/ids';
 import { createCollection } from './collection';
 import { getPreference, setPreference, usePreference } from './preferences';
@@ -23,6 +23,8 @@ export function useCurrentCamera() {
 export const chooseCamera = (id) => setPreference('camera', id);
 
 export const cameraName = ({ model, demo }) => (demo ? `Demo camera (${model})` : model);
+
+export const profileOf = (camera) => resolveProfile(camera);
 
 export const bodyOf = (camera) => (camera ? findBody(camera.model, camera.firmware) : null);
 

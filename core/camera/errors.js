@@ -95,6 +95,8 @@ const MESSAGES = {
   otherModel: ({ from, to }) => `This backup is from a different model (${from}) and cannot go on the ${to}.`,
   demoBackup: 'This backup is from the demo camera and cannot go on a real one.',
   backupLayout: 'This backup does not fit the camera’s present firmware. Restore its slots one at a time instead.',
+  backupUnreadable:
+    'This backup holds a setting that the app could not read. It can go back only over Bluetooth, on the firmware that it came from.',
   backupDamaged: 'This backup is missing or damaged, so nothing was sent. Choose another.',
   notSaved: ({ reason }) => `The backup could not be stored, so the camera was left as it is. ${reason}`,
   unexpected: ({ reason }) => `The transfer stopped unexpectedly (${reason}). Try again, or export the transfer log.`,

@@ -1,8 +1,9 @@
 export { createBluetoothLink } from './links/bluetooth/link.js';
 export { fitRecipe } from './profiles/fit.js';
-export { findBody, missingFields, simulationsOf, slotSupport } from './profiles/profile.js';
+export { BODIES, findBody, lackedFields, missingFields, simulationsOf } from './profiles/bodies.js';
+export { layoutProblem } from './profiles/layout.js';
+export { LINK_NAMES, resolveProfile } from './profiles/profile.js';
 export { slotName } from './profiles/slot-name.js';
-export { BODIES } from './profiles/table.js';
 export { realClock } from './clock.js';
 export { CameraError, PAIRING_PATH, asCameraError } from './errors.js';
 export {

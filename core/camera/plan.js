@@ -1,15 +1,21 @@
-import { SETTINGS, applies, diff, validateRecipe } from '../recipe/index.js';
-import { fitRecipe } from './profiles/fit.js';
-import { findBody, missingFields, slotSupport } from './profiles/profile.js';
+import { FIELD, SETTINGS, applies, diff, formatValue, validateRecipe } from '../recipe/index.js';
 import { CameraError } from './errors.js';
-import { unconfirmedNote } from './routes/settings-file/layouts.js';
+import { missingFields } from './profiles/bodies.js';
+import { fitRecipe } from './profiles/fit.js';
+import { uncodedField, unconfirmedFields, unmappedFields } from './profiles/layout.js';
+import { slotName } from './profiles/slot-name.js';
 
 const MOST_SLOTS = 7;
 
 /** What `slot` lacks of `wanted`, as `{ field, from, to }`, its name included. Fields absent from `wanted` do not count. */
 export function slotDifferences(slot, wanted) {
   const name = slot.name === wanted.name ? [] : [{ field: 'name', from: slot.name, to: wanted.name }];
-  return [...name, ...diff(slot, { ...slot, ...wanted })];
+  const unread = Object.keys({ ...slot.unknown, ...wanted.unknown });
+  const unlike = unread
+    .filter((field) => slot.unknown?.[field] !== wanted.unknown?.[field])
+    .map((field) => ({ field, from: slot[field] ?? null, to: wanted[field] ?? null }));
+  const settings = diff(slot, { ...slot, ...wanted }).filter(({ field }) => !unread.includes(field));
+  return [...name, ...unlike, ...settings];
 }
 
 export function slotProblem(slot, slotCount = MOST_SLOTS) {
@@ -25,15 +31,25 @@ function recipeProblem(body, recipe) {
   return messages[SETTINGS.find(({ id }) => messages[id] && !missing[id] && applies(id, recipe))?.id] ?? null;
 }
 
-function planSlot({ body, slot, wanted, current, unwritable }) {
+function codeProblem(layout, recipe) {
+  const id = layout && uncodedField(layout, recipe);
+  if (!id) return null;
+  const setting = FIELD[id].label.toLowerCase();
+  return `The app has not learned how this camera stores ${setting} ${formatValue(id, recipe[id])}. Pick another ${setting}.`;
+}
+
+function planSlot({ profile: { body, slotCount }, layout, slot, wanted, current, unwritable }) {
   const replaces = current?.[slot - 1] ?? null;
-  const problem = slotProblem(slot, body?.slotCount ?? current?.length) ?? recipeProblem(body, wanted);
-  if (problem) return { slot, replaces, recipe: null, leftOut: [], rounded: [], blocked: problem };
-  const fit = fitRecipe(body, wanted, unwritable);
+  const problem = slotProblem(slot, slotCount ?? current?.length) ?? recipeProblem(body, wanted);
+  if (problem) return { slot, replaces, recipe: null, leftOut: [], rounded: [], unconfirmed: [], blocked: problem };
+  const fit = fitRecipe(body, wanted, { ...(layout && unmappedFields(layout)), ...unwritable });
+  if (layout) fit.recipe.name = slotName(fit.recipe.name, { nameLength: layout.names[0].length - 1 });
   return {
     slot,
     replaces,
     ...fit,
+    blocked: fit.blocked ?? codeProblem(layout, fit.recipe),
+    unconfirmed: layout ? unconfirmedFields(layout, [fit.recipe]) : [],
     renamed: fit.recipe.name !== wanted.name,
     unchanged: replaces !== null && slotDifferences(replaces, fit.recipe).length === 0,
   };
@@ -49,12 +65,13 @@ export const adviceAfterWrite = (body) => [
  * What a write would do, without doing it. The confirm sheet and the links both use this.
  * `recipes` is `{ [slot]: recipe }`, where null leaves a slot alone; `current` lists the slots as last read, if known.
  */
-export function planWrite({ camera, transport = 'bluetooth', recipes, current, unwritable }) {
-  const body = findBody(camera.model, camera.firmware);
-  const support = slotSupport(camera, transport);
+export function planWrite({ profile, transport = 'bluetooth', recipes, current, unwritable }) {
+  const { body, model } = profile;
+  const support = profile.support[transport];
+  const layout = support.route === 'file' ? profile.layout : null;
   const slots = Object.entries(recipes ?? {})
     .filter(([, wanted]) => wanted !== null && wanted !== undefined)
-    .map(([slot, wanted]) => planSlot({ body, slot: Number(slot), wanted, current, unwritable }));
+    .map(([slot, wanted]) => planSlot({ profile, layout, slot: Number(slot), wanted, current, unwritable }));
 
   const stopped = slots.find(({ blocked }) => blocked);
   const blocks = [
@@ -62,10 +79,10 @@ export function planWrite({ camera, transport = 'bluetooth', recipes, current, u
     slots.length === 0 && 'There is nothing to send. Choose a recipe for at least one slot.',
     stopped && (slots.length > 1 ? `C${stopped.slot}: ${stopped.blocked}` : stopped.blocked),
   ];
-  const fitted = slots.map(({ recipe }) => recipe).filter(Boolean);
+  const doubts = [...new Set(slots.flatMap(({ unconfirmed }) => unconfirmed))].map((id) => FIELD[id].label);
   const notes = [
     support.status === 'inferred' && support.message,
-    body && transport === 'bluetooth' && unconfirmedNote(body.model, fitted),
+    doubts.length > 0 && `Not confirmed on the ${model}, so check on the camera: ${doubts.join(', ')}.`,
     body?.firstGeneration &&
       `On the ${body.model}, white balance shift, mono toning and D-Range Priority stay as they are. Check them by hand.`,
   ];

@@ -11,9 +11,10 @@ import {
   planWrite,
   simulationsOf,
   slotName,
-  slotSupport,
+  resolveProfile,
 } from './index.js';
-import { LAYOUTS } from './routes/settings-file/layouts.js';
+import { mappedFields } from './profiles/layout.js';
+import { builtInLayout } from './profiles/layouts/index.js';
 import { LOOK } from './testing/rig.js';
 
 const X_T50 = { model: 'X-T50', firmware: '1.32' };
@@ -33,10 +34,10 @@ test('bodies are found by their whole name', () => {
 
 test('a body takes slots over Bluetooth exactly when it has a layout, which covers or skips every setting', () => {
   for (const body of BODIES) {
-    const layout = LAYOUTS[body.model];
+    const layout = builtInLayout(body.model);
     assert.equal(body.bluetooth.status !== 'unavailable', Boolean(layout), body.model);
     if (!layout) continue;
-    const covered = [...Object.keys(layout.fields), ...(layout.shifts ? ['wbShiftR', 'wbShiftB'] : [])];
+    const covered = mappedFields(layout);
     assert.deepEqual([...covered, ...Object.keys(missingFields(body))].sort(), SETTINGS.map(({ id }) => id).sort());
   }
 });
@@ -94,7 +95,11 @@ test('names are folded to ASCII and then cut', () => {
 
 test('a plan says what is replaced and what is already there, and skips empty positions', () => {
   const current = Array.from({ length: 7 }, (_, index) => (index === 1 ? LOOK : completeRecipe({ name: 'Old' })));
-  const { slots, blocked, notes } = planWrite({ camera: X_T50, recipes: { 1: LOOK, 2: LOOK, 3: null }, current });
+  const { slots, blocked, notes } = planWrite({
+    profile: resolveProfile(X_T50),
+    recipes: { 1: LOOK, 2: LOOK, 3: null },
+    current,
+  });
   assert.deepEqual([blocked, notes], [null, []]);
   assert.deepEqual(
     slots.map(({ slot, replaces, unchanged }) => [slot, replaces.name, unchanged]),
@@ -106,7 +111,8 @@ test('a plan says what is replaced and what is already there, and skips empty po
 });
 
 test('a plan is blocked by a bad slot, a bad recipe, no recipe or a body out of reach', () => {
-  const blockOf = (recipes, camera = X_T50, transport) => planWrite({ camera, recipes, transport }).blocked;
+  const blockOf = (recipes, camera = X_T50, transport) =>
+    planWrite({ profile: resolveProfile(camera), recipes, transport }).blocked;
   for (const slot of [0, 8, 1.5, 'x']) assert.match(blockOf({ [slot]: LOOK }), /C1 to C7/);
   assert.match(blockOf({ 5: LOOK }, { model: 'X-S20' }, 'usb'), /C1 to C4/);
   assert.match(blockOf({ 1: LOOK, 2: { ...LOOK, clarity: 6 } }), /^C2: Clarity must be from/);
@@ -118,21 +124,32 @@ test('a plan is blocked by a bad slot, a bad recipe, no recipe or a body out of 
 });
 
 test('what nobody has confirmed is said before sending', () => {
-  const notesOf = (camera, values) => planWrite({ camera, recipes: { 1: completeRecipe(values) } }).notes.join(' ');
+  const notesOf = (camera, values) =>
+    planWrite({ profile: resolveProfile(camera), recipes: { 1: completeRecipe(values) } }).notes.join(' ');
   assert.match(notesOf({ model: 'X100VI', firmware: '1.32' }, {}), /not confirmed on firmware 1\.32/);
   assert.match(notesOf({ model: 'X-T5', firmware: '4.31' }, { baseSim: 'acros', monoWC: 2 }), /Mono warm\/cool/);
+  const priorityOnXT5 = (dRangePriority) => notesOf({ model: 'X-T5', firmware: '4.31' }, { dRangePriority, color: 1 });
+  assert.deepEqual(
+    ['weak', 'strong', 'auto'].map((value) => priorityOnXT5(value).includes('D-Range Priority')),
+    [false, true, true],
+  );
   assert.match(notesOf(X_T50, { dRangePriority: 'weak' }), /Not confirmed on the X-T50.*D-Range Priority/);
-  assert.equal(slotSupport({ model: 'X-T3', firmware: '5.11' }, 'bluetooth').status, 'inferred');
+  assert.equal(resolveProfile({ model: 'X-T3', firmware: '5.11' }).support.bluetooth.status, 'inferred');
 });
 
 test('on the X100VI every Acros filter is marked as not confirmed, since the byte that decides it is inferred', () => {
   const notesFor = (model, baseSim) =>
-    planWrite({ camera: { model }, recipes: { 1: { ...LOOK, highIsoNR: 0, baseSim } } }).notes.join(' ');
+    planWrite({ profile: resolveProfile({ model }), recipes: { 1: { ...LOOK, highIsoNR: 0, baseSim } } }).notes.join(
+      ' ',
+    );
   assert.match(notesFor('X100VI', 'acrosR'), /check on the camera: Film simulation/);
   assert.doesNotMatch(notesFor('X100VI', 'velvia') + notesFor('X-T50', 'acrosR'), /Film simulation/);
 });
 
 test('a simulation whose name ends in a full stop gets no second one', () => {
-  const { blocked } = planWrite({ camera: { model: 'X-T3' }, recipes: { 1: { ...LOOK, baseSim: 'classicNeg' } } });
+  const { blocked } = planWrite({
+    profile: resolveProfile({ model: 'X-T3' }),
+    recipes: { 1: { ...LOOK, baseSim: 'classicNeg' } },
+  });
   assert.equal(blocked, 'The X-T3 does not have Classic Neg. Pick another film simulation.');
 });

@@ -106,6 +106,8 @@ export function savedSlots(backup, payload, camera) {
     const start = payload.length - (backup.records.count - slot + 1) * backup.records.size;
     return payload.slice(start, start + backup.records.size);
   }
+  // A setting that could not be read goes back only as its bytes.
+  if (!exact && Object.values(backup.slots).some(({ unknown }) => unknown)) throw new CameraError('backupUnreadable');
   const saved = (slot) => ({ recipe: backup.slots[slot], ...(exact && { record: recordOf(slot) }) });
   return Object.fromEntries(slotNumbersOf(backup).map((slot) => [slot, saved(slot)]));
 }

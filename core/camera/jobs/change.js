@@ -1,5 +1,4 @@
 // A job that changes the camera: save what is replaced, note the intent, write, and report from a read-back.
-import { findBody } from '../profiles/profile.js';
 import { sameBytes } from '../bytes.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { planWrite, slotDifferences } from '../plan.js';
@@ -8,10 +7,16 @@ import { closeJournal, keepCopy } from './journal.js';
 import { buildReport, isSettled } from './report.js';
 
 // Each intent has `targetsFor(snapshot)`, which lists `{ slot, wanted }`, and `perform(options)`.
-function sending({ link, camera, request }) {
+function sending({ link, request }) {
   const { recipes, oneAtATime } = request;
   const plan = (snapshot) =>
-    planWrite({ camera, transport: link.transport, recipes, current: snapshot.slots, unwritable: snapshot.unwritable });
+    planWrite({
+      profile: link.profile,
+      transport: link.transport,
+      recipes,
+      current: snapshot.slots,
+      unwritable: snapshot.unwritable,
+    });
   return {
     targetsFor: (snapshot) =>
       plan(snapshot)
@@ -52,7 +57,7 @@ function strayChanges(first, newest, targets) {
 
 /** Resolves to `{ error, report }`, and rejects only when it stopped before reading the camera. */
 export async function runChange(context) {
-  const { link, camera, request, storage, job, update, watched, log } = context;
+  const { link, request, storage, job, update, watched, log } = context;
   const { whole, targetsFor, perform } = request.kind === 'restore' ? await restoring(context) : sending(context);
   let first = null;
   let newest = null;
@@ -100,7 +105,7 @@ export async function runChange(context) {
   const strays = whole ? [] : strayChanges(first, newest, targets());
   if (strays.length > 0) error = new CameraError('otherSlots', { cause: error });
   const report = buildReport({
-    body: findBody(camera.model),
+    body: link.profile.body,
     targets: [...targets().map((target) => ({ ...target, rewritten: rewritten(target) })), ...strays],
     slots: newest.slots,
     isCurrent,

@@ -1,4 +1,3 @@
-import { findBody } from '../profiles/profile.js';
 import { CameraError } from '../errors.js';
 import { closeJournal } from './journal.js';
 import { buildReport, isSettled } from './report.js';
@@ -18,7 +17,7 @@ function spoilt({ storage, camera, request }, { backupId }, error) {
  * Reads the camera and resolves to that job as it really ended, with the reading, or to null when it cannot tell.
  */
 export async function recover(context, entry) {
-  const { link, camera, watched } = context;
+  const { link, watched } = context;
   const { jobId, request, backupId, targets, whole } = entry;
   const job = { id: jobId, kind: request.kind, request, backupId, recovered: true };
   let snapshot = null;
@@ -30,7 +29,7 @@ export async function recover(context, entry) {
     throw error;
   }
   const report = buildReport({
-    body: findBody(camera.model),
+    body: link.profile.body,
     targets,
     slots: snapshot?.slots,
     isCurrent: true,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { formatValue } from '../../recipe/index.js';
-import { BODIES, SIMULATION_ORDER } from './table.js';
+import { BODIES, SIMULATION_ORDER } from './bodies.js';
 
 const page = readFileSync(new URL('../../../docs/cameras.md', import.meta.url), 'utf8');
 

@@ -1,7 +1,7 @@
 import { FIELD, SETTINGS, applies, completeRecipe, formatValue } from '../../recipe/index.js';
-import { missingFields, simulationsOf } from './profile.js';
+import { missingFields, simulationsOf } from './bodies.js';
 import { slotName } from './slot-name.js';
-import { KELVIN_PRESETS } from './table.js';
+import { KELVIN_PRESETS } from './codes.js';
 
 const nearestPreset = (kelvin) =>
   KELVIN_PRESETS.reduce((best, preset) => (Math.abs(preset - kelvin) < Math.abs(best - kelvin) ? preset : best));
@@ -33,12 +33,14 @@ function blockOf(body, { baseSim, wbMode }) {
  */
 export function fitRecipe(body, values, unwritable = {}) {
   const wanted = completeRecipe(values);
-  const missing = { ...missingFields(body), ...unwritable };
+  const bodyLimits = missingFields(body);
+  const missing = { ...unwritable, ...bodyLimits };
   const kept = SETTINGS.filter(({ id }) => !missing[id]).map(({ id }) => [id, wanted[id]]);
   const recipe = { name: slotName(wanted.name, body), ...Object.fromEntries(kept) };
 
-  const leftOut = Object.entries(missing)
-    .filter(([field]) => applies(field, wanted) && (unwritable[field] || wanted[field] !== FIELD[field].default))
+  const leftOut = SETTINGS.filter(({ id }) => missing[id])
+    .map(({ id }) => [id, missing[id]])
+    .filter(([field]) => applies(field, wanted) && (!bodyLimits[field] || wanted[field] !== FIELD[field].default))
     .map(([field, reason]) => ({ field, reason }));
 
   const rounded = Object.entries(body ? NEAREST : {})

@@ -1,43 +1,24 @@
-import { SIMULATIONS } from '../../recipe/index.js';
-import { BODIES, SIMULATION_ORDER } from './table.js';
+// Everything that the app knows of one camera's kind, resolved once on connecting and passed down.
+import { findBody } from './bodies.js';
+import { layoutProblem } from './layout.js';
+import { builtInLayout } from './layouts/index.js';
 
-// Whole names only, since X-T5 begins X-T50. Spacing and case vary between the camera's own strings.
-const keyOf = (model) => String(model).toUpperCase().replace(/\s/g, '');
-const BY_KEY = new Map(BODIES.map((body) => [keyOf(body.model), body]));
+/**
+ * @typedef {object} Support Whether slots can be written over one link
+ * @property {'confirmed' | 'learned' | 'inferred' | 'unavailable'} status
+ * @property {string} message
+ * @property {'file' | 'properties' | null} route
+ *
+ * @typedef {object} Profile
+ * @property {string} model
+ * @property {string | null} firmware
+ * @property {import('./bodies.js').Body | null} body Null for a model that the app does not know
+ * @property {import('./layout.js').Layout | null} layout
+ * @property {number | null} slotCount Null when only the camera can say
+ * @property {{ bluetooth: Support, usb: Support }} support
+ */
 
-/** The profile of a supported body on that firmware, or null. An unknown firmware is taken to be the newest. */
-export function findBody(model, firmware) {
-  const body = BY_KEY.get(keyOf(model));
-  if (!body) return null;
-  const beforeReala = parseFloat(firmware) < body.realaFrom;
-  return { ...body, firmware: firmware ?? null, lastSimulation: beforeReala ? 19 : body.lastSimulation };
-}
-
-/** In menu order. With no body, all of them. */
-export const simulationsOf = (body) =>
-  SIMULATIONS.map(({ value }) => value).filter(
-    (baseSim) => !body || SIMULATION_ORDER.indexOf(baseSim) < body.lastSimulation,
-  );
-
-/** `{ [fieldId]: reason }` for each setting that cannot be sent to this body. */
-export function missingFields(body) {
-  if (!body?.firstGeneration) return {};
-  const lacks = `The ${body.model} does not have this setting.`;
-  const shared = `The ${body.model} shares one shift among all slots. Set it by hand.`;
-  const unmapped = `The app cannot reach this setting on the ${body.model}. Set it by hand.`;
-  return {
-    monoWC: unmapped,
-    monoMG: lacks,
-    grainSize: lacks,
-    colorChromeBlue: lacks,
-    wbShiftR: shared,
-    wbShiftB: shared,
-    dRangePriority: unmapped,
-    clarity: lacks,
-  };
-}
-
-const LINK_NAMES = { bluetooth: 'Bluetooth', usb: 'USB' };
+export const LINK_NAMES = { bluetooth: 'Bluetooth', usb: 'USB', wifi: 'Wi-Fi' };
 
 const OTHER_LINK = {
   confirmed: (name) => `Use ${name}, where others have confirmed it.`,
@@ -45,27 +26,62 @@ const OTHER_LINK = {
   unavailable: (name) => `No way over ${name} is known either, so enter recipes by hand.`,
 };
 
-/** Whether slots can be written over `transport`: `{ status: confirmed | inferred | unavailable, message }`. */
-export function slotSupport({ model, firmware }, transport) {
-  const body = findBody(model, firmware);
+function unknownBodySupport(model, transport) {
+  const unknown = `The ${model} is not a body that the app knows.`;
+  if (transport === 'usb')
+    return { status: 'inferred', route: 'properties', message: `${unknown} Each write is checked by reading it back.` };
+  const message = `${unknown} Its slots cannot be used over Bluetooth. USB may work.`;
+  return { status: 'unavailable', route: null, message };
+}
+
+function publishedSupport(body, transport) {
+  const { status, route = 'file' } = body[transport];
   const over = `over ${LINK_NAMES[transport]}`;
-  if (!body) {
-    const unknown = `The ${model} is not a body that the app knows.`;
-    return transport === 'usb'
-      ? { status: 'inferred', message: `${unknown} Each write is checked by reading it back.` }
-      : { status: 'unavailable', message: `${unknown} Its slots cannot be used ${over}. USB may work.` };
-  }
-  const { status, firmware: measured } = body[transport];
-  const subject = `Sending to the ${body.model} ${over}`;
   if (status === 'unavailable') {
     const other = transport === 'usb' ? 'bluetooth' : 'usb';
     const advice = OTHER_LINK[body[other].status](LINK_NAMES[other]);
-    return { status, message: `The ${body.model}’s slots cannot be read or written ${over}. ${advice}` };
+    return { status, route: null, message: `The ${body.model}’s slots cannot be read or written ${over}. ${advice}` };
   }
-  if (status === 'inferred') return { status, message: `${subject} is not confirmed on a real camera.` };
-  if (measured && parseFloat(measured) !== parseFloat(firmware)) {
-    const yours = firmware ? `firmware ${firmware}` : 'this firmware';
-    return { status: 'inferred', message: `${subject} is not confirmed on ${yours}; others measured ${measured}.` };
+  const subject = `Sending to the ${body.model} ${over}`;
+  if (status === 'inferred') return { status, route, message: `${subject} is not confirmed on a real camera.` };
+  const measured = transport === 'bluetooth' && builtInLayout(body.model).firmware;
+  if (measured && !isSameFirmware(measured, body.firmware)) {
+    const yours = body.firmware ? `firmware ${body.firmware}` : 'this firmware';
+    return {
+      status: 'inferred',
+      route,
+      message: `${subject} is not confirmed on ${yours}; others measured ${measured}.`,
+    };
   }
-  return { status, message: `${subject} was confirmed by other projects, though not yet with this app.` };
+  return { status, route, message: `${subject} was confirmed by other projects, though not yet with this app.` };
+}
+
+const LEARNED = { status: 'learned', route: 'file', message: 'The app learned where this camera keeps its slots.' };
+
+/** Links spell a version differently, as in 01.30 and 1.30. */
+export const isSameFirmware = (a, b) => (a ?? null) === (b ?? null) || parseFloat(a) === parseFloat(b);
+
+/**
+ * The Profile of a camera. Of `layouts`, the last for this model and firmware takes the place of a built-in one.
+ * Those of another firmware are not used: only a built-in layout has been tried on enough cameras for that.
+ */
+export function resolveProfile({ model: reported, firmware = null }, layouts = []) {
+  const body = findBody(reported, firmware);
+  const model = body?.model ?? reported;
+  const learned = layouts.findLast(
+    (layout) => layout?.model === model && isSameFirmware(layout.firmware, firmware) && !layoutProblem(layout),
+  );
+  const layout = learned ?? builtInLayout(model);
+  function supportOver(transport) {
+    const published = body ? publishedSupport(body, transport) : unknownBodySupport(model, transport);
+    return learned && published.route !== 'properties' ? LEARNED : published;
+  }
+  return {
+    model,
+    firmware,
+    body,
+    layout,
+    slotCount: layout?.slotCount ?? body?.slotCount ?? null,
+    support: { bluetooth: supportOver('bluetooth'), usb: supportOver('usb') },
+  };
 }

@@ -1,6 +1,6 @@
 import { completeRecipe } from '../../recipe/index.js';
 import { fitRecipe } from '../profiles/fit.js';
-import { findBody } from '../profiles/profile.js';
+import { resolveProfile } from '../profiles/profile.js';
 import { realClock } from '../clock.js';
 import { CameraError } from '../errors.js';
 import { plannedRecipes, slotDifferences } from '../plan.js';
@@ -10,7 +10,8 @@ import { plannedRecipes, slotDifferences } from '../plan.js';
  * Set `link.faults.silent` to be unreachable, or `link.faults.dropAfterSlots` to drop once after that many writes.
  */
 export function createFakeLink({ model = 'X-T50', firmware = '1.32', delayMs = 0, clock = realClock, ...faults } = {}) {
-  const body = findBody(model, firmware);
+  const profile = resolveProfile({ model, firmware });
+  const { body } = profile;
   const camera = { id: 'fake', model, firmware, serial: 'FAKE', demo: true, pairing: { id: 'fake' } };
   const listeners = new Set();
   let slots = Array.from({ length: body.slotCount }, () => fitRecipe(body, completeRecipe({})).recipe);
@@ -52,12 +53,13 @@ export function createFakeLink({ model = 'X-T50', firmware = '1.32', delayMs = 0
     return readSlots(options);
   }
 
-  const writeSlots = async (recipes, options) => put(plannedRecipes({ camera, transport: 'usb', recipes }), options);
+  const writeSlots = async (recipes, options) => put(plannedRecipes({ profile, transport: 'usb', recipes }), options);
   const bySlot = (entries) => Object.fromEntries(entries);
   const unsupported = async () => Promise.reject(new CameraError('unsupported', { reason: 'Connect USB-C.' }));
 
   const link = {
     faults,
+    profile,
     transport: 'bluetooth',
     capabilities: { shutter: true, controls: false, raw: false },
     camera: null,

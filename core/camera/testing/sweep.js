@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { completeRecipe, diff } from '../../recipe/index.js';
 import { fitRecipe } from '../profiles/fit.js';
-import { findBody } from '../profiles/profile.js';
+import { findBody } from '../profiles/bodies.js';
 import { LOOK, PALETTE } from './rig.js';
 
 /** Two silences at every stage, a reconnection and a read-back still fit in this. */

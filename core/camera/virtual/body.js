@@ -1,6 +1,6 @@
 // A camera in memory. Its Bluetooth and USB sides both work on this one body.
 import { base64 } from '@scure/base';
-import { findBody } from '../profiles/profile.js';
+import { findBody } from '../profiles/bodies.js';
 import { compress, expand } from '../routes/settings-file/compression.js';
 import { createMemory } from './memory.js';
 

@@ -1,5 +1,5 @@
 import { tetherProblem } from '../../../../core/camera/links/usb';
-import { useCurrentCamera } from '../../../stores/cameras';
+import { profileOf, useCurrentCamera } from '../../../stores/cameras';
 import { useIsConnected } from '../../../stores/links';
 import { useUsb } from '../../../stores/usb';
 
@@ -8,7 +8,7 @@ export default function useRemoteLink() {
   const camera = useCurrentCamera();
   const cabled = useUsb((state) => state.camera);
   const isWireless = useIsConnected(camera);
-  const noTether = camera && tetherProblem(camera);
+  const noTether = camera && tetherProblem(profileOf(camera));
   const tethered = Boolean(camera) && cabled?.mode === 'tether' && !noTether;
   const transport = camera && (cabled ? 'usb' : isWireless ? 'bluetooth' : null);
   return {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { planWrite } from '../../../../core/camera';
 import { completeRecipe } from '../../../../core/recipe';
 import useConnection from '../../../hooks/useConnection';
+import { profileOf } from '../../../stores/cameras';
 
 /**
  * The plan for writing `{ [slot]: recipe }` to a camera, and the `recipes` to send for it.
@@ -13,7 +14,7 @@ export default function useWritePlan(camera, wanted) {
   const recipes = Object.fromEntries(
     Object.entries(wanted).map(([slot, recipe]) => [slot, completeRecipe({ ...recipe, ...swaps[recipe.id] })]),
   );
-  const plan = planWrite({ camera, transport, recipes, current: camera.slots });
+  const plan = planWrite({ profile: profileOf(camera), transport, recipes, current: camera.slots });
   return {
     ...plan,
     slots: plan.slots.map((entry) => ({ ...entry, original: wanted[entry.slot], swap: swaps[wanted[entry.slot].id] })),

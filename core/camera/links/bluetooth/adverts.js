@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import { findBody } from '../../profiles/profile.js';
+import { findBody } from '../../profiles/bodies.js';
 import { readU16 } from '../../bytes.js';
 import { follow } from '../../clock.js';
 import { asCameraError } from '../../errors.js';

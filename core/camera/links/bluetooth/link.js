@@ -1,12 +1,12 @@
-import { findBody, slotSupport } from '../../profiles/profile.js';
 import { u16 } from '../../bytes.js';
-import { createLock } from '../../../lock.js';
-import { follow, realClock, throwIfCancelled } from '../../clock.js';
-import { CameraError, asCameraError } from '../../errors.js';
+import { realClock } from '../../clock.js';
+import { CameraError } from '../../errors.js';
 import { createTransferLog } from '../../log.js';
-import { plannedRecipes, slotProblem } from '../../plan.js';
+import { plannedRecipes } from '../../plan.js';
+import { findBody } from '../../profiles/bodies.js';
 import { readHeader } from '../../routes/settings-file/file.js';
 import { createFileRoute } from '../../routes/settings-file/route.js';
+import { createLinkShell, unsupported } from '../shell.js';
 import { listen, mergeAdverts } from './adverts.js';
 import { createSession } from './session.js';
 import { OPTIONS } from './setup.js';
@@ -18,40 +18,21 @@ const UNNAMED = 'Fujifilm camera';
 const SHUTTER = { released: 0, half: 1, full: 2 };
 const transport = 'bluetooth';
 
-const usbOnly = (reason) => async () => {
-  throw new CameraError('unsupported', { reason });
-};
-
-/** A CameraLink over a Bluetooth port; see ../README.md. `pairing` is the one that an earlier `pair()` returned. */
-export function createBluetoothLink({ port, pairing = null, clock = realClock, log = createTransferLog(clock) }) {
+/**
+ * A CameraLink over a Bluetooth port; see ../../README.md. `pairing` is the one that an earlier `pair()` returned,
+ * and `layouts` are learned ones.
+ */
+export function createBluetoothLink({
+  port,
+  pairing = null,
+  layouts,
+  clock = realClock,
+  log = createTransferLog(clock),
+}) {
   const context = { port, clock, log };
-  const listeners = new Set();
+  const shell = createLinkShell({ layouts });
+  const session = createSession(context, { pairing, onDisconnect: shell.notifyDisconnect });
   const adverts = new Map();
-  const session = createSession(context, { pairing, onDisconnect: () => listeners.forEach((listener) => listener()) });
-  const inTurn = createLock();
-  const unfinished = new Set();
-
-  /** Runs `work(signal)`. `close()` cancels it, so that it cannot scan on or connect again behind the caller's back. */
-  async function untilClosed(signal, work) {
-    const controller = follow(signal);
-    unfinished.add(controller);
-    try {
-      return await work(controller.signal);
-    } catch (error) {
-      throw asCameraError(error);
-    } finally {
-      unfinished.delete(controller);
-      controller.abort();
-    }
-  }
-
-  const run = (options, work) =>
-    untilClosed(options?.signal, (signal) =>
-      inTurn(() => {
-        throwIfCancelled(signal);
-        return work(signal);
-      }),
-    );
 
   const remember = (advert) => adverts.set(advert.id, mergeAdverts(adverts.get(advert.id), advert)).get(advert.id);
 
@@ -62,7 +43,7 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
       found.set(advert.id, remember(advert));
       onFound?.(list());
     }
-    await untilClosed(signal, async (searching) => {
+    await shell.untilClosed(signal, async (searching) => {
       // Any permission question comes first, so that it does not use up the search.
       await port.prepare?.();
       adverts.clear();
@@ -100,73 +81,56 @@ export function createBluetoothLink({ port, pairing = null, clock = realClock, l
     return session.update({ model: session.camera().model ?? UNNAMED });
   }
 
-  const route = createFileRoute({ transport, camera: session.camera, download, upload: session.upload });
+  const profile = () => shell.profileOf(session.camera());
+  const route = createFileRoute({ transport, camera: session.camera, profile, download, upload: session.upload });
 
-  /** Connects, and refuses at once a body whose slots are known to be out of reach. */
+  const connected = (options, work) =>
+    shell.run(options, (turn) => session.connect(turn.signal).then(() => work(turn)));
+
+  /** Refuses at once a body whose slots are known to be out of reach. An unknown one may yet be named by its file. */
   const withSlots = (options, work) =>
-    run(options, async (signal) => {
-      await session.connect(signal);
-      const body = findBody(session.camera().model);
-      const { status, message } = slotSupport(session.camera(), transport);
-      if (body && status === 'unavailable') throw new CameraError('unsupported', { reason: message });
-      return work({ ...options, signal }, body);
+    connected(options, (turn) => {
+      const { status, message } = profile().support.bluetooth;
+      if (profile().body && status === 'unavailable') throw new CameraError('unsupported', { reason: message });
+      return work(turn);
     });
 
   const writeSlots = (recipes, options) =>
-    withSlots(options, (turn, body) => {
-      if (body) plannedRecipes({ camera: session.camera(), transport, recipes });
+    withSlots(options, (turn) => {
+      if (profile().body) plannedRecipes({ profile: profile(), transport, recipes });
       return route.writeSlots(recipes, turn);
     });
 
-  const readSlot = (slot, options) =>
-    withSlots(options, async (turn, body) => {
-      const reason = slotProblem(slot, body?.slotCount);
-      if (reason) throw new CameraError('blocked', { reason });
-      return (await route.readSlots(turn)).slots[slot - 1];
-    });
-
   const moveShutter = (position) =>
-    run({}, async (signal) => {
+    shell.run({}, async ({ signal }) => {
       const channel = await session.connect(signal);
       await channel.write('SHUTTER', u16(SHUTTER.half));
       await channel.write('SHUTTER', u16(position));
     });
 
   const setOption = (name, on) =>
-    run({}, async (signal) => {
+    shell.run({}, async ({ signal }) => {
       await (await session.connect(signal)).write(OPTIONS[name], u16(on ? 1 : 0));
       return session.update({ [name]: on });
     });
 
-  return {
-    transport,
-    capabilities: { shutter: true, controls: false, raw: false },
-    get camera() {
-      return session.isConnected() ? session.camera() : null;
-    },
+  const methods = {
     scan,
-    pair: (id, options) => run(options, (signal) => pair(id, { ...options, signal })),
-    connect: (options) => run(options, (signal) => session.connect(signal).then(session.camera)),
-    readSlot,
-    readSlots: (options) => withSlots(options, route.readSlots),
-    writeSlot: (slot, recipe, options) => writeSlots({ [slot]: recipe }, options),
+    pair: (id, options) => shell.run(options, (turn) => pair(id, turn)),
+    readSlots: (options) => withSlots(options, (turn) => route.readSlots(turn)),
     writeSlots,
-    backup: (options) => run(options, (signal) => route.backup({ ...options, signal })),
+    backup: (options) => connected(options, (turn) => route.backup(turn)),
     restoreSlots: (saved, options) => withSlots(options, (turn) => route.restoreSlots(saved, turn)),
-    restoreFile: (file, options) =>
-      run(options, (signal) => session.connect(signal).then(() => route.restoreFile(file, { ...options, signal }))),
+    restoreFile: (file, options) => connected(options, (turn) => route.restoreFile(file, turn)),
+    uploadFile: (file, options) => connected(options, (turn) => route.uploadFile(file, turn)),
     pressShutter: () => moveShutter(SHUTTER.full),
     releaseShutter: () => moveShutter(SHUTTER.released),
     setOption,
-    setControl: usbOnly('No way to set ISO, aperture, compensation or drive over Bluetooth is known. Connect USB-C.'),
-    renderRaw: usbOnly('RAW files are developed over the cable. Connect USB-C.'),
-    onDisconnect(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    async close() {
-      for (const controller of unfinished) controller.abort();
-      await inTurn(session.close);
-    },
+    setControl: unsupported(
+      'No way to set ISO, aperture, compensation or drive over Bluetooth is known. Connect USB-C.',
+    ),
+    renderRaw: unsupported('RAW files are developed over the cable. Connect USB-C.'),
   };
+  const capabilities = { shutter: true, controls: false, raw: false };
+  return shell.createLink({ transport, capabilities, session, methods });
 }

@@ -123,6 +123,17 @@ test('any one sign of readiness will do, and optional characteristics may be abs
   }
 });
 
+test('an older body that asks for the time with 02 00 is ready at once', async () => {
+  const { port, clock, pair } = createRig();
+  port.hidden = ['POWER_STATE'];
+  port.hears = (name) => name !== 'LOCATION_REQUEST' && name !== 'TIME_REQUEST';
+  port.intercept = ({ verb, name }, proceed) =>
+    verb === 'read' && name === 'TIME_REQUEST' ? Uint8Array.of(2, 0) : proceed();
+  const start = clock.now();
+  await pair();
+  assert.ok(clock.now() - start < 10_000);
+});
+
 test('where iOS hides the plain name, the advert gives the model, and failing that the file', async () => {
   const { port, pair, link } = createRig({ model: 'X-T5' });
   port.hidden = ['DEVICE_NAME'];

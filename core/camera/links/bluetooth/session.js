@@ -1,5 +1,5 @@
 // The life of the connection to one paired camera: opening it when needed, and pacing transfers over it.
-import { findBody } from '../../profiles/profile.js';
+import { findBody } from '../../profiles/bodies.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { openChannel } from './channel.js';

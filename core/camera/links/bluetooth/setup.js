@@ -1,5 +1,5 @@
 // What every connection needs before the camera will transfer, and what it says about itself.
-import { findBody } from '../../profiles/profile.js';
+import { findBody } from '../../profiles/bodies.js';
 import { readText } from '../../bytes.js';
 import { CameraError } from '../../errors.js';
 import { modelFromName } from './adverts.js';
@@ -13,6 +13,8 @@ const MODEL_CODES = { FF230003: 'X100VI', FF240001: 'X-T50', FF220001: 'X-T5' };
 
 export const OPTIONS = { connectWhileOff: 'CONNECT_WHILE_OFF', locationSync: 'LOCATION_SYNC' };
 export const isYes = (bytes) => bytes?.[0] === 1 && bytes[1] === 0;
+// Older firmware asks for the time with 02 00.
+const asksForTime = (bytes) => isYes(bytes) || (bytes?.[0] === 2 && bytes[1] === 0);
 
 /** 'on', 'standby' (switched off or asleep), or null when the body does not say or has not finished setting up. */
 export async function readPower(channel) {
@@ -26,7 +28,7 @@ async function awaitReady({ clock }, channel, signs, signal) {
   const deadline = clock.now() + READY_LIMIT_MS;
   let sign = await signs.take(0, signal);
   while (!sign && clock.now() < deadline) {
-    if ((await readPower(channel)) || isYes(await channel.readIfPresent('TIME_REQUEST'))) return;
+    if ((await readPower(channel)) || asksForTime(await channel.readIfPresent('TIME_REQUEST'))) return;
     sign = await signs.take(READY_POLL_MS, signal);
   }
   // A body with no POWER_STATE may have no sign left to give, and asking it for a download does no harm.
@@ -36,7 +38,7 @@ async function awaitReady({ clock }, channel, signs, signal) {
 export async function setUp(context, channel, { bonded, signal, onLocationRequest }) {
   const signs = channel.createInbox();
   const listeners = {
-    TIME_REQUEST: (value) => isYes(value) && signs.put(value),
+    TIME_REQUEST: (value) => asksForTime(value) && signs.put(value),
     LOCATION_REQUEST(value) {
       if (!isYes(value)) return;
       signs.clear();

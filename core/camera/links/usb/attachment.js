@@ -1,5 +1,5 @@
 // The camera on the cable: opens it, names it, and notices when it goes.
-import { findBody } from '../../profiles/profile.js';
+import { findBody } from '../../profiles/bodies.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { readMode } from './modes.js';

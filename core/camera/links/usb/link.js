@@ -1,9 +1,7 @@
-import { findBody, slotSupport } from '../../profiles/profile.js';
-import { createLock } from '../../../lock.js';
-import { follow, realClock } from '../../clock.js';
-import { CameraError, asCameraError } from '../../errors.js';
+import { realClock } from '../../clock.js';
+import { CameraError } from '../../errors.js';
 import { createTransferLog } from '../../log.js';
-import { slotProblem } from '../../plan.js';
+import { createLinkShell } from '../shell.js';
 import { createAttachment } from './attachment.js';
 import { readControls, setControl, takePicture } from './controls.js';
 import { createLookChange, readLook } from '../../routes/properties/look.js';
@@ -11,70 +9,45 @@ import { modeSteps } from './modes.js';
 import { download, listRaws, readThumbnail } from './objects.js';
 import { createRenderer, fitLook } from './renderer.js';
 import { createSettingsRoute } from './settings.js';
-import { createPropertyRoute, lackedFields } from '../../routes/properties/route.js';
+import { createPropertyRoute, absentFields } from '../../routes/properties/route.js';
 
-const transport = 'usb';
-
-/** Why this camera's exposure and shutter can never be reached over USB, or null. */
-export const tetherProblem = ({ model }) =>
-  findBody(model)?.tether === 'unavailable'
+/** Why, by its profile, a camera's exposure and shutter can never be reached over USB, or null. */
+export const tetherProblem = ({ model, body }) =>
+  body?.tether === 'unavailable'
     ? `The ${model} has no tether mode, so USB cannot reach its exposure or shutter.`
     : null;
 
 /** A CameraLink over a USB port; see docs/usb.md. */
-export function createUsbLink({ port, clock = realClock, log = createTransferLog(clock) }) {
-  const listeners = new Set();
-  const attachment = createAttachment({
-    port,
-    clock,
-    log,
-    onDisconnect: () => listeners.forEach((listener) => listener()),
-  });
-  const routes = { properties: createPropertyRoute({ attachment, clock }), file: createSettingsRoute(attachment) };
-  const renderRaw = createRenderer({ attachment, clock });
-  const inTurn = createLock();
-  let closing = new AbortController();
+export function createUsbLink({ port, layouts, clock = realClock, log = createTransferLog(clock) }) {
+  const shell = createLinkShell({ layouts });
+  const attachment = createAttachment({ port, clock, log, onDisconnect: shell.notifyDisconnect });
+  const profile = () => shell.profileOf(attachment.camera());
+  const propertyRoute = createPropertyRoute({ attachment, profile, clock });
+  const fileRoute = createSettingsRoute(attachment, profile);
+  const renderRaw = createRenderer({ attachment, profile, clock });
 
-  /** Connects in its turn, checks that the camera is in `mode` unless that is null, and runs `work(session, options)`. */
-  function run(mode, options, work) {
-    const controller = follow(options?.signal);
-    const { signal: closed } = closing;
-    const abort = () => controller.abort();
-    closed.addEventListener('abort', abort);
-    return inTurn(async () => {
-      try {
-        const session = await attachment.connect(controller.signal);
-        const reason = mode === 'tether' && tetherProblem(attachment.camera());
-        if (reason) throw new CameraError('unsupported', { reason });
-        if (mode && attachment.camera().mode !== mode)
-          throw new CameraError('wrongUsbMode', { steps: modeSteps(mode) });
-        return await work(session, { ...options, signal: controller.signal });
-      } catch (error) {
-        throw asCameraError(error);
-      } finally {
-        closed.removeEventListener('abort', abort);
-        abort();
-      }
+  /** Connects in its turn, checks that the camera is in `mode`, and runs `work(session, turn)`. */
+  const run = (mode, options, work) =>
+    shell.run(options, async (turn) => {
+      const session = await attachment.connect(turn.signal);
+      const reason = mode === 'tether' && tetherProblem(profile());
+      if (reason) throw new CameraError('unsupported', { reason });
+      if (attachment.camera().mode !== mode) throw new CameraError('wrongUsbMode', { steps: modeSteps(mode) });
+      return work(session, turn);
     });
-  }
 
   const withSlots = (options, work) =>
     run('conversion', options, (session, turn) => {
-      const { status, message } = slotSupport(attachment.camera(), transport);
-      if (status === 'unavailable') throw new CameraError('unsupported', { reason: message });
-      return work(routes[findBody(attachment.camera().model)?.usb.route ?? 'properties'], turn);
+      const { route, message } = profile().support.usb;
+      if (!route) throw new CameraError('unsupported', { reason: message });
+      return work(route === 'file' ? fileRoute : propertyRoute, turn);
     });
 
-  const connect = (options) => run(null, options, attachment.camera);
-  const readSlots = (options) => withSlots(options, (route, turn) => route.readSlots(turn));
-  const writeSlots = (recipes, options) => withSlots(options, (route, turn) => route.writeSlots(recipes, turn));
-
-  async function readSlot(slot, options) {
-    const { slots } = await readSlots(options);
-    const reason = slotProblem(slot, slots.length);
-    if (reason) throw new CameraError('blocked', { reason });
-    return slots[slot - 1];
-  }
+  const replacingFile = (options, work) =>
+    run('conversion', options, (session, turn) => {
+      propertyRoute.forgetReadings();
+      return work(turn);
+    });
 
   async function setLook(session, recipe) {
     const camera = attachment.camera();
@@ -84,7 +57,7 @@ export function createUsbLink({ port, clock = realClock, log = createTransferLog
         reason: `This ${camera.model} does not offer its live look over USB. Send the recipe to a slot.`,
       });
     }
-    const fit = fitLook(camera, recipe, lackedFields(camera.model, absent));
+    const fit = fitLook(profile(), recipe, absentFields(camera.model, absent));
     const change = createLookChange('live', fit.recipe);
     const { refusals } = await change.apply(session);
     if (refusals.length === 0) return fit;
@@ -92,26 +65,19 @@ export function createUsbLink({ port, clock = realClock, log = createTransferLog
     throw new CameraError('fieldRefused', { reasons: refusals });
   }
 
-  return {
-    transport,
-    capabilities: { shutter: true, controls: true, raw: true },
-    get camera() {
-      return attachment.isConnected() ? attachment.camera() : null;
-    },
+  const methods = {
     async scan(options) {
       if (!(await port.isAttached())) return [];
-      const { id, model } = await connect(options);
+      const { id, model } = await link.connect(options);
       return [{ id, model, rssi: null }];
     },
-    pair: (id, options) => connect(options),
-    connect,
-    readSlot,
-    readSlots,
-    writeSlot: (slot, recipe, options) => writeSlots({ [slot]: recipe }, options),
-    writeSlots,
-    backup: (options) => run('conversion', options, (session, turn) => routes.file.backup(turn)),
+    pair: (id, options) => link.connect(options),
+    readSlots: (options) => withSlots(options, (route, turn) => route.readSlots(turn)),
+    writeSlots: (recipes, options) => withSlots(options, (route, turn) => route.writeSlots(recipes, turn)),
+    backup: (options) => run('conversion', options, (session, turn) => fileRoute.backup(turn)),
     restoreSlots: (saved, options) => withSlots(options, (route, turn) => route.restoreSlots(saved, turn)),
-    restoreFile: (file, options) => run('conversion', options, (session, turn) => routes.file.restoreFile(file, turn)),
+    restoreFile: (file, options) => replacingFile(options, (turn) => fileRoute.restoreFile(file, turn)),
+    uploadFile: (file, options) => replacingFile(options, (turn) => fileRoute.uploadFile(file, turn)),
     setLook: (recipe) => run('conversion', {}, (session) => setLook(session, recipe)),
     // One whole exposure: over USB nothing stays pressed.
     pressShutter: () => run('tether', {}, (session) => takePicture(session, clock)),
@@ -123,14 +89,8 @@ export function createUsbLink({ port, clock = realClock, log = createTransferLog
     copyRaw: (raw, options) => run('card', options, (session, turn) => download(session, raw, turn)),
     renderRaw: (file, recipe, options) =>
       run('conversion', options, (session, turn) => renderRaw(session, file, recipe, turn)),
-    onDisconnect(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    async close() {
-      closing.abort();
-      closing = new AbortController();
-      await inTurn(attachment.close);
-    },
   };
+  const capabilities = { shutter: true, controls: true, raw: true };
+  const link = shell.createLink({ transport: 'usb', capabilities, session: attachment, methods });
+  return link;
 }

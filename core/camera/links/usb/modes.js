@@ -2,6 +2,7 @@
 import { CONVERSION } from './conversion.js';
 import { CAPTURE } from './controls.js';
 import { PROPERTY } from '../../routes/properties/properties.js';
+import { offersSettingsFile } from './settings.js';
 
 const USB_MODES = {
   conversion: 'USB RAW CONV./BACKUP RESTORE',
@@ -19,7 +20,9 @@ export function modeSteps(mode, { pluggedIn = true } = {}) {
 export async function readMode(session, { properties }) {
   const mode = { 5: 'tether', 6: 'conversion' }[await session.find(PROPERTY.usbMode, 'u16')];
   if (mode) return mode;
-  // A card reader refuses the question, and so may an older body in any mode.
-  if (properties.includes(CONVERSION.profile)) return 'conversion';
-  return properties.includes(CAPTURE.action) ? 'tether' : 'card';
+  // A card reader refuses the question, and so may an older body in any mode. Some also list no properties.
+  const offers = async (code) => properties.includes(code) || (await session.find(code, 'u16')) !== undefined;
+  if (properties.includes(CONVERSION.profile) || (await offers(PROPERTY.slotCursor))) return 'conversion';
+  if (properties.includes(CAPTURE.action) || (await offers(CAPTURE.focus))) return 'tether';
+  return (await offersSettingsFile(session)) ? 'conversion' : 'card';
 }

@@ -1,5 +1,4 @@
 import { fitRecipe } from '../../profiles/fit.js';
-import { findBody } from '../../profiles/profile.js';
 import { completeRecipe, validateRecipe } from '../../../recipe/index.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
@@ -7,22 +6,22 @@ import { collectRender, prepareRender, render, uploadRaw } from './conversion.js
 import { asSource } from '../../ptp/bulk.js';
 
 /** `fitRecipe` for this camera, or a `blocked` error. */
-export function fitLook({ model, firmware }, recipe, unwritable) {
+export function fitLook({ body }, recipe, unwritable) {
   const [fault] = Object.values(validateRecipe({ ...completeRecipe(recipe), name: 'Look' }));
-  const fit = fault ? { blocked: fault } : fitRecipe(findBody(model, firmware), recipe, unwritable);
+  const fit = fault ? { blocked: fault } : fitRecipe(body, recipe, unwritable);
   if (fit.blocked) throw new CameraError('blocked', { reason: fit.blocked });
   return fit;
 }
 
 /** A link's `renderRaw`. A file is uploaded once for as long as the session lasts. */
-export function createRenderer({ attachment, clock }) {
+export function createRenderer({ attachment, profile, clock }) {
   let loaded = null;
 
   return async function renderRaw(session, file, recipe, { signal, sink, fullSize = true, onProgress }) {
     const plugIn = attachment.sincePluggedIn();
     if (plugIn.renderPending) throw new CameraError('renderHung');
     // A simulation that the body lacks would come out as Provia. What slots lack, a conversion may still have.
-    const look = { ...completeRecipe(recipe), ...fitLook(attachment.camera(), recipe).recipe };
+    const look = { ...completeRecipe(recipe), ...fitLook(profile(), recipe).recipe };
 
     if (loaded?.session !== session || loaded.file !== file) {
       loaded = null;

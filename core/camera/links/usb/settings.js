@@ -2,14 +2,19 @@
 import { CameraError } from '../../errors.js';
 import { createFileRoute } from '../../routes/settings-file/route.js';
 import { download, readObjectInfo } from './objects.js';
-import { FORMAT, OPERATION } from '../../ptp/codes.js';
-import { encodeObjectInfo } from '../../ptp/datasets.js';
+import { FORMAT, OPERATION, RESPONSE } from '../../ptp/codes.js';
+import { decodeObjectInfo, encodeObjectInfo } from '../../ptp/datasets.js';
 
 const HANDLE = 0;
 // Exactly this: the X-T5 refuses the 1,088 bytes that some tools send.
 const RESTORE_INFO_SIZE = 1076;
 
-export function createSettingsRoute(attachment) {
+export async function offersSettingsFile(session) {
+  const { code, data } = await session.ask(OPERATION.getObjectInfo, { params: [HANDLE] });
+  return code === RESPONSE.ok && decodeObjectInfo(data).format === FORMAT.settings;
+}
+
+export function createSettingsRoute(attachment, profile) {
   async function fetchFile({ signal, onFraction }) {
     // An X-M5 once needed its battery pulled after this.
     if (attachment.camera().model === 'X-M5' && attachment.sincePluggedIn().slotSelected) {
@@ -29,5 +34,11 @@ export function createSettingsRoute(attachment) {
     await session.run(OPERATION.sendObject, { send: file, onProgress: onFraction });
   }
 
-  return createFileRoute({ transport: 'usb', camera: attachment.camera, download: fetchFile, upload: sendFile });
+  return createFileRoute({
+    transport: 'usb',
+    camera: attachment.camera,
+    profile,
+    download: fetchFile,
+    upload: sendFile,
+  });
 }

@@ -1,6 +1,5 @@
 // Slots by way of their PTP properties, one slot after another.
 import { FIELD } from '../../../recipe/index.js';
-import { findBody } from '../../profiles/profile.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { plannedRecipes, slotDifferences, slotProblem } from '../../plan.js';
@@ -14,13 +13,13 @@ const settleMs = (model) => (model === 'X-T50' ? 0 : 100);
 // Reading every slot takes about as long as writing half of one.
 const READING_WEIGHT = 0.5;
 
-export const lackedFields = (model, absent) =>
+export const absentFields = (model, absent) =>
   Object.fromEntries(absent.map((field) => [field, `The ${model} does not offer this setting over USB.`]));
 
 /** The `readSlots`, `writeSlots` and `restoreSlots` of a CameraLink. */
-export function createPropertyRoute({ attachment, clock }) {
+export function createPropertyRoute({ attachment, profile, clock }) {
   const { camera } = attachment;
-  const readings = new WeakMap();
+  let readings = new WeakMap();
   let unfinished = null;
 
   /** Lends `select(slot)`, which resolves to false past the last slot, and afterwards puts the edit cursor back. */
@@ -37,7 +36,7 @@ export function createPropertyRoute({ attachment, clock }) {
       attachment.sincePluggedIn().slotSelected = true;
       selected = null;
       const { code } = await session.offer(PROPERTY.slotCursor, 'u16', slot);
-      if (code === RESPONSE.noSuchProperty && !findBody(camera().model)) return false;
+      if (code === RESPONSE.noSuchProperty && !profile().body) return false;
       await clock.sleep(settleMs(camera().model));
       if ((await session.get(PROPERTY.slotCursor, 'u16')) !== slot) throw new CameraError('mismatch');
       selected = slot;
@@ -62,7 +61,7 @@ export function createPropertyRoute({ attachment, clock }) {
    * this session's last reading, if there is one, and it reads its first target last, to stay on it.
    */
   async function read(session, select, { signal, onFraction, targets }) {
-    const body = findBody(camera().model);
+    const { body } = profile();
     const earlier = targets && readings.get(session);
     const all = Array.from({ length: body?.slotCount ?? MOST_SLOTS }, (_, index) => index + 1);
     const order = earlier ? all.filter((slot) => targets.includes(slot)) : all;
@@ -76,7 +75,7 @@ export function createPropertyRoute({ attachment, clock }) {
       if (unknown.length > 0) throw new CameraError('unknownValue', { slot, label: FIELD[unknown[0]].label });
       if (absent.includes('baseSim')) throw new CameraError('usbRefused', { code: '200A' });
       snapshot.slots[slot - 1] = recipe;
-      Object.assign(snapshot.unwritable, lackedFields(camera().model, absent));
+      Object.assign(snapshot.unwritable, absentFields(camera().model, absent));
     }
     readings.set(session, snapshot);
     return snapshot;
@@ -135,7 +134,7 @@ export function createPropertyRoute({ attachment, clock }) {
 
   function writeSlots(recipes, options) {
     const targetsFor = ({ slots, unwritable }) =>
-      plannedRecipes({ camera: camera(), transport: 'usb', recipes, current: slots, unwritable });
+      plannedRecipes({ profile: profile(), transport: 'usb', recipes, current: slots, unwritable });
     return change(recipes ?? {}, targetsFor, options);
   }
 
@@ -143,11 +142,12 @@ export function createPropertyRoute({ attachment, clock }) {
     function targetsFor({ slots, unwritable }) {
       if (Object.keys(saved).some((slot) => slotProblem(Number(slot), slots.length)))
         throw new CameraError('backupDamaged');
+      if (Object.values(saved).some(({ recipe }) => recipe.unknown)) throw new CameraError('backupUnreadable');
       const writable = (recipe) => Object.fromEntries(Object.entries(recipe).filter(([field]) => !unwritable[field]));
       return Object.fromEntries(Object.entries(saved).map(([slot, { recipe }]) => [slot, writable(recipe)]));
     }
     return change(saved, targetsFor, options);
   }
 
-  return { readSlots, writeSlots, restoreSlots };
+  return { readSlots, writeSlots, restoreSlots, forgetReadings: () => (readings = new WeakMap()) };
 }

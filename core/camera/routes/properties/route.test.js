@@ -217,3 +217,16 @@ test('a second send selects only its own slot, and reads that one afresh', async
   assert.deepEqual([replaced.name, slots[2].name, slots[4].name], ['Edited', 'Harbour', 'Look 5']);
   assert.equal(cursorWrites(port).length, 2);
 });
+
+test('a body that lists no properties and will not tell its mode is probed for it', async () => {
+  for (const [model, usbMode] of [
+    ['X-T30 II', 'conversion'],
+    ['X-T3', 'conversion'],
+    ['X-T4', 'tether'],
+    ['X-T4', 'card'],
+  ]) {
+    const { link, port } = createUsbRig({ model, switches: { usbMode } });
+    port.intercept = ({ params }, proceed) => (params?.[0] === 0xd16e ? { code: 0x200a } : proceed());
+    assert.equal((await link.connect()).mode, usbMode, model);
+  }
+});

@@ -1,49 +1,46 @@
 // The camera's settings file: every menu setting, with the slot records last. It holds the serial number and the Wi-Fi
 // password, so no message or log may quote it.
 import { FIELD } from '../../../recipe/index.js';
-import { findBody, slotSupport } from '../../profiles/profile.js';
+import { findBody } from '../../profiles/bodies.js';
+import { HEADER_SIZE } from '../../profiles/layout.js';
 import { readText, readU32, sumOf, u32 } from '../../bytes.js';
 import { CameraError } from '../../errors.js';
-import { LAYOUTS } from './layouts.js';
-import { readRecord, undecodable, writeRecord } from './record.js';
+import { nameCopies, readRecord, undecodable, writeRecord } from './record.js';
 
 const SIGNATURE = 'FUJIFILMX-BACKUP0100';
-export const HEADER_SIZE = 0xa8;
-const SLOT_COUNT = 7;
 
 /** `{ model, demo }`, or null unless the signature, version and both lengths are right. */
 export function readHeader(file) {
-  const whole =
+  const isValid =
     file.length > HEADER_SIZE &&
     readText(file.subarray(0, 0x14)) === SIGNATURE &&
     readU32(file, 0x98) === HEADER_SIZE &&
     readU32(file, 0xa0) === file.length - HEADER_SIZE;
-  if (!whole) return null;
+  if (!isValid) return null;
   const model = readText(file.subarray(0x14, 0x34));
   // Real bodies put digits in the identity field; the demo camera signs it, so that the mark travels with the file.
   return { model: findBody(model)?.model ?? model, demo: readText(file.subarray(0x34, 0x54)).startsWith('DEMO') };
 }
 
-function layoutOf(file, model) {
+function requireShape(file, { model, size }) {
   const header = readHeader(file);
   if (!header) throw new CameraError('layoutChanged', { model, found: 'an unknown header' });
   if (header.model !== model) throw new CameraError('layoutChanged', { model, found: 'it names another model' });
-  const layout = findBody(model) && LAYOUTS[model];
-  if (!layout) throw new CameraError('unsupported', { reason: slotSupport({ model }, 'bluetooth').message });
-  if (file.length === layout.size) return layout;
-  throw new CameraError('layoutChanged', { model, found: `${file.length} bytes in place of ${layout.size}` });
+  if (file.length !== size)
+    throw new CameraError('layoutChanged', { model, found: `${file.length} bytes in place of ${size}` });
 }
 
 /**
- * Reads every slot of a `model`'s file, and throws unless the header, the size and every measured byte are as expected:
+ * Reads every slot of a file through its `layout`, and throws unless the header, the size and every measured byte are as expected:
  * the only guard against a firmware that moved the fields. An inferred field that does not decode becomes `unwritable`.
  */
-export function openSettingsFile(file, model) {
-  const layout = layoutOf(file, model);
-  const startOf = (slot) => file.length - (SLOT_COUNT - slot + 1) * layout.stride;
-  const records = Array.from({ length: SLOT_COUNT }, (_, index) => file.slice(startOf(index + 1), startOf(index + 2)));
+export function openSettingsFile(file, layout) {
+  requireShape(file, layout);
+  const { model, slotCount } = layout;
+  const startOf = (slot) => file.length - (slotCount - slot + 1) * layout.stride;
+  const records = Array.from({ length: slotCount }, (_, index) => file.slice(startOf(index + 1), startOf(index + 2)));
 
-  const isMeasured = (id) => !layout.inferred.includes(id);
+  const isMeasured = (id) => !layout.inferred?.includes(id);
 
   function faultsOf(record, slot) {
     const faults = undecodable(layout, record);
@@ -54,6 +51,7 @@ export function openSettingsFile(file, model) {
   }
 
   const skipped = [...new Set(records.flatMap((record, index) => faultsOf(record, index + 1)))];
+  const names = nameCopies(layout, records);
   const reason = `This setting is not where the app expects it on this ${model}. Set it by hand.`;
 
   /** A new file with `{ [slot]: { record } or { recipe } }` put in. */
@@ -64,7 +62,7 @@ export function openSettingsFile(file, model) {
     for (const [slot, { recipe, record }] of Object.entries(targets)) {
       if (record && (record.length !== layout.stride || undecodable(layout, record).some(isMeasured)))
         throw new CameraError('backupDamaged');
-      const next = record ?? writeRecord(layout, records[slot - 1], recipe, skipped);
+      const next = record ?? writeRecord(layout, records[slot - 1], recipe, { skipped, names });
       checksum += sumOf(next) - sumOf(records[slot - 1]);
       patched.set(next, startOf(Number(slot)));
     }

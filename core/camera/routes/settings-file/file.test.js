@@ -4,12 +4,15 @@ import { deflateSync, inflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import { applies, completeRecipe } from '../../../recipe/index.js';
 import { SEEDED, anyRecipe } from '../../../testing/arbitraries.js';
-import { readU32, sumOf, u32 } from '../../bytes.js';
+import { paddedText, readText, readU32, sumOf, u32 } from '../../bytes.js';
 import { createVirtualBody, findBody, fitRecipe } from '../../index.js';
+import { builtInLayout } from '../../profiles/layouts/index.js';
 import { LOOK } from '../../testing/rig.js';
 import { FILES, SHIFT_ENTRY } from '../../virtual/tables.js';
 import { compress, expand } from './compression.js';
 import { openSettingsFile } from './file.js';
+
+const openAs = (file, model) => openSettingsFile(file, builtInLayout(model));
 
 // From the virtual camera's tables, and so not from the code under test.
 function allowedOffsets(shape, recipe) {
@@ -45,10 +48,10 @@ for (const model of ['X-T50', 'X100VI', 'X-T5', 'X-T3', 'X-T30'])
       body.editFile((file) => file.fill(255, 0x1000, 0x1000 + Math.floor(padding / 255)).set([padding % 255], 0x11ff));
 
       const before = body.getFile();
-      const after = openSettingsFile(before, model).patch({ [slot]: { recipe } });
+      const after = openAs(before, model).patch({ [slot]: { recipe } });
       assert.ok(body.setFile(after), 'the camera’s own sum agrees');
       assert.deepEqual(inUse(body.getSlot(slot), recipe), inUse(recipe, recipe));
-      assert.deepEqual(inUse(openSettingsFile(after, model).slots[slot - 1], recipe), inUse(recipe, recipe));
+      assert.deepEqual(inUse(openAs(after, model).slots[slot - 1], recipe), inUse(recipe, recipe));
 
       const start = shape.first + (slot - 1) * shape.stride;
       const masked = after.slice();
@@ -68,7 +71,7 @@ const edited = (edit, file = X_T50) => Object.assign(file.slice(), edit);
 test('a stored checksum is adjusted, whatever it started as', () => {
   const file = X_T50.slice();
   file.set(u32(0xfffffffe), 0x108);
-  const patched = openSettingsFile(file, 'X-T50').patch({ 5: { recipe: LOOK } });
+  const patched = openAs(file, 'X-T50').patch({ 5: { recipe: LOOK } });
   const change = sumOf(patched.subarray(C5)) - sumOf(file.subarray(C5));
   assert.equal(readU32(patched, 0x108), (0xfffffffe + change) % 2 ** 32);
 });
@@ -95,17 +98,17 @@ test('a file that differs from the measured layout in any way is refused', () =>
   };
   for (const [found, files] of Object.entries(cases))
     for (const file of files)
-      assert.throws(() => openSettingsFile(file, 'X-T50'), { kind: 'layoutChanged', message: new RegExp(found) });
+      assert.throws(() => openAs(file, 'X-T50'), { kind: 'layoutChanged', message: new RegExp(found) });
 });
 
 test('an X100VI’s records under an X-T50’s name are refused, though the size is the same', () => {
   const file = createVirtualBody({ model: 'X100VI' }).getFile();
   file.set(X_T50.subarray(0, 168));
-  assert.throws(() => openSettingsFile(file, 'X-T50'), { kind: 'layoutChanged' });
+  assert.throws(() => openAs(file, 'X-T50'), { kind: 'layoutChanged' });
 });
 
 test('an inferred byte that does not decode in one slot is left alone in all', () => {
-  const opened = openSettingsFile(edited({ [C5 + 247]: 1 }), 'X-T50');
+  const opened = openAs(edited({ [C5 + 247]: 1 }), 'X-T50');
   assert.deepEqual(Object.keys(opened.unwritable), ['dRangePriority']);
   assert.equal('dRangePriority' in opened.slots[0], false);
   assert.equal(opened.patch({ 1: { recipe: { ...LOOK, dRangePriority: 'strong' } } })[63356 + 247], 4);
@@ -114,16 +117,31 @@ test('an inferred byte that does not decode in one slot is left alone in all', (
 test('toning beyond a recipe’s ±9 is read as it is, and survives a restore by fields', () => {
   const body = createVirtualBody();
   body.setSlot(4, { monoWC: -17 });
-  const opened = openSettingsFile(body.getFile(), 'X-T50');
+  const opened = openAs(body.getFile(), 'X-T50');
   body.setFile(opened.patch({ 1: { recipe: opened.slots[3] } }));
   assert.equal(body.getSlot(1).monoWC, -17);
 });
 
 test('the X-T5’s tag after the name is cleared by a rename, and only then', () => {
   const tag = 31612 + 621;
-  const opened = openSettingsFile(edited({ [tag]: 0x41 }, createVirtualBody({ model: 'X-T5' }).getFile()), 'X-T5');
+  const opened = openAs(edited({ [tag]: 0x41 }, createVirtualBody({ model: 'X-T5' }).getFile()), 'X-T5');
   const tagAfter = (name) => opened.patch({ 1: { recipe: completeRecipe({ name }) } })[tag];
   assert.deepEqual([tagAfter('Everyday'), tagAfter('Other')], [0x41, 0]);
+});
+
+test('the X100VI’s second copy of the name follows the first, but only on a camera that keeps one', () => {
+  const body = createVirtualBody({ model: 'X100VI' });
+  const copyAt = (slot) => 63356 + (slot - 1) * 1024 + 643;
+  function copyAfterRenaming(slot) {
+    const patched = openAs(body.getFile(), 'X100VI').patch({ [slot]: { recipe: LOOK } });
+    return readText(patched.subarray(copyAt(slot), copyAt(slot) + 26));
+  }
+  assert.deepEqual([1, 7].map(copyAfterRenaming), ['', '']);
+  body.editFile((file) => {
+    file.set(paddedText('Everyday', 26), copyAt(1));
+    file.set(paddedText('Not a copy', 26), copyAt(2));
+  });
+  assert.deepEqual([1, 2, 7].map(copyAfterRenaming), ['Harbour', 'Not a copy', 'Harbour']);
 });
 
 test('a stream expands only when it is whole and of the stated size', () => {

@@ -1,11 +1,10 @@
 // Slots and backups by way of the settings file, over any link that can download and upload it.
-import { findBody } from '../../profiles/profile.js';
 import { sameBytes } from '../../bytes.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { plannedRecipes, slotProblem } from '../../plan.js';
 import { openSettingsFile, readHeader } from './file.js';
-import { holds, requireRestored } from './verify.js';
+import { matchesUpload, requireRestored } from './verify.js';
 
 // One X-T5 refused files once its seven names passed about this many characters. The cause is disputed.
 const RISKY_NAMES_LENGTH = 95;
@@ -19,10 +18,14 @@ function explainFailure(error, sent) {
 
 /**
  * The slot and backup methods of a CameraLink. `download({ signal, onFraction, step })` resolves to the file,
- * `upload(file, { signal, onFraction })` sends one, and `camera()` gives `{ model, firmware, demo }` once connected.
+ * `upload(file, { signal, onFraction })` sends one, and `camera()` and `profile()` describe the camera once connected.
  */
-export function createFileRoute({ transport, camera, download, upload }) {
-  const open = (file) => openSettingsFile(file, camera().model);
+export function createFileRoute({ transport, camera, profile, download, upload }) {
+  function open(file) {
+    const { layout, support } = profile();
+    if (!layout) throw new CameraError('unsupported', { reason: support.bluetooth.message });
+    return openSettingsFile(file, layout);
+  }
 
   // A whole backup needs no layout, so a file that cannot be read is still a file.
   function openIfKnown(file) {
@@ -75,7 +78,7 @@ export function createFileRoute({ transport, camera, download, upload }) {
       try {
         await write(sent.file, slot);
         current = await read('verifying', open, slot);
-        if (!holds(current, sent, before)) throw new CameraError('mismatch');
+        if (!matchesUpload(current, sent, before)) throw new CameraError('mismatch');
       } catch (error) {
         throw explainFailure(error, sent);
       }
@@ -85,14 +88,14 @@ export function createFileRoute({ transport, camera, download, upload }) {
 
   function writeSlots(recipes, options = {}) {
     function targetsFor({ slots, unwritable }) {
-      const planned = plannedRecipes({ camera: camera(), transport, recipes, current: slots, unwritable });
+      const planned = plannedRecipes({ profile: profile(), transport, recipes, current: slots, unwritable });
       return Object.fromEntries(Object.entries(planned).map(([slot, recipe]) => [slot, { recipe }]));
     }
     return change(Object.values(recipes ?? {}).filter(Boolean).length, targetsFor, options);
   }
 
   function restoreSlots(saved, options = {}) {
-    const problems = Object.keys(saved).map((slot) => slotProblem(Number(slot), findBody(camera().model)?.slotCount));
+    const problems = Object.keys(saved).map((slot) => slotProblem(Number(slot), profile().slotCount ?? undefined));
     if (problems.some(Boolean)) throw new CameraError('backupDamaged');
     return change(problems.length, () => saved, options);
   }
@@ -111,7 +114,7 @@ export function createFileRoute({ transport, camera, download, upload }) {
     await options.beforeWrite?.(before);
     await write(file);
     const after = await read('verifying', openIfKnown);
-    requireRestored(after, sent, before);
+    requireRestored(after, sent, before, profile());
     return after;
   }
 
@@ -121,5 +124,6 @@ export function createFileRoute({ transport, camera, download, upload }) {
     writeSlots,
     restoreSlots,
     restoreFile,
+    uploadFile: (file, options = {}) => transfers(1, options).write(file),
   };
 }

@@ -1,6 +1,6 @@
 // The virtual camera's look properties. Its tables are its own, so that a slip in the link's cannot hide in both.
 import { isColour, isMono } from '../../../recipe/index.js';
-import { simulationsOf } from '../../profiles/profile.js';
+import { simulationsOf } from '../../profiles/bodies.js';
 
 const listed = (field, codes) => ({
   field,

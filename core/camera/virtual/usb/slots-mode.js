@@ -1,5 +1,5 @@
 // USB RAW CONV./BACKUP RESTORE, less the conversion: slots, the live look and the settings file.
-import { findBody } from '../../profiles/profile.js';
+import { findBody } from '../../profiles/bodies.js';
 import { readU16, readU32, u16 } from '../../bytes.js';
 import { encodeObjectInfo } from '../../ptp/datasets.js';
 import { decode, encode } from '../../ptp/wire.js';
