@@ -101,16 +101,14 @@ test('a full disk is shown, and costs neither the form nor another recipe', asyn
   await seedRecords(page, { recipe: [storedRecipe({ id: 'a', name: 'Older', clarity: 1 })] });
   await startRecipe(page, 'No room');
   await page.evaluate(() => {
-    for (let size = 1 << 22; size > 8; size >>= 1) {
-      try {
-        localStorage.setItem(`filler-${size}`, 'x'.repeat(size));
-      } catch {
-        continue;
-      }
-    }
+    const { put } = IDBObjectStore.prototype;
+    window.freeSpace = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('', 'QuotaExceededError');
+    };
   });
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('storage is full');
-  await page.evaluate(() => localStorage.removeItem(`filler-${1 << 22}`));
+  await page.evaluate(() => window.freeSpace());
   expect((await save(page)).map(({ name }) => name).sort()).toEqual(['No room', 'Older']);
 });

@@ -13,6 +13,7 @@ import {
 import { seriousFaults } from './testing/accessibility.js';
 import { chooseExport, confirmImport, download, exportEverything, wipe } from './testing/archives.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
+import { writeStored } from './testing/records.js';
 import { pickFiles } from './testing/pictures.js';
 
 const QUAY = storedRecipe({
@@ -148,9 +149,10 @@ test('a palette code rebuilds all seven positions, and reuses a recipe that Mine
   await seedRecords(page, { recipe: [QUAY, NIGHT], palette: [WEEKEND] });
   await page.goto('/share?paletteId=weekend');
   const code = await page.getByTestId('share-code').innerText();
-  await page.evaluate(() =>
-    ['recipe:quay', 'palette:weekend'].forEach((key) => localStorage.removeItem(`record:${key}`)),
-  );
+  await writeStored(page, [
+    ['record:recipe:quay', null],
+    ['record:palette:weekend', null],
+  ]);
   await page.goto('/paste-code');
   await codeBox(page).fill(code);
   await expect(page.getByRole('img', { name: 'C3, Night' })).toBeVisible();

@@ -1,6 +1,7 @@
 import { seriousFaults } from './testing/accessibility.js';
 import { pairDemoCamera } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
+import { readStored, writeStored } from './testing/records.js';
 
 const button = (page, name) => page.getByRole('button', { name });
 const cards = (page) => page.getByTestId('recipe-card').locator('visible=true');
@@ -147,13 +148,12 @@ test('deleting names the palette that uses the recipe, and can be undone', async
 test('a truncated record is reported and kept aside, and the others stay', async ({ page }) => {
   await seedRecords(page, { recipe: MINE });
   await page.goto('/?shelf=mine');
-  await page.evaluate(() =>
-    localStorage.setItem('record:recipe:b', localStorage.getItem('record:recipe:b').slice(0, 90)),
-  );
+  const [[key, text]] = await readStored(page, 'record:recipe:b');
+  await writeStored(page, [[key, text.slice(0, 90)]]);
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('One stored recipe is damaged');
   await expectNames(page, ['Beach', 'Café Noir']);
-  expect(await page.evaluate(() => localStorage.getItem('damaged:recipe:b'))).toHaveLength(90);
+  expect(await readStored(page, 'damaged:')).toEqual([['damaged:recipe:b', text.slice(0, 90)]]);
 });
 
 test('a long list behind a recipe keeps its place and its few cards', async ({ page }) => {

@@ -8,6 +8,9 @@ export async function encodeJpeg(uri, { longEdge, quality, crop = WHOLE_PICTURE 
   const [width, height] = [part.width, part.height].map((side) => Math.max(1, Math.round(side * scale)));
   const canvas = new OffscreenCanvas(width, height);
   const context = Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' });
+  // JPEG has no transparency, and what was transparent would turn black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
   context.drawImage(picture, part.left, part.top, part.width, part.height, 0, 0, width, height);
   picture.close();
   return { uri: URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality })), width, height };

@@ -1,5 +1,5 @@
 // The app's own files. Paths are relative, because iOS moves the app's folder at each update.
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 const fileAt = (path) => new File(Paths.document, path);
 
@@ -16,6 +16,12 @@ export const readFile = (path) => fileAt(path).bytes();
 export async function deleteFile(path) {
   const file = fileAt(path);
   if (file.exists) file.delete();
+}
+
+/** The paths of the files in a folder. */
+export async function listFiles(folder) {
+  const directory = new Directory(Paths.document, folder);
+  return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
 }
 
 /** An address that an image view can show, or null when the file is gone. */

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 const store = createStore('camera-film-recipe', 'files');
 const objectUrls = new Map();
@@ -23,6 +23,9 @@ export async function deleteFile(path) {
   await del(path, store);
   forgetUrl(path);
 }
+
+export const listFiles = (folder) =>
+  store('readonly', (files) => promisifyRequest(files.getAllKeys(IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`))));
 
 export async function fileUri(path) {
   if (objectUrls.has(path)) return objectUrls.get(path);

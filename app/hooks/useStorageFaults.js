@@ -1,5 +1,8 @@
 import { useSyncExternalStore } from 'react';
-import { collections } from '../stores/collection';
+import { KINDS } from '../../core/records';
+import { database } from '../data/records';
+
+const collections = Object.values(database.collections);
 
 const WHAT_HAPPENED = {
   unread: 'could not be read. Nothing was changed.',
@@ -8,7 +11,8 @@ const WHAT_HAPPENED = {
   aside: 'is damaged. It was kept aside, and the others are unaffected.',
 };
 
-function describe({ noun, getState }) {
+function describe({ kind, getState }) {
+  const { noun } = KINDS[kind];
   const { status, problems } = getState();
   if (status === 'failed') return ['Storage could not be read. Nothing was changed.'];
   return Object.entries(WHAT_HAPPENED).flatMap(([fault, outcome]) => {

@@ -1,19 +1,26 @@
 import { format } from 'date-fns';
 import { importArchive, openArchive, planImport, writeArchive } from '../../core/archive';
 import { listedBackups } from '../../core/camera';
+import { isValidRecord } from '../../core/records';
 import { newId } from '../data/ids';
+import { database } from '../data/records';
 import { readFile } from '../device/files';
 import { createSink } from '../device/scratchFiles';
 import { shareFile } from '../device/sharing';
 import { jobStorage, useBackups } from './backups';
-import { collections } from './collection';
 import { usePhotos } from './photos';
 
 const PAINT_EVERY_MS = 100;
 
-const personalShelves = () => collections.filter(({ personal }) => personal);
+const personalShelves = () => ['recipe', 'palette', 'plan', 'photo'].map((kind) => database.collections[kind]);
 const byKind = (shelves, valueOf) => Object.fromEntries(shelves.map((shelf) => [shelf.kind, valueOf(shelf)]));
-const importTarget = () => ({ shelves: byKind([...personalShelves(), useBackups], (shelf) => shelf), newId });
+const importTarget = () => ({
+  shelves: byKind([...personalShelves(), useBackups], (shelf) => ({
+    ...shelf,
+    isWhole: (record) => isValidRecord(shelf.kind, record),
+  })),
+  newId,
+});
 
 /** Storage can answer without ever giving the screen a turn, so progress makes room for one now and then. */
 function painting(onProgress) {

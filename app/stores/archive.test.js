@@ -2,16 +2,17 @@
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fileOf } from '../../core/archive/testing/library';
+import { database } from '../data/records';
 import { files } from '../testing/memoryFiles';
 import { resetApp } from '../testing/renderApp';
 import { previewImport } from './archive';
-import { collections, loadCollections } from './collection';
+import { loadCollections } from './collection';
 
 const sample = (path) => readFileSync(`samples/${path}`);
 const STORED = Object.entries(JSON.parse(sample('device-v1/records.json')));
 const recordAt = (key) => {
   const [, kind, id] = key.split(':');
-  return collections.find((collection) => collection.kind === kind).get(id);
+  return database.collections[kind].get(id);
 };
 
 beforeEach(resetApp);

@@ -3,13 +3,11 @@ import { newId } from '../data/ids';
 import { createCollection } from './collection';
 import { getPreference, setPreference, usePreference } from './preferences';
 
-const isWhole = ({ model, slots }) => typeof model === 'string' && (slots === null || Array.isArray(slots));
-
 /**
  * `{ id, bleId, model, firmware, serial, demo, supported, pairing, connectWhileOff, lastSeen, slots, readAt }`.
  * `slots` are the recipes as last read, with their names. A camera known only by cable has no `pairing`.
  */
-export const useCameras = createCollection('camera', { isWhole });
+export const useCameras = createCollection('camera');
 
 const chosenAmong = (cameras, id) => cameras.find((camera) => camera.id === id) ?? cameras[0] ?? null;
 

@@ -6,10 +6,7 @@ const CACHE_SIZE = 200;
 const CACHE_ID = 'newest';
 
 /** The start of the unfiltered listing, as the server last gave it. */
-const useCache = createCollection('discover', {
-  noun: 'Discover page',
-  isWhole: ({ recipes }) => Array.isArray(recipes),
-});
+const useCache = createCollection('discover');
 const NONE = [];
 
 export const useCachedRecipes = () => useCache((state) => state.byId.get(CACHE_ID)?.recipes ?? NONE);

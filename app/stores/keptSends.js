@@ -1,9 +1,7 @@
 import { createCollection } from './collection';
 
-const isWhole = ({ cameraId, request }) => typeof cameraId === 'string' && Object.keys(request.recipes).length > 0;
-
 /** Sends that wait for their camera: `{ id, cameraId, request }`. */
-export const useKeptSends = createCollection('keptSend', { noun: 'kept send', isWhole });
+export const useKeptSends = createCollection('keptSend');
 
 // A later send to the same slots takes the place of an earlier one. A retry has fewer slots, so it carries its id.
 const idOf = ({ cameraId, request }) => request.keptId ?? `${cameraId}-${Object.keys(request.recipes).join('')}`;

@@ -1,15 +1,19 @@
-import { isWholePlan, planOf } from '../../core/light';
+import { planOf } from '../../core/light';
+import { saveEdit } from '../../core/records';
 import { newId } from '../data/ids';
+import { database } from '../data/records';
 import { createCollection } from './collection';
 
-export const usePlans = createCollection('plan', { personal: true, isWhole: isWholePlan });
+export const usePlans = createCollection('plan');
 
 const stamped = (plan) => ({ ...plan, updatedAt: new Date().toISOString() });
 
-/** Stores a valid draft, and resolves to the plan. */
-export async function savePlan(draft) {
-  await usePlans.keepUnseenEdit(draft);
-  return usePlans.save(stamped({ ...planOf(draft), id: draft.id ?? newId() }));
+/** Stores a valid draft, and resolves to the plan. `opened` is the plan that the draft began as, if any. */
+export function savePlan(draft, opened) {
+  const edited = stamped({ ...planOf(draft), id: draft.id ?? newId() });
+  return database.transact((transaction) =>
+    saveEdit(transaction, 'plan', opened ?? transaction.get('plan', edited.id), edited),
+  );
 }
 
 /** Ticks or clears one line of a plan's `list`, whose lines keep that in `mark`. */

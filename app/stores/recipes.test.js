@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { files } from '../testing/memoryFiles';
 import { loadCollections } from './collection';
 import { usePhotos } from './photos';
-import { deleteRecipe, saveRecipe, useRecipes } from './recipes';
+import { saveRecipe, useRecipes } from './recipes';
 
 const PICTURE = { uri: 'file:///cache/picture.jpg', width: 3, height: 2 };
 const names = () => useRecipes.all().map(({ name }) => name);
@@ -53,27 +53,9 @@ test('a record from a later release is left as it is', async () => {
 });
 
 test('a full disk rejects with its cause, and leaves the recipe and its photo as they were', async () => {
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full (code 13 SQLITE_FULL)'));
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full (code 13 SQLITE_FULL)'));
   await expect(saveRecipe({ name: 'Renamed' }, { id: first.id, photos: [] })).rejects.toThrow('storage is full');
   await loadCollections();
   expect(useRecipes.get(first.id)).toEqual(first);
   expect(files.has(usePhotos.get(first.photoIds[0]).localUri)).toBe(true);
-});
-
-test('an undone deletion keeps the photo file, and a final one frees it', async () => {
-  const undone = await deleteRecipe(first);
-  await undone.undo();
-  await undone.finish();
-  expect([useRecipes.get(first.id), files.size]).toEqual([first, 1]);
-  await (await deleteRecipe(first)).finish();
-  expect([names(), usePhotos.all(), files.size]).toEqual([['Second'], [], 0]);
-});
-
-test('an edit that arrived while the editor was open is kept beside the one being saved', async () => {
-  await useRecipes.keepUnseenEdit(first);
-  await useRecipes.save({ ...first, clarity: 3, updatedAt: '2030-01-01T00:00:00.000Z' });
-  await useRecipes.keepUnseenEdit(first);
-  await deleteRecipe(first);
-  expect(useRecipes.all()).toMatchObject([{ name: 'Second' }, { name: 'First (conflict)', clarity: 3 }]);
-  expect(usePhotos.all()).toHaveLength(1);
 });

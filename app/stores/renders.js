@@ -1,7 +1,8 @@
 // What becomes of a render: kept in the app, exported, or made one of its recipe's photos.
 import { MAX_PHOTOS, diff } from '../../core/recipe';
-import { storing } from '../data/records';
-import { deleteFile, fileUri } from '../device/files';
+import { sweepFile } from '../../core/records';
+import { database, storing } from '../data/records';
+import { fileUri } from '../device/files';
 import { keepFile } from '../device/keepFile';
 import { shrinkPicture } from '../device/pictures';
 import { shareFile } from '../device/sharing';
@@ -12,10 +13,7 @@ import { keepInMine, saveRecipe } from './recipes';
 export const renderPath = ({ id }) => `renders/${id}.jpg`;
 
 /** `{ id, recipeName, rawName, fileName, demo, createdAt }` */
-export const useKeptRenders = createCollection('render', {
-  noun: 'kept picture',
-  isWhole: ({ id }) => /^[\w-]+$/.test(id),
-});
+export const useKeptRenders = createCollection('render');
 
 export async function keepRender({ id, recipe, file, rawName, demo }) {
   await storing(() => keepFile(file, renderPath({ id })));
@@ -25,7 +23,7 @@ export async function keepRender({ id, recipe, file, rawName, demo }) {
 
 export async function deleteKeptRender(kept) {
   await useKeptRenders.remove(kept.id);
-  await deleteFile(renderPath(kept));
+  await sweepFile(database, renderPath(kept));
 }
 
 export const exportRender = async ({ file }) => shareFile(file);
@@ -44,5 +42,5 @@ export async function attachRender({ recipe, file, demo }) {
     throw new Error(`${mine.name} already has ${MAX_PHOTOS} photos. Remove one in its editor first.`);
   // The demo camera's drawing must never pass for a sample of the recipe.
   const photo = { ...(await shrinkPicture(file.uri)), illustration: demo };
-  await saveRecipe(mine, { id: mine.id, photos: [...photos, photo] });
+  await saveRecipe(mine, { opened: { ...mine, photoIds: photos.map(({ id }) => id) }, photos: [...photos, photo] });
 }

@@ -1,3 +1,5 @@
+import { sweep } from '../../core/records';
+import { database } from '../data/records';
 import { followCable } from './cameraChoice';
 import { clearScratch } from '../device/scratchFiles';
 import { loadCollections } from './collection';
@@ -7,6 +9,8 @@ import { watchReminders } from './reminders';
 import { restoreSession } from './session';
 import { startSync } from './sync';
 import { watchUsb } from './usb';
+
+const SWEEP_DELAY_MS = 5000;
 
 /** Reads what is stored, then starts the work that goes on in the background. Never waits on the network. */
 export async function startUp() {
@@ -19,4 +23,6 @@ export async function startUp() {
   downloadPhotos();
   startSync();
   clearScratch();
+  // Left for later, since it reads what start-up does not. One that fails is made again at the next start.
+  setTimeout(() => sweep(database).catch(() => {}), SWEEP_DELAY_MS);
 }

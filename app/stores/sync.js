@@ -2,13 +2,15 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { createLock } from '../../core/lock';
-import { claimRecords, createPrinter, markId, noteDeletion, releaseRecords, synchronise } from '../../core/sync';
+import { isValidRecord } from '../../core/records';
+import { database } from '../data/records';
+import { KINDS, claimRecords, createPrinter, markId, releaseRecords, synchronise } from '../../core/sync';
 import { request } from '../data/api';
 import { newId } from '../data/ids';
 import { isPassing, uploadPicture } from '../data/uploads';
 import { readFile } from '../device/files';
-import { collections, createCollection } from './collection';
-import { deletePhotoFile, downloadPhotos, usePhotos } from './photos';
+import { createCollection } from './collection';
+import { downloadPhotos, usePhotos } from './photos';
 import { getPreference, setPreference } from './preferences';
 import { endSession, useSession } from './session';
 import { sendSubmissions } from './submissions';
@@ -17,9 +19,11 @@ const AFTER_CHANGE_MS = 1500;
 const FIRST_RETRY_MS = 5000;
 const POLL_MS = 60_000;
 
-const ledger = createCollection('mark', { noun: 'sync mark', isWhole: ({ sent }) => Array.isArray(sent) });
+const ledger = createCollection('mark');
 const shelves = () =>
-  Object.fromEntries(collections.filter(({ personal }) => personal).map((shelf) => [shelf.kind, shelf]));
+  Object.fromEntries(
+    KINDS.map((kind) => [kind, { ...database.collections[kind], isWhole: (record) => isValidRecord(kind, record) }]),
+  );
 const print = createPrinter(async (text) => (await digestStringAsync(CryptoDigestAlgorithm.SHA256, text)).slice(0, 24));
 
 /** `state` is idle, running, synced, partial or failed. */
@@ -41,7 +45,6 @@ async function uploadPhoto(photo, token) {
 async function exchange(accountId, token) {
   // Without every mark, records could be claimed from another account.
   if (ledger.getState().status !== 'ready') throw new Error('The sync history could not be read. Reopen the app.');
-  const photos = usePhotos.all();
   await claimRecords({ shelves: shelves(), ledger }, accountId);
   await sendSubmissions(accountId, token);
   const isComplete = await synchronise({
@@ -57,9 +60,6 @@ async function exchange(accountId, token) {
     post: (body) => request('/sync', { method: 'POST', body, token }),
     uploadPhoto: (photo) => (photo.localUri ? uploadPhoto(photo, token) : null),
   });
-  await Promise.allSettled(
-    photos.filter(({ id }) => ledger.get(markId('photo', id))?.deleted === false).map(deletePhotoFile),
-  );
   await downloadPhotos();
   return isComplete;
 }
@@ -122,7 +122,6 @@ export function startSync() {
   if (isWatching) return;
   isWatching = true;
   for (const shelf of Object.values(shelves())) {
-    shelf.onRemove((id) => noteDeletion(ledger, shelf.kind, id));
     shelf.subscribe(() => syncIn(AFTER_CHANGE_MS));
   }
   useSession.subscribe(({ token }, before) => token !== before.token && syncIn(0));

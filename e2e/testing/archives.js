@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { pickFiles } from './pictures.js';
+import { readStored, writeStored } from './records.js';
 
 /** Presses `button`, and gives what it downloads as a file for a picker. */
 export async function download(page, button, mimeType) {
@@ -20,8 +21,13 @@ export async function confirmImport(page) {
 
 /** Leaves the app as a new install would be, past onboarding. */
 export async function wipe(page) {
+  const keys = (await readStored(page, '')).map(([key]) => key).filter((key) => !key.endsWith(':onboarded'));
+  await writeStored(
+    page,
+    keys.map((key) => [key, null]),
+  );
   await page.evaluate(() => {
-    for (const key of Object.keys(localStorage)) if (!key.endsWith(':onboarded')) localStorage.removeItem(key);
+    localStorage.clear();
     indexedDB.deleteDatabase('camera-film-recipe');
   });
   await page.reload();

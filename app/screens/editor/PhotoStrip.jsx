@@ -6,18 +6,35 @@ import useTask from '../../hooks/useTask';
 import { colors } from '../../theme';
 import { AddTile, Corner, Thumb } from './Editor.styles';
 
-export default function PhotoStrip({ baseSim, photos, onChange }) {
+export default function PhotoStrip({ baseSim, photos, onChange, onPreparing }) {
   const { busy, error, run } = useTask();
   const room = MAX_PHOTOS - photos.length;
 
-  async function add() {
-    const picked = await pickPictures(room);
-    for (const { uri } of picked.slice(0, room)) {
-      const picture = await shrinkPicture(uri);
+  /** Adds each picture that opens, while there is room. Resolves to a sentence for each that was left out. */
+  async function attach(picked) {
+    const problems = [];
+    let added = 0;
+    for (const [index, { uri, fileName }] of picked.entries()) {
+      // A browser's picker has no limit of its own.
+      if (added === room) return [...problems, `A recipe holds ${MAX_PHOTOS} photos, so the rest were left out.`];
+      const picture = await shrinkPicture(uri).catch(() => null);
+      if (!picture) {
+        problems.push(
+          `“${fileName ?? `Picture ${index + 1}`}” could not be opened as a picture. Choose a JPEG or PNG.`,
+        );
+        continue;
+      }
+      added += 1;
       onChange((before) => [...before, picture]);
     }
-    // A browser's picker has no limit of its own.
-    if (picked.length > room) throw new Error(`A recipe holds ${MAX_PHOTOS} photos, so the rest were left out.`);
+    return problems;
+  }
+
+  async function add() {
+    const picked = await pickPictures(room);
+    onPreparing(true);
+    const problems = await attach(picked).finally(() => onPreparing(false));
+    if (problems.length > 0) throw new Error(problems.join(' '));
   }
 
   return (

@@ -3,9 +3,10 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { FIELD, applies, diff } from '../../../core/recipe';
 import { Screen, Section, confirmDiscard, confirmSameLook, notify } from '../../components';
+import useFilesHeld from '../../hooks/useFilesHeld';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
-import { findSameLook, saveRecipe, useRecipes } from '../../stores/recipes';
+import { findSameLook, saveRecipe } from '../../stores/recipes';
 import { sections } from './Editor.styles';
 import FieldControl from './FieldControl';
 import FieldReview from './FieldReview';
@@ -15,16 +16,16 @@ import SaveBar from './SaveBar';
 import { SECTIONS } from './sections';
 import useRecipeForm from './useRecipeForm';
 
-async function store({ recipe, photos }, stored, draft) {
+function store({ recipe, photos, openedPhotos }, stored, draft) {
   if (!stored) return saveRecipe(recipe, { source: draft?.source ?? 'scratch', photos });
-  const { id, source, libraryId } = stored;
-  await useRecipes.keepUnseenEdit(stored);
-  return saveRecipe(recipe, { id, source, libraryId, photos });
+  // A photo that has not reached this device was not shown, so it was not removed either.
+  return saveRecipe(recipe, { opened: { ...stored, photoIds: openedPhotos.map(({ id }) => id) }, photos });
 }
 
 export default function RecipeForm({ recipe: stored, photos, draft, startAt }) {
   const navigation = useNavigation();
   const editor = useRecipeForm({ recipe: stored, photos, draft });
+  useFilesHeld();
   const saving = useTask();
   const guard = useLeaveGuard(editor.isChanged, confirmDiscard);
   const scroller = useRef(null);
@@ -63,7 +64,12 @@ export default function RecipeForm({ recipe: stored, photos, draft, startAt }) {
     >
       <View ref={page} collapsable={false} style={sections} onLayout={showStart}>
         {draft && <ReadingSummary result={draft.result} editor={editor} />}
-        <PhotoStrip baseSim={editor.form.baseSim} photos={editor.photos} onChange={editor.setPhotos} />
+        <PhotoStrip
+          baseSim={editor.form.baseSim}
+          photos={editor.photos}
+          onChange={editor.setPhotos}
+          onPreparing={editor.setIsPreparingPhotos}
+        />
         {SECTIONS.map(({ title: heading, ids }) => (
           <Section key={heading} title={heading} gap={16}>
             {ids

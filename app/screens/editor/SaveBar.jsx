@@ -4,7 +4,7 @@ import { TARGET } from '../../theme';
 import { FIELD_ORDER } from './sections';
 
 /** Save, and one control that steps through whatever it waits for. */
-export default function SaveBar({ editor: { errors, unchecked }, saving, onShow, onSave }) {
+export default function SaveBar({ editor: { errors, unchecked, isPreparingPhotos }, saving, onShow, onSave }) {
   const [shown, setShown] = useState(null);
   const faulty = FIELD_ORDER.find((id) => errors[id]);
 
@@ -30,7 +30,7 @@ export default function SaveBar({ editor: { errors, unchecked }, saving, onShow,
           <Button
             kind="primary"
             label="Save"
-            busy={saving.busy}
+            busy={saving.busy || isPreparingPhotos}
             disabled={Boolean(faulty) || unchecked.length > 0}
             onPress={onSave}
           />

@@ -12,6 +12,7 @@ export default function useRecipeForm({ recipe: stored, photos: storedPhotos, dr
   }));
   const [form, setForm] = useState(start.form);
   const [photos, setPhotos] = useState(start.photos);
+  const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
   const [checked, setChecked] = useState([]);
 
   const { recipe, errors } = readForm(form);
@@ -22,12 +23,19 @@ export default function useRecipeForm({ recipe: stored, photos: storedPhotos, dr
     errors,
     photos,
     setPhotos,
+    openedPhotos: start.photos,
+    isPreparingPhotos,
+    setIsPreparingPhotos,
     checked,
     check,
     doubts,
     /** Fields that Save still waits for, from the top of the form down. */
     unchecked: FIELD_ORDER.filter((id) => doubts.includes(id) && !checked.includes(id) && applies(id, form)),
-    isChanged: Boolean(draft) || photos !== start.photos || Object.keys(form).some((id) => form[id] !== start.form[id]),
+    isChanged:
+      Boolean(draft) ||
+      isPreparingPhotos ||
+      photos !== start.photos ||
+      Object.keys(form).some((id) => form[id] !== start.form[id]),
     set(id, value) {
       setForm((old) => ({ ...old, [id]: value }));
       check(id);

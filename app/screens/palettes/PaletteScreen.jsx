@@ -46,10 +46,7 @@ export default function PaletteScreen({ navigation, route }) {
   async function save() {
     setWasTried(true);
     if (nameProblem) return;
-    const saved = await run(async () => {
-      if (id) await usePalettes.keepUnseenEdit(before);
-      return savePalette({ id, name, slots });
-    });
+    const saved = await run(() => savePalette({ id, name, slots, opened: id && before }));
     if (!saved) return;
     setEdits(null);
     navigation.setParams({ id: saved.id });

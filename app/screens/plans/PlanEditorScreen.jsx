@@ -67,7 +67,7 @@ function PlanForm({ plan, navigation }) {
 
   async function save() {
     setTried(true);
-    const saved = !fault && (await saving.run(() => savePlan(draft)));
+    const saved = !fault && (await saving.run(() => savePlan(draft, plan)));
     if (!saved) return;
     guard.release();
     navigation.popTo('Plan', { id: saved.id });

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Column, LONG_TOAST_MS, ListRow, attempt, confirm, notify } from '../../components';
+import { Column, ListRow, attempt, confirm, notify } from '../../components';
 import { palettesUsing } from '../../stores/palettes';
 import { deleteRecipe } from '../../stores/recipes';
 import { useIsCurator } from '../../stores/session';
-
-// A toast waits while it is hovered or held, so its Undo can outlast its usual time by far.
-const KEEP_FILES_MS = LONG_TOAST_MS * 30;
 
 function confirmPalettes(recipe) {
   const names = palettesUsing(recipe.id).map(({ name }) => `“${name}”`);
@@ -25,10 +22,9 @@ export default function RecipeActions({ recipe, isMine }) {
 
   async function remove() {
     if (!(await confirmPalettes(recipe))) return;
-    const { undo, finish } = await deleteRecipe(recipe);
+    const { undo } = await deleteRecipe(recipe);
     navigation.goBack();
     notify(`Deleted “${recipe.name}”`, { label: 'Undo', onPress: () => attempt(undo) });
-    setTimeout(finish, KEEP_FILES_MS);
   }
 
   return (

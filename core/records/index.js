@@ -1,0 +1,18 @@
+export { markId } from './consequences.js';
+export { createDatabase } from './database.js';
+export { storing } from './errors.js';
+export { openStoredText, openWithFormat, recordKey, toStoredText, withFormat } from './formats.js';
+export { KINDS, isValidRecord, kindsThatAre, referencesOf } from './kinds.js';
+export { conflictCopy, mergeRecords, recipeKey, saveEdit } from './merge.js';
+export { deleteRecipes, eraseRecipes, restoreRecipes, saveRecipes } from './recipes.js';
+export {
+  DAYS_IN_RECENTLY_DELETED,
+  PARKED_PREFIX,
+  daysLeft,
+  holdFiles,
+  sweep,
+  sweepFile,
+  withFilesHeld,
+} from './sweep.js';
+export { UNREAD } from './table.js';
+export { PALETTE_POSITIONS, photoPath } from './validity.js';

@@ -1,0 +1,118 @@
+// The one place where files are deleted.
+import { dequal } from 'dequal/lite';
+import { ASIDE_PREFIX, splitKey } from './formats.js';
+import { KINDS, kindsThatAre, referencesOf } from './kinds.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAYS_IN_RECENTLY_DELETED = 30;
+
+/** Records of an account that is not the present one wait under this prefix, followed by its id and their own key. */
+export const PARKED_PREFIX = 'parked:';
+
+const FILES_LOCK = 'files';
+const STRAYS_PREFERENCE = 'strayFiles';
+
+// "photos/0b9c6f1e.jpg" gives "0b9c6f1e"
+const ID_IN_PATH = /\/([^/.]*)[^/]*$/;
+
+/** Keeps the sweep from running in any tab until the result is called: for an open draft, or files that await their records. */
+export const holdFiles = (database) => database.locks.hold(FILES_LOCK);
+
+export async function withFilesHeld(database, work) {
+  const release = await holdFiles(database);
+  try {
+    return await work();
+  } finally {
+    release();
+  }
+}
+
+export const daysLeft = ({ deletedAt }, now) =>
+  Math.ceil(DAYS_IN_RECENTLY_DELETED - (Date.parse(now) - Date.parse(deletedAt)) / DAY_MS);
+
+const REFERRING_KINDS = Object.keys(KINDS).filter((kind) =>
+  Object.values(KINDS[kind].references).some((target) => KINDS[target].attached),
+);
+const SWEPT_KINDS = [...new Set([...REFERRING_KINDS, ...kindsThatAre('attached'), ...kindsThatAre('files')])];
+
+function isReadWhole(collection) {
+  const { status, problems } = collection.getState();
+  return status === 'ready' && problems.every(({ fault }) => fault === 'aside');
+}
+
+/** The ids of records that were set aside or parked. What is theirs is kept, though they are not in memory. */
+async function readSparedIds({ storage }) {
+  const aside = (await storage.keys(ASIDE_PREFIX)).map((key) => splitKey(key).id);
+  const parked = (await storage.keys(PARKED_PREFIX)).map((key) => key.slice(key.lastIndexOf(':') + 1));
+  return { asideIds: new Set(aside), parkedIds: new Set(parked) };
+}
+
+/** Removes expired recipes and the attachments that nothing refers to. Returns the paths of their files. */
+function removeUnwantedRecords({ collections }, transaction, asideIds) {
+  const now = transaction.now();
+  for (const deleted of collections.deletedRecipe.all())
+    if (daysLeft(deleted, now) <= 0) transaction.remove('deletedRecipe', deleted.id);
+
+  const remaining = (kind) => collections[kind].all().filter(({ id }) => transaction.get(kind, id));
+  return kindsThatAre('attached').flatMap((attachedKind) => {
+    const { recipeIdOf, files } = KINDS[attachedKind];
+    const wantedIds = new Set(
+      REFERRING_KINDS.flatMap((kind) => remaining(kind).flatMap((record) => referencesOf(kind, record, attachedKind))),
+    );
+    const unwanted = remaining(attachedKind).filter(
+      (record) => !wantedIds.has(record.id) && !asideIds.has(recipeIdOf(record)),
+    );
+    for (const { id } of unwanted) transaction.forget(attachedKind, id);
+    return unwanted.flatMap((record) => files?.pathsOf(record) ?? []);
+  });
+}
+
+const namedPaths = ({ collections }) =>
+  new Set(kindsThatAre('files').flatMap((kind) => collections[kind].all().flatMap(KINDS[kind].files.pathsOf)));
+
+/** The files that no record names. */
+async function findStrays(database, { asideIds, parkedIds }) {
+  const { files } = database;
+  const named = namedPaths(database);
+  const folders = new Set(kindsThatAre('files').map((kind) => KINDS[kind].files.folder));
+  const paths = (await Promise.all([...folders].map((folder) => files.listFiles(folder)))).flat();
+  return paths.filter((path) => {
+    const [, id] = path.match(ID_IN_PATH);
+    return !named.has(path) && !asideIds.has(id) && !parkedIds.has(id);
+  });
+}
+
+async function sweepNow(database) {
+  const { collections, files } = database;
+  for (const kind of SWEPT_KINDS) await collections[kind].ensureLoaded();
+  const spared = await readSparedIds(database);
+  // What a record that cannot be read refers to is unknown.
+  const canTell = () => SWEPT_KINDS.every((kind) => isReadWhole(collections[kind]));
+  const freed = new Set(
+    await database.transact((transaction) =>
+      canTell() ? removeUnwantedRecords(database, transaction, spared.asideIds) : [],
+    ),
+  );
+
+  await database.transact(async (transaction) => {
+    if (!canTell()) return;
+    // A file is written before its record, so one whose record was never seen gets a day.
+    const foundAt = transaction.get('preference', STRAYS_PREFERENCE)?.value ?? {};
+    const now = transaction.now();
+    const waiting = {};
+    for (const path of await findStrays(database, spared)) {
+      if (freed.has(path) || Date.parse(now) - Date.parse(foundAt[path]) > DAY_MS) await files.deleteFile(path);
+      else waiting[path] = foundAt[path] ?? now;
+    }
+    if (!dequal(foundAt, waiting)) transaction.put('preference', { id: STRAYS_PREFERENCE, value: waiting });
+  });
+}
+
+/** Deletes what nothing refers to: no record, recently deleted recipe, queued submission or open draft. */
+export const sweep = (database) => database.locks.ifFree(FILES_LOCK, () => sweepNow(database));
+
+/** The sweep of one file whose record was just removed, for bytes that should not wait: a backup holds a password. */
+export const sweepFile = (database, path) =>
+  database.transact(async () => {
+    if (!namedPaths(database).has(path)) await database.files.deleteFile(path);
+  });
