@@ -1,22 +1,20 @@
 // Seeded recipe cards, drawn as people publish them and then worn as a screenshot or a photograph would be.
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import fc from 'fast-check';
 import sharp from 'sharp';
-import { completeRecipe } from '../../recipe/index.js';
-import { anyRecipe } from '../../testing/arbitraries.js';
 import { wordCard } from './cardText.js';
+import { seededChoices, seededRecipe } from './seeded.js';
 
 const [WIDTH, HEIGHT, MARGIN] = [1080, 1350, 90];
 const FOCAL_LENGTH = 1400;
 const DESK_SHADE = 84;
-const PHOTO_FOLDER = new URL('../../../server/starters/photos/', import.meta.url);
-const PHOTOS = readdirSync(PHOTO_FOLDER)
+export const PHOTO_FOLDER = new URL('../../../server/starters/photos/', import.meta.url);
+export const PHOTOS = readdirSync(PHOTO_FOLDER)
   .filter((name) => /^[a-z-]+\.jpg$/.test(name))
   .sort();
 
 // Where one of these is not installed, the system's nearest font is drawn.
-const FONTS = [
+export const FONTS = [
   'DejaVu Sans',
   'DejaVu Serif',
   'DejaVu Sans Mono',
@@ -146,13 +144,8 @@ export async function wearCard(
 
 /** The card of one seed, as `{ id, file, expect, look }`. Half are screenshots and half photographs. */
 export async function renderCard(seed) {
-  const draws = fc.sample(fc.nat(9999), { seed, numRuns: 20_200, unbiased: true });
-  const random = () => draws.pop() / 10_000;
-  const pick = (options) => options[Math.floor(random() * options.length)];
-  const between = (low, high) => low + (high - low) * random();
-
-  const [drawn] = fc.sample(anyRecipe, { seed, numRuns: 1, unbiased: true });
-  const { rows, expect } = wordCard(completeRecipe({ ...drawn, dRangePriority: 'off' }), { pick });
+  const { random, pick, between } = seededChoices(seed);
+  const { rows, expect } = wordCard(seededRecipe(seed), { pick });
   const design = {
     layout: pick(Object.keys(LAYOUTS)),
     theme: pick(Object.keys(THEMES)),

@@ -1,5 +1,6 @@
 export const bottomOf = ({ top, height }) => top + height;
-const rightOf = ({ left, width }) => left + width;
+export const rightOf = ({ left, width }) => left + width;
+export const middleOf = ({ top, height }) => top + height / 2;
 
 /** How much of the smaller frame's height, or width, the two share: 1 for all of it, 0 or less for none. */
 export const sharedHeight = (a, b) =>
@@ -16,3 +17,6 @@ export function frameAround(frames) {
   const top = Math.min(...frames.map((frame) => frame.top));
   return { left, top, width: Math.max(...frames.map(rightOf)) - left, height: Math.max(...frames.map(bottomOf)) - top };
 }
+
+/** The empty space between two frames that stand side by side. */
+export const spaceBetween = (a, b) => Math.max(a.left, b.left) - Math.min(rightOf(a), rightOf(b));

@@ -1,47 +1,83 @@
-import { getLexicon } from '../vocabulary/index.js';
-import { frameAround, linesBetween, sharedWidth } from './frames.js';
-import { foldWord, wordsIn } from './normalise.js';
+import { continuationOf, joinTexts } from './continuation.js';
+import { frameAround, linesBetween, middleOf, sharedHeight, sharedWidth, spaceBetween } from './frames.js';
+import { contentOf } from './lineContent.js';
 
-const MOST_CELLS = 8;
-const LONGEST_LABEL = 40;
+// Lines are sorted from top to bottom, so a line's neighbours are among this many on either side.
+const REACH = 16;
+const WIDEST_LEADING = 1.5;
+const MOST_SIZE_RATIO = 1.45;
+const MOST_LINES = 8;
 
-function meaningOf(text) {
-  if (text.length > LONGEST_LABEL || /\d/.test(text)) return undefined;
-  return getLexicon().terms.get(wordsIn(text).map(foldWord).join(''))?.means;
+const around = (lines, index) => lines.slice(Math.max(0, index - REACH), index + REACH);
+
+function lineAbove(lines, index) {
+  const { frame } = lines[index];
+  const above = lines
+    .slice(Math.max(0, index - REACH), index)
+    .findLast((other) => sharedWidth(other.frame, frame) > 0.2 && sharedHeight(other.frame, frame) < 0.5);
+  if (!above || linesBetween(above.frame, frame) > WIDEST_LEADING) return undefined;
+  const heights = [above.frame.height, frame.height];
+  return Math.max(...heights) < MOST_SIZE_RATIO * Math.min(...heights) ? above : undefined;
 }
 
-/** Whether the next cell of the row is a value, which makes the row an entry of a table. */
-function hasValueBeside(row, cell) {
-  const next = row[row.indexOf(cell) + 1];
-  const means = next && meaningOf(wordsIn(next.text)[0] ?? '');
-  return Boolean(next) && (/\d/.test(next.text) || Boolean(means && !means.label && !means.mark));
-}
-
-function continues(upper, upperRow, lower, lowerRow) {
-  const isUnder = upper.page === lower.page && sharedWidth(upper.frame, lower.frame) > 0.5;
-  if (!isUnder || linesBetween(upper.frame, lower.frame) > 0.8 || upper.text.includes(':')) return false;
-  const whole = meaningOf(`${upper.text} ${lower.text}`);
-  if (!whole || (whole.label && meaningOf(upper.text)?.sim)) return false;
-  return !(hasValueBeside(upperRow, upper) && hasValueBeside(lowerRow, lower));
-}
-
-/** The cells of some rows, with each term that wraps inside a narrow tile or column made one cell again. */
-export function joinWrapped(rows) {
-  const used = new Set();
-  return rows.flatMap((row, index) =>
-    row.flatMap((upper) => {
-      if (used.has(upper)) return [];
-      if (row.length > MOST_CELLS) return upper;
-      // A value that is centred beside a wrapped label makes a row between its two lines.
-      for (const lowerRow of rows.slice(index + 1, index + 3)) {
-        const lower = lowerRow
-          .slice(0, MOST_CELLS)
-          .find((cell) => !used.has(cell) && continues(upper, row, cell, lowerRow));
-        if (!lower) continue;
-        used.add(lower);
-        return { ...upper, text: `${upper.text} ${lower.text}`, frame: frameAround([upper.frame, lower.frame]) };
-      }
-      return upper;
-    }),
+/** In a table, the value to the right of a label, or the label to the left of a value. */
+function partnerOf(line, neighbours) {
+  const { frame, content } = line;
+  const isOnSide = (other) => (content.isLabel ? other.frame.left > frame.left : other.frame.left < frame.left);
+  const beside = neighbours.filter(
+    (other) => isOnSide(other) && sharedHeight(other.frame, frame) > 0.1 && sharedWidth(other.frame, frame) <= 0,
   );
+  const nearest = beside.sort((a, b) => spaceBetween(a.frame, frame) - spaceBetween(b.frame, frame))[0];
+  const [partner] = beside
+    .filter((other) => sharedWidth(other.frame, nearest.frame) > 0)
+    .sort((a, b) => sharedHeight(b.frame, frame) - sharedHeight(a.frame, frame));
+  return (content.isLabel ? partner?.content.hasValue : partner?.content.isLabel) ? partner : undefined;
+}
+
+/** Two rows of a table are one entry only when its label and its value are both plainly unfinished. */
+function continues(upper, lower, lowerText, neighbours) {
+  const continuation = continuationOf(upper, lowerText);
+  if (!continuation) return false;
+  const [first, second] = [upper, lower].map((line) => partnerOf(line, neighbours));
+  if (!first || !second || first === second || sharedWidth(first.frame, second.frame) <= 0) return true;
+  return continuation === 'sure' && continuationOf(first, second.text) === 'sure';
+}
+
+function merge(parts) {
+  if (parts.length === 1) return { ...parts[0], lineHeight: parts[0].frame.height };
+  const text = parts.map((part) => part.text).reduce(joinTexts);
+  return {
+    ...parts[0],
+    text,
+    content: contentOf(text),
+    frame: frameAround(parts.map(({ frame }) => frame)),
+    lineHeight: parts[0].frame.height,
+    signsChecked: parts.every(({ signsChecked }) => signsChecked),
+    doubtful: parts.some(({ doubtful }) => doubtful),
+  };
+}
+
+/** The one line's height at which a cell stands in its row: its first line, or its middle where its partner is centred. */
+function anchorOf(cell, neighbours) {
+  const { frame, lineHeight } = cell;
+  const partner = partnerOf(cell, neighbours)?.frame;
+  const isCentred = partner && Math.abs(middleOf(partner) - middleOf(frame)) < Math.abs(partner.top - frame.top) - 2;
+  return { ...frame, top: isCentred ? middleOf(frame) - lineHeight / 2 : frame.top, height: lineHeight };
+}
+
+/** The lines of one column, from top to bottom, with each entry that wraps made one cell. Cells gain an `anchor`. */
+export function joinWrapped(lines) {
+  const partsFrom = new Map(lines.map((line) => [line, [line]]));
+  // From the bottom, so that "White" has met "Balance" before "Auto" can take it.
+  for (let index = lines.length - 1; index > 0; index--) {
+    const [upper, lower] = [lineAbove(lines, index), lines[index]];
+    const parts = partsFrom.get(lower);
+    if (!upper || partsFrom.get(upper).length > 1 || parts.length >= MOST_LINES) continue;
+    const lowerText = parts.map(({ text }) => text).reduce(joinTexts);
+    if (!continues(upper, lower, lowerText, around(lines, index))) continue;
+    partsFrom.get(upper).push(...parts);
+    partsFrom.delete(lower);
+  }
+  const cells = [...partsFrom.values()].map(merge);
+  return cells.map((cell, index) => ({ ...cell, anchor: anchorOf(cell, around(cells, index)) }));
 }
