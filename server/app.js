@@ -6,6 +6,7 @@ import { creatorRoutes } from './accounts/creator-routes.js';
 import { curationRoutes } from './curation/routes.js';
 import { answerFailure } from './http/failures.js';
 import { guardRoutes } from './http/guards.js';
+import { protectPages } from './http/headers.js';
 import { route } from './http/route.js';
 import { anyObject } from './http/schemas.js';
 import { webApp } from './http/web-app.js';
@@ -47,6 +48,7 @@ export async function buildApp(services, { corsOrigins, rateLimits, trustedProxi
     body === '' ? done(null) : parseJson(request, body, done),
   );
 
+  await protectPages(app);
   await app.register(cors, {
     origin: [LOOPBACK_ORIGIN, ...corsOrigins],
     methods: 'GET,HEAD,POST,PUT,DELETE',

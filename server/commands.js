@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
 import { resetPassword, setCurator } from './accounts/admin.js';
-import { embeddedFolder } from './database/embedded.js';
+import { hasEmbeddedDatabase } from './database/embedded.js';
+import { isBusy, isDiskFull } from './database/faults.js';
 import { openDatabase } from './database/index.js';
 import { SetupError } from './errors.js';
 import { VERSION, resolveSettings } from './settings.js';
@@ -14,8 +14,7 @@ const usage = (program, { dataDir }) => `Usage: ${program} [command]
   reset-password <e-mail> Print a new password, and sign that account out everywhere
   --help, --version
 
-Environment: PORT (3000), HOST (127.0.0.1), DATA_DIR (${dataDir}), DATABASE_URL.
-Without DATABASE_URL, stop the server before running a command on an account.`;
+Environment: PORT (3000), HOST (127.0.0.1), DATA_DIR (${dataDir}), DATABASE_URL.`;
 
 const ACCOUNT_COMMANDS = {
   async 'make-curator'(db, email) {
@@ -36,7 +35,7 @@ async function serve(settings) {
 }
 
 async function changeAccount(command, email, settings) {
-  if (!settings.databaseUrl && !existsSync(embeddedFolder(settings.dataDir))) {
+  if (!settings.databaseUrl && !hasEmbeddedDatabase(settings.dataDir)) {
     throw new SetupError(
       `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
     );
@@ -59,13 +58,24 @@ function dispatch([name, ...rest], program, settings) {
   throw new SetupError(`${problem}\n\n${usage(program, settings)}`);
 }
 
+/** What to tell whoever ran the command, or null for a fault of the program's own. */
+function explain(error) {
+  if (error instanceof SetupError) return error.message;
+  if (isDiskFull(error)) return 'The disk that holds DATA_DIR is full. Free some space and try again.';
+  if (isBusy(error)) return 'Another process is keeping the database locked. If it is suspended, resume it first.';
+  if (error.path || error.sqliteExtendedCode)
+    return `The data folder cannot be used (${error.message}). Check DATA_DIR.`;
+  return error.syscall ? error.message : null;
+}
+
 /** Runs the process's command line. `program` is what the user typed to get here; `options` are `startServer`'s. */
 export async function runCommandLine(program, options = {}) {
   try {
     console.log(await dispatch(process.argv.slice(2), program, resolveSettings(options)));
   } catch (error) {
-    if (!(error instanceof SetupError) && !error.syscall) throw error;
-    console.error(error.path ? `The data folder cannot be used (${error.message}). Check DATA_DIR.` : error.message);
+    const explanation = explain(error);
+    if (!explanation) throw error;
+    console.error(explanation);
     process.exitCode = 1;
   }
 }

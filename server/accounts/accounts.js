@@ -38,11 +38,7 @@ export const deleteAccount = (db, id) =>
   db.transaction().execute(async (trx) => {
     await lockLibrary(trx);
     await lockAccount(trx, id);
-    const entries = await trx.selectFrom('entries').select('id').where('creatorId', '=', id).execute();
-    await unlistEntries(
-      trx,
-      entries.map((entry) => entry.id),
-    );
+    await unlistEntries(trx, { creatorId: id });
     await discardMedia(trx).where('ownerId', '=', id).execute();
     await trx.deleteFrom('accounts').where('id', '=', id).execute();
   });

@@ -15,7 +15,7 @@ async function renameMaker(trx, creatorId, maker) {
       .execute();
     await trx
       .updateTable('listings')
-      .set(listingOf({ ...entry, recipe }))
+      .set(listingOf(trx, { ...entry, recipe }))
       .where('entryId', '=', entry.id)
       .execute();
   }

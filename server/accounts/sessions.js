@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { addDays } from 'date-fns/addDays';
 import { SignJWT, errors, jwtVerify } from 'jose';
 import { Refusal } from '../errors.js';
 
-const SESSION_DAYS = 90;
+const SESSION_MS = 90 * 24 * 60 * 60 * 1000;
 
 export const notSignedIn = () => new Refusal(401, 'Sign in to do that.');
 
@@ -22,7 +21,7 @@ async function loadSigningKey(db) {
 /** Bearer tokens. Each names a row in `sessions`, and deleting the row revokes it. */
 export async function openSessions(db) {
   const key = await loadSigningKey(db);
-  const nextExpiry = () => addDays(new Date(), SESSION_DAYS);
+  const nextExpiry = () => new Date(Date.now() + SESSION_MS);
 
   async function tokenFor(account, savingQuery) {
     const session = await savingQuery.returning(['id', 'expiresAt']).executeTakeFirstOrThrow(notSignedIn);
@@ -53,7 +52,7 @@ export async function openSessions(db) {
           .expression(
             db
               .selectFrom('accounts')
-              .select((eb) => ['id', eb.cast(eb.val(nextExpiry()), 'timestamptz').as('expiresAt')])
+              .select((eb) => ['id', eb.val(nextExpiry()).as('expiresAt')])
               .where('id', '=', account.id)
               .where('passwordHash', '=', account.passwordHash)
               .forShare(),

@@ -37,7 +37,7 @@ export const decide = (db, { from, to }, { id, curatorId, reason }) =>
     if (!to) return leaveQueue(trx, id, {});
 
     if (to !== 'verified') {
-      await unlistEntries(trx, [id]);
+      await unlistEntries(trx, { id });
       return leaveQueue(trx, id, { status: to, rejectReason: reason.trim() });
     }
     await lockAccount(trx, curatorId);

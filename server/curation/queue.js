@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { Refusal } from '../errors.js';
 import { PAGE_SIZE } from '../http/cursor.js';
 import { findEntry, isPublic, noSuchEntry } from '../library/entries.js';
@@ -7,27 +6,25 @@ import { lockLibrary } from '../library/listings.js';
 
 const MAX_OPEN_REQUESTS = 50;
 
-export const NEXT_IN_QUEUE = sql`nextval('queue_positions')`;
+/** Hold the library's lock. */
+export const NEXT_IN_QUEUE = sql`(
+  select coalesce(max(queue_position), 0) + 1 from entries where queue_position is not null
+)`;
 
 /** One page of what waits for a curator, oldest first, and one row more. */
-export const readQueue = (db, after) =>
-  db
+export async function readQueue(db, after) {
+  const entries = await db
     .selectFrom('entries')
     .selectAll()
-    .select((eb) => [
-      'queuePosition as position',
-      jsonArrayFrom(
-        eb
-          .selectFrom('removalRequests')
-          .select(['reason', 'contact'])
-          .whereRef('entryId', '=', 'entries.id')
-          .orderBy('id'),
-      ).as('removalRequests'),
-    ])
+    .select('queuePosition as position')
     .where('queuePosition', '>', after?.position ?? 0)
     .orderBy('queuePosition')
     .limit(PAGE_SIZE + 1)
     .execute();
+  const requestsFor = ({ id }) =>
+    db.selectFrom('removalRequests').select(['reason', 'contact']).where('entryId', '=', id).orderBy('id').execute();
+  return Promise.all(entries.map(async (entry) => ({ ...entry, removalRequests: await requestsFor(entry) })));
+}
 
 /** Settles all that waited on an entry, and saves `changes` to it. Returns its new row. */
 export async function leaveQueue(trx, id, changes) {

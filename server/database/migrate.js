@@ -1,23 +1,32 @@
 import { Migrator, sql } from 'kysely';
 import { SetupError } from '../errors.js';
-import { FIRST_SCHEMA } from './migrations/0001-first-schema.js';
+import { byEngine } from './engines.js';
+import { FIRST_SCHEMA as FIRST_ON_POSTGRES } from './migrations/0001-first-schema.postgres.js';
+import { FIRST_SCHEMA as FIRST_ON_SQLITE } from './migrations/0001-first-schema.sqlite.js';
 
-// Each migration is a list of statements. A released one is never edited: add another.
-const MIGRATIONS = { '0001-first-schema': FIRST_SCHEMA };
+export const FIRST_MIGRATION = '0001-first-schema';
+
+// Each migration is a list of statements, or a list for each engine. A released one is never edited: add another.
+const MIGRATIONS = {
+  [FIRST_MIGRATION]: { postgres: FIRST_ON_POSTGRES, sqlite: FIRST_ON_SQLITE },
+  '0002-drop-unused': { postgres: ['drop sequence queue_positions', 'drop index records_media_ids_idx'], sqlite: [] },
+};
 
 const toMigration = ([name, statements]) => [
   name,
   {
     async up(db) {
-      for (const statement of statements) await sql.raw(statement).execute(db);
+      const forThisEngine = Array.isArray(statements) ? statements : byEngine(db, statements);
+      for (const statement of forThisEngine) await sql.raw(statement).execute(db);
     },
   },
 ];
 
 /** Runs in one transaction under a lock, so several processes may start together. */
-export async function migrate(db) {
+export async function migrate(db, upTo) {
   const getMigrations = async () => Object.fromEntries(Object.entries(MIGRATIONS).map(toMigration));
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const migrator = new Migrator({ db, provider: { getMigrations } });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new SetupError('This database was written by a newer Camera Film Recipe. Update the server to open it.');
   }

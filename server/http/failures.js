@@ -1,3 +1,8 @@
+import { isBusy, isDiskFull } from '../database/faults.js';
+import { Overloaded } from '../errors.js';
+
+const RETRY_SECONDS = 5;
+
 function describeInvalid({ validation: [problem], validationContext }) {
   const { instancePath, params, message } = problem;
   const path = [...instancePath.split('/').slice(1), params.missingProperty].filter(Boolean);
@@ -16,5 +21,12 @@ export function answerFailure(error, request, reply) {
     return reply.code(error.statusCode).send({ message: error.message, field });
   }
   request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
+  if (isDiskFull(error)) {
+    return reply.code(507).send({ message: "The server's disk is full, so it cannot save that now. Try again later." });
+  }
+  if (error instanceof Overloaded || isBusy(error)) {
+    reply.header('retry-after', RETRY_SECONDS);
+    return reply.code(503).send({ message: 'The server is too busy to do that now. Try again in a moment.' });
+  }
   return reply.code(500).send({ message: 'The server failed to do that. Try again in a moment.' });
 }

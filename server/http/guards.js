@@ -31,7 +31,6 @@ export async function guardRoutes(app, { sessions, rateLimits }) {
   if (rateLimits) await limitRates(app);
   app.decorateRequest('account', null);
   app.addHook('onRequest', async (request, reply) => {
-    reply.header('x-content-type-options', 'nosniff');
     const { access = 'anyone' } = request.routeOptions.config;
     if (access === 'anyone') return;
     reply.header('cache-control', 'no-store');

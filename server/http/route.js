@@ -20,7 +20,7 @@ export function route(app, address, { access, limit = 'requests', status = 200, 
     schema: {
       description: ACCESS_NOTES[access],
       security: access === 'anyone' ? [] : [{ bearer: [] }],
-      response: { ...success, '4xx': refusal },
+      response: { ...success, '4xx': refusal, '5xx': refusal },
       ...schema,
     },
     async handler(request, reply) {

@@ -1,4 +1,4 @@
-import { FIELDS } from '../../core/recipe/index.js';
+import { FIELDS } from '../../core/recipe/fields.js';
 
 export const text = { type: 'string' };
 export const integer = { type: 'integer' };

@@ -32,6 +32,18 @@ test('a page address opens the web app, and a missing file does not', async () =
   await server.stranger.refused(404, undefined, 'GET /_expo/gone.js');
 });
 
+test('pages run only their own scripts, cannot be framed and send no referrer', async () => {
+  for (const path of ['/', '/recipe/abc', '/tags']) {
+    const { headers } = await fetch(server.url + path, { headers: { accept: 'text/html' } });
+    const policy = headers.get('content-security-policy').split(';');
+    assert.ok(policy.includes("script-src 'self' 'wasm-unsafe-eval'") && policy.includes("frame-ancestors 'none'"));
+    assert.deepEqual(
+      ['x-frame-options', 'referrer-policy', 'x-content-type-options'].map((name) => headers.get(name)),
+      ['DENY', 'no-referrer', 'nosniff'],
+    );
+  }
+});
+
 test('bundles are sent compressed to those who take that, and cached for good', async () => {
   const forGood = 'public, max-age=31536000, immutable';
   assert.deepEqual(await get('/_expo/app.js', { 'accept-encoding': 'gzip' }, 'cache-control'), [

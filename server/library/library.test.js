@@ -1,10 +1,21 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
-import { foldText, isMono, lookKey, searchTextOf, searchWords, validateRecipe } from '../../core/recipe/index.js';
+import {
+  filterRecipes,
+  foldText,
+  isMono,
+  lookKey,
+  searchTextOf,
+  searchWords,
+  validateRecipe,
+} from '../../core/recipe/index.js';
+import { openDatabase } from '../database/index.js';
 import { STARTERS } from '../starters/catalogue.js';
 import { freshRecipe } from '../testing/client.js';
-import { startTestServer } from '../testing/servers.js';
+import { freshStorage, startTestServer } from '../testing/servers.js';
+import { listEntries, searchListings } from './listings.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -65,6 +76,38 @@ test("search agrees with core's reading of the same words", async () => {
   for (const query of ['c', 'classic n', 'acros +r', 'hour', "' & ! | :* \\", 'black wh', '%', 'ﷺ'.repeat(200)]) {
     const matches = ({ recipe }) => searchWords(query).every((word) => ` ${searchTextOf(recipe)}`.includes(` ${word}`));
     assert.deepEqual(await search({ query }), namesOf(entries.filter(matches)), query);
+  }
+});
+
+test('a search with many matches gives what one with few would', async (t) => {
+  const storage = await freshStorage();
+  const db = await openDatabase(storage);
+  t.after(() => db.destroy().then(storage.remove));
+  const entries = Array.from({ length: 1500 }, (_, index) => ({
+    id: randomUUID(),
+    recipe: {
+      name: `${index % 2 ? 'Harbour' : 'Wharf'} ${index}`,
+      baseSim: index % 3 ? 'acros' : 'acrosR',
+      tags: [index % 5 ? 'wet day' : 'wet days'],
+    },
+  }));
+  const rowOf = ({ id, recipe }) => ({
+    id,
+    anonymous: true,
+    status: 'verified',
+    photos: '[]',
+    lookKey: id,
+    recipe: JSON.stringify(recipe),
+  });
+  await db.insertInto('entries').values(entries.map(rowOf)).execute();
+  await listEntries(db, entries);
+  const newestFirst = entries.map(({ recipe }) => recipe).reverse();
+  for (const filter of [{ query: 'har' }, { baseSims: ['acros'] }, { tags: ['wet day'] }, { query: 'wh 14' }]) {
+    const rows = await searchListings(db, { query: '', baseSims: [], tags: [], sort: 'newest', ...filter });
+    assert.deepEqual(
+      rows.map(({ recipe }) => recipe),
+      filterRecipes(newestFirst, filter).slice(0, 21),
+    );
   }
 });
 

@@ -1,57 +1,54 @@
 import { sql } from 'kysely';
-import { foldText, searchTextOf, searchWords } from '../../core/recipe/index.js';
+import { foldText, searchTextOf, searchWords } from '../../core/recipe/search.js';
+import { byEngine } from '../database/engines.js';
 import { PAGE_SIZE } from '../http/cursor.js';
-
-// Words, tags and the simulation share one index. No word can begin with either mark.
-const tagTerm = (tag) => `#${foldText(tag)}`;
-const simulationTerm = (baseSim) => `@${baseSim}`;
-// PostgreSQL refuses a term of over 2 KB, which a few ligatures can unfold to.
-const shorten = (term) => [...term].slice(0, 200).join('');
-const quote = (term) => `'${shorten(term).replace(/['\\]/g, '$&$&')}'`;
+import { termsColumn, termsCondition } from './terms/index.js';
 
 /** The row that makes an entry findable in Discover. */
-export function listingOf({ id, recipe, creatorId, anonymous }) {
-  const terms = [...searchTextOf(recipe).split(' '), ...recipe.tags.map(tagTerm), simulationTerm(recipe.baseSim)];
+export function listingOf(db, { id, recipe, creatorId, anonymous }) {
+  const terms = { words: searchTextOf(recipe).split(' '), tags: recipe.tags.map(foldText), baseSims: [recipe.baseSim] };
   return {
     entryId: id,
     creditedId: anonymous ? null : creatorId,
     sortName: foldText(recipe.name),
-    terms: terms.map(quote).join(' '),
+    terms: termsColumn(db, terms),
   };
 }
 
-/** Makes the changes to Discover take turns, until the transaction ends. Take it before any row lock. */
-export const lockLibrary = (trx) => sql`select pg_advisory_xact_lock(1)`.execute(trx);
+/**
+ * Makes the changes to Discover and to the queue take turns, until the transaction ends. Take it before any row lock.
+ * SQLite's transactions take turns anyway.
+ */
+export const lockLibrary = async (trx) =>
+  byEngine(trx, { postgres: sql`select pg_advisory_xact_lock(1)`, sqlite: null })?.execute(trx);
 
 async function countTags(trx, entries, change) {
-  const names = entries.flatMap((entry) => entry.recipe.tags);
-  await sql`
-    insert into tags select name, count(*) * ${change}::integer from unnest(${names}::text[]) as name group by name
-    on conflict (name) do update set uses = tags.uses + excluded.uses`.execute(trx);
-  await trx.deleteFrom('tags').where('uses', '<=', 0).execute();
+  const changes = new Map();
+  for (const name of entries.flatMap((entry) => entry.recipe.tags))
+    changes.set(name, (changes.get(name) ?? 0) + change);
+  for (const [name, uses] of changes) {
+    await sql`
+      insert into tags values (${name}, ${uses})
+      on conflict (name) do update set uses = tags.uses + excluded.uses`.execute(trx);
+  }
+  if (change < 0) await trx.deleteFrom('tags').where('uses', '<=', 0).execute();
 }
 
 /** Puts entries in Discover, the last one newest. */
 export async function listEntries(trx, entries) {
-  await trx.insertInto('listings').values(entries.map(listingOf)).execute();
+  await trx
+    .insertInto('listings')
+    .values(entries.map((entry) => listingOf(trx, entry)))
+    .execute();
   await countTags(trx, entries, 1);
 }
 
-/** Takes out of Discover those of the entries that are in it. */
-export async function unlistEntries(trx, ids) {
-  const { rows } = await sql`
-    delete from listings using entries where entries.id = entry_id and entry_id = any(${ids}::uuid[])
-    returning recipe`.execute(trx);
-  await countTags(trx, rows, -1);
-}
-
-function termsQuery({ query, baseSims, tags }) {
-  const anySimulation = baseSims.map(simulationTerm).map(quote).join(' | ');
-  return [
-    ...[...new Set(searchWords(query))].map((word) => `${quote(word)}:*`),
-    ...tags.map(tagTerm).map(quote),
-    ...(anySimulation ? [`(${anySimulation})`] : []),
-  ].join(' & ');
+/** Takes out of Discover the entries with these columns, such as `{ id }` or `{ creatorId }`. */
+export async function unlistEntries(trx, columns) {
+  const chosen = trx.selectFrom('entries').where((eb) => eb.and(columns));
+  const listed = await chosen.innerJoin('listings', 'entryId', 'id').select('recipe').execute();
+  await trx.deleteFrom('listings').where('entryId', 'in', chosen.select('id')).execute();
+  await countTags(trx, listed, -1);
 }
 
 const ORDERS = {
@@ -63,12 +60,13 @@ const ORDERS = {
 };
 
 /** One page of Discover and one row more. Paging is by key, so a deep page costs what the first does. */
-export async function searchListings(db, { sort, creator, after, ...filters }) {
-  const terms = termsQuery(filters);
+export async function searchListings(db, { query, baseSims, tags, sort, creator, after }) {
+  const terms = { words: [...new Set(searchWords(query))], tags: tags.map(foldText), baseSims };
+  const hasTerms = Object.values(terms).some((list) => list.length > 0);
   const order = ORDERS[sort];
   const conditions = [
     sql`true`,
-    terms && sql`terms @@ ${terms}::tsquery`,
+    hasTerms && (await termsCondition(db, terms)),
     creator && sql`credited_id = ${creator}`,
     after && order.after(after),
   ].filter(Boolean);

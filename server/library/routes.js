@@ -1,4 +1,4 @@
-import { SIMULATIONS } from '../../core/recipe/index.js';
+import { SIMULATIONS } from '../../core/recipe/simulations.js';
 import { Refusal } from '../errors.js';
 import { readCursor, toPage } from '../http/cursor.js';
 import { route } from '../http/route.js';

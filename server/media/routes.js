@@ -14,6 +14,7 @@ const SIZES = { full: '/media/:id', thumb: '/media/:id/thumb' };
 const PUBLIC_CACHE = 'public, max-age=3600';
 
 const noFile = () => new Refusal(400, 'Send the photo as the body, or as the "file" part of a form.', 'file');
+const noSuchPhoto = () => new Refusal(404, 'There is no such photo.', 'id');
 const tooLarge = () => new Refusal(413, `A photo can be at most ${MAX_UPLOAD_MB} MB.`, 'file');
 
 async function readUpload(request) {
@@ -63,9 +64,10 @@ export async function mediaRoutes(app, { db, sessions, media }) {
           .where('media.id', '=', request.params.id)
           .executeTakeFirst();
         if (!photo || !(isPublicPhoto(photo) || maySeePrivate(await sessions.identify(request), photo))) {
-          throw new Refusal(404, 'There is no such photo.', 'id');
+          throw noSuchPhoto();
         }
         const bytes = await media.read(photo, size);
+        if (!bytes) throw noSuchPhoto();
         reply.type('image/jpeg').header('cache-control', isPublicPhoto(photo) ? PUBLIC_CACHE : 'no-store');
         return bytes;
       },

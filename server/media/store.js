@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { Refusal } from '../errors.js';
 import { mediaIdsIn } from './addresses.js';
 import { createMediaFiles } from './files.js';
@@ -19,7 +21,8 @@ export function createMediaStore(db, dataDir) {
   const files = createMediaFiles(dataDir);
 
   async function purge() {
-    for (const row of await db.selectFrom('media').select('id').where('purpose', '=', 'discarded').execute()) {
+    const discarded = db.selectFrom('media').select('id').where('purpose', '=', sql.lit('discarded'));
+    for (const row of await discarded.execute()) {
       await files.remove(row);
       await db.deleteFrom('media').where('id', '=', row.id).execute();
     }
@@ -60,10 +63,22 @@ export function createMediaStore(db, dataDir) {
   function findUploads(ownerId, urls, field) {
     const uploads = db.selectFrom('media').selectAll().where('ownerId', '=', ownerId).where('purpose', '=', 'upload');
     const notUploaded = () => new Refusal(400, 'That photo is not one of your uploads. Upload it again.', field);
-    return Promise.all(
-      urls.map((url) => uploads.where('id', '=', mediaIdsIn(url)[0] ?? null).executeTakeFirstOrThrow(notUploaded)),
-    );
+    async function find(url) {
+      const row = await uploads.where('id', '=', mediaIdsIn(url)[0] ?? null).executeTakeFirstOrThrow(notUploaded);
+      if (await files.exist(row)) return row;
+      throw new Refusal(400, 'The server has lost that photo. Upload it again.', field);
+    }
+    return Promise.all(urls.map(find));
   }
 
-  return { read: files.read, purge, withDrafts, withCopies, findUploads };
+  const oneAtATime = pLimit(1);
+
+  /** Writes a photo's files again if either is lost. `makeImages` is called only then. */
+  async function restore(row, makeImages) {
+    if (await files.exist(row)) return;
+    const images = await makeImages();
+    await oneAtATime(() => files.write(row, images));
+  }
+
+  return { read: files.read, restore, purge, withDrafts, withCopies, findUploads };
 }

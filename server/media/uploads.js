@@ -11,7 +11,7 @@ const QUOTA = { gigabytes: 2, photos: 20_000 };
 export async function checkPhotoQuota(trx, ownerId, drafts, field) {
   const used = await trx
     .selectFrom('media')
-    .select([sql`count(*)::integer`.as('photos'), sql`coalesce(sum(bytes), 0)::float8`.as('bytes')])
+    .select([sql`cast(count(*) as integer)`.as('photos'), sql`cast(coalesce(sum(bytes), 0) as float)`.as('bytes')])
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow();
   const bytes = drafts.reduce((sum, draft) => sum + draft.bytes, used.bytes);
@@ -23,20 +23,23 @@ export async function checkPhotoQuota(trx, ownerId, drafts, field) {
   );
 }
 
-/** Stores a private photo. The same bytes sent again give the same photo, so a retry adds nothing. */
+/** Stores a private photo. The same bytes sent again give the same photo, and put back its files if they are lost. */
 export async function storeUpload({ db, media }, ownerId, bytes) {
   const digest = createHash('sha256').update(bytes).digest('base64url');
   const touchEarlier = (executor) =>
     executor
       .updateTable('media')
-      .set({ touchedAt: sql`now()` })
+      .set({ touchedAt: new Date() })
       .where('ownerId', '=', ownerId)
       .where('digest', '=', digest)
       .returningAll()
       .executeTakeFirst();
 
   const earlier = await touchEarlier(db);
-  if (earlier) return earlier;
+  if (earlier) {
+    await media.restore(earlier, () => encodePhoto(bytes));
+    return earlier;
+  }
   return media.withDrafts([await encodePhoto(bytes)], (drafts) =>
     db.transaction().execute(async (trx) => {
       await lockAccount(trx, ownerId);

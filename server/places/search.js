@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { searchWords } from '../../core/recipe/index.js';
+import { searchWords } from '../../core/recipe/search.js';
 
 const MAX_RESULTS = 10;
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });

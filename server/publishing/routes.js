@@ -1,4 +1,4 @@
-import { MAX_PHOTOS } from '../../core/recipe/index.js';
+import { MAX_PHOTOS } from '../../core/recipe/fields.js';
 import { route } from '../http/route.js';
 import { boolean, described, idParams, listOf, object, orNull, ownEntry, text, uuid } from '../http/schemas.js';
 import { presentEntry } from '../library/entries.js';

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ANONYMOUS } from '../../core/account/index.js';
-import { TEXTS, completeRecipe, lookKey, validateRecipe } from '../../core/recipe/index.js';
+import { lookKey } from '../../core/recipe/diff.js';
+import { TEXTS, completeRecipe } from '../../core/recipe/fields.js';
+import { validateRecipe } from '../../core/recipe/validate.js';
 import { lockAccount } from '../accounts/accounts.js';
 import { NEXT_IN_QUEUE, leaveQueue } from '../curation/queue.js';
 import { Refusal, refuseProblems } from '../errors.js';
@@ -46,6 +48,7 @@ export async function submit({ db, media }, creatorId, { requestId = randomUUID(
 
   return media.withCopies(await media.findUploads(creatorId, photoUrls, 'photoUrls'), (copies) =>
     db.transaction().execute(async (trx) => {
+      await lockLibrary(trx);
       const account = await lockAccount(trx, creatorId);
       const overtook = await findEarlier(trx, creatorId, requestId);
       if (overtook) return overtook;
@@ -81,7 +84,7 @@ export async function withdraw({ db, media }, creatorId, id) {
   await db.transaction().execute(async (trx) => {
     await lockLibrary(trx);
     if ((await findEntry(trx, id))?.creatorId !== creatorId) throw noSuchEntry();
-    await unlistEntries(trx, [id]);
+    await unlistEntries(trx, { id });
     await leaveQueue(trx, id, { status: 'withdrawn', photos: '[]' });
     await discardMedia(trx).where('entryId', '=', id).execute();
   });

@@ -1,5 +1,6 @@
 import { STARTER_MAKER } from '../../core/account/index.js';
-import { completeRecipe, lookKey } from '../../core/recipe/index.js';
+import { lookKey } from '../../core/recipe/diff.js';
+import { completeRecipe } from '../../core/recipe/fields.js';
 import { listEntries, lockLibrary } from '../library/listings.js';
 import { presentPhoto } from '../media/addresses.js';
 import { STARTERS } from './catalogue.js';

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { lockAccount } from '../accounts/accounts.js';
 import { Refusal } from '../errors.js';
 import { mediaIdsIn } from '../media/addresses.js';
@@ -30,16 +29,24 @@ function prepare({ kind, id, baseRevision, data: record }, index, all) {
 }
 
 async function readHistory(trx, accountId, changes) {
-  const column = (name) => sql`${changes.map((change) => change[name])}::text[]`;
-  const records = await sql`
-    select kind, id, revision, data from unnest(${column('kind')}, ${column('id')}) as sent (kind, id)
-    join records using (kind, id) where account_id = ${accountId}`.execute(trx);
-  const receipts = await sql`
-    select digest, revision from sync_receipts
-    where account_id = ${accountId} and digest = any(${column('digest')})`.execute(trx);
+  if (changes.length === 0) return { stored: new Map(), receipts: new Map() };
+  const sent = (name) => [...new Set(changes.map((change) => change[name]))];
+  const records = await trx
+    .selectFrom('records')
+    .select(['kind', 'id', 'revision', 'data'])
+    .where('accountId', '=', accountId)
+    .where('kind', 'in', sent('kind'))
+    .where('id', 'in', sent('id'))
+    .execute();
+  const receipts = await trx
+    .selectFrom('syncReceipts')
+    .select(['digest', 'revision'])
+    .where('accountId', '=', accountId)
+    .where('digest', 'in', sent('digest'))
+    .execute();
   return {
-    stored: new Map(records.rows.map((row) => [keyOf(row), row])),
-    receipts: new Map(receipts.rows.map(({ digest, revision }) => [digest, revision])),
+    stored: new Map(records.map((row) => [keyOf(row), row])),
+    receipts: new Map(receipts.map(({ digest, revision }) => [digest, revision])),
   };
 }
 

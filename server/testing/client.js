@@ -17,6 +17,8 @@ export const freshRecipe = (values) => ({
 export const freshPicture = (width = 60, height = 40) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } }).withExif({ IFD0: { Software: randomUUID() } });
 
+export const freshChange = (data = { name: 'Dunes' }) => ({ kind: 'recipe', id: randomUUID(), baseRevision: 0, data });
+
 function encode(body) {
   if (body === undefined || body instanceof FormData) return { body };
   if (Buffer.isBuffer(body)) return { body, type: 'image/jpeg' };

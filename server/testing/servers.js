@@ -12,13 +12,17 @@ import { clientOf } from './client.js';
 // Set by scripts/test-postgres.sh. DATABASE_URL is never used here: it may name a database that matters.
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
+export const embeddedOnly = { skip: POSTGRES_URL && 'concerns only the embedded database' };
+
+const MAIN = fileURLToPath(new URL('../main.js', import.meta.url));
+
 export async function onPostgres(statement, url = POSTGRES_URL) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** Empty storage as `{ dataDir, databaseUrl, remove }`: on the test PostgreSQL if there is one, else for PGlite. */
+/** Empty storage as `{ dataDir, databaseUrl, remove }`: on the test PostgreSQL if there is one, else for SQLite. */
 export async function freshStorage({ embedded = !POSTGRES_URL } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'recipe-server-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -50,8 +54,8 @@ export async function startTestServer(options) {
   };
 }
 
-/** Runs server/main.js in a process of its own. `exited` resolves to `{ code, output }`. */
-export function runMain({ dataDir, databaseUrl }, ...args) {
+/** Runs server/main.js in a process of its own, through the `wrapper` command if any. `exited` gives `{ code, output }`. */
+export function runMain({ dataDir, databaseUrl, wrapper = [] }, ...args) {
   const env = {
     ...process.env,
     DATA_DIR: dataDir,
@@ -60,7 +64,8 @@ export function runMain({ dataDir, databaseUrl }, ...args) {
     PORT: '0',
     RATE_LIMITS: 'off',
   };
-  const child = spawn(process.execPath, [fileURLToPath(new URL('../main.js', import.meta.url)), ...args], { env });
+  const [program, ...rest] = [...wrapper, process.execPath, MAIN, ...args];
+  const child = spawn(program, rest, { env });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   return { child, exited: once(child, 'close').then(([code]) => ({ code, output })) };
@@ -76,4 +81,19 @@ export async function spawnServer(storage) {
     return exited;
   }
   return { url: String(firstLines).match(/http:\S+/)[0], pid: child.pid, stop };
+}
+
+/** Fresh storage, with ways to start servers and run commands on it. All is gone when the test ends. */
+export async function setUpProcesses(t) {
+  const storage = await freshStorage();
+  const starting = [];
+  t.after(async () => {
+    for (const { value } of await Promise.allSettled(starting)) await value?.stop('SIGKILL');
+    await storage.remove();
+  });
+  function start(wrapper) {
+    starting.push(spawnServer({ ...storage, wrapper }));
+    return starting.at(-1);
+  }
+  return { storage, start, run: (...args) => runMain(storage, ...args).exited };
 }
