@@ -2,15 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
-import {
-  filterRecipes,
-  foldText,
-  isMono,
-  lookKey,
-  searchTextOf,
-  searchWords,
-  validateRecipe,
-} from '../../core/recipe/index.js';
+import { foldText, isMono, lookKey, searchTextOf, searchWords, validateRecipe } from '../../core/recipe/index.js';
 import { openDatabase } from '../database/index.js';
 import { STARTERS } from '../starters/catalogue.js';
 import { freshRecipe } from '../testing/client.js';
@@ -102,11 +94,16 @@ test('a search with many matches gives what one with few would', async (t) => {
   await db.insertInto('entries').values(entries.map(rowOf)).execute();
   await listEntries(db, entries);
   const newestFirst = entries.map(({ recipe }) => recipe).reverse();
-  for (const filter of [{ query: 'har' }, { baseSims: ['acros'] }, { tags: ['wet day'] }, { query: 'wh 14' }]) {
+  for (const [filter, matches] of [
+    [{ query: 'har' }, ({ name }) => name.startsWith('Harbour')],
+    [{ baseSims: ['acros'] }, ({ baseSim }) => baseSim === 'acros'],
+    [{ tags: ['wet day'] }, ({ tags }) => tags.includes('wet day')],
+    [{ query: 'wh 14' }, ({ name }) => name.startsWith('Wharf 14')],
+  ]) {
     const rows = await searchListings(db, { query: '', baseSims: [], tags: [], sort: 'newest', ...filter });
     assert.deepEqual(
       rows.map(({ recipe }) => recipe),
-      filterRecipes(newestFirst, filter).slice(0, 21),
+      newestFirst.filter(matches).slice(0, 21),
     );
   }
 });
