@@ -69,6 +69,30 @@ const MESSAGES = {
     `The camera did not take ${setting}. Its dials and aperture ring win: set them to A or C, then try again.`,
   noFocus: 'The camera found no focus, so it took no picture. Focus by hand, or aim at something with more contrast.',
 
+  // Wi-Fi
+  wifiOff: 'Wi-Fi is off on this phone. Turn it on and try again.',
+  wifiLocationDenied: 'Android joins a network only for apps with the precise Location permission.',
+  wifiLocationOff: 'Android joins a network only while Location is on.',
+  wifiDeclined: 'The phone was not allowed to join the camera’s Wi-Fi.',
+  wifiNotJoined: 'The phone could not join the camera’s Wi-Fi.',
+  wifiNotStarted:
+    'The camera is busy, and did not start its Wi-Fi. Switch it on, close its menu and try again. If it stays busy, press its playback button first.',
+  wifiNotReachable:
+    'The camera did not answer on Wi-Fi. Turn off any VPN, allow this app Local Network on an iPhone, and try again.',
+  wifiUnconfirmed: 'The camera did not let the phone in. Try again, and press OK on the camera when it asks.',
+  wifiBusy: 'The camera is busy. Close its menu and any other camera app, then try again.',
+  wifiLost: 'The camera’s Wi-Fi dropped. Keep the camera close and awake, then connect again.',
+  wifiSilent: 'The camera stopped answering on Wi-Fi. Switch it off and on, then connect again.',
+  wifiRefused: ({ code }) =>
+    `The camera refused a request on Wi-Fi (PTP ${code}). Switch it off and on, then try again.`,
+  wifiUnsupported: 'This camera’s firmware does not offer the Wi-Fi remote mode that the app knows.',
+  wifiNoEvents: 'The camera cannot confirm pictures on this connection. End Wi-Fi and connect again.',
+  wifiNoShot: 'The camera did not confirm the picture. It may have found no focus; check its card.',
+  controlStopped: ({ setting, reached }) =>
+    `The camera stopped at ${reached}, and did not reach ${setting}. Check its dials and aperture ring.`,
+  controlAtEnd: ({ label }) =>
+    `${label} did not move. It is at its end, or a dial or ring holds it: set that to A or C.`,
+
   // RAW conversion
   notRaw: 'That is not a Fujifilm RAW file. Choose one whose name ends in .RAF.',
   rawTooLarge: 'That file is over 256 MB, more than any RAF. Choose another.',

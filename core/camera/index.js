@@ -1,4 +1,6 @@
 export { createBluetoothLink } from './links/bluetooth/link.js';
+export { handOverToWifi } from './links/wifi/handover.js';
+export { createWifiLink } from './links/wifi/link.js';
 export { fitRecipe } from './profiles/fit.js';
 export { BODIES, findBody, lackedFields, missingFields, simulationsOf } from './profiles/bodies.js';
 export { layoutProblem } from './profiles/layout.js';
@@ -23,3 +25,4 @@ export { findLook, recipeOfSlot } from './looks.js';
 export { planWrite } from './plan.js';
 export { createVirtualBluetooth } from './virtual/bluetooth/port.js';
 export { DEMO_BODIES, createVirtualBody } from './virtual/body.js';
+export { createVirtualWifi } from './virtual/wifi/port.js';

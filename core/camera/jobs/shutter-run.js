@@ -3,6 +3,7 @@ import { follow, realClock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 
 const DAY_SECONDS = 24 * 60 * 60;
+const LOST_KINDS = { bluetooth: 'linkLost', usb: 'cableLost', wifi: 'wifiLost' };
 
 export const RUN_LIMITS = {
   timerSeconds: { label: 'Delay', min: 1, max: 60, range: '1 to 60 seconds' },
@@ -54,7 +55,7 @@ export async function runShutter(link, plan, { clock = realClock, signal, onProg
   try {
     await link.connect({ signal: controller.signal });
     stopListening = link.onDisconnect(() => {
-      error ??= new CameraError(link.transport === 'usb' ? 'cableLost' : 'linkLost');
+      error ??= new CameraError(LOST_KINDS[link.transport]);
       controller.abort();
     });
     const start = clock.now() + delaySeconds * 1000;

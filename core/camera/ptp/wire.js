@@ -42,7 +42,7 @@ export function createReader(bytes, start = 0) {
     return view[`get${name}`](offset - size, true);
   }
 
-  return { read, repeat, array: (type) => repeat(type, read('u32')) };
+  return { read, repeat, array: (type) => repeat(type, read('u32')), isAtEnd: () => offset === bytes.length };
 }
 
 export const decode = (type, bytes, offset) => createReader(bytes, offset).read(type);

@@ -3,6 +3,7 @@ import { base64 } from '@scure/base';
 import { findBody } from '../profiles/bodies.js';
 import { compress, expand } from '../routes/settings-file/compression.js';
 import { createMemory } from './memory.js';
+import { createAccessPoint } from './wifi/access-point.js';
 
 const SAVE_FORMAT = 1;
 
@@ -111,5 +112,6 @@ export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', ...o
       switches: body.switches,
     }),
   };
+  body.accessPoint = createAccessPoint(body);
   return body;
 }

@@ -4,7 +4,7 @@ import { paddedText } from '../../bytes.js';
 import { CameraError } from '../../errors.js';
 
 // The camera knows a phone by the name that it registered under, so a saved pairing keeps its own.
-const CLIENT_NAME = 'Film Recipe';
+export const CLIENT_NAME = 'Film Recipe';
 const CONFIRM_LIMIT_MS = 60_000;
 const READ_PAUSE_MS = 2000;
 const BONDED_READS = 3;

@@ -8,6 +8,7 @@ import { readHeader } from '../../routes/settings-file/file.js';
 import { createFileRoute } from '../../routes/settings-file/route.js';
 import { createLinkShell, unsupported } from '../shell.js';
 import { listen, mergeAdverts } from './adverts.js';
+import { startNetwork, stopNetwork } from './network.js';
 import { createSession } from './session.js';
 import { OPTIONS } from './setup.js';
 
@@ -114,6 +115,9 @@ export function createBluetoothLink({
       return session.update({ [name]: on });
     });
 
+  const onChannel = (options, work) =>
+    shell.run(options, async ({ signal }) => work(context, await session.connect(signal), signal));
+
   const methods = {
     scan,
     pair: (id, options) => shell.run(options, (turn) => pair(id, turn)),
@@ -126,8 +130,10 @@ export function createBluetoothLink({
     pressShutter: () => moveShutter(SHUTTER.full),
     releaseShutter: () => moveShutter(SHUTTER.released),
     setOption,
+    startNetwork: (options) => onChannel(options, startNetwork),
+    stopNetwork: () => onChannel({}, stopNetwork),
     setControl: unsupported(
-      'No way to set ISO, aperture, compensation or drive over Bluetooth is known. Connect USB-C.',
+      'No way to set ISO, aperture, compensation or drive over Bluetooth is known. Use Wi-Fi or USB-C.',
     ),
     renderRaw: unsupported('RAW files are developed over the cable. Connect USB-C.'),
   };

@@ -17,7 +17,7 @@ const USUAL_CHUNKS = 18;
 const MOST_CHUNKS = 1000;
 
 // prettier-ignore
-const BUSY_REASONS = {
+export const BUSY_REASONS = {
   2: 'busy', 3: 'busy', 4: 'busy', 5: 'busySetup', 6: 'busyCable', 7: 'busyCable', 8: 'busyCable', 9: 'busyCable',
   10: 'busyCable', 11: 'busyRemote', 12: 'busyPhotos',
 };

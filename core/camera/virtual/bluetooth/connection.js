@@ -38,22 +38,25 @@ export function connectTo({ body, clock, timing, pacing }) {
     notify('LOCATION_REQUEST', [1, 0]);
   }
 
+  const network = body.accessPoint.serveBluetooth({ clock, timing });
   const text = (value) => paddedText(value, value.length + 1);
   const reads = {
     ...files.reads,
+    ...network.reads,
     CLIENT_ID: () => [...CLIENT_ID, 0],
     BODY_SERIAL: () => paddedText(body.serial, 30),
     POWER_STATE: () => (greeting.ready ? { on: [1, 2], standby: [0, 1] }[power] : [0, 0]),
     CONNECT_WHILE_OFF: () => [Number(body.switches.connectWhileOff), 0],
     LOCATION_SYNC: () => [Number(body.switches.locationSync), 0],
     TIME_REQUEST: () => [Number(greeting.ready), 0],
-    CAMERA_NAME: () => paddedText(`FUJIFILM-${body.model}-1A2B`, 32),
+    CAMERA_NAME: () => paddedText(body.accessPoint.ssid, 32),
     DEVICE_NAME: () => text(body.model),
     FIRMWARE: () => text(body.firmware.padStart(5, '0')),
   };
 
   const writes = {
     ...files.writes,
+    ...network.writes,
     TOKEN(value) {
       greeting.known = body.pairing === 'legacy' && sameBytes(value, TOKEN);
     },

@@ -26,7 +26,8 @@ export function createFileService({ body, clock, timing, pacing, notify, drop, i
   let session = null;
   let held = false;
   const progress = (value) => notify('FILE_PROGRESS', value);
-  const isBusy = () => body.switches.busy || held || clock.now() < pacing.readyAt;
+  const isInRemote = () => body.accessPoint.state !== 'down';
+  const isBusy = () => isInRemote() || body.switches.busy || held || clock.now() < pacing.readyAt;
 
   function fail() {
     if (session) session.failed = true;
@@ -109,7 +110,7 @@ export function createFileService({ body, clock, timing, pacing, notify, drop, i
     reads: {
       BACKUP_STATE: () => [session?.direction === 'BACKUP' ? 1 : 0, 0],
       RESTORE_STATE: () => [session?.direction === 'RESTORE' ? 1 : 0, 0],
-      BUSY_REASON: () => [isBusy() ? 2 : 14, 0],
+      BUSY_REASON: () => [isInRemote() ? 11 : isBusy() ? 2 : 14, 0],
       FILE_INFO: () => joinBytes([paddedText('backup.dat', 40), u32(session.size)]),
       FILE_DATA: sendChunk,
     },
