@@ -1,7 +1,6 @@
 // Android only. iOS asks for an attached camera in the same words as for the phone's own: see expo-camera in app.json.
-const { mkdir, writeFile } = require('node:fs/promises');
-const { join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+const withXmlResource = require('./withXmlResource.cjs');
 
 const ATTACHED = 'android.hardware.usb.action.USB_DEVICE_ATTACHED';
 const FILTER = 'camera_cable_filter';
@@ -18,15 +17,4 @@ const withAttachIntent = (config) =>
     return mod;
   });
 
-const withDeviceFilter = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      await mkdir(folder, { recursive: true });
-      await writeFile(join(folder, `${FILTER}.xml`), FILTER_XML);
-      return mod;
-    },
-  ]);
-
-module.exports = (config) => withDeviceFilter(withAttachIntent(config));
+module.exports = (config) => withXmlResource(withAttachIntent(config), { name: FILTER, xml: FILTER_XML });

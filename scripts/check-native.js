@@ -95,6 +95,17 @@ function checkIosProject(project) {
   assert.match(read('Podfile'), /GoogleMLKit.*'9\.0\.0'/);
 }
 
+function checkSystemBackup(project) {
+  const read = (path) => readFileSync(join(project, path), 'utf8');
+  assert.match(read('ios/CameraFilmRecipe/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
+  for (const attribute of ['fullBackupContent', 'dataExtractionRules']) {
+    const [, name] = read('android/app/src/main/AndroidManifest.xml').match(`${attribute}="@xml/(\\w+)"`);
+    const rules = read(`android/app/src/main/res/xml/${name}.xml`);
+    assert.match(rules, /include domain="database"/);
+    assert.doesNotMatch(rules, /sharedpref|root/);
+  }
+}
+
 function checkProjects() {
   const project = mkdtempSync(join(tmpdir(), 'camera-film-recipe-native-'));
   try {
@@ -104,6 +115,7 @@ function checkProjects() {
     expo(['prebuild', '--no-install'], project);
     assert.deepEqual(androidPermissions(project), Object.keys(ANDROID));
     checkIosProject(project);
+    checkSystemBackup(project);
     console.log('The native projects ask for only the permissions in use, and the iOS one adopts scenes.');
   } finally {
     rmSync(project, { recursive: true });

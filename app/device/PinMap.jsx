@@ -28,6 +28,8 @@ export function PinMap({ point, onMove }) {
         toolbarEnabled={false}
         initialRegion={point ? { latitude, longitude, ...NEARBY } : undefined}
         onPress={move}
+        // On Android a tap on a named place is no press, and those are the places that people choose.
+        onPoiClick={move}
       >
         {point && <Marker draggable coordinate={{ latitude, longitude }} pinColor={colors.accent} onDragEnd={move} />}
       </MapView>

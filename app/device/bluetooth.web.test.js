@@ -76,6 +76,26 @@ test('a secure body chosen in the browser is paired and written, and chosen agai
   await reloaded.close();
 });
 
+test('a notification that arrives during a read of the same characteristic is kept', async () => {
+  let notify;
+  const connection = {
+    subscribe: async (service, uuid, onValue) => void (notify = onValue),
+    read: async () => (notify([1]), [2]),
+  };
+  const service = {
+    uuid: 'service',
+    getCharacteristics: async () => [characteristicOf(connection, 'service', 'state')],
+  };
+  const gatt = { connect: async () => ({ getPrimaryServices: async () => [service] }) };
+  offerCamera(createVirtualBody(), 'unused').mockResolvedValue({ id: 'busy', gatt });
+
+  const opened = await bluetoothPort.connect('busy', {});
+  const notified = [];
+  await opened.subscribe('service', 'state', (bytes) => notified.push(...bytes));
+  expect([...(await opened.read('service', 'state'))]).toEqual([2]);
+  expect(notified).toEqual([1]);
+});
+
 test('a legacy body is refused, since the browser hides its token', async () => {
   offerCamera(createVirtualBody({ model: 'X100VI' }), 'legacy');
   const link = createLink();

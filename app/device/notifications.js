@@ -3,6 +3,8 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 const CHANNEL = 'reminders';
+// iOS rounds a date down to the second, and throws unless it then lies ahead.
+const SOONEST_MS = 2000;
 
 // Without a handler, a reminder that falls due while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -20,9 +22,10 @@ async function openChannel() {
   await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Time to leave', importance });
 }
 
-// Android 13 reports "denied" before it has ever asked, so what counts is whether it may still ask.
-function stateOf({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+function stateOf({ status, granted, canAskAgain }) {
+  // On Android `granted` is only the permission, and stays true while notifications are switched off.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
+  // Android 13 reports "denied" before it has ever asked, so what counts is whether it may still ask.
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -43,14 +46,21 @@ export async function scheduledReminderIds() {
 /** Replaces any reminder with the same `id`. */
 export async function scheduleReminder({ id, at, title, body }) {
   await openChannel();
+  const date = new Date(Math.max(at, Date.now() + SOONEST_MS));
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true },
-    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
   });
 }
 
 export const cancelReminder = (id) => Notifications.cancelScheduledNotificationAsync(id);
+
+/** Calls `listener(id)` for each reminder that arrives while the app is open. Returns the function that stops it. */
+export function onReminderShown(listener) {
+  const subscription = Notifications.addNotificationReceivedListener(({ request }) => listener(request.identifier));
+  return () => subscription.remove();
+}
 
 /** What the user should know about delivery here, or null. `open` leads to the setting that helps. */
 export const DELIVERY_CAVEAT =

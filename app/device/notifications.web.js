@@ -5,6 +5,7 @@ const STATES = { granted: 'granted', denied: 'denied', default: 'undetermined' }
 const LONGEST_WAIT_MS = 30_000;
 
 const timers = new Map();
+const listeners = new Set();
 
 // Chrome on Android grants the permission but shows notifications only for a service worker.
 const isAvailable = () => 'Notification' in window && !/Android/.test(navigator.userAgent);
@@ -26,10 +27,15 @@ export async function scheduleReminder({ id, at, title, body }) {
     const wait = at - Date.now();
     if (wait > 0) return void timers.set(id, setTimeout(check, Math.min(wait, LONGEST_WAIT_MS)));
     timers.delete(id);
-    new Notification(title, { body, tag: id });
+    new Notification(title, { body, tag: id }).onshow = () => listeners.forEach((listener) => listener(id));
   }
   clearTimeout(timers.get(id));
   check();
+}
+
+export function onReminderShown(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export const DELIVERY_CAVEAT = { text: 'In a browser, it comes only while this page is open.' };
