@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { completeRecipe, encodeShareCode, searchWords } from '../../../core/recipe';
 import { Body, Button, ChoicePills, Heading, Notice, RecipeCard, RecipeUnavailable, Screen } from '../../components';
+import ShareCard from '../../components/ShareCard';
 import { HAS_SHARE_SHEET, shareFile } from '../../device/sharing';
 import { snapshot } from '../../device/snapshot';
 import useRecipe from '../../hooks/useRecipe';
 import useTask from '../../hooks/useTask';
 import { exportRecipe } from '../../stores/archive';
 import CodeSheet from './CodeSheet';
-import ShareCard from './ShareCard';
 import { describeLost } from './wording';
 
 const FORMS = [

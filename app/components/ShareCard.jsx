@@ -1,8 +1,9 @@
 import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { TEXTS, describeSettings } from '../../../core/recipe';
-import { Column, RecipePicture, Row, Wrap } from '../../components';
-import { colors, space } from '../../theme';
+import { TEXTS, describeSettings } from '../../core/recipe';
+import { colors, space } from '../theme';
+import { Column, Row, Wrap } from './Layout.styles';
+import RecipePicture from './RecipePicture';
 import { Name, Print, Rule, SoftPrint, WINDOW_RATIO, Window, paper } from './ShareCard.styles';
 
 // Past this length the QR's squares would be too fine to survive a messenger, so it takes the card's whole width.

@@ -1,6 +1,6 @@
 import { View, styled } from 'tamagui';
-import { Body, Strong } from '../../components';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, space } from '../theme';
+import { Body, Strong } from './Type.styles';
 
 export const paper = {
   width: '100%',
