@@ -21,6 +21,7 @@ import { builtInLayout } from './layouts/index.js';
  * @property {Evidence} bluetooth
  * @property {Evidence & { route?: 'properties' | 'file' }} usb
  * @property {Evidence['status']} tether
+ * @property {Evidence} wifi Exposure over the camera's Wi-Fi
  */
 
 const CONTRIBUTED = { status: 'inferred', note: 'Its file was mapped on one owner’s camera' };

@@ -30,6 +30,7 @@ test('docs/cameras.md gives each body’s links as the table does', () => {
     evidence(body.bluetooth),
     evidence(body.usb),
     capital(body.tether),
+    evidence(body.wifi),
   ];
   assert.deepEqual(rowsUnder('Writing slots'), BODIES.map(row));
 });
