@@ -43,8 +43,25 @@ export function decodeShareCode(text) {
 /** The first intact code of any kind and version in a text, or null. */
 export const findShareCode = (text) => unseal(text.slice(0, MAX_MESSAGE_LENGTH))?.code ?? null;
 
-/** Whether a text was meant as a code, intact or not, and so must not be read as a recipe in words. */
-export const resemblesShareCode = (text) => /\bCF[RP]\d[\dA-Z\s]{8}/i.test(text) || /[\dA-HJKMNP-TV-Z]{24}/.test(text);
+// "CFR1 84J1 0Q…": the prefix, then groups or a run of a code's symbols
+const PREFIX_AND_SYMBOLS = /(?<![\w/=?&#.-])CF[RP]\d[\s-]*(?:[\dA-Z][\s-]*){8}/i;
+// A card's groups of four, or one long run, as the whole of a text
+const SYMBOLS_ALONE = /^\s*(?:(?:[\dA-Z]{4}[ -]){4,}[\dA-Z]{1,4}|[\dA-Z]{20,})\s*$/i;
+// "CFRI 84J1 0Q2M…", "GFR1-84J1-…": a prefix with one wrong character, or with one lost, before a code's groups
+const NEAR_PREFIX = /(?<![\w/=?&#.-])(?:.?F[RP]1|C.?[RP]1|CF.?1|CF[RP].?)(?:(?:[\s-]+[\dA-Z]{4}){3}|[\dA-Z]{16})/i;
+const mixesDigitsAndLetters = (text) => /\d/.test(text) && /[A-Z]/i.test(text);
+
+/**
+ * What a pasted text is: `{ kind: 'code', code }`, `{ kind: 'damaged' }` when it was meant as a code and so must not be read
+ * as a recipe in words, or `{ kind: 'text' }`. Capitals and digits inside a link, or beside other words, are no code.
+ */
+export function classifyPastedText(text) {
+  const code = findShareCode(text);
+  if (code) return { kind: 'code', code };
+  const start = text.slice(0, MAX_MESSAGE_LENGTH);
+  const symbols = PREFIX_AND_SYMBOLS.exec(start) ?? NEAR_PREFIX.exec(start) ?? SYMBOLS_ALONE.exec(start);
+  return { kind: symbols && mixesDigitsAndLetters(symbols[0]) ? 'damaged' : 'text' };
+}
 
 /** The code in a card's QR, from RGBA pixels, or null. */
 export function findShareCodeInPixels({ data, width, height }) {

@@ -1,63 +1,70 @@
 // The stages, in order: lay the input out as rows, find labels and values, pair them, collect what they state,
 // part the recipes, and judge each field. docs/scanning.md walks through them.
+import { makeReading } from '../reading.js';
 import { findCaptions } from './judging/captions.js';
 import { doubtEditorNotes } from './judging/editors.js';
 import { judge } from './judging/judge.js';
+import { partPage } from './judging/parting.js';
 import { isFirm } from './judging/ranks.js';
-import { splitIntoRecipes } from './judging/recipes.js';
+import { isForeign, isRecipe, lowerRemarks, withoutTalk } from './judging/recipes.js';
 import { findStatements } from './judging/statements.js';
+import { findUnread } from './judging/unread.js';
 import { layOut } from './layout/rows.js';
+import { findLines } from './lines.js';
 import { pairLeftovers } from './pairing/leftovers.js';
 import { pairAcrossRows } from './pairing/pairAcrossRows.js';
 import { pairInRows } from './pairing/pairInRows.js';
 import { findTokens } from './tokens/index.js';
 
-export const MAX_TEXT_LENGTH = 100000;
-
-function checkInput(input) {
-  const isLines = Array.isArray(input) && input.every((line) => typeof line?.text === 'string');
-  if (!isLines && typeof input !== 'string') throw new TypeError('Give a string, or lines that each have a text.');
-  const length = isLines ? input.reduce((sum, { text }) => sum + Math.max(1, text.length), 0) : input.length;
-  if (length > MAX_TEXT_LENGTH) {
-    throw new RangeError('This text is longer than 100,000 characters. Copy only the part with the recipe.');
-  }
-}
-
-const firstFirm = (statements) => (statements.find(isFirm) ?? statements[0]).tokens[0];
-
-/** Each recipe's share of the tokens. Advice stays with the settings above it, and a heading goes with those below. */
-function shareTokens(tokens, recipes) {
-  let from = 0;
-  return recipes.map((statements, index) => {
-    const nextStart = recipes[index + 1] ? firstFirm(recipes[index + 1]).start : Infinity;
-    const lastSetting = statements.findLast(isFirm)?.source.start ?? 0;
-    const isOwn = ({ start, gap, label }) =>
-      start <= lastSetting || nextStart === Infinity || !gap.includes('\n') || /Advice$|^other$/.test(label);
-    const start = from;
-    while (from < tokens.length && tokens[from].start < nextStart && isOwn(tokens[from])) from++;
-    return tokens.slice(start, from);
-  });
-}
-
-/**
- * Every recipe in a text, or in recognised lines `[{ text, frame?, page?, signsChecked?, doubtful? }]`,
- * each as `{ values, uncertain, clamped, evidence }`. Throws a RangeError past `MAX_TEXT_LENGTH`.
- */
-export function parseRecipeTexts(input) {
-  checkInput(input);
+/** The input's text and lines, with every label paired to its values. */
+export function pairPage(input) {
   const page = layOut(input);
   const tokens = findTokens(page);
   pairInRows(tokens);
   pairAcrossRows(tokens);
   pairLeftovers(tokens);
-  const recipes = splitIntoRecipes(doubtEditorNotes(findStatements(tokens), page.text), tokens);
-  return shareTokens(tokens, recipes).map((own, index) => {
-    const result = judge(recipes[index], own, page.text);
-    Object.assign(result.values, findCaptions(own, firstFirm(recipes[index]), page.text));
-    return result;
+  return { text: page.text, tokens, lines: findLines(page, tokens) };
+}
+
+const rowsOf = (tokens) => new Set(tokens.map(({ cell }) => cell.row));
+const isForeignLabel = ({ label, pair, gap }) => label === 'foreign' && (pair || gap.includes('\n'));
+
+function readPart({ lines, isCutGuessed, ...part }, text) {
+  const statements = withoutTalk(part.statements);
+  const tokens = lines.flatMap((line) => line.tokens);
+  if (!isRecipe(statements) || isForeign(statements, tokens.filter(isForeignLabel).length)) return undefined;
+  const judged = judge(statements, tokens, text);
+  const unread = findUnread(lines, statements, judged.values);
+  const listed = statements.filter(isFirm);
+  // A simulation that only mentions itself may still open the line of the first setting.
+  const opening = statements.find(({ source }) => source.cell === listed[0]?.source.cell) ?? listed[0] ?? statements[0];
+  const captions = findCaptions(
+    {
+      lines,
+      tokens,
+      firstSetting: opening.tokens.reduce((a, b) => (b.start < a.start ? b : a)),
+      usedRows: rowsOf(listed.flatMap((statement) => statement.tokens)),
+      unreadRows: new Set(unread.map(({ row }) => row)),
+    },
+    text,
+  );
+  return makeReading({
+    ...judged,
+    values: { ...judged.values, ...captions.values },
+    unreadLines: unread.map(({ row, ...line }) => line),
+    guessed: captions.guessed,
+    isCutGuessed,
+    source: lines.map((line) => line.text).join('\n').trim(),
   });
 }
 
-/** The first recipe. With none, `values` is empty. */
-export const parseRecipeText = (input) =>
-  parseRecipeTexts(input)[0] ?? { values: {}, uncertain: [], clamped: [], evidence: {} };
+/** Running text, or recognised lines, in parts: `[{ reading, start, end }]`, where `end` is that of its settings. A part that is no recipe has no reading. */
+export function readParts(input) {
+  const { text, tokens, lines } = pairPage(input);
+  const statements = lowerRemarks(doubtEditorNotes(findStatements(tokens), text), lines);
+  if (statements.length === 0) return [];
+  return partPage(statements, lines).map((part) => ({ reading: readPart(part, text), start: part.start, end: (part.statements.findLast(isFirm) ?? part.statements.at(-1)).source.end }));
+}
+
+/** Every recipe in running text, or in recognised lines. */
+export const readRunningText = (input) => readParts(input).flatMap(({ reading }) => reading ?? []);

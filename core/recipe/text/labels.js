@@ -59,6 +59,16 @@ const NUMBER_PAIRS = {
 /** The field that a label is mainly about, if it is about one. */
 export const mainFieldOf = (label) => (FIELD[label] ? label : { grain: 'grainStrength' }[label]);
 
+/** Every field that a label of a setting can state, the main one first. */
+export const fieldsOfLabel = (label) =>
+  ({ wbMode: ['wbMode', 'wbKelvin', ...NUMBER_PAIRS.wbMode], grain: ['grainStrength', 'grainSize'], chromeFx: ['colorChromeEffect'] })[
+    label
+  ] ??
+  NUMBER_PAIRS[label] ?? [label];
+
+/** The label under which a field is written. */
+export const labelOfField = (field) => ({ grainStrength: 'grain', wbKelvin: 'wbMode' })[field] ?? field;
+
 function readNumberPair(label, tokens) {
   const fields = NUMBER_PAIRS[label];
   const [first, second] = tokens;

@@ -1,24 +1,27 @@
-// The words that travel with a recipe: its name and maker, and advice on ISO and exposure.
+// The words that travel with a recipe: its name and maker, advice on ISO and exposure, notes, link and tags.
+import { fitCaptions, linksIn, readLink, splitTags } from '../../captions.js';
 import { FIELD } from '../../fields.js';
-import { runsOf } from '../pairing/pairs.js';
+import { isUnknown } from '../tokens/index.js';
+import { findTitle } from './titles.js';
 
-const LONGEST_TITLE = 60;
-const MOST_TITLE_WORDS = 8;
-const PAGE_FURNITURE = /^\W*(explore|follow|share|back|add comment|(recipe |camera |my )?settings|ingredients)\W*$/i;
 const ADVICE = ['isoAdvice', 'exposureAdvice'];
+// The " suggestion:" of "EV suggestion: -1/3"
 const REST_OF_LABEL = /^(?:[ a-z()]{1,20}:|\))/i;
-const NUMBERING = /^\s*(?:\d\d?[.)]|[<‹]) /;
-const BYLINE = / (?:[-|] )?by (.+)$/i;
+// "2. ", "‹ "
+const NUMBERING = /^[\s#*]*(?:\d{1,4}[.)]|[<‹]) /;
+// " by Jo Lee", but neither " by the River" nor " by Night"
+const BYLINE = / (?:[-|] )?\(?[Bb][Yy] (?!(?:the|a|an|my|night|day|moonlight|candlelight|hand|train)\b)([^)]+)\)?$/i;
+// " - Fujifilm X100V Film Simulation Recipe", " | Some Blog"
+const AFTER_NAME = / \| .*$|(?: -|:) (?:an? |my )?(?:fuji\w* )?(?:\S+ ){0,4}recipe\b.*$/i;
+// "#night", but neither "#1" nor the "#top" of a link
+const HASHTAG = /(?<![^\s(,])#(\p{L}[\p{L}\p{N}\p{M}_]*)/gu;
+const DECORATION = /[*_`"“”#|\u2190-\u2bff\ud800-\udfff]/g;
+const PUNCTUATION_AT_ENDS = /^[\s:=;,.>•·'[\]{}]+|^- |[\s:=;,.•·/'[\]{}-]+$/g;
+// The "_" of "@jo_shoots" is no emphasis.
+const HANDLE = /^\W*?(@[\w.]*\w)\W*$/;
 
-function tidy(field, words) {
-  const plain = words
-    .slice(0, 400)
-    .replace(/[*_`"“”#|\u2190-\u2bff\ud800-\udfff]/g, ' ')
-    .replace(/\s+/g, ' ')
-    .replace(/^[\s:=;,.>•·'[\]{}]+|^- |[\s:=;,.•·/'[\]{}-]+$/g, '')
-    .trim();
-  return plain.slice(0, FIELD[field].maxLength).trim();
-}
+const tidy = (words) =>
+  HANDLE.exec(words)?.[1] ?? words.replace(DECORATION, ' ').replace(/\s+/g, ' ').replace(PUNCTUATION_AT_ENDS, '').trim();
 
 /** The words after a label, up to the next setting or the end of the row. */
 function wordsAfter(label, text) {
@@ -29,7 +32,7 @@ function wordsAfter(label, text) {
   const isOwn = (token) => !token.pair || token.pair.readings.length === 0 || token.aside;
   const isOtherCaption = (token) =>
     token.label && token.label !== label.label && !token.aside && (token.pair || token.after.gap.includes(':'));
-  while (end.cell === start.cell && isOwn(end) && !isOtherCaption(end) && end.start - label.end < 200) {
+  while (end.cell === start.cell && isOwn(end) && !isOtherCaption(end)) {
     if (ADVICE.includes(label.label) && (end.means.sim || end.means.range || end.means.kelvin)) break;
     end = end.after;
   }
@@ -48,46 +51,51 @@ function labelledCaptions(tokens, text) {
   for (const token of tokens) {
     const field = token.label;
     if (FIELD[field]?.kind !== 'text' || captions[field] || token.aside) continue;
+    // "Photo credit:" and "Camera name:" are about something else.
+    if (!ADVICE.includes(field) && token.gap === ' ' && (isUnknown(token.before) || token.before?.label)) continue;
     const opensRow = /[\n\t]/.test(token.gap);
     const isStated = ADVICE.includes(field) ? token.pair : field === 'maker' && opensRow;
     if (!isStated && !/^["*_ ]{0,3}[:=]/.test(token.after.gap)) continue;
-    const words = tidy(field, wordsAfter(token, text).replace(REST_OF_LABEL, ''));
+    const words = tidy(wordsAfter(token, text).replace(REST_OF_LABEL, ''));
     if (words) captions[field] = words;
   }
   return captions;
 }
 
-function isHeading(run) {
-  const [{ cell, label, after }] = run;
-  if (cell.text.length > LONGEST_TITLE || cell.text.trim().split(/ +/).length > MOST_TITLE_WORDS) return false;
-  if (run.some(({ pair }) => pair?.readings.length > 0 && pair.label.cell !== cell)) return false;
-  // Neither a setting, a table's header nor a phone's status bar.
-  if ((label && after.gap.includes(':')) || /%|\d:\d\d|\|.*\|/.test(cell.text)) return false;
-  return run.some(
-    ({ kind, doubt, means, text }) => means.sim || ((kind === 'word' || doubt) && !/^[a-z]{1,2}$/.test(text)),
-  );
+/** A link under its heading; else the only one, or the first that has a line to itself. */
+function findLink(lines) {
+  const headed = lines.filter(({ annotation }) => annotation?.kind === 'sourceUrl');
+  const linking = lines.filter(({ text }) => linksIn(text).length > 0);
+  const alone = linking.length === 1 ? linking[0] : linking.find(({ tokens }) => tokens.length === 1);
+  return headed.map(({ annotation }) => readLink(annotation.words)).find(Boolean) ?? linksIn(alone?.text ?? '')[0];
 }
 
-// Scraps of a photograph are read as tall lines too, but of few and short words.
-const prominenceOf = ({ text, frame }) =>
-  frame.height * Math.min(10, (text.match(/[^\s\d]{4,}/g) ?? []).join('').length + 1) ** 0.5;
-
-/** The heading above the settings: the most prominent line in a picture, else the first of the paragraph nearest to them. */
-function findTitle(tokens, firstSetting) {
-  const above = tokens.filter(({ kind, cell }) => kind !== 'end' && cell.row < firstSetting.cell.row);
-  const cells = runsOf(above, ({ cell }) => cell)
-    .filter(isHeading)
-    .map(([{ cell }]) => cell)
-    .filter(({ text }) => !PAGE_FURNITURE.test(text));
-  if (cells[0]?.frame) return cells.reduce((a, b) => (prominenceOf(b) > prominenceOf(a) * 1.1 ? b : a)).text;
-  return cells.findLast((cell, index) => cells[index - 1]?.row !== cell.row - 1)?.text;
+/** What a line adds to the notes: the writer's own, a source that is no link, or a camera setting that no recipe holds. */
+function noteIn({ annotation, text, tokens }, usedRows) {
+  if (annotation?.kind === 'notes') return annotation.words.replace(/^\| *| *\|$/g, '');
+  if (annotation) return annotation.kind === 'sourceUrl' && annotation.words && !readLink(annotation.words) && text.trim();
+  const [first] = tokens;
+  const isOtherSetting = first?.label === 'other' && !usedRows.has(first.cell.row) && tokens.length > 1;
+  return isOtherSetting && (first.pair || first.after.gap.includes(':')) && tidy(text);
 }
 
-export function findCaptions(tokens, firstSetting, text) {
-  const captions = labelledCaptions(tokens, text);
-  const title = captions.name ? undefined : findTitle(tokens, firstSetting);
-  if (!title) return captions;
-  const name = tidy('name', title.replace(NUMBERING, '').replace(BYLINE, ''));
-  const maker = tidy('maker', BYLINE.exec(title)?.[1] ?? '');
-  return { ...(name && { name }), ...(maker && { maker }), ...captions };
+function tagsIn({ annotation, text }) {
+  if (annotation?.kind === 'tags') return splitTags(annotation.words);
+  return [...text.matchAll(HASHTAG)].map(([, tag]) => tag);
+}
+
+/** `{ values, guessed }`: the captions of one part of a page, and which of them were only taken from a title. */
+export function findCaptions({ lines, tokens, firstSetting, usedRows, unreadRows }, text) {
+  const labelled = labelledCaptions(tokens, text);
+  const readLines = lines.filter(({ row }) => !unreadRows.has(row));
+  const title = (labelled.name ? '' : (findTitle(readLines, firstSetting) ?? '')).replace(NUMBERING, '');
+  const fromTitle = { name: tidy(title.replace(BYLINE, '').replace(AFTER_NAME, '')), maker: tidy(BYLINE.exec(title)?.[1] ?? '') };
+  const values = fitCaptions({
+    ...fromTitle,
+    ...labelled,
+    notes: lines.map((line) => noteIn(line, usedRows)).filter(Boolean),
+    tags: lines.filter((line) => !title.includes(line.text.trim()) || line.tokens.length < 2).flatMap(tagsIn),
+    sourceUrl: findLink(lines),
+  });
+  return { values, guessed: ['name', 'maker'].filter((field) => values[field] && !labelled[field]) };
 }

@@ -2,7 +2,7 @@ import { FIELD, clampToField } from '../../fields.js';
 import { DOUBT } from '../doubts.js';
 import { AXES, FREE_LABELS, isInRange, mainFieldOf } from '../labels.js';
 import { evidenceOf } from './evidence.js';
-import { RANK } from './ranks.js';
+import { RANK, isFirm } from './ranks.js';
 
 const MOST_ALTERNATIVES = 4;
 
@@ -18,16 +18,18 @@ const worthOf = (statement) =>
   );
 
 /** The first of two equal statements stands, unless it is a title above the simulation, or lacks the other's filter. */
-function isBetter(later, earlier) {
+function isBetter(later, earlier, listStart) {
   if (worthOf(later) !== worthOf(earlier)) return worthOf(later) > worthOf(earlier);
   if (later.field !== 'baseSim' || later.source.cell === earlier.source.cell || later.value === earlier.value)
     return false;
+  // Of the simulations that an article talks about, the last before the list is the one that it is for.
+  if (later.rank < RANK.bare && later.source.start < listStart) return true;
   return later.value.startsWith(earlier.value) || (later.rank === RANK.bare && earlier.source.after === later.source);
 }
 
 /** The statement to believe among those about one field, with the values of the others as alternatives. */
-function weigh(statements) {
-  const best = statements.reduce((earlier, later) => (isBetter(later, earlier) ? later : earlier));
+function weigh(statements, listStart) {
+  const best = statements.reduce((earlier, later) => (isBetter(later, earlier, listStart) ? later : earlier));
   const { field, value } = best;
   // A title may name another simulation, but any other firm statement that differs is a conflict.
   const floor = field === 'baseSim' ? best.rank : Math.min(best.rank, RANK.bare);
@@ -83,7 +85,8 @@ export function judge(statements, tokens, text) {
     if (!byField.has(statement.field)) byField.set(statement.field, []);
     byField.get(statement.field).push(statement);
   }
-  const chosen = new Map([...byField].map(([field, all]) => [field, weigh(all)]));
+  const listStart = statements.find(isFirm)?.source.start;
+  const chosen = new Map([...byField].map(([field, all]) => [field, weigh(all, listStart)]));
   reconcileWhiteBalance(chosen);
 
   const result = { values: {}, uncertain: [], clamped: [], evidence: {} };

@@ -1,80 +1,33 @@
-import { FIELD, SETTINGS } from '../../fields.js';
+// Whether a run of statements is a Fujifilm recipe at all, and which of them are only talk about it.
+import { FIELD } from '../../fields.js';
 import { DOUBT } from '../doubts.js';
+import { isInAnnotation } from '../lines.js';
+import { runsOf } from '../pairing/pairs.js';
 import { RANK, isFirm } from './ranks.js';
 
-const FEWEST_REPEATS = 2;
-const FURTHEST_HEADING = 4;
 const FULL_LIST = 5;
+const NEARBY_STATEMENTS = 20;
+const GUESSES = [DOUBT.repaired, DOUBT.pairing, DOUBT.column, DOUBT.incomplete];
+// "wb" of "wbShiftR"
+const TOPIC = /^(?:wb|grain|mono)|.*/;
+const FUJIFILM_ONLY = /^(?:dynamicRange|dRangePriority|colorChrome|grainStrength)/;
 
-// A second white balance, for night say, is one change and not four.
-const countTopics = (statements) => new Set(statements.map(({ field }) => /^(wb|grain|mono)|.*/.exec(field)[0])).size;
-const startOf = ({ tokens }) => tokens.reduce((a, b) => (b.start < a.start ? b : a));
-
-/** Whether the settings from `index` on are another recipe, not an afterthought or a screenshot's overlap. */
-function startsAnother(statements, index, stated) {
-  const ahead = new Map();
-  for (const statement of statements.slice(index, index + SETTINGS.length).filter(isFirm)) {
-    if (ahead.has(statement.field)) break;
-    ahead.set(statement.field, statement);
-  }
-  const repeats = [...ahead.values()].filter(({ field }) => stated.has(field));
-  const changes = countTopics(repeats.filter(({ field, value, doubt }) => !doubt && stated.get(field).value !== value));
-  const isNewPage = statements[index].source.cell.page !== stated.get(statements[index].field).source.cell.page;
-  if (isNewPage) return changes >= Math.max(FEWEST_REPEATS, repeats.length / 3);
-  if (changes === 0 || countTopics(repeats) < FEWEST_REPEATS) return false;
-  if (ahead.has('baseSim') && stated.has('baseSim')) return true;
-  return changes >= FEWEST_REPEATS && repeats.length >= Math.min(stated.size, Math.max(3, stated.size / 2));
-}
-
-/** How strongly the text breaks before a statement: most at a heading, less at an empty line. */
-function breakBefore(statement) {
-  const { gap, before } = startOf(statement);
-  if (!gap.includes('\n')) return 0;
-  let first = before;
-  for (let steps = 0; steps < 12 && first && !first.pair && !first.gap.includes('\n'); steps++) first = first.before;
-  return (first && !first.pair && first.kind !== 'value' ? 2 : 0) + (/\n\s*\n/.test(gap) ? 1 : 0);
-}
-
-/** The next recipe may open with settings that this one lacks, so it starts at the clearest break near the repeat. */
-function boundaryNear(statements, index, earliest) {
-  let best = index;
-  for (let at = index - 1; at > Math.max(earliest, index - FURTHEST_HEADING - 1); at--) {
-    if (breakBefore(statements[at]) > breakBefore(statements[best])) best = at;
-  }
-  return best;
-}
-
-function splitAtRepeats(statements) {
-  const groups = [];
-  let start = 0;
-  let stated = new Map();
-  for (let index = 0; index < statements.length; index++) {
-    const statement = statements[index];
-    if (!isFirm(statement)) continue;
-    if (!stated.has(statement.field)) stated.set(statement.field, { ...statement, index });
-    else if (stated.size > 1 && startsAnother(statements, index, stated)) {
-      const boundary = boundaryNear(statements, index, stated.get(statement.field).index);
-      groups.push(statements.slice(start, boundary));
-      [start, index, stated] = [boundary, boundary - 1, new Map()];
-    }
-  }
-  return [...groups, statements.slice(start)];
-}
+/** A second white balance, for night say, is one change and not four. */
+export const countTopics = (statements) => new Set(statements.map(({ field }) => TOPIC.exec(field)[0])).size;
 
 /** Desktop editors and other makes of camera share labels with ours, but have others too, or sliders that run to 100. */
-function isForeign(statements, foreignLabels) {
-  const states = (fields) => statements.some(({ field, source }) => fields.test(field) && source.means.number !== 0);
-  if (states(/^(dynamicRange|dRangePriority|colorChrome|grainStrength)/)) return false;
+export function isForeign(statements, foreignLabels) {
+  const stated = statements.filter(({ source }) => source.means.number !== 0);
+  if (stated.some(({ field }) => FUJIFILM_ONLY.test(field))) return false;
+  if (stated.some((statement) => statement.field === 'baseSim' && isFirm(statement) && !statement.doubt)) return false;
   const sliders = statements.filter(({ field }) => FIELD[field].min < 0 && FIELD[field].max < 9);
   const wild = sliders.filter(({ value }) => Math.abs(value) >= 10).length;
   if (wild > 0) return foreignLabels > 0 || (wild >= 2 && wild >= sliders.length / 2);
-  return foreignLabels >= 2 && !states(/^baseSim/);
+  return foreignLabels >= 2 && !stated.some(({ field }) => field === 'baseSim');
 }
 
-const GUESSES = [DOUBT.repaired, DOUBT.pairing, DOUBT.column, DOUBT.incomplete];
-
 /** One plain setting makes a recipe. It takes more of the kind that any text may hold by chance. */
-function isRecipe(statements) {
+export function isRecipe(statements) {
   const isPlain = ({ rank, doubt, field, tokens }) =>
     rank === RANK.labelled
       ? !GUESSES.includes(doubt) || tokens[0].after.gap.includes(':')
@@ -84,30 +37,40 @@ function isRecipe(statements) {
   return meant.some(isPlain) || countTopics(meant) >= 2 || countTopics(statements) >= 3;
 }
 
+/** "Softer: highlight -2, shadow -1": a line with words of its own, whose every setting a plain line also gives. */
+function isVariation(inRow, nearby) {
+  const { row } = inRow[0].source.clause;
+  if (inRow.length < 2 || row.unknown === 0 || row.hasSensor || countTopics(inRow) > 3) return false;
+  const plain = nearby.filter((other) => isFirm(other) && other.source.clause.row.unknown === 0);
+  return inRow.every(({ field }) => field !== 'baseSim' && plain.some((other) => other.field === field));
+}
+
+/** Lowers variations, and sentences under "Notes:", to mentions, so that they neither start a recipe nor outvote it. */
+export function lowerRemarks(statements, lines) {
+  let at = 0;
+  return runsOf(statements, ({ source }) => source.cell.row).flatMap((inRow) => {
+    const nearby = statements.slice(Math.max(0, at - NEARBY_STATEMENTS), at + inRow.length + NEARBY_STATEMENTS);
+    at += inRow.length;
+    const { row } = inRow[0].source.clause;
+    const isWordy = row.unknown >= inRow.length && !row.hasSensor;
+    const isRemark = isVariation(inRow, nearby);
+    return inRow.map((statement) => {
+      const isNote = isWordy && isInAnnotation(statement.source, lines);
+      return isNote || isRemark ? { ...statement, rank: RANK.mention, doubt: DOUBT.prose, isNote } : statement;
+    });
+  });
+}
+
 /** Beside a full list of settings, the sentences around it are talk, though they may still name the simulation. */
-function withoutTalk(statements) {
+export function withoutTalk(all) {
+  const statements = all.filter(({ isNote, field, source }) => !isNote || source.signed || field === 'baseSim');
   const firm = statements.filter(isFirm);
   if (firm.length < FULL_LIST) return statements;
   const [first, last] = [firm[0].source.cell.row, firm.at(-1).source.cell.row];
-  const isTalk = ({ rank, field, source: { cell, clause } }) =>
-    rank === RANK.mention &&
-    !clause.row.corrects &&
-    field !== 'baseSim' &&
-    (cell.row < first || cell.row > last) &&
-    (clause.row.unknown > 3 || cell.row < first - 1);
-  const isBeside = ({ rank, field, source: { cell } }) =>
-    rank === RANK.sentence && field !== 'baseSim' && (cell.row < first || cell.row > last);
+  const isOutside = ({ field, source: { cell } }) => field !== 'baseSim' && (cell.row < first || cell.row > last);
+  const isTalk = ({ rank, source: { cell, clause } }) =>
+    rank === RANK.mention && !clause.row.corrects && (clause.row.unknown > 3 || cell.row < first - 1);
   return statements
-    .filter((each) => !isTalk(each))
-    .map((each) => (isBeside(each) ? { ...each, doubt: DOUBT.prose } : each));
-}
-
-/** The statements of each recipe on the page. */
-export function splitIntoRecipes(statements, tokens) {
-  const foreignLabels = tokens.filter(
-    ({ label, pair, gap }) => label === 'foreign' && (pair || gap.includes('\n')),
-  ).length;
-  return splitAtRepeats(statements)
-    .map(withoutTalk)
-    .filter((group) => isRecipe(group) && !isForeign(group, foreignLabels));
+    .filter((each) => !(isOutside(each) && isTalk(each)))
+    .map((each) => (isOutside(each) && each.rank === RANK.sentence ? { ...each, doubt: DOUBT.prose } : each));
 }

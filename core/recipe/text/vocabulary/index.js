@@ -5,13 +5,16 @@ import chinese from './chinese.js';
 import english from './english.js';
 import french from './french.js';
 import german from './german.js';
+import { HEADINGS } from './headings.js';
 import italian from './italian.js';
 import japanese from './japanese.js';
 import korean from './korean.js';
 import portuguese from './portuguese.js';
+import russian from './russian.js';
 import spanish from './spanish.js';
+import vietnamese from './vietnamese.js';
 
-export const LANGUAGES = { english, japanese, chinese, korean, german, french, spanish, portuguese, italian };
+export const LANGUAGES = { english, japanese, chinese, korean, german, french, spanish, portuguese, italian, russian, vietnamese };
 
 /** Every phrase that a table's spellings stand for. */
 export function phrasesOf(spellings) {
@@ -70,3 +73,16 @@ let lexicon;
  * `beginnings` holds every start of such a key, and `words` the single words. Built on first use.
  */
 export const getLexicon = () => (lexicon ??= buildLexicon());
+
+/** A phrase as the tables are looked up: folded, with no spaces. */
+export const keyOf = (phrase) => wordsIn(phrase).map(foldWord).join('');
+
+/** A look-up from any phrase of a table `{ meaning: spellings }` to its meaning, built on first use. */
+export function createLookUp(table) {
+  let meanings;
+  const entriesOf = ([meaning, spellings]) => phrasesOf(spellings).map((phrase) => [keyOf(phrase), meaning]);
+  return (phrase) => (meanings ??= new Map(Object.entries(table).flatMap(entriesOf).reverse())).get(keyOf(phrase));
+}
+
+/** What a whole heading such as "Notes" or "Skip to content" stands for. See `HEADINGS`. */
+export const headingOf = createLookUp(HEADINGS);

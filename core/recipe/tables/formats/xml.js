@@ -1,0 +1,51 @@
+import { Parser } from 'htmlparser2';
+
+// "<?xml", "<recipes>", "<!-- made by … -->"
+const OPENS_TAG = /^\s*<[?!\p{L}]/u;
+// A web page's source is running text with tags in it.
+const HTML = /<(?:html|body|div|p|span|table|tr|td|ul|li|br|b|strong|h\d)[\s>/]/i;
+const LIST_VALUES = { true: 'true', false: 'false' };
+
+// "FujiFilm:Sharpness"
+const withoutPrefix = (name) => name.slice(name.lastIndexOf(':') + 1);
+
+export const isXml = (text) => OPENS_TAG.test(text) && (/^\s*<\?xml/.test(text) || !HTML.test(text.slice(0, 2000)));
+
+/** `{ root, isCutOff }`, where an element is `{ name, attributes, children, text }`. Several top elements are allowed. */
+export function parseXml(text) {
+  const root = { name: '', attributes: {}, children: [], text: '' };
+  const open = [root];
+  const parser = new Parser(
+    {
+      onopentag(name, attributes) {
+        const element = { name: withoutPrefix(name), attributes, children: [], text: '' };
+        open.at(-1).children.push(element);
+        open.push(element);
+      },
+      ontext: (words) => (open.at(-1).text += words),
+      onclosetag: () => open.pop(),
+    },
+    { xmlMode: true },
+  );
+  parser.write(text);
+  const isCutOff = open.length > 1;
+  parser.end();
+  return { root, isCutOff };
+}
+
+/** An element as plain data: its attributes and children by name, with a list for a name that repeats. */
+export function dataOf({ name, attributes, children, text }, depth = 0) {
+  const inner = (child) => (depth < 100 ? dataOf(child, depth + 1) : '');
+  // Apple's property lists give a key and its value as neighbours.
+  if (name === 'dict') return new Map(children.flatMap((child, at) => (child.name === 'key' && children[at + 1] ? [[child.text, inner(children[at + 1])]] : [])));
+  if (name === 'array') return children.map(inner);
+  const own = Object.entries(attributes).filter(([key]) => !key.startsWith('xml'));
+  if (children.length === 0 && own.length === 0) return Object.hasOwn(LIST_VALUES, name) ? name : text;
+  const group = new Map(own.map(([key, value]) => [withoutPrefix(key), [value]]));
+  for (const child of children) {
+    if (!group.has(child.name)) group.set(child.name, []);
+    group.get(child.name).push(inner(child));
+  }
+  if (text.trim()) group.set('', [text]);
+  return new Map([...group].map(([key, values]) => [key, values.length === 1 ? values[0] : values]));
+}

@@ -1,0 +1,163 @@
+// The settings that a record's cells state, once stale cells and second spellings are set aside.
+import { SETTINGS, applies } from '../fields.js';
+import { isMono } from '../simulations.js';
+import { DOUBT } from '../text/doubts.js';
+import { pairPage } from '../text/index.js';
+import { couldFill, missingFields } from '../text/judging/unread.js';
+import { fieldsOfLabel } from '../text/labels.js';
+import { getLexicon, keyOf } from '../text/vocabulary/index.js';
+import { isUnstated, readCell, readLooseCell } from './cells.js';
+import { memoise } from './memoise.js';
+
+const SETTING_IDS = SETTINGS.map(({ id }) => id);
+const FEWEST_IN_BLOCK = 3;
+const LONGEST_LONE_VALUE = 30;
+/** Where two cells disagree, the higher wins without a doubt. */
+const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, general: 5, exact: 6 };
+// "film_simulation", as against "film", which may name the stock that the recipe imitates
+const NAMES_SIMULATION = /sim|mode/i;
+// "5500K", "DR400"
+const NAMES_OWN_FIELD = /^(?:\d{4,5} ?k|dr.?\d00)$/i;
+const YES_OR_NO = /^(?:true|false|yes|no)$/i;
+
+const settingsOf = (reading) => (reading ? SETTING_IDS.filter((id) => id in reading.values) : []);
+
+/** Labels with a second meaning, which holds when another key has taken the first and none has the second. */
+function secondMeaning({ label, key }, entries) {
+  const [first, second] =
+    (label === 'chromeFx' && ['colorChromeEffect', 'colorChromeBlue']) ||
+    (label === 'shadow' && /^sh?$/i.test(key) && ['shadow', 'sharpness']) ||
+    [];
+  const isTaken = (wanted) => entries.some((other) => other.label === wanted && other.key !== key && other.key.toLowerCase() !== 'sh');
+  return first && isTaken(first) && !isTaken(second) ? second : label;
+}
+
+function worthOf(entry, field, reading) {
+  if (entry.isInherited) return WORTH.inherited;
+  if (!entry.isSetting) return WORTH.loose;
+  if (!entry.isExact) return WORTH.qualified;
+  const fields = entry.label === 'shared' ? [field] : fieldsOfLabel(entry.label);
+  // A temperature alone only implies Kelvin: the cell beside it may name another mode.
+  if (!fields.includes(field) || (field === 'wbMode' && 'wbKelvin' in reading.values)) return WORTH.aside;
+  if (entry.isSecondary || (field === 'baseSim' && !NAMES_SIMULATION.test(entry.key))) return WORTH.secondary;
+  return fields.length > 1 && field !== 'wbMode' ? WORTH.general : WORTH.exact;
+}
+
+/** The reading of a cell under a key that names no setting, if it is a block of settings or names its own field. */
+function readUnlabelled({ label, value }, hasOwnCells) {
+  const isShort = value.length <= LONGEST_LONE_VALUE;
+  if (label === 'ignored' || label === 'tags' || label?.endsWith('Advice') || value.length < 4) return undefined;
+  if (label ? hasOwnCells || isShort : hasOwnCells && !isShort) return undefined;
+  const reading = readLooseCell(value);
+  const found = settingsOf(reading);
+  const isWhollyValue = NAMES_OWN_FIELD.test(value) || (found.length > 0 && reading.uncertain.length === 0 && !label);
+  return found.length >= FEWEST_IN_BLOCK || isWhollyValue ? reading : undefined;
+}
+
+/** Each entry with the `reading` of its value, if it has one. */
+export function readEntries(entries) {
+  const stated = entries.filter(({ value }) => !isUnstated(value));
+  const read = stated.map((entry) => {
+    const label = secondMeaning(entry, entries);
+    const isCell = entry.isSetting && label !== 'filter';
+    return { ...entry, label, reading: isCell ? readCell(label, entry.key, entry.value) : undefined };
+  });
+  const hasOwnCells = read.filter(({ reading }) => reading).length >= FEWEST_IN_BLOCK;
+  for (const entry of read) {
+    if (!entry.isSetting) entry.reading = readUnlabelled(entry, hasOwnCells);
+    entry.isBlock = !entry.isSetting && settingsOf(entry.reading).length >= FEWEST_IN_BLOCK;
+  }
+  return read.filter(({ reading }) => reading !== null);
+}
+
+function chooseCells(entries) {
+  const chosen = new Map();
+  for (const entry of entries) {
+    for (const field of settingsOf(entry.reading)) {
+      const { values, evidence } = entry.reading;
+      const doubt = evidence[field].reason ?? (entry.isSetting && !entry.isExact ? DOUBT.qualified : undefined);
+      const cell = { value: values[field], worth: worthOf(entry, field, entry.reading), doubt, entry };
+      const rival = chosen.get(field);
+      const isFuller = field === 'baseSim' && rival?.worth === cell.worth && cell.value.startsWith(rival.value);
+      if (!rival || cell.worth > rival.worth || isFuller) chosen.set(field, cell);
+      else if (cell.worth === rival.worth && cell.value !== rival.value) {
+        Object.assign(rival, { doubt: DOUBT.conflict, alternatives: [cell.value] });
+      }
+    }
+  }
+  return chosen;
+}
+
+/** A filter in a cell of its own, beside Acros or Monochrome. */
+function addFilter(chosen, entries) {
+  const simulation = chosen.get('baseSim');
+  const entry = entries.find(({ label }) => label === 'filter');
+  const filter = entry && getLexicon().terms.get(keyOf(entry.value))?.means.filter;
+  if (!filter || !isMono(simulation?.value + filter)) return;
+  simulation.value += filter;
+  entry.isUsed = true;
+}
+
+function reconcileWhiteBalance(chosen, entries) {
+  const [mode, kelvin] = [chosen.get('wbMode'), chosen.get('wbKelvin')];
+  if (!kelvin) return;
+  const isUnnumberedCustom = mode.value === 'custom1' && mode.doubt === DOUBT.incomplete;
+  if (isUnnumberedCustom) Object.assign(mode, { value: 'kelvin', alternatives: ['custom1'] });
+  // The temperature may be a stale one, beside a mode that was not understood.
+  const isUnreadMode = ({ label, reading }) => label === 'wbMode' && settingsOf(reading).length === 0;
+  if (mode.entry === kelvin.entry && entries.some(isUnreadMode)) mode.doubt = DOUBT.conflict;
+}
+
+const valuesIn = memoise((value) => pairPage(value).tokens.slice(0, -1));
+
+/** Whether a cell may hold a setting that the recipe is still missing. */
+function isUnread({ label, isSetting, isExact, isUsed, isInherited, reading, value }, values, missing) {
+  if (isUsed || isInherited || (label && !isSetting)) return false;
+  if (isSetting && isExact && label !== 'filter') {
+    const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);
+    const isOpen = (id) => missing.includes(id) || (id === 'dRangePriority' && !(id in values));
+    return settingsOf(reading).length === 0 ? fields.slice(0, 1).some(isOpen) : reading.unread.length > 0 && fields.some(isOpen);
+  }
+  if (label === 'filter') return isMono(`${values.baseSim}R`) && !/^(?:none|no|off|std|standard)/i.test(value);
+  if (reading || value.length > LONGEST_LONE_VALUE || YES_OR_NO.test(value)) return false;
+  const tokens = valuesIn(value);
+  const isValue = (token) => token.kind === 'value' && couldFill(missing, token);
+  return tokens.some(isValue) && tokens.every(({ kind }) => kind !== 'word');
+}
+
+/** A sheet gives every recipe every column, so what the camera would ignore is left over from another. */
+function dropStale(chosen, staleFields) {
+  const values = Object.fromEntries([...chosen].map(([field, { value }]) => [field, value]));
+  for (const { id, nullable } of SETTINGS) {
+    const isKnown = id === 'wbKelvin' || 'baseSim' in values;
+    if (!(nullable || staleFields.includes(id)) || !isKnown || applies(id, values)) continue;
+    chosen.delete(id);
+    delete values[id];
+  }
+  return values;
+}
+
+/** `{ values, uncertain, clamped, evidence, unreadEntries }` from the result of `readEntries`. */
+export function judgeEntries(entries, { staleFields = [], doubt: recordDoubt }) {
+  const chosen = chooseCells(entries);
+  addFilter(chosen, entries);
+  reconcileWhiteBalance(chosen, entries);
+  const values = dropStale(chosen, staleFields);
+  const result = { values, uncertain: [], clamped: [], evidence: {} };
+  for (const [field, { entry, doubt = entry.doubt ?? recordDoubt, alternatives }] of chosen) {
+    const own = entry.reading.evidence[field];
+    entry.isUsed ||= !entry.isSetting;
+    result.evidence[field] = { ...own, ...(!entry.isBlock && { text: entry.line }), ...(alternatives && { alternatives }) };
+    if (!applies(field, { baseSim: 'provia', ...values }) && !field.startsWith('mono')) continue;
+    if (entry.reading.clamped.includes(field)) result.clamped.push(field);
+    if (!doubt) continue;
+    result.uncertain.push(field);
+    result.evidence[field].reason = doubt;
+  }
+  if (values.wbMode === 'kelvin' && !('wbKelvin' in values)) {
+    result.uncertain.push('wbKelvin');
+    result.evidence.wbKelvin = { text: result.evidence.wbMode.text, reason: DOUBT.unread };
+  }
+  const missing = missingFields(values);
+  return { ...result, unreadEntries: entries.filter((entry) => isUnread(entry, values, missing)) };
+}
