@@ -11,6 +11,10 @@ const TRANSFORMED = [
   '@likashefqet',
   '@scure',
   'suncalc',
+  '@exodus',
+  'htmlparser2',
+  'dom',
+  'entities',
 ];
 
 const project = (platform) => ({

@@ -1,12 +1,15 @@
 export { closestRecipes } from './closest.js';
 export { compareRecipes, diff, lookKey } from './diff.js';
+export { RecipeInputError } from './errors.js';
 export * from './fields.js';
 export { prepareSearch, searchRecipes } from './find.js';
 export { describeChanges, describeSettings, formatSigned, formatValue } from './format.js';
 export { LIGHTS, lightsOf } from './lights.js';
 export { foldText, searchTextOf, searchWords } from './search.js';
 export { SIMULATIONS, isColour, isMono } from './simulations.js';
-export { MAX_TEXT_LENGTH, parseRecipeText, parseRecipeTexts } from './text/index.js';
+export { MAX_FILE_BYTES, MAX_RECIPES, MAX_TEXT_LENGTH } from './limits.js';
+export { parseRecipeText, parseRecipeTexts, readLineAs, readRecipeFile, readRecipeText } from './read.js';
+export { writeRecipesCsv } from './tables/writeCsv.js';
 export { isWebAddress, validateRecipe } from './validate.js';
 export { MAX_VERSIONS, isValidHistory, mergeHistories, settingsOf, versionsOf, withVersion } from './versions.js';
 export * from './code/index.js';

@@ -25,12 +25,15 @@ const FOLDER_OR_EXTENSION = /^.*[/\\]|\.\w{1,8}$/g;
 const settingsOf = ({ values }) => SETTINGS.map(({ id }) => id).filter((id) => id in values);
 
 function checkCount(count) {
-  if (count > MAX_RECIPES) throw new RecipeInputError('This holds more than 5,000 recipes. Split it, and bring in one part at a time.');
+  if (count > MAX_RECIPES)
+    throw new RecipeInputError('This holds more than 5,000 recipes. Split it, and bring in one part at a time.');
 }
 
 /** What the text around a table says of all its recipes, such as "Noise reduction is always -4", is theirs to look at. */
 function withRemarks(reading, remarks) {
-  const lines = remarks.flatMap((remark) => settingsOf(remark).flatMap((id) => (id in reading.values ? [] : remark.evidence[id].text)));
+  const lines = remarks.flatMap((remark) =>
+    settingsOf(remark).flatMap((id) => (id in reading.values ? [] : remark.evidence[id].text)),
+  );
   if (lines.length === 0) return reading;
   const unread = [...new Set([...reading.unread, ...lines])];
   return { ...reading, unread, unreadLines: unread.map((text) => ({ text })) };
@@ -54,7 +57,8 @@ function* readTable({ records, outside }) {
 
 /** Returns the readings of a text. On the way it yields its progress, from 0 to 1, or nothing when that is not known. */
 function* readText(input) {
-  if (input.length > MAX_TEXT_LENGTH) throw new RecipeInputError('This text is larger than 5 MB. Copy only the part with the recipes.');
+  if (input.length > MAX_TEXT_LENGTH)
+    throw new RecipeInputError('This text is larger than 5 MB. Copy only the part with the recipes.');
   const text = input.replace(BYTE_ORDER_MARK, '').replace(LINE_END, '\n');
   const table = yield* cutIntoRecords(text);
   const fromTable = table ? yield* readTable(table) : [];
@@ -70,7 +74,7 @@ function runAtOnce(steps) {
 
 async function runInSlices(steps, { onProgress, signal } = {}) {
   let progress = 0;
-  for (let sliceStart = Date.now(); !signal?.aborted; ) {
+  for (let sliceStart = Date.now(); !signal?.aborted;) {
     const { done, value } = steps.next();
     if (done) {
       onProgress?.(1);
@@ -86,7 +90,8 @@ async function runInSlices(steps, { onProgress, signal } = {}) {
 }
 
 function readRecognised(lines) {
-  if (!Array.isArray(lines) || lines.some((line) => typeof line?.text !== 'string')) throw new TypeError('Give a string, or lines that each have a text.');
+  if (!Array.isArray(lines) || lines.some((line) => typeof line?.text !== 'string'))
+    throw new TypeError('Give a string, or lines that each have a text.');
   if (lines.reduce((sum, { text }) => sum + Math.max(1, text.length), 0) > MAX_RECOGNISED_LENGTH) {
     throw new RecipeInputError('These pictures hold more than 100,000 characters. Pick only those with the recipe.');
   }
@@ -97,7 +102,8 @@ function readRecognised(lines) {
  * A reading (see reading.js) for each recipe in a text, or in recognised lines
  * `[{ text, frame?, page?, signsChecked?, doubtful? }]`. Throws a RecipeInputError past the limits.
  */
-export const parseRecipeTexts = (input) => (typeof input === 'string' ? runAtOnce(readText(input)) : readRecognised(input));
+export const parseRecipeTexts = (input) =>
+  typeof input === 'string' ? runAtOnce(readText(input)) : readRecognised(input);
 
 /** The first recipe. With none, `values` is empty. */
 export const parseRecipeText = (input) => parseRecipeTexts(input)[0] ?? makeReading({});
@@ -107,7 +113,8 @@ export const readRecipeText = (text, options) => runInSlices(readText(text), opt
 
 /** As `readRecipeText`, from a file's bytes. Its name stands in for that of a lone recipe with none. */
 export async function readRecipeFile(bytes, name = '', options) {
-  if (bytes.byteLength > MAX_FILE_BYTES) throw new RecipeInputError('This file is larger than 5 MB. Split it, and import one part at a time.');
+  if (bytes.byteLength > MAX_FILE_BYTES)
+    throw new RecipeInputError('This file is larger than 5 MB. Split it, and import one part at a time.');
   const readings = await readRecipeText(decodeFile(new Uint8Array(bytes)), options);
   const [only] = readings;
   const title = fitCaptions({ name: name.replace(FOLDER_OR_EXTENSION, '') }).name;

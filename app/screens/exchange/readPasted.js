@@ -1,4 +1,4 @@
-import { readShareCode, resemblesShareCode } from '../../../core/recipe';
+import { classifyPastedText, readShareCode } from '../../../core/recipe';
 import { fitReceived } from '../../stores/received';
 
 /** What a text holds: `{ recipe, changes }`, `{ palette, changes }`, `{ error, mayBeWords }`, or nothing while it is blank. */
@@ -13,6 +13,9 @@ export function readPasted(text) {
       changes: fitted.flatMap((slot, index) => slot?.changes.map((change) => `C${index + 1}: ${change}`) ?? []),
     };
   } catch (error) {
-    return { error, mayBeWords: error.kind === 'damaged' && /\S\s+\S/.test(text) && !resemblesShareCode(text) };
+    return {
+      error,
+      mayBeWords: error.kind === 'damaged' && /\S\s+\S/.test(text) && classifyPastedText(text).kind === 'text',
+    };
   }
 }

@@ -1,6 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { findShareCode, resemblesShareCode } from '../../../core/recipe';
+import { classifyPastedText } from '../../../core/recipe';
 import { Body, Button, Screen, TextField, confirmDiscard } from '../../components';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTextScan, { TEXT_LIMIT } from '../../hooks/useTextScan';
@@ -28,7 +28,8 @@ export default function ScanTextScreen({ navigation }) {
   }
 
   function read() {
-    const code = findShareCode(text) ?? (resemblesShareCode(text) && text);
+    const pasted = classifyPastedText(text);
+    const code = pasted.kind !== 'text' && (pasted.code ?? text);
     if (code) navigation.navigate('PasteCode', { code });
     const refusal = code ? null : scanText(text);
     setError(refusal);

@@ -11,7 +11,7 @@ import * as codes from './index.js';
 import { COLUMNS } from './layout.js';
 import { packPalette, packRecipe } from './payload.js';
 
-const { decodeShareCode, encodePaletteCode, encodeShareCode, findShareCode, readShareCode, resemblesShareCode } = codes;
+const { decodeShareCode, encodePaletteCode, encodeShareCode, findShareCode, readShareCode, classifyPastedText } = codes;
 const DAMAGED = { message: 'Code damaged or incomplete.' };
 const GOLDEN = readFileSync(new URL('../../../samples/share-codes-v1.jsonl', import.meta.url), 'utf8')
   .trim()
@@ -99,8 +99,23 @@ test('every change, loss or addition of one character and every truncation is re
 });
 
 test('a damaged code still looks like one, and a recipe in words does not', () => {
-  assert.ok([`Classic Chrome: X${code.slice(1)}`, code.slice(0, 14).toLowerCase()].every(resemblesShareCode));
-  assert.equal(resemblesShareCode('ILFORD FP4 PLUS\nACROS, DR400, HIGHLIGHT +1'), false);
+  const spaced = code.match(/.{1,4}/g).join(' ');
+  const damaged = [
+    `Classic Chrome: X${code.slice(1)}`,
+    code.slice(0, 14).toLowerCase(),
+    code.slice(4),
+    spaced.slice(5),
+    ...['CFRI', 'GFR1', 'CER1', 'CF81', 'CFR'].map((prefix) => `Try this: ${prefix}${spaced.slice(4)}`),
+  ];
+  for (const text of damaged) assert.deepEqual(classifyPastedText(text), { kind: 'damaged' }, text);
+  const words = [
+    'ILFORD FP4 PLUS\nACROS, DR400, HIGHLIGHT +1',
+    'Astia\nColor +2\nhttps://example.com/shop?ref=9F86D081884C7D659A2FEAA0C55AD015',
+    'Astia\nColor +2\nhttps://example.com/CFR1234567890ABCDEF',
+    'Astia\nColor +2\nOrder 9F86D081884C7D659A2FEAA0C55AD015',
+  ];
+  for (const text of words) assert.deepEqual(classifyPastedText(text), { kind: 'text' }, text);
+  assert.deepEqual(classifyPastedText(`Try this: ${spaced}`), { kind: 'code', code });
 });
 
 test('an intact code of a later version asks for an update', () => {

@@ -47,7 +47,13 @@ const PROGRAM_VALUES = {
     Astia: 'f b studio portrait smooth skin tone astia',
   }),
   color: createLookUp({ Monochrome: 'none b&w', Sepia: 'b&w sepia' }),
-  wbMode: createLookUp({ Incandescent: 'incand', Underwater: 'u water', 'n/a': 'invalid|as shot', 'Fluorescent 2': 'day white fluorescent', 'Fluorescent 3': 'white fluorescent' }),
+  wbMode: createLookUp({
+    Incandescent: 'incand',
+    Underwater: 'u water',
+    'n/a': 'invalid|as shot',
+    'Fluorescent 2': 'day white fluorescent',
+    'Fluorescent 3': 'white fluorescent',
+  }),
 };
 
 /** How programs spell values, each with an example. */
@@ -67,7 +73,8 @@ const SPELLINGS = [
 // "CLASSIC_CHROME", "weakLarge", "Kelvin, 5500": names from a program's source, where a space never stands alone
 const IDENTIFIERS = /^[\w.+-]+(?:, [\w.+-]+)*$/;
 // "", "-", "n/a", "null"
-const NOT_STATED = /^(?:[\s\-–—−/.x×]*|#?n\/?a|n\.a\.|null|nil|nan|undefined|unknown|unset|not (?:set|applicable|available|used|specified)|~)$/i;
+const NOT_STATED =
+  /^(?:[\s\-–—−/.x×]*|#?n\/?a|n\.a\.|null|nil|nan|undefined|unknown|unset|not (?:set|applicable|available|used|specified)|~)$/i;
 const ZERO_KELVIN = /^0 ?k?$/i;
 // ExifTool's "Red +40, Blue -100", at 20 to a step
 const FINE_TUNE = /^Red ([+-]?\d*[02468]0|[+-]?0), Blue ([+-]?\d*[02468]0|[+-]?0)$/;

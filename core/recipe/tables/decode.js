@@ -26,6 +26,9 @@ export function decodeFile(bytes) {
     const [{ name }] = analyse(bytes.subarray(from, from + SAMPLE_BYTES));
     text = legacyHookDecode(bytes, name);
   }
-  if (text.includes('\0')) throw new RecipeInputError('This is not a text file. Recipes are read from text, CSV, JSON, YAML, XML and FP1 files.');
+  if (text.includes('\0'))
+    throw new RecipeInputError(
+      'This is not a text file. Recipes are read from text, CSV, JSON, YAML, XML and FP1 files.',
+    );
   return text;
 }

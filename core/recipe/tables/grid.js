@@ -1,14 +1,18 @@
 // The records in rows of cells: a row for each recipe under a header, or a column for each beside a column of labels.
 import { DOUBT } from '../text/doubts.js';
-import { headingOf } from '../text/vocabulary/index.js';
+import { fieldsOfLabel } from '../text/labels.js';
+import { getLexicon, headingOf, keyOf } from '../text/vocabulary/index.js';
 import { isUnstated, readCell } from './cells.js';
 import { meaningOfKey, meaningOfPath } from './keys.js';
+import { settingsIn } from './record.js';
 
 const LONGEST_HEADER = 60;
 const SEARCHED_ROWS = 200;
 const MOST_COLUMNS_SEARCHED = 40;
 // The "+1" of "Highlight +1" and the "400" of "DR400", but not the range of "Highlight (-2 to +4)"
 const HOLDS_NUMBER = /^[^([]*\d/;
+// "Monochrome (+Y" and "Grain: Weak", which a comma has cut out of a typed line
+const PIECE_OF_LINE = /\([^)]*$|^[^(]*\)|: \S/;
 // "Setting", "Value"
 const COLUMN_CAPTION = /^(?:settings?|values?|parameters?|options?|field|key)$/i;
 
@@ -16,7 +20,8 @@ const isFilled = (cell) => Boolean(cell);
 const countFilled = (row) => row.filter(isFilled).length;
 
 function headerMeaning(cell) {
-  if (!cell || cell.length > LONGEST_HEADER || HOLDS_NUMBER.test(cell)) return undefined;
+  if (!cell || cell.length > LONGEST_HEADER || HOLDS_NUMBER.test(cell) || PIECE_OF_LINE.test(cell)) return undefined;
+  if (getLexicon().terms.get(keyOf(cell))?.means.sim) return undefined;
   const meaning = meaningOfKey(cell);
   return meaning.label && meaning.isExact && meaning.label !== 'shared' ? meaning : undefined;
 }
@@ -37,7 +42,9 @@ function joinHeaders(upper, lower) {
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, column) => {
     group = upper[column] || group;
     if (!lower[column]) return [upper[column] ?? ''];
-    return meaningOfKey(group).isSetting || /Advice$/.test(meaningOfKey(group).label) ? [group, lower[column]] : [lower[column]];
+    return meaningOfKey(group).isSetting || /Advice$/.test(meaningOfKey(group).label)
+      ? [group, lower[column]]
+      : [lower[column]];
   });
 }
 
@@ -57,9 +64,24 @@ function titleOf(cells) {
   const isWords = ({ path, value }) => {
     const { label, isSetting } = meaningOfPath(path);
     if (!/\p{L}/u.test(value) || label === 'ignored') return false;
-    return isSetting ? label === 'baseSim' && !readCell(label, '', value)?.values.baseSim : label !== 'sourceUrl' && label !== 'maker';
+    return isSetting
+      ? label === 'baseSim' && !readCell(label, '', value)?.values.baseSim
+      : label !== 'sourceUrl' && label !== 'maker';
   };
   return cells.slice(0, 2).find(isWords)?.value;
+}
+
+/** Whether most of a row's settings can be read. Under a line that only looks like a header, they cannot. */
+function fitsHeader(cells) {
+  const stated = cells.filter(({ path, value }) => meaningOfPath(path).isSetting && !isUnstated(value));
+  const isRead = ({ path, value }) => {
+    const { label } = meaningOfPath(path);
+    return (
+      !value.includes(': ') &&
+      fieldsOfLabel(label).some((id) => readCell(label, path.at(-1), value)?.values[id] !== undefined)
+    );
+  };
+  return stated.filter(isRead).length >= stated.length / 2 && (stated.length > 0 || settingsIn(cells).length > 2);
 }
 
 function recordsByRow(rows, { countsCells }) {
@@ -73,7 +95,8 @@ function recordsByRow(rows, { countsCells }) {
     if (isHeader(row) && (!paths || labelsIn(row).size >= Math.min(3, labels.size || 3))) {
       const own = labelsIn(row);
       // A row of labels, a row of values, then other labels: tiles of one recipe.
-      if (labels?.size > 0 && records.length <= 1 && ![...own].some((label) => labels.has(label)) && records.length > 0) return undefined;
+      if (labels?.size > 0 && records.length <= 1 && ![...own].some((label) => labels.has(label)) && records.length > 0)
+        return undefined;
       const header = pathsOf(row, rows[at + 1]);
       [paths, labels] = [header.paths, own];
       at += header.height - 1;
@@ -87,7 +110,7 @@ function recordsByRow(rows, { countsCells }) {
     }
   }
   if (records.length === 1) records[0].title ??= heading;
-  return { records, outside };
+  return records.slice(0, SEARCHED_ROWS).some(({ cells }) => fitsHeader(cells)) ? { records, outside } : undefined;
 }
 
 /** Whether a column holds values, and not remarks on them or their ranges. */
@@ -111,9 +134,13 @@ function blocksOf(rows, labelColumn) {
       if (row.length === 1) outside.push(row[0]);
       continue;
     }
-    const isTitles = !headerMeaning(key) && (!block || !key || COLUMN_CAPTION.test(key)) && !values.some((cell) => /^[+-]?\d$/.test(cell));
+    const isTitles =
+      !headerMeaning(key) &&
+      (!block || !key || COLUMN_CAPTION.test(key)) &&
+      !values.some((cell) => /^[+-]?\d$/.test(cell));
     const isRepeat = block?.keys.has(key) && (isSettingHeader(key) || headerMeaning(key)?.label === 'name');
-    if (!block || isRepeat || (isTitles && block.rows.length > 1)) blocks.push((block = { titles: [], rows: [], keys: new Set() }));
+    if (!block || isRepeat || (isTitles && block.rows.length > 1))
+      blocks.push((block = { titles: [], rows: [], keys: new Set() }));
     if (isTitles && block.rows.length === 0) block.titles = values;
     else {
       block.keys.add(key);
@@ -137,7 +164,10 @@ function recordsByColumn(rows, labelColumn, { countsCells }) {
         doubt: usual > 1 && hasSlid(values) ? DOUBT.column : undefined,
       })),
       title: COLUMN_CAPTION.test(titles[column]) ? undefined : titles[column],
-    })).filter(({ cells, title = '' }, column) => column < usual && !headingOf(title) && !/^(range|default|min|max)/i.test(title) && holdsRecipe(cells));
+    })).filter(
+      ({ cells, title = '' }, column) =>
+        column < usual && !headingOf(title) && !/^(range|default|min|max)/i.test(title) && holdsRecipe(cells),
+    );
   });
   if (records.length === 1) records[0].title ??= outside.find(isFilled);
   return { records, outside, isOneColumn: records.length <= blocks.length };
@@ -146,7 +176,10 @@ function recordsByColumn(rows, labelColumn, { countsCells }) {
 /** The columns that are mostly labels. */
 function findLabelColumns(rows) {
   const wide = rows.filter((row) => countFilled(row) >= 2);
-  const width = Math.min(MOST_COLUMNS_SEARCHED, wide.reduce((most, row) => Math.max(most, row.length), 0));
+  const width = Math.min(
+    MOST_COLUMNS_SEARCHED,
+    wide.reduce((most, row) => Math.max(most, row.length), 0),
+  );
   return Array.from({ length: width }, (_, column) => {
     const cells = wide.map((row) => row[column]).filter(isFilled);
     const labels = labelsIn(cells);
@@ -159,7 +192,8 @@ function findLabelColumns(rows) {
 function stackLists(rows, labelColumns) {
   const [first, second] = labelColumns;
   const areRecipes = [...second.labels].some((label) => first.labels.has(label));
-  if (!areRecipes || labelColumns.some(({ column }, at) => labelColumns[at + 1]?.column === column + 1)) return undefined;
+  if (!areRecipes || labelColumns.some(({ column }, at) => labelColumns[at + 1]?.column === column + 1))
+    return undefined;
   return labelColumns.flatMap(({ column }, at) =>
     rows.map((row, index) => {
       const cells = row.slice(column, labelColumns[at + 1]?.column);
@@ -176,10 +210,14 @@ export function recordsInGrid(rows, options = {}) {
   const searched = rows.slice(0, SEARCHED_ROWS);
   const labelColumns = findLabelColumns(searched);
   const headerSize = Math.max(-1, ...searched.filter(isHeader).map((row) => labelsIn(row).size));
-  if (labelColumns.length === 0 || headerSize >= labelColumns[0].labels.size) return headerSize < 0 ? undefined : recordsByRow(rows, options);
+  if (labelColumns.length === 0 || headerSize >= labelColumns[0].labels.size)
+    return headerSize < 0 ? undefined : recordsByRow(rows, options);
   if (labelColumns.length === 1) return recordsByColumn(rows, labelColumns[0].column, options);
   const stacked = stackLists(rows, labelColumns);
   // Of two columns of labels that touch, the first names groups.
-  if (!stacked) return labelColumns[1].column === labelColumns[0].column + 1 && headerSize < 2 ? recordsByColumn(rows, labelColumns[1].column, options) : undefined;
+  if (!stacked)
+    return labelColumns[1].column === labelColumns[0].column + 1 && headerSize < 2
+      ? recordsByColumn(rows, labelColumns[1].column, options)
+      : undefined;
   return { ...recordsByColumn(stacked, 0, {}), isOneColumn: false };
 }

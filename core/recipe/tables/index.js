@@ -71,21 +71,23 @@ function parseData(text) {
 
 function* readNested({ data, isCutOff }, text) {
   const records = yield* recordsInTree(toTree(data, 4 * text.length));
-  if (isCutOff && records.length > 1) throw new RecipeInputError('This data ends in the middle of a recipe. Copy or save all of it, and try again.');
+  if (isCutOff && records.length > 1)
+    throw new RecipeInputError('This data ends in the middle of a recipe. Copy or save all of it, and try again.');
   return records.map((record) => ({ ...record, isCutGuessed: Boolean(isCutOff) }));
 }
 
 function* readXml(text) {
   const { root, isCutOff } = parseXml(text);
   const profiles = recordsInProfiles(root);
-  if (profiles.length > 0 && isCutOff) throw new RecipeInputError('This profile ends before its last setting. Save it again from X RAW Studio.');
+  if (profiles.length > 0 && isCutOff)
+    throw new RecipeInputError('This profile ends before its last setting. Save it again from X RAW Studio.');
   return profiles.length > 0 ? profiles : yield* readNested({ data: dataOf(root), isCutOff }, text);
 }
 
 /** Returns `{ records, outside }`, or undefined for running text. It yields now and then, so that the work can be spread out. */
 export function* cutIntoRecords(input) {
   const text = CODE_FENCE.exec(input)?.[1] ?? input;
-  const parsed = isXml(text) ? undefined : parseData(text);
+  const parsed = isXml(text) ? undefined : parseData(text.replaceAll('\u00a0', ' '));
   yield;
   const records = isXml(text) ? yield* readXml(text) : parsed ? yield* readNested(parsed, text) : [];
   return records.length > 0 ? { records, outside: [] } : readDelimited(text);

@@ -10,7 +10,8 @@ export const WHOLE_KEYS = {
   monoMG: 'monochromatic color rg',
   highIsoNR: 'nois reduction',
   name: 'label|recipe|preset|display name|look name|slot name|custom name|profile name',
-  maker: 'artist|photographer|publisher|owner|attribution|user|username|user name|submitted by|contributor|designer|who|from',
+  maker:
+    'artist|photographer|publisher|owner|attribution|user|username|user name|submitted by|contributor|designer|who|from',
   ignored: [
     'auto dynamic range|d range priority auto|wb shoot cond|is (mono|monochrome|color|colour|bw)|(color|colour) (or|) (bw|mono)|bw (or|) (color|colour)',
     'no|nr of photos|number|num|row|position|pos|order|sort order|status|type|kind|schema|make|software|directory|source file',

@@ -21,7 +21,15 @@ const MOST_TERM_WORDS = 12;
 const SERIAL = /serial|seriennummer|s[ée]rie\b|シリアル|序列|^s\/?n$/i;
 // "C1", "FS2": slots, and neither colour nor film simulation
 const SLOT = /^\W*(?:c|fs|custom|slot) ?\d+\b/i;
-const WHOLE_OF_PARTS = { wbShiftR: 'wbShift', wbShiftB: 'wbShift', highlight: 'tones', shadow: 'tones', monoWC: 'mono', monoMG: 'mono', grainSize: 'grain' };
+const WHOLE_OF_PARTS = {
+  wbShiftR: 'wbShift',
+  wbShiftB: 'wbShift',
+  highlight: 'tones',
+  shadow: 'tones',
+  monoWC: 'mono',
+  monoMG: 'mono',
+  grainSize: 'grain',
+};
 
 /** What two labels in one key mean together, whichever comes first. */
 const COMBINED = {
@@ -30,10 +38,24 @@ const COMBINED = {
   tones: { highlight: 'highlight', shadow: 'shadow' },
   grain: { grainSize: 'grainSize', baseSim: 'grain' },
   dynamicRange: { priority: 'dRangePriority', dRangePriority: 'dRangePriority' },
-  colorChromeEffect: { wbShiftB: 'colorChromeBlue', wbShiftR: 'colorChromeEffect', chromeFx: 'chromeFx', color: 'colorChromeEffect' },
+  colorChromeEffect: {
+    wbShiftB: 'colorChromeBlue',
+    wbShiftR: 'colorChromeEffect',
+    chromeFx: 'chromeFx',
+    color: 'colorChromeEffect',
+  },
   chromeFx: { wbShiftB: 'colorChromeBlue', wbShiftR: 'colorChromeEffect' },
   colorChromeBlue: { color: 'colorChromeBlue' },
-  mono: { monoWC: 'monoWC', monoMG: 'monoMG', color: 'mono', tones: 'mono', wbShift: 'mono', wbMode: 'monoWC', filter: 'filter', baseSim: 'baseSim' },
+  mono: {
+    monoWC: 'monoWC',
+    monoMG: 'monoMG',
+    color: 'mono',
+    tones: 'mono',
+    wbShift: 'mono',
+    wbMode: 'monoWC',
+    filter: 'filter',
+    baseSim: 'baseSim',
+  },
   monoWC: { color: 'monoWC', tones: 'monoWC', wbShift: 'monoWC' },
   monoMG: { color: 'monoMG', tones: 'monoMG', wbShift: 'monoMG' },
   baseSim: { filter: 'filter' },
@@ -74,7 +96,7 @@ function mendWord(word) {
 /** The meanings of a key's terms, longest first; `undefined` for each word that has none. */
 function partsOf(words) {
   const parts = [];
-  for (let first = 0; first < words.length; ) {
+  for (let first = 0; first < words.length;) {
     let end = Math.min(words.length, first + MOST_TERM_WORDS);
     const meaningTo = (last) => partOf(words.slice(first, last).join(''), words.length - (last - first) + 1);
     while (end > first + 1 && !meaningTo(end)) end--;
@@ -84,7 +106,17 @@ function partsOf(words) {
   return parts;
 }
 
-const NOT_SETTINGS = new Set([...FREE_LABELS, 'notes', 'sourceUrl', 'tags', 'ignored', 'alias', 'filler', 'lowest', 'highest']);
+const NOT_SETTINGS = new Set([
+  ...FREE_LABELS,
+  'notes',
+  'sourceUrl',
+  'tags',
+  'ignored',
+  'alias',
+  'filler',
+  'lowest',
+  'highest',
+]);
 const isSettingPart = (part) => part !== undefined && !NOT_SETTINGS.has(part);
 
 /** The one label of several in a key. "Shift R/B" and "Highlight/Shadow" name both halves of a whole, in the usual order. */
@@ -107,7 +139,8 @@ function meaningOfParts(parts) {
   if (has('sourceUrl')) return meaning(has('name') ? 'maker' : 'sourceUrl', { isSecondary: !isPlain });
   if (has('other') || has('foreign')) return meaning('other');
   const advice = ['isoAdvice', 'exposureAdvice'].find(has);
-  if (advice && !has('highIsoNR') && settings.length === 0) return meaning(advice, { bound: ['lowest', 'highest'].find(has), isSecondary: !isExact });
+  if (advice && !has('highIsoNR') && settings.length === 0)
+    return meaning(advice, { bound: ['lowest', 'highest'].find(has), isSecondary: !isExact });
   if (settings.length > 0) {
     const isQualified = !isExact || has('lowest') || has('highest') || has('tags');
     return meaning(joinLabels(settings), { isExact: !isQualified, isSecondary: has('alias') || has('name') });
@@ -134,7 +167,10 @@ const AXES_OF_GRID = { x: 'wbShiftR', y: 'wbShiftB' };
 /** What a key means inside a group, as "blue" does under "color_chrome". */
 function nest(group, inner, key) {
   if (!group.label || !group.isExact || group.label === 'name') return inner;
-  if (group.label === 'ignored' || inner.label === 'ignored') return group.isSetting && meaningOfKey(`sim ${key}`).isSetting ? { ...group, isSecondary: true } : meaning('ignored');
+  if (group.label === 'ignored' || inner.label === 'ignored')
+    return group.isSetting && meaningOfKey(`sim ${key}`).isSetting
+      ? { ...group, isSecondary: true }
+      : meaning('ignored');
   if (group.isSetting) {
     if (/^wb/.test(group.label) && AXES_OF_GRID[key.toLowerCase()]) return meaning(AXES_OF_GRID[key.toLowerCase()]);
     if (inner.isSetting) return { ...inner, label: combine(group.label, inner.label) ?? inner.label };
@@ -143,7 +179,8 @@ function nest(group, inner, key) {
   }
   if (group.label === 'maker' || group.label === 'sourceUrl') {
     if (inner.label === 'sourceUrl') return meaning('sourceUrl', { isSecondary: group.label === 'maker' });
-    if (inner.label === 'name' || inner.label === 'maker') return meaning('maker', { isSecondary: group.label === 'sourceUrl' && inner.label === 'name' });
+    if (inner.label === 'name' || inner.label === 'maker')
+      return meaning('maker', { isSecondary: group.label === 'sourceUrl' && inner.label === 'name' });
     return inner.isSetting ? inner : meaning('other');
   }
   if (group.label.endsWith('Advice')) return inner.label ? inner : { ...group, bound: inner.bound };
@@ -160,4 +197,5 @@ const meaningOfJoined = memoise((joined) =>
 );
 
 /** @returns {KeyMeaning} for the keys that lead to a value, outermost first. */
-export const meaningOfPath = (path) => (path.length === 1 ? meaningOfKey(path[0]) : meaningOfJoined(path.join(SEPARATOR)));
+export const meaningOfPath = (path) =>
+  path.length === 1 ? meaningOfKey(path[0]) : meaningOfJoined(path.join(SEPARATOR));

@@ -33,16 +33,28 @@ const entriesOf = (cells) =>
       return { ...meaningOfPath(path), key, value, isInherited, doubt, line: key ? `${key}: ${value}` : value };
     });
 
-const byPlainness = (a, b) => Boolean(a.isInherited) - Boolean(b.isInherited) || Boolean(a.isSecondary) - Boolean(b.isSecondary);
-const withLabel = (entries, label) => entries.filter((entry) => entry.label === label && !entry.isBlock).sort(byPlainness);
-const asNote = ({ key, value }) => (key ? `${spaceWords(key).replace(/^./, (first) => first.toUpperCase())}: ${value}` : value);
+const byPlainness = (a, b) =>
+  Boolean(a.isInherited) - Boolean(b.isInherited) || Boolean(a.isSecondary) - Boolean(b.isSecondary);
+const withLabel = (entries, label) =>
+  entries.filter((entry) => entry.label === label && !entry.isBlock).sort(byPlainness);
+const asNote = ({ key, value }) =>
+  key ? `${spaceWords(key).replace(/^./, (first) => first.toUpperCase())}: ${value}` : value;
 
 /** Advice that is spread over several cells, such as a mode, a lowest and a highest ISO. */
 function joinAdvice(entries) {
   const own = entries.filter((entry) => Boolean(entry.isInherited) === Boolean(entries[0].isInherited));
   const [lowest, highest] = ['lowest', 'highest'].map((bound) => own.find((entry) => entry.bound === bound)?.value);
-  const range = lowest && highest ? [...new Set([lowest, highest])].join(' to ') : (lowest && `from ${lowest}`) || (highest && `up to ${highest}`);
-  const others = own.filter(({ bound }) => !bound).map((entry) => (BOOKKEEPING.test(entry.value) ? entry.value.toLowerCase() === 'true' && /auto/i.test(entry.key) && 'Auto' : describeExposureBias(entry.value)));
+  const range =
+    lowest && highest
+      ? [...new Set([lowest, highest])].join(' to ')
+      : (lowest && `from ${lowest}`) || (highest && `up to ${highest}`);
+  const others = own
+    .filter(({ bound }) => !bound)
+    .map((entry) =>
+      BOOKKEEPING.test(entry.value)
+        ? entry.value.toLowerCase() === 'true' && /auto/i.test(entry.key) && 'Auto'
+        : describeExposureBias(entry.value),
+    );
   return [...new Set([...others, range])].filter(Boolean).join(', ');
 }
 
@@ -58,11 +70,18 @@ function readTags({ value }) {
 function findCaptions(entries, unreadEntries, title) {
   const isText = ({ value }) => !LINK_ALONE.test(value);
   const name = withLabel(entries, 'name').find((entry) => isText(entry) || !entry.isSecondary);
-  const linkOf = (entry) => (entry.label === 'sourceUrl' || LINK_ALONE.test(entry.value) || MARKDOWN_LINK.test(entry.value) ? readLink(entry.value) : undefined);
-  const link = [...withLabel(entries, 'sourceUrl'), ...entries.filter(({ label }) => label !== 'ignored' && label !== 'notes')].find((entry) => entry !== name || !LINK_ALONE.test(entry.value) ? linkOf(entry) : false);
+  const linkOf = (entry) =>
+    entry.label === 'sourceUrl' || LINK_ALONE.test(entry.value) || MARKDOWN_LINK.test(entry.value)
+      ? readLink(entry.value)
+      : undefined;
+  const link = [
+    ...withLabel(entries, 'sourceUrl'),
+    ...entries.filter(({ label }) => label !== 'ignored' && label !== 'notes'),
+  ].find((entry) => (entry !== name || !LINK_ALONE.test(entry.value) ? linkOf(entry) : false));
   const source = withLabel(entries, 'sourceUrl').find((entry) => !linkOf(entry) && !isPictureAddress(entry.value));
   const maker = withLabel(entries, 'maker')[0];
-  const isKept = (entry) => [name, link, maker].includes(entry) || entry.isUsed || entry.isBlock || unreadEntries.includes(entry);
+  const isKept = (entry) =>
+    [name, link, maker].includes(entry) || entry.isUsed || entry.isBlock || unreadEntries.includes(entry);
   const isNote = (entry) =>
     !isKept(entry) &&
     !entry.isInherited &&
@@ -78,7 +97,12 @@ function findCaptions(entries, unreadEntries, title) {
     isoAdvice: joinAdvice(withLabel(entries, 'isoAdvice')) || block.isoAdvice,
     exposureAdvice: joinAdvice(withLabel(entries, 'exposureAdvice')) || block.exposureAdvice,
     sourceUrl: link ? linkOf(link) : block.sourceUrl,
-    notes: [...notes.map((entry, at) => (at === 0 && entry.label === 'notes' && !entry.isSecondary ? entry.value : asNote(entry))), block.notes].filter(Boolean),
+    notes: [
+      ...notes.map((entry, at) =>
+        at === 0 && entry.label === 'notes' && !entry.isSecondary ? entry.value : asNote(entry),
+      ),
+      block.notes,
+    ].filter(Boolean),
     tags: [...withLabel(entries, 'tags').flatMap(readTags), ...(block.tags ?? [])],
   });
   const isGuess = { name: !name || name.isInherited, maker: !maker };
@@ -102,12 +126,16 @@ export function readRecord({ cells, title, isCutGuessed = false, ...rules }) {
   const all = entriesOf(cells);
   const entries = readEntries(all);
   const { unreadEntries, ...judged } = judgeEntries(entries, rules);
-  const isEmpty = Object.keys(judged.values).length === 0 && unreadEntries.filter(({ isSetting }) => isSetting).length < 2;
+  const isEmpty =
+    Object.keys(judged.values).length === 0 && unreadEntries.filter(({ isSetting }) => isSetting).length < 2;
   if (isEmpty || isDesktopPreset(judged)) return undefined;
   // A name may be "X", or "N/A", which elsewhere means that nothing is stated.
   const names = all.filter((entry) => entry.label === 'name' && !entries.some(({ line }) => line === entry.line));
   const captions = findCaptions([...entries, ...names], unreadEntries, title);
-  const unread = [...unreadEntries.map(({ line }) => line), ...entries.flatMap((entry) => (entry.isBlock ? entry.reading.unread : []))];
+  const unread = [
+    ...unreadEntries.map(({ line }) => line),
+    ...entries.flatMap((entry) => (entry.isBlock ? entry.reading.unread : [])),
+  ];
   return makeReading({
     ...judged,
     values: { ...judged.values, ...captions.values },

@@ -28,7 +28,8 @@ function secondMeaning({ label, key }, entries) {
     (label === 'chromeFx' && ['colorChromeEffect', 'colorChromeBlue']) ||
     (label === 'shadow' && /^sh?$/i.test(key) && ['shadow', 'sharpness']) ||
     [];
-  const isTaken = (wanted) => entries.some((other) => other.label === wanted && other.key !== key && other.key.toLowerCase() !== 'sh');
+  const isTaken = (wanted) =>
+    entries.some((other) => other.label === wanted && other.key !== key && other.key.toLowerCase() !== 'sh');
   return first && isTaken(first) && !isTaken(second) ? second : label;
 }
 
@@ -116,7 +117,9 @@ function isUnread({ label, isSetting, isExact, isUsed, isInherited, reading, val
   if (isSetting && isExact && label !== 'filter') {
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);
     const isOpen = (id) => missing.includes(id) || (id === 'dRangePriority' && !(id in values));
-    return settingsOf(reading).length === 0 ? fields.slice(0, 1).some(isOpen) : reading.unread.length > 0 && fields.some(isOpen);
+    return settingsOf(reading).length === 0
+      ? fields.slice(0, 1).some(isOpen)
+      : reading.unread.length > 0 && fields.some(isOpen);
   }
   if (label === 'filter') return isMono(`${values.baseSim}R`) && !/^(?:none|no|off|std|standard)/i.test(value);
   if (reading || value.length > LONGEST_LONE_VALUE || YES_OR_NO.test(value)) return false;
@@ -147,7 +150,11 @@ export function judgeEntries(entries, { staleFields = [], doubt: recordDoubt }) 
   for (const [field, { entry, doubt = entry.doubt ?? recordDoubt, alternatives }] of chosen) {
     const own = entry.reading.evidence[field];
     entry.isUsed ||= !entry.isSetting;
-    result.evidence[field] = { ...own, ...(!entry.isBlock && { text: entry.line }), ...(alternatives && { alternatives }) };
+    result.evidence[field] = {
+      ...own,
+      ...(!entry.isBlock && { text: entry.line }),
+      ...(alternatives && { alternatives }),
+    };
     if (!applies(field, { baseSim: 'provia', ...values }) && !field.startsWith('mono')) continue;
     if (entry.reading.clamped.includes(field)) result.clamped.push(field);
     if (!doubt) continue;

@@ -8,7 +8,20 @@ import { settingsIn } from './record.js';
 
 const DEEPEST = 24;
 const FULL_RECIPE = 4;
-const PAIR_KEYS = ['label', 'name', 'key', 'setting', 'title', 'field', 'param', 'parameter', 'property', 'type', 'id', 'k'];
+const PAIR_KEYS = [
+  'label',
+  'name',
+  'key',
+  'setting',
+  'title',
+  'field',
+  'param',
+  'parameter',
+  'property',
+  'type',
+  'id',
+  'k',
+];
 const PAIR_VALUES = ['value', 'val', 'values', 'displayvalue', 'display', 'text', 'content', 'v', ''];
 // "$schema", "_comment"
 const PRIVATE_KEY = /^[$_]/;
@@ -26,7 +39,9 @@ function asPair(item) {
   if (item.size === 1) return entries[0];
   const find = (names) => names.map((name) => entries.find(([key]) => keyOf(key) === name)).find(Boolean)?.[1];
   const [key, value] = [find(PAIR_KEYS), find(PAIR_VALUES)];
-  return isText(key) && value !== undefined && !entries.some(([other]) => meaningOfKey(other).isSetting) ? [key, value] : undefined;
+  return isText(key) && value !== undefined && !entries.some(([other]) => meaningOfKey(other).isSetting)
+    ? [key, value]
+    : undefined;
 }
 
 /** A list of settings, each a pair, is the same as a group. */
@@ -42,10 +57,13 @@ function foldPairs(items) {
 export function toTree(data, mostNodes) {
   let nodes = 0;
   function convert(node, depth) {
-    if (++nodes > mostNodes || depth > DEEPEST) throw new RecipeInputError('This data is nested or repeated too deeply to be read.');
+    if (++nodes > mostNodes || depth > DEEPEST)
+      throw new RecipeInputError('This data is nested or repeated too deeply to be read.');
     if (isList(node)) return foldPairs(node.map((item) => convert(item, depth + 1)));
     if (node === null || typeof node !== 'object') return String(node ?? '').trim();
-    return new Map((isGroup(node) ? [...node] : Object.entries(node)).map(([key, value]) => [key, convert(value, depth + 1)]));
+    return new Map(
+      (isGroup(node) ? [...node] : Object.entries(node)).map(([key, value]) => [key, convert(value, depth + 1)]),
+    );
   }
   return convert(data, 0);
 }
@@ -92,7 +110,10 @@ function handDown(own, children) {
       ...record,
       title: record.title ?? title,
       isListed: true,
-      cells: [...record.cells, ...(hasName(record) || !shared.some(isNameCell) || records.length > FULL_RECIPE ? forNamed : forUnnamed)],
+      cells: [
+        ...record.cells,
+        ...(hasName(record) || !shared.some(isNameCell) || records.length > FULL_RECIPE ? forNamed : forUnnamed),
+      ],
     }));
   });
 }
@@ -112,16 +133,23 @@ function* recordsInGroup(group) {
   const own = entries.filter(([key]) => !taken.has(key));
   const inner = children.flatMap(({ records }) => records);
   const fields = inner.flatMap((record) => record.fields);
-  const areParts = new Set(fields).size === fields.length && !inner.some((record) => hasName(record) && record.fields.includes('baseSim'));
+  const areParts =
+    new Set(fields).size === fields.length &&
+    !inner.some((record) => hasName(record) && record.fields.includes('baseSim'));
   if (areParts) {
-    const [record] = asRecord(cellsUnder(entries.filter(([key, value]) => isText(value) || !isSchema(key) || meaningOfKey(key).label)));
+    const [record] = asRecord(
+      cellsUnder(entries.filter(([key, value]) => isText(value) || !isSchema(key) || meaningOfKey(key).label)),
+    );
     const isFiledUnderName = children.length === 1 && own.length === 0 && !meaningOfKey(children[0].key).isExact;
     return record ? [{ ...record, title: inner[0]?.title ?? (isFiledUnderName ? children[0].key : undefined) }] : [];
   }
   const [whole] = asRecord(cellsUnder(own.filter(([key]) => !isSchema(key) && !isDefaults(key))));
   if (!(whole?.fields.length >= FULL_RECIPE && whole.fields.includes('baseSim'))) return handDown(own, children);
   // A whole recipe with variations: they are kept in its notes.
-  const variations = cellsUnder(entries.filter(([key]) => taken.has(key))).map((cell) => ({ ...cell, path: ['notes', ...cell.path] }));
+  const variations = cellsUnder(entries.filter(([key]) => taken.has(key))).map((cell) => ({
+    ...cell,
+    path: ['notes', ...cell.path],
+  }));
   return [{ ...whole, cells: [...whole.cells, ...variations] }];
 }
 

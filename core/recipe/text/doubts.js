@@ -7,6 +7,7 @@ export const DOUBT = {
   blurred: 'This number was hard to read in the picture.',
   pairing: 'It is not clear which value belongs to this label.',
   qualified: 'A word beside this setting was not understood, and may change it.',
+  imageSize: 'This may be the size of the picture, not of the grain.',
   column: 'The labels and values do not match one for one.',
   prose: 'This was read from a sentence or a title, not from a list of settings.',
   editor: 'This may be a change made afterwards in a photo editor.',

@@ -7,6 +7,7 @@ import { judge } from './judging/judge.js';
 import { partPage } from './judging/parting.js';
 import { isFirm } from './judging/ranks.js';
 import { isForeign, isRecipe, lowerRemarks, withoutTalk } from './judging/recipes.js';
+import { doubtSignRemarks } from './judging/signRemarks.js';
 import { findStatements } from './judging/statements.js';
 import { findUnread } from './judging/unread.js';
 import { layOut } from './layout/rows.js';
@@ -54,16 +55,23 @@ function readPart({ lines, isCutGuessed, ...part }, text) {
     unreadLines: unread.map(({ row, ...line }) => line),
     guessed: captions.guessed,
     isCutGuessed,
-    source: lines.map((line) => line.text).join('\n').trim(),
+    source: lines
+      .map((line) => line.text)
+      .join('\n')
+      .trim(),
   });
 }
 
 /** Running text, or recognised lines, in parts: `[{ reading, start, end }]`, where `end` is that of its settings. A part that is no recipe has no reading. */
 export function readParts(input) {
   const { text, tokens, lines } = pairPage(input);
-  const statements = lowerRemarks(doubtEditorNotes(findStatements(tokens), text), lines);
+  const statements = lowerRemarks(doubtSignRemarks(doubtEditorNotes(findStatements(tokens), text), lines), lines);
   if (statements.length === 0) return [];
-  return partPage(statements, lines).map((part) => ({ reading: readPart(part, text), start: part.start, end: (part.statements.findLast(isFirm) ?? part.statements.at(-1)).source.end }));
+  return partPage(statements, lines).map((part) => ({
+    reading: readPart(part, text),
+    start: part.start,
+    end: (part.statements.findLast(isFirm) ?? part.statements.at(-1)).source.end,
+  }));
 }
 
 /** Every recipe in running text, or in recognised lines. */

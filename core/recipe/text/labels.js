@@ -61,9 +61,11 @@ export const mainFieldOf = (label) => (FIELD[label] ? label : { grain: 'grainStr
 
 /** Every field that a label of a setting can state, the main one first. */
 export const fieldsOfLabel = (label) =>
-  ({ wbMode: ['wbMode', 'wbKelvin', ...NUMBER_PAIRS.wbMode], grain: ['grainStrength', 'grainSize'], chromeFx: ['colorChromeEffect'] })[
-    label
-  ] ??
+  ({
+    wbMode: ['wbMode', 'wbKelvin', ...NUMBER_PAIRS.wbMode],
+    grain: ['grainStrength', 'grainSize'],
+    chromeFx: ['colorChromeEffect'],
+  })[label] ??
   NUMBER_PAIRS[label] ?? [label];
 
 /** The label under which a field is written. */

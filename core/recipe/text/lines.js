@@ -46,7 +46,8 @@ function markAnnotations(lines) {
     line.annotation = findAnnotation(line);
     const awaitsWords = opening?.annotation.words === '' && opening.row === row - 1;
     if (line.annotation) opening = line;
-    else if (continuesNotes(line, opening)) line.annotation = { kind: 'notes', words: line.text.trim(), from: line.start };
+    else if (continuesNotes(line, opening))
+      line.annotation = { kind: 'notes', words: line.text.trim(), from: line.start };
     else if (!(awaitsWords && isBlank(line))) opening = undefined;
   });
   return lines;

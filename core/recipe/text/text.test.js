@@ -95,7 +95,15 @@ const READINGS = [
   ['+2 Red & -4\nBlue Color Chrome: Weak', { wbShiftR: 2, wbShiftB: -4, colorChromeEffect: 'weak' }],
   ['Color Chrome FX 8lue: Weak', { colorChromeBlue: 'weak' }, ['colorChromeBlue']],
   ['Color: Very High\nShadow: +1', { color: 2, shadow: 1 }, ['color']],
-  ['LCD Color: +2\nFace Detail: 2\nShadow: +1', { sharpness: 2, shadow: 1 }, ['sharpness']],
+  ['LCD Color: +2\nFace Detail: 2\nShadow: +1', { shadow: 1 }],
+  ['Overall Sharpness: 2\nShadow: +1', { sharpness: 2, shadow: 1 }, ['sharpness']],
+  ['DR30\nShadow: +1', { shadow: 1 }],
+  ['Shadow: --1\nColor: +-2\nClarity: -3', { shadow: -1, color: -2, clarity: -3 }, ['shadow', 'color']],
+  ['Shadow: 1O\nColor: -2l\nClarity: 3', { shadow: 1, color: -2, clarity: 3 }, ['shadow', 'color']],
+  ['Highlight 1, Shadow 2 (both negative)\nColor 2', { highlight: 1, shadow: 2, color: 2 }, ['highlight', 'shadow']],
+  ['Highlight: 1\nShadow: 2\n(both negative)', { highlight: 1, shadow: 2 }, ['highlight', 'shadow']],
+  ['Grain: Weak\nColor: +1\nSize: L', { grainStrength: 'weak', color: 1, grainSize: 'large' }, ['grainSize']],
+  ['Grain: Weak\nSize: Large', { grainStrength: 'weak', grainSize: 'large' }],
   ['In Lightroom: Clarity +4\nShadow +1', { clarity: 4, shadow: 1 }, ['clarity']],
   ['Lightroom edits:\nClarity +4\n\nShadow +1', { clarity: 4, shadow: 1 }, ['clarity']],
   ['Shadow +1\nColor +2\nEDIT: color is now +3', { shadow: 1, color: 2 }, ['color']],
@@ -159,9 +167,8 @@ test('gives each recipe of a page its own title, advice and opening settings', (
 });
 
 test('refuses a text past the limit, and input that is no text', () => {
-  assert.deepEqual(parseRecipeTexts(' '.repeat(MAX_TEXT_LENGTH)), []);
-  assert.throws(() => parseRecipeText('x'.repeat(MAX_TEXT_LENGTH + 1)), /longer than 100,000 characters/);
-  assert.throws(() => parseRecipeText([{ text: 'x'.repeat(MAX_TEXT_LENGTH + 1) }]), RangeError);
+  assert.throws(() => parseRecipeText('x'.repeat(MAX_TEXT_LENGTH + 1)), /larger than 5 MB/);
+  assert.throws(() => parseRecipeText([{ text: 'x'.repeat(100001) }]), /100,000 characters/);
   assert.throws(() => parseRecipeText(null), /Give a string/);
 });
 

@@ -20,7 +20,7 @@ function windowEnd(text, start) {
 export function* readInWindows(text, report) {
   const readings = [];
   let carried = '';
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const end = windowEnd(text, start);
     const window = carried + normalise(text.slice(start, end));
     const parts = readParts(window);

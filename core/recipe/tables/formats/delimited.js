@@ -23,10 +23,24 @@ function splitWith(delimiter) {
   };
 }
 
-const readMarkdownCell = (cell) => cell.trim().replace(EMPHASIS, '$2').replaceAll('\\|', '|').replace(/<br ?\/?>/gi, '\n');
+const readMarkdownCell = (cell) =>
+  cell
+    .trim()
+    .replace(EMPHASIS, '$2')
+    .replaceAll('\\|', '|')
+    .replace(/<br ?\/?>/gi, '\n');
 const linesOf = (text) => text.split('\n').filter((line) => line.length > 2000 || !RULE.test(line));
-const splitAtBars = (text) => ({ rows: linesOf(text).map((line) => line.replace(BARS_AT_ENDS, '').split(BAR).map(readMarkdownCell)) });
-const splitAtSpaces = (text) => ({ rows: linesOf(text).map((line) => line.trimEnd().split(WIDE_SPACE).map((cell) => cell.trim())) });
+const splitAtBars = (text) => ({
+  rows: linesOf(text).map((line) => line.replace(BARS_AT_ENDS, '').split(BAR).map(readMarkdownCell)),
+});
+const splitAtSpaces = (text) => ({
+  rows: linesOf(text).map((line) =>
+    line
+      .trimEnd()
+      .split(WIDE_SPACE)
+      .map((cell) => cell.trim()),
+  ),
+});
 
 /** People type tabs, bars and spaces between a label and its value too. One such list is left to the parser of running text. */
 const DIALECTS = [
@@ -50,11 +64,16 @@ const sizeOf = (table) => table?.records.reduce((sum, { cells }) => sum + cells.
 export function readDelimited(input) {
   const text = input.replace(SEPARATOR_LINE, '');
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const trials = DIALECTS.filter(({ mark }) => sample.includes(mark)).map((dialect) => ({ dialect, table: tableIn(sample, dialect) }));
+  const trials = DIALECTS.filter(({ mark }) => sample.includes(mark)).map((dialect) => ({
+    dialect,
+    table: tableIn(sample, dialect),
+  }));
   const best = trials.reduce((a, b) => (sizeOf(b.table) > sizeOf(a.table) ? b : a), {});
   const table = best.table && (sample === text ? best.table : tableIn(text, best.dialect));
   if (table?.brokenRow !== undefined) {
-    throw new RecipeInputError(`Row ${table.brokenRow + 1} of this table has a quotation mark that is not closed, so its cells cannot be told apart.`);
+    throw new RecipeInputError(
+      `Row ${table.brokenRow + 1} of this table has a quotation mark that is not closed, so its cells cannot be told apart.`,
+    );
   }
   return table;
 }

@@ -4,14 +4,19 @@ import { meaningOfKey } from '../keys.js';
 
 const STRING = /"""[^]*?"""|'''[^]*?'''|"(?:[^"\\\n]|\\.)*"|“[^”\n]*”|(?<![\p{L}\d])'(?:[^'\\\n]|\\.)*'|`[^`]*`/u;
 const COMMENT = /(?<![^\s,{[(])(?:\/\/.*|\/\*[^]*?(?:\*\/|$(?![^]))|#[ #].*)/u;
-const TOKEN = new RegExp(`(${STRING.source})|${COMMENT.source}|([{[(])|([}\\])])|([,;\\n])|(=>|=|:(?![:/]))|((?:::|:/|[^\\s{}[\\](),;:="])+|\\S)`, 'gu');
+const TOKEN = new RegExp(
+  `(${STRING.source})|${COMMENT.source}|([{[(])|([}\\])])|([,;\\n])|(=>|=|:(?![:/]))|((?:::|:/|[^\\s{}[\\](),;:="])+|\\S)`,
+  'gu',
+);
 const DEEPEST = 24;
 // ".kelvin" and "WhiteBalance.Kelvin" name a value; "listOf" and "Shift" only wrap one.
 const ENUM_CASE = /[.:](\w+)$/;
 
 function unquote(text) {
   const body = /^("""|''')/.test(text) ? text.slice(3, -3) : text.slice(1, -1);
-  return body.replace(/\\(u[\da-f]{4}|.)/gi, (_, code) => (code.length > 1 ? String.fromCharCode(parseInt(code.slice(1), 16)) : ({ n: '\n', t: '\t', r: '' }[code] ?? code)));
+  return body.replace(/\\(u[\da-f]{4}|.)/gi, (_, code) =>
+    code.length > 1 ? String.fromCharCode(parseInt(code.slice(1), 16)) : ({ n: '\n', t: '\t', r: '' }[code] ?? code),
+  );
 }
 
 const makeItem = () => ({ key: undefined, words: [], inner: undefined, bracket: undefined, hasString: false });
@@ -22,9 +27,11 @@ function valueOf({ words, inner, bracket }) {
   const text = words.join(' ');
   if (inner === undefined) return /^(?:null|nil|None|undefined)$/.test(text) ? '' : text;
   const name = ENUM_CASE.exec(text)?.[1];
-  if (name && bracket === '(' && !/^(?:init|of|new)$/.test(name)) return Array.isArray(inner) ? [name, ...inner] : new Map([['', name], ...inner]);
+  if (name && bracket === '(' && !/^(?:init|of|new)$/.test(name))
+    return Array.isArray(inner) ? [name, ...inner] : new Map([['', name], ...inner]);
   // "Daylight (5500K)", with no quotes
-  const isRemark = bracket === '(' && Array.isArray(inner) && inner.every(isText) && words.length > 0 && /^[+-]?\d| /.test(text);
+  const isRemark =
+    bracket === '(' && Array.isArray(inner) && inner.every(isText) && words.length > 0 && /^[+-]?\d| /.test(text);
   return isRemark ? `${text} (${inner.join(', ')})` : inner;
 }
 
@@ -82,8 +89,13 @@ export function parseLiterals(text) {
       open.push({ items: [], item: makeItem(), bracket: opening });
     } else if (closing && open.length > 1) close();
     else if (closing || separator) endItem(level, separator);
-    else if (assignment && item.key === undefined) Object.assign(item, { key: item.words.join(' ').replace(/^(?:(?:export|const|let|var|val|static|final) )+/, ''), words: [] });
-    else if (assignment === '=') Object.assign(item, { words: item.inner === undefined ? [...item.words, '='] : [], inner: undefined });
+    else if (assignment && item.key === undefined)
+      Object.assign(item, {
+        key: item.words.join(' ').replace(/^(?:(?:export|const|let|var|val|static|final) )+/, ''),
+        words: [],
+      });
+    else if (assignment === '=')
+      Object.assign(item, { words: item.inner === undefined ? [...item.words, '='] : [], inner: undefined });
     else if (string || word || assignment) item.words.push(string ? unquote(string) : (word ?? assignment));
   }
   const isCutOff = open.length > 1;

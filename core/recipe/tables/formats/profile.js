@@ -4,11 +4,16 @@ import { DOUBT } from '../../text/doubts.js';
 
 /** The elements that a recipe holds. The others, among them the camera's serial number, are never read. */
 const ELEMENTS =
-  'FilmSimulation BlackImageTone MonochromaticColor_RG GrainEffect GrainEffectSize ChromeEffect ColorChromeBlue WhiteBalance WBColorTemp WBShiftR WBShiftB DynamicRange WideDRange HighlightTone ShadowTone Color Sharpness NoisReduction Clarity ExposureBias'.split(' ');
+  'FilmSimulation BlackImageTone MonochromaticColor_RG GrainEffect GrainEffectSize ChromeEffect ColorChromeBlue WhiteBalance WBColorTemp WBShiftR WBShiftB DynamicRange WideDRange HighlightTone ShadowTone Color Sharpness NoisReduction Clarity ExposureBias'.split(
+    ' ',
+  );
 const SINCE_X_PRO3 = ['MonochromaticColor_RG', 'GrainEffectSize', 'ColorChromeBlue', 'Clarity'];
 const LACKING = [
   { devices: /^(?:X-T3|X-T30|GFX ?50[SR])$/i, elements: SINCE_X_PRO3 },
-  { devices: /^(?:X-T2|X-T20|X-Pro2|X-E3|X-H1|X100F)$/i, elements: [...SINCE_X_PRO3, 'BlackImageTone', 'ChromeEffect'] },
+  {
+    devices: /^(?:X-T2|X-T20|X-Pro2|X-E3|X-H1|X100F)$/i,
+    elements: [...SINCE_X_PRO3, 'BlackImageTone', 'ChromeEffect'],
+  },
 ];
 // "P0P33" is +1/3, and "M1P67" is -1 2/3.
 const EXPOSURE_BIAS = /^([PM])(\d)[PM](\d\d)$/;
@@ -25,12 +30,14 @@ function recordOf({ attributes: { label = '', device = '' }, children }) {
   const values = new Map(children.map(({ name, text }) => [name, text.trim()]));
   const lacking = LACKING.find(({ devices }) => devices.test(device))?.elements ?? [];
   const isUnused = (name) => name === 'WBColorTemp' && !/^temperature$/i.test(values.get('WhiteBalance'));
-  const cells = ELEMENTS.filter((name) => values.has(name) && !lacking.includes(name) && !isUnused(name)).map((name) => {
-    const value = values.get(name);
-    // A profile has no word for Auto, and recipes that are published with it leave the element empty.
-    if (name === 'DynamicRange' && value === '') return { path: [name], value: 'Auto', doubt: DOUBT.incomplete };
-    return { path: [name], value };
-  });
+  const cells = ELEMENTS.filter((name) => values.has(name) && !lacking.includes(name) && !isUnused(name)).map(
+    (name) => {
+      const value = values.get(name);
+      // A profile has no word for Auto, and recipes that are published with it leave the element empty.
+      if (name === 'DynamicRange' && value === '') return { path: [name], value: 'Auto', doubt: DOUBT.incomplete };
+      return { path: [name], value };
+    },
+  );
   return { cells: [{ path: ['label'], value: label.trim() }, ...cells], staleFields: SETTINGS.map(({ id }) => id) };
 }
 

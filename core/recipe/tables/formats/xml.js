@@ -37,7 +37,12 @@ export function parseXml(text) {
 export function dataOf({ name, attributes, children, text }, depth = 0) {
   const inner = (child) => (depth < 100 ? dataOf(child, depth + 1) : '');
   // Apple's property lists give a key and its value as neighbours.
-  if (name === 'dict') return new Map(children.flatMap((child, at) => (child.name === 'key' && children[at + 1] ? [[child.text, inner(children[at + 1])]] : [])));
+  if (name === 'dict')
+    return new Map(
+      children.flatMap((child, at) =>
+        child.name === 'key' && children[at + 1] ? [[child.text, inner(children[at + 1])]] : [],
+      ),
+    );
   if (name === 'array') return children.map(inner);
   const own = Object.entries(attributes).filter(([key]) => !key.startsWith('xml'));
   if (children.length === 0 && own.length === 0) return Object.hasOwn(LIST_VALUES, name) ? name : text;

@@ -2,11 +2,13 @@
 import { fitCaptions, linksIn, readLink, splitTags } from '../../captions.js';
 import { FIELD } from '../../fields.js';
 import { isUnknown } from '../tokens/index.js';
-import { findTitle } from './titles.js';
+import { findTitle, opensCell } from './titles.js';
 
 const ADVICE = ['isoAdvice', 'exposureAdvice'];
 // The " suggestion:" of "EV suggestion: -1/3"
 const REST_OF_LABEL = /^(?:[ a-z()]{1,20}:|\))/i;
+// What follows "Name" in "Name: ", "**Name** | " or a row of a table
+const OPENS_VALUE = /^["*_ ]{0,3}[:=|\t]/;
 // "2. ", "‹ "
 const NUMBERING = /^[\s#*]*(?:\d{1,4}[.)]|[<‹]) /;
 // " by Jo Lee", but neither " by the River" nor " by Night"
@@ -15,13 +17,16 @@ const BYLINE = / (?:[-|] )?\(?[Bb][Yy] (?!(?:the|a|an|my|night|day|moonlight|can
 const AFTER_NAME = / \| .*$|(?: -|:) (?:an? |my )?(?:fuji\w* )?(?:\S+ ){0,4}recipe\b.*$/i;
 // "#night", but neither "#1" nor the "#top" of a link
 const HASHTAG = /(?<![^\s(,])#(\p{L}[\p{L}\p{N}\p{M}_]*)/gu;
+// "#Harbour at dusk"
+const HEADING_WITH_NO_SPACE = /^#\p{Lu}\S* [^#]+$/u;
 const DECORATION = /[*_`"“”#|\u2190-\u2bff\ud800-\udfff]/g;
 const PUNCTUATION_AT_ENDS = /^[\s:=;,.>•·'[\]{}]+|^- |[\s:=;,.•·/'[\]{}-]+$/g;
 // The "_" of "@jo_shoots" is no emphasis.
 const HANDLE = /^\W*?(@[\w.]*\w)\W*$/;
 
 const tidy = (words) =>
-  HANDLE.exec(words)?.[1] ?? words.replace(DECORATION, ' ').replace(/\s+/g, ' ').replace(PUNCTUATION_AT_ENDS, '').trim();
+  HANDLE.exec(words)?.[1] ??
+  words.replace(DECORATION, ' ').replace(/\s+/g, ' ').replace(PUNCTUATION_AT_ENDS, '').trim();
 
 /** The words after a label, up to the next setting or the end of the row. */
 function wordsAfter(label, text) {
@@ -53,9 +58,9 @@ function labelledCaptions(tokens, text) {
     if (FIELD[field]?.kind !== 'text' || captions[field] || token.aside) continue;
     // "Photo credit:" and "Camera name:" are about something else.
     if (!ADVICE.includes(field) && token.gap === ' ' && (isUnknown(token.before) || token.before?.label)) continue;
-    const opensRow = /[\n\t]/.test(token.gap);
+    const opensRow = /[\n\t]/.test(token.gap) && opensCell(token);
     const isStated = ADVICE.includes(field) ? token.pair : field === 'maker' && opensRow;
-    if (!isStated && !/^["*_ ]{0,3}[:=]/.test(token.after.gap)) continue;
+    if (!isStated && !OPENS_VALUE.test(token.after.gap)) continue;
     const words = tidy(wordsAfter(token, text).replace(REST_OF_LABEL, ''));
     if (words) captions[field] = words;
   }
@@ -73,7 +78,8 @@ function findLink(lines) {
 /** What a line adds to the notes: the writer's own, a source that is no link, or a camera setting that no recipe holds. */
 function noteIn({ annotation, text, tokens }, usedRows) {
   if (annotation?.kind === 'notes') return annotation.words.replace(/^\| *| *\|$/g, '');
-  if (annotation) return annotation.kind === 'sourceUrl' && annotation.words && !readLink(annotation.words) && text.trim();
+  if (annotation)
+    return annotation.kind === 'sourceUrl' && annotation.words && !readLink(annotation.words) && text.trim();
   const [first] = tokens;
   const isOtherSetting = first?.label === 'other' && !usedRows.has(first.cell.row) && tokens.length > 1;
   return isOtherSetting && (first.pair || first.after.gap.includes(':')) && tidy(text);
@@ -89,12 +95,15 @@ export function findCaptions({ lines, tokens, firstSetting, usedRows, unreadRows
   const labelled = labelledCaptions(tokens, text);
   const readLines = lines.filter(({ row }) => !unreadRows.has(row));
   const title = (labelled.name ? '' : (findTitle(readLines, firstSetting) ?? '')).replace(NUMBERING, '');
-  const fromTitle = { name: tidy(title.replace(BYLINE, '').replace(AFTER_NAME, '')), maker: tidy(BYLINE.exec(title)?.[1] ?? '') };
+  const fromTitle = {
+    name: tidy(title.replace(BYLINE, '').replace(AFTER_NAME, '')),
+    maker: tidy(BYLINE.exec(title)?.[1] ?? ''),
+  };
   const values = fitCaptions({
     ...fromTitle,
     ...labelled,
     notes: lines.map((line) => noteIn(line, usedRows)).filter(Boolean),
-    tags: lines.filter((line) => !title.includes(line.text.trim()) || line.tokens.length < 2).flatMap(tagsIn),
+    tags: lines.filter((line) => !HEADING_WITH_NO_SPACE.test(line.text)).flatMap(tagsIn),
     sourceUrl: findLink(lines),
   });
   return { values, guessed: ['name', 'maker'].filter((field) => values[field] && !labelled[field]) };

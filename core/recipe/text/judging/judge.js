@@ -11,8 +11,10 @@ const isSlider = (statement) => !isInRange(statement) && Math.abs(statement.valu
 const toField = (field, value) => (FIELD[field].kind === 'number' ? clampToField(field, value) : value);
 
 const hasColon = ({ tokens }) => tokens[0].after.gap.includes(':');
+// "Toning" may mean either axis of the mono colour, and "WC" only one.
+const namesField = ({ field, tokens }) => field !== 'monoWC' || tokens[0].label !== 'mono';
 const worthOf = (statement) =>
-  [isInRange(statement), !statement.doubt, hasColon(statement)].reduce(
+  [isInRange(statement), !statement.doubt, hasColon(statement), namesField(statement)].reduce(
     (worth, holds) => worth * 2 + holds,
     statement.rank,
   );
@@ -73,7 +75,9 @@ function unreadLabels(tokens) {
     if (AXES[label] && before?.pair && before.cell === cell) return clause.unknown === 0;
     if (cell.recognised) return text.length > 4 && clause.unknown === 0;
     const hasWords =
-      after.cell === cell ? !after.label && !after.means.unstated : /: *[a-z]/i.test(cell.text.slice(end - cell.start));
+      after.cell === cell
+        ? (!after.label || after.doubt) && !after.means.unstated
+        : /: *[a-z]/i.test(cell.text.slice(end - cell.start));
     return after.gap.includes(':') && hasWords;
   });
 }

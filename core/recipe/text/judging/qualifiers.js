@@ -1,12 +1,15 @@
 // A word that was not understood, beside a pair that was, may change what the pair means.
 import { FIELD } from '../../fields.js';
 import { DOUBT } from '../doubts.js';
+import { AXES } from '../labels.js';
 import { isUnknown } from '../tokens/index.js';
 
 const HAS_VARIANTS = { baseSim: /^(acros|monochrome|eterna)$/, wbMode: /^auto$/ };
+// "grsize", "粒度"
+const GRAIN_WORD = /^gr|粒|입자|그레인/;
 const MOST_QUALIFYING_WORDS = 2;
 
-/** "Face Detail: 2". In a picture, the word before a label is more often an icon. */
+/** "Overall Sharpness: 2". In a picture, the word before a label is more often an icon. */
 function isLabelQualified({ gap, before, cell, after }) {
   if (gap !== ' ' || cell.recognised || before.text.length < 3 || !after.gap.includes(':')) return false;
   return (isUnknown(before) || before.doubt === DOUBT.repaired) && before.gap.includes('\n');
@@ -22,7 +25,23 @@ function isValueQualified({ after, cell }) {
   return /[\n),]/.test(end.gap);
 }
 
+/** With another word before it, an everyday word such as "detail" or "noise" is no longer the camera's setting. */
+export function namesSomethingElse({ label, readings: [{ field }] }) {
+  const isMenuWord = label.text.startsWith(FIELD[field].label.slice(0, 4).toLowerCase()) || label.text.length > 8;
+  return (
+    FIELD[field].min < 0 && !isMenuWord && !AXES[label.label] && isUnknown(label.before) && isLabelQualified(label)
+  );
+}
+
+/** A bare "Size" is the picture's too, unless it follows the grain; and the menu gives the picture's as L, M or S. */
+function mayBeImageSize(label, token) {
+  if (label.label !== 'grainSize' || GRAIN_WORD.test(label.text) || label.text.length > 6) return false;
+  const followsGrain = label.before?.pair?.readings.some(({ field }) => field === 'grainStrength');
+  return !followsGrain || (token.text.length === 1 && /[a-z]/.test(token.text) && label.before.cell !== label.cell);
+}
+
 export function doubtOfQualifier({ label }, { field, value, token }) {
+  if (field === 'grainSize' && mayBeImageSize(label, token)) return DOUBT.imageSize;
   if (FIELD[field].min < 0 && isLabelQualified(label)) return DOUBT.qualified;
   if (HAS_VARIANTS[field]?.test(value) && isValueQualified(token)) return DOUBT.qualified;
   // "Shift: +2, -4 (blue, red)" names its order afterwards.

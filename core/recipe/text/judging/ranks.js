@@ -7,6 +7,9 @@ export const RANK = { mention: 1, sentence: 2, bare: 3, labelled: 4 };
 /** Stated in a list of settings, not in a sentence or a title. */
 export const isFirm = ({ rank }) => rank >= RANK.bare;
 
+// The " is soft" of "Reala Ace is soft"
+const VERB_AFTER = /^ (?:is|are) /i;
+
 const followsWord = (token) => isUnknown(token.before) && token.before.clause === token.clause;
 const leadsWord = (token) => isUnknown(token.after) && token.after.clause === token.clause;
 
@@ -48,6 +51,7 @@ export function rankOfValue(token, field) {
   const namesFilm = field === 'baseSim' && after.clause === clause && after.means.number >= 25 && !after.pair;
   const isTag =
     field === 'wbMode' && !before?.pair && before?.kind !== 'value' && !(after.pair && after.cell === token.cell);
-  if (isWordy || namesFilm || isTag) return RANK.mention;
+  const isSubject = field === 'baseSim' && VERB_AFTER.test(token.cell.text.slice(token.end - token.cell.start));
+  if (isWordy || namesFilm || isTag || isSubject) return RANK.mention;
   return field === 'baseSim' && (clause.row.unknown > 0 || before?.label === 'name') ? RANK.sentence : RANK.bare;
 }

@@ -33,7 +33,7 @@ export function isRecipe(statements) {
       ? !GUESSES.includes(doubt) || tokens[0].after.gap.includes(':')
       : rank === RANK.bare && !doubt && field !== 'wbMode';
   // Many things besides grain have a size.
-  const meant = statements.filter(({ rank, field }) => rank > RANK.mention && field !== 'grainSize');
+  const meant = statements.filter(({ rank, doubt }) => rank > RANK.mention && doubt !== DOUBT.imageSize);
   return meant.some(isPlain) || countTopics(meant) >= 2 || countTopics(statements) >= 3;
 }
 

@@ -3,7 +3,7 @@ import { DOUBT } from '../doubts.js';
 import { readValues } from '../labels.js';
 import { statementsOfValue } from './bareValues.js';
 import { doubtOfPicture, mendNumber } from './pictures.js';
-import { doubtOfQualifier } from './qualifiers.js';
+import { doubtOfQualifier, namesSomethingElse } from './qualifiers.js';
 import { RANK, rankOfPair } from './ranks.js';
 
 const LOOK_AHEAD = 16;
@@ -43,7 +43,7 @@ function otherValues(pair, { field, value, token: source }) {
 }
 
 function statementsOfPair(pair) {
-  const rank = pair.readings.length > 0 && rankOfPair(pair);
+  const rank = pair.readings.length > 0 && !namesSomethingElse(pair) && rankOfPair(pair);
   if (!rank) return [];
   const { label } = pair;
   return pair.readings.map(mendNumber).map((reading) => {

@@ -32,11 +32,15 @@ const LEAD_IN = /^(.{2,50}?)(?::| - | \| |\t|[,;] *$| \($)/;
 
 const isFurniture = (text) => headingOf(text) !== undefined || NO_TITLE.some((pattern) => pattern.test(text));
 
+/** No word stands before the token, not even a small one such as the "Down" of "Down by the River". */
+export const opensCell = ({ cell, start }) => !/\p{L}/u.test(cell.text.slice(0, Math.min(40, start - cell.start)));
+
 function isHeading(run) {
   const [{ cell, label, after }] = run;
   if (cell.text.length > LONGEST_TITLE || cell.text.trim().split(/ +/).length > MOST_TITLE_WORDS) return false;
   if (run.some(({ pair }) => pair?.readings.length > 0 && pair.label.cell !== cell)) return false;
-  if ((label && after.gap.includes(':')) || label === 'maker' || isFurniture(cell.text)) return false;
+  if ((label && after.gap.includes(':')) || (label === 'maker' && opensCell(run[0])) || isFurniture(cell.text))
+    return false;
   return run.some(
     ({ kind, doubt, means, text }) => means.sim || ((kind === 'word' || doubt) && !/^[a-z]{1,2}$/.test(text)),
   );

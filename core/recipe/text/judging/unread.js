@@ -12,7 +12,7 @@ const LONGEST_QUOTE = 160;
 // "Ziarno: mocne, duże"
 const LABEL_AND_WORDS = /^[^\p{L}]{0,4}(\p{L}[^:\t=]{0,30})[:\t=] *(\S+(?: \S+){0,2})\s*$/u;
 // The "+1" of "+1/3", "+1 EV", "+1 stop"
-const EXPOSURE_AFTER = /^(?:\/\d| ?\d\/\d| ?ev\b| stops?\b)/i;
+const EXPOSURE_AFTER = /^(?:\/\d| ?\d\/\d| ?ev\b| stops?\b|[^,;|]{0,12}expos)/i;
 // The ", " and "| " that part a stretch from its neighbours
 const SEPARATORS_AT_ENDS = /^(?:[\s,;|•·*]|[-/] )+|[\s,;|•·/]+$/g;
 // Each Chinese or Japanese character is a token, and about two make a word.
@@ -58,6 +58,8 @@ function looseStretches(line, used) {
 function isLooseNumber(token, stretch, { missing, place, isWholeLine }) {
   const { means, signed, cell, after, gap } = token;
   if (means.spelt || means.percent || EXPOSURE_AFTER.test(cell.text.slice(token.end - cell.start))) return false;
+  // The 4 of "1/4" or of "4K"
+  if ((gap === '/' && !signed) || (after.gap === '' && after.cell === cell && !signed)) return false;
   const endsEntry = after.cell !== cell || after.kind !== 'word' || /[,;|(]/.test(after.gap);
   const isAfterColon = /[:=]/.test(gap);
   if (Math.abs(means.number) > 9) return isAfterColon && endsEntry && couldFill(missing, token);
@@ -72,14 +74,15 @@ function isLooseNumber(token, stretch, { missing, place, isWholeLine }) {
 }
 
 function isLooseValue(token, stretch, context) {
-  if (token.kind !== 'value' || token.means.unstated || (token.aside && !token.signed)) return false;
+  const isRemark = token.aside && (!token.signed || stretch[0].before?.means.number < 100);
+  if (token.kind !== 'value' || token.means.unstated || isRemark) return false;
   if (token.means.number !== undefined) return isLooseNumber(token, stretch, context);
   const { after, cell, gap, text, doubt } = token;
   const isAfterColon = /[:=\t]/.test(gap);
   const endsEntry = after.cell !== cell || after.kind !== 'word';
   if (doubt || !endsEntry || (/^[a-z]{1,2}$/.test(text) && !isAfterColon)) return false;
   if (context.isWholeLine && isAfterColon && token.means.strength) return true;
-  const isListed = isAfterColon || (context.place !== 'above' && (context.isWholeLine || !token.means.level));
+  const isListed = isAfterColon || (context.place !== 'above' && !token.means.level);
   return isListed && couldFill(context.missing, token);
 }
 
@@ -88,7 +91,8 @@ function isLooseLabel(token, stretch, { values, place }) {
   if (!token.label || FREE_LABELS.has(token.label) || token.aside || token.doubt) return false;
   const fields = fieldsOfLabel(token.label);
   const isOpen = token.label === 'wbMode' ? !values.wbMode : fields.every((id) => !(id in values));
-  if (!isOpen || !fields.some((id) => applies(id, { baseSim: 'provia', ...values }) || id.startsWith('mono'))) return false;
+  if (!isOpen || !fields.some((id) => applies(id, { baseSim: 'provia', ...values }) || id.startsWith('mono')))
+    return false;
   const rest = stretch.slice(stretch.indexOf(token) + 1);
   if (rest.some(({ means }) => means.unstated)) return false;
   if (rest.length === 0) return /^[^\p{L}]*[:=] *[\p{L}?]/u.test(token.cell.text.slice(token.end - token.cell.start));

@@ -1,5 +1,5 @@
 // Writes recipes as people do. The wording is kept apart from the parser's vocabulary, so that each checks the other.
-import { SETTINGS, TEXTS, applies, formatValue } from '../../index.js';
+import { SETTINGS, applies, formatValue } from '../../index.js';
 
 const ENTRIES =
   'baseSim wbMode wbShift dynamicRange dRangePriority highlight shadow color sharpness highIsoNR clarity grain colorChromeEffect colorChromeBlue mono'.split(
@@ -59,9 +59,9 @@ export const WORDINGS = {
 export const statedBy = (recipe) =>
   Object.fromEntries(SETTINGS.filter(({ id }) => applies(id, recipe)).map(({ id }) => [id, recipe[id]]));
 
-/** A result's values with no name, maker or advice. */
+/** A result's values that are camera settings. */
 export const settingsIn = ({ values }) =>
-  Object.fromEntries(Object.entries(values).filter(([field]) => !TEXTS.some(({ id }) => id === field)));
+  Object.fromEntries(Object.entries(values).filter(([field]) => SETTINGS.some(({ id }) => id === field)));
 
 /** A recipe as `[label, value]` entries. */
 export function entriesOf(recipe, { labels, words }) {

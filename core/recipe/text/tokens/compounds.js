@@ -84,13 +84,6 @@ function namedRange(token, next, afterNext) {
   if (token.text === 'dr' && token.label && /^[ _-]?$/.test(next.gap)) {
     if (isRange(next)) return { count: 1, means: { range: `DR${next.means.number}` } };
     if (next.means.auto) return { count: 1, means: { range: 'auto' } };
-    if (next.gap === '' && next.means.number >= 10) {
-      return {
-        count: 1,
-        means: { range: /^[12]/.test(next.text) ? `DR${next.text[0]}00` : 'DR400' },
-        doubt: DOUBT.repaired,
-      };
-    }
   }
   const isValueFirst = isRange(token) && next.text === 'dr' && next.gap.length <= 1 && next.gap !== '\n';
   const hasOwnValue = isRange(afterNext) || afterNext.gap.includes(':');

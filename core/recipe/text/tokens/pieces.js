@@ -6,7 +6,7 @@ const LIST_NUMBER = /^ {0,8}\d{1,2}[.)](?= {0,4}[^\d\s])/;
 const NOISE =
   /https?:\/\/\S+|www\.\S+|@[a-z][\w.]*|#[a-z]\w*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\b1\/\d{2,5}(?:s| ?sec)\b|\bf\/\d[\d.]*|\b[45]g\b|(?<![\d.,])0(?!5\b)\d+|'(?:s|m|d|t|ll|re|ve)(?![a-z'])/;
 const SENSOR =
-  /\b(?:x[- ]?trans(?: ?(?:iv|v|i{1,3}|\d)\b)?|x-?(?:pro|[tehsma])-?\d{1,3}s?|x100[a-z]{0,2}|gfx ?\d{0,3}s?)/;
+  /\b(?:x[- ]?trans(?: ?(?:iv|v|i{1,3}|\d)\b)?|x[-_]?(?:pro|[tehsma])[-_]?\d{1,3}s?|x100[a-z]{0,2}|gfx ?\d{0,3}s?)/;
 const NUMBER =
   /[1-9]0?[.,]\d{3}(?!\d| ?dr)|[1-9]0? \d{3}(?= ?k\b)|(?:\d )?1\/2(?![\d/])|\d+(?:\.\d+|,(?:0|50?)(?![\d.]|,\d))?|\B\.5(?!\d)/;
 const PIECE = new RegExp(

@@ -10,6 +10,10 @@ const BULLET = /\n {0,8}- +$/;
 const STRAY_MARK = /(?:^|[^_*"])([~_*"▲△])$/;
 const ARROW_DOWN = /[↓⬇▼▽] ?$/;
 const MINUS_AFTER = /^ \(?(?:minus|negative|down|less|cool|magenta)(?:$|[),.;|])/i;
+// The "--" of "Shadow: --1", and the "+-" of "+-1". In "Clarity--2" the first dash only parts the label from its value.
+const DOUBLED_SIGN = /[\s:=(](?:--|-\+|\+-)$/;
+// The "O" of "1O" and the "l" of "-2l": a letter that may be a digit, with nothing of its own after it
+const DIGIT_LOOKALIKE = /^[oli](?![\p{L}\d])(?! ?[:=+-] ?[+-]?\d)/iu;
 const NEARBY = 12;
 
 const isNumber = (token) => token.means.number !== undefined;
@@ -64,6 +68,8 @@ function signOf(tokens, index, habits) {
   const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const [, sign, space] = SIGN_AT_END.exec(token.gap.slice(-4)) ?? [];
   if (/(?:\+\/?-|±) ?$/.test(token.gap)) return { minus: sign === '-', sure: false, doubt: DOUBT.mark };
+  if (DOUBLED_SIGN.test(token.gap) && !LEADER.test(token.gap))
+    return { minus: sign === '-', sure: false, doubt: DOUBT.mark };
   if (sign === '-') return judgeDash(token, before, space.includes(' '), habits);
   if (sign) return { minus: sign === '−', sure: true };
   // The sign may stand before the letter, as in "-R2 +B5", or after the number.
@@ -82,7 +88,10 @@ function signOf(tokens, index, habits) {
 export function applySigns(tokens) {
   const habits = surveyDashes(tokens);
   tokens.forEach((token, index) => {
-    const sign = isNumber(token) && signOf(tokens, index, habits);
+    if (!isNumber(token)) return;
+    const [from, { text }] = [token.end - token.cell.start, token.cell];
+    if (DIGIT_LOOKALIKE.test(text.slice(from, from + NEARBY))) token.doubt ??= DOUBT.repaired;
+    const sign = signOf(tokens, index, habits);
     if (!sign) return;
     const { means } = token;
     token.signed = /[+±−-]/.test(token.gap) || !sign.doubt;

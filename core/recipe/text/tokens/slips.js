@@ -5,13 +5,13 @@ const toDigits = (letters) => letters.replace(/[oli|\]!st:]/gi, (letter) => DIGI
 
 // Each pattern is what comes before, then the characters that stand where only digits or a sign make sense.
 const NUMBER_SLIPS = [
-  /(\bdr[ -]?|[:\s])([124li][o0]{2})(?![a-z\d])/gi,
+  /(\bdr[ -]?|[:\s])([124li][o0]{2})(?![a-z\dÀ-ỹ])/gi,
   /(^|[^a-z\d])([\dsl][\dolis]{2,3}[o0])(?= ?k\b)/gim,
-  /([^a-z\d-][+-]|\b[rbh][+-]|[a-z]\+)([oli|\]!]|s(?! ?[:=+\d-]))(?![a-z\d])/gi,
-  /(^|[^a-z\d])([oli][.,][5s]|\d\.s)(?![a-z\d])/gim,
+  /([^a-z\d-][+-]|\b[rbh][+-]|[a-z]\+)([oli|\]!]|s(?! ?[:=+\d-]))(?![a-z\dÀ-ỹ])/gi,
+  /(^|[^a-z\d])([oli][.,][5s]|\d\.s)(?![a-z\dÀ-ỹ])/gim,
   /(: {0,3})([|\]!])(?= {0,3}$)/gm,
-  /(^|[:\s])(t[\dli])(?![a-z\d])/gim,
-  /(\b(?:r|b|wc|mg):?)(o)(?![a-z\d])/gi,
+  /(^|[:\s])(t[\dli])(?![a-z\dÀ-ỹ])/gim,
+  /(\b(?:r|b|wc|mg):?)(o)(?![a-z\dÀ-ỹ])/gi,
   /(\bdr[\dli]\d?)(o[\do]{0,2})(?![a-z])/gi,
   /([^\d][0-3])(:5)(?!\d)/g,
 ];

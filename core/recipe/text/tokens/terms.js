@@ -2,7 +2,11 @@ import { isMono } from '../../simulations.js';
 import { DOUBT } from '../doubts.js';
 import { mergeWords } from './phrases.js';
 
+const TONE_WORDS = new Map(Object.entries({ high: 'highlight', low: 'shadow' }));
 const LONE_DIGITS = new Map(Object.entries({ o: 0, l: 1, i: 1 }));
+
+// Azul, синий and xanh
+const BLUE_INITIALS = ['a', 'с', 'x'];
 
 const sameRow = (a, b) => a?.cell.row === b?.cell.row;
 const isNumber = (token) => token?.means.number !== undefined;
@@ -20,7 +24,9 @@ function isValueHere(token, [before, earlier], after) {
     return !isNumber(next) && (/^grain/.test(before?.label) || followsEffect || Boolean(before?.means.strength));
   if (label === 'wbMode') {
     const isSecondName = /[/(&]/.test(token.gap) && !token.gap.includes(':');
-    return before?.label === 'wbMode' && sameRow(before, token) && !isSecondName;
+    // Under "White Balance", "Color Temperature" is its value unless it has a temperature of its own.
+    const isUnder = token.cell.row === before?.cell.row + 1 && before.text !== token.text && /^,/.test(after.gap);
+    return before?.label === 'wbMode' && (sameRow(before, token) || isUnder) && !isSecondName;
   }
   const isInColumnOfLabels = after.means.label && earlier?.kind !== 'value';
   return before?.label === 'wbMode' && (sameRow(before, token) || !(isSmallNumber(next) || isInColumnOfLabels));
@@ -33,10 +39,12 @@ function isLoneDigit(token, before, after) {
   return standsAlone || (before?.label && after.means.label);
 }
 
-/** The second half of a pair, known by the first: the "WB" of "WR -3, WB +2", or a misread "MG". */
+/** The second half of a pair, known by the first: the "WB" of "WR -3, WB +2", the A of azul, or a misread "MG". */
 function secondHalf(token, [before, earlier], after) {
   if (!earlier?.label || !isNumber(before) || !isSmallNumber(after)) return undefined;
   if (earlier.text === 'wr' && token.text === 'wb') return { kind: 'label', label: 'wbShiftB' };
+  if (earlier.label === 'wbShiftR' && BLUE_INITIALS.includes(token.text) && sameRow(before, token))
+    return { kind: 'label', label: 'wbShiftB' };
   const isMisread = earlier.label === 'monoWC' && token.kind === 'word' && /^(m.|.g)$/.test(token.text);
   return isMisread ? { kind: 'label', label: 'monoMG', doubt: DOUBT.repaired } : undefined;
 }
@@ -48,6 +56,16 @@ function classify(token, behind, after) {
   if (isLoneDigit(token, before, after)) {
     return { kind: 'value', means: { number: LONE_DIGITS.get(token.text) }, doubt: DOUBT.repaired };
   }
+  // "High: -1" is the highlights, and "Color: High" a level.
+  if (
+    TONE_WORDS.has(token.text) &&
+    isSmallNumber(after) &&
+    sameRow(token, after) &&
+    !(before?.label && sameRow(before, token)) &&
+    /[:+-]/.test(after.gap) &&
+    !/[,;|(]/.test(after.gap)
+  )
+    return { kind: 'label', label: TONE_WORDS.get(token.text) };
   const half = secondHalf(token, behind, after);
   if (half || token.kind === 'word') return half;
   // The camera marks ambience priority with an A.

@@ -4,27 +4,33 @@ export default {
   label: {
     baseSim:
       '(film|base|base film|) (simulation|sim)|film|base|base film|film (mode|type|base|stock)|sim base|start with|fs|profile',
-    wbMode: 'white (balance|bal) (mode|)|wb (mode|preset|)|balance|(color|colour|wb|) (temperature|temp)|wb kelvin',
-    wbShift: '(white balance|wb|) (color|colour|) (shift|offset)|(white balance|wb) (fine tune|adjustment|tint|bias)',
+    wbMode:
+      'white (balance|bal) (mode|)|wb (mode|preset|)|balance|(color|colour|wb|) (temperature|temp)|(wb|white balance) (kelvin|type)',
+    wbShift:
+      '(white balance|wb|) (color|colour|) (shift|offset)|(white balance|wb) (fine tune|fine tuning|adjustment|adjust|adj|tint|bias|correction)|wbs',
     wbShiftR: '(white balance|wb|) (shift|) (red|r)|(red|r) shift|wr',
     wbShiftB: '(white balance|wb|) (shift|) blue|(white balance|wb|) shift b|wb b|b|(blue|b) shift',
     dynamicRange: '(dynamic|dyn|d) (range|rng)|dynamic|dr',
-    dRangePriority: '(dynamic range|d range|dr) (priority|prio|p)',
+    dRangePriority: '(dynamic range|dyn range|d range|dr) (priority|prio|pri|p)',
     tones: '(tone|tonal) curve|tones|tone|curve|curves',
-    highlight: '(highlight|highlights|hilight|hilights|hilite|h|hl) (tone|tones|curve|)|tone lights|highs|lights|hi',
-    shadow: '(shadow|shadows|s|sh) (tone|tones|curve|)|shading tone|shad|shd|shdw|sd',
+    highlight:
+      '(highlight|highlights|hilight|hilights|hilite|h|hl) (tone|tones|curve|)|tone lights|highs|lights|hi|(bright|light) (tones|areas)|brights|hlt|hlts',
+    shadow:
+      '(shadow|shadows|s|sh) (tone|tones|curve|)|shading tone|shad|shads|shd|shdw|shdws|sd|lows|darks|dark (tones|areas)',
     color: '(color|colour) (saturation|density|)|colors|colours|saturation|sat|col|clr|c',
-    sharpness: 'sharpness|sharp|sharpening|sharpen|detail|shp|shrp',
-    highIsoNR: '(high iso|hi iso|iso|) (noise reduction|noise red|noise|nr)|high iso|denoise|n reduction',
-    clarity: 'clarity|clar|cla|cl',
-    grain: '(film|) grain (effect|effects|efx|fx|) (roughness|)|roughness|grains|gr',
+    sharpness: 'sharpness|sharp|sharpening|sharpen|detail|shp|shrp|shrpn|sharps',
+    highIsoNR:
+      '(high iso|hi iso|iso|) (noise reduction|noise red|noise|nr)|high iso|denoise|noise (reduc|reducer|suppression)|n reduction',
+    clarity: 'clarity|clar|clrty|cla|cl',
+    grain: '(film|) grain (effect|effects|efx|fx|) (roughness|)|roughness|grains|graininess|gr',
     grainSize: '(grain|grain effect|) size',
-    colorChromeEffect: `(${CHROME}|cc) (effect|effects|eff|)|(color|colour) effect|cce|ccr|ch`,
+    colorChromeEffect: `(${CHROME}|cc) (effect|effects|eff|)|(color|colour) effect|cce|ccr|ch|(${CHROME}) red`,
     chromeFx: `(${CHROME}|color|colour|cc) (fx|efx|efex)`,
-    colorChromeBlue: `(${CHROME}|cc) (effect|eff|fx|efx|efex|effect fx|) (blue|blu|bl)|(color|colour|) (fx|effect) blue|blue (fx|chrome|effect)|(${CHROME}|cc) blue (effect|fx)|(${CHROME}|cc|) fx b|cc b|cceb|ccrb|chb|cb`,
+    colorChromeBlue: `(${CHROME}|cc) (effect|eff|fx|efx|efex|effect fx|) (blue|blu|bl)|(color|colour|) (fx|effect) blue|blue (fx|chrome|effect)|(${CHROME}|cc) blue (effect|fx)|(${CHROME}|cc|) fx b|cc b|cceb|ccrb|ccf b|chb|cb`,
     mono: '(monochromatic|monochrome|mono) (color|colour|shift|tone|toning)|monochromatic|toning|(b&w|bw|black and white|black & white) (adj|adjustment|toning)|mc',
-    monoWC: '(mono|monochromatic color|) (wc|warm cool|warm/cool|w/c)|warmth',
-    monoMG: '(mono|monochromatic color|) (mg|m/g|magenta green|magenta/green|mag/green|green/magenta)',
+    monoWC: '(mono|monochrome|monochromatic|monochromatic color|bw|) (wc|warm cool|warm/cool|w/c)|warmth',
+    monoMG:
+      '(mono|monochrome|monochromatic|monochromatic color|bw|) (mg|m/g|magenta green|magenta/green|mag/green|green/magenta)',
     isoAdvice: 'iso (range|sensitivity|advice|setting|limit|)|max iso',
     exposureAdvice: '(exposure|exp|ev) (compensation|comp|bias|advice|)|compensation|ec|push/pull',
     name: '(recipe|preset|) (name|title)|(film simulation|film sim|film|) recipe',
@@ -32,7 +38,7 @@ export default {
     foreign:
       'whites|blacks|vibrance|dehaze|texture|vignette|luminance|contrast|hue|brightness|brilliance|gamma|fade|black (level|point)',
     other:
-      'smooth skin (effect|)|(color|colour) space|long (exposure|exp) (nr|noise reduction|noise red)|(lcd|evf|screen) (color|colour|brightness)|skin (tone|tones)|lens (modulation|) (optimizer|optimiser)|lens|lmo|image (size|quality)|aspect (ratio|)|shutter (speed|)|aperture|metering|photometry|tint|focal length|camera|sensor|flash|(lens|diffusion|mist) filter|notes|note',
+      'smooth skin (effect|)|(color|colour) space|long (exposure|exp) (nr|noise reduction|noise red)|(lcd|evf|screen) (color|colour|brightness)|skin (tone|tones)|lens (modulation|) (optimizer|optimiser)|lens|lmo|image (size|quality)|aspect (ratio|)|shutter (speed|)|aperture|metering|photometry|tint|focal length|camera|sensor|flash|(lens|diffusion|mist) filter|notes|note|face detection|af mode|drive (mode|)|hdr',
   },
   sim: {
     provia: 'provia',

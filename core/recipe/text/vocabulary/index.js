@@ -14,7 +14,19 @@ import russian from './russian.js';
 import spanish from './spanish.js';
 import vietnamese from './vietnamese.js';
 
-export const LANGUAGES = { english, japanese, chinese, korean, german, french, spanish, portuguese, italian, russian, vietnamese };
+export const LANGUAGES = {
+  english,
+  japanese,
+  chinese,
+  korean,
+  german,
+  french,
+  spanish,
+  portuguese,
+  italian,
+  russian,
+  vietnamese,
+};
 
 /** Every phrase that a table's spellings stand for. */
 export function phrasesOf(spellings) {
