@@ -148,8 +148,8 @@ test('text and pictures with no recipe, or past a limit, say so', async ({ page 
   await page.goto('/scan/text');
   await paste(page, 'We walked across the bridge at 5.');
   await expect(page.getByText('No recipe in this text.')).toBeVisible();
-  await paste(page, TEXT.padEnd(100_001));
-  await expect(page.getByText('over the limit of 100,000 characters')).toBeVisible();
+  await paste(page, TEXT.padEnd(5 * 1024 * 1024 + 1));
+  await expect(page.getByText('over the limit of 5 MB')).toBeVisible();
 });
 
 test('the text reader is fetched on first use, and again after that fails', async ({

@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH, parseRecipeTexts } from '../../core/recipe';
 import useOpenFindings from './useOpenFindings';
 
-export const TEXT_LIMIT = `${MAX_TEXT_LENGTH.toLocaleString('en')} characters`;
+export const TEXT_LIMIT = '5 MB';
 
 /** `scanText(text)` opens the recipes in a text and returns null, or returns a message that says why it did not. */
 export default function useTextScan() {
