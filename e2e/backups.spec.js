@@ -54,11 +54,14 @@ test('a whole backup is restored, refused on another model, and deleted', async 
     await expect(page.getByRole('radio', { name: 'X100VI' })).toBeChecked();
   });
   await button(page, /^Backups/).click();
-  await button(page, /^Whole camera/).click();
+  await expect(button(page, /^Whole camera.*before a restore/)).toBeVisible();
+  await button(page, /^Whole camera/)
+    .last()
+    .click();
   await expect(page.getByText('This backup is from a different model (X-T50)')).toBeVisible();
   await expect(button(page, 'Restore…')).toBeDisabled();
   await button(page, 'Delete…').click();
   await button(page, 'Delete').click();
-  await expect(headline(page, 'No backups yet')).toBeVisible();
+  await expect(button(page, /^Whole camera/)).toHaveCount(1);
   expect((await readRecords(page, 'backup')).filter(({ purpose }) => purpose === 'manual')).toEqual([]);
 });

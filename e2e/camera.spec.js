@@ -36,7 +36,7 @@ test('slots are matched to the library by their settings, and saved to Mine or a
   await expect(page.getByText('Saved “Street Mono” to Mine')).toBeVisible();
 
   await button(page, 'Save all as a palette').click();
-  await expect(button(page, 'C2 Vivid')).toBeVisible();
+  await expect(button(page, 'C2 Landscape')).toBeVisible();
   const recipes = await readRecords(page, 'recipe');
   expect(recipes.filter(({ name }) => name === 'Street Mono')).toMatchObject([{ baseSim: 'acrosR', shadow: 2 }]);
 });

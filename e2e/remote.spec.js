@@ -68,7 +68,7 @@ for (const [transport, open, cut] of [
     await flipDemoSwitches(page, cut);
     await button(page, /^Remote/).click();
     await expect(page.getByText(/^Stopped: [1-9]\d* of 500 frames taken/)).toBeVisible();
-    await expect(button(page, 'Take a picture')).toBeDisabled();
+    await expect(button(page, 'Start intervalometer')).toBeDisabled();
   });
 }
 

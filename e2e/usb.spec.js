@@ -34,7 +34,7 @@ test('acceptance check 8 over USB: a palette that drops after three slots lists 
 }) => {
   await seedCabledDemo(page, { cable: true, dropAfterSlots: 3 });
   await page.goto(`/load?recipeIds=${LOOKS.map(({ id }) => id)}`);
-  await button(page, 'Load the camera').click();
+  await button(page, 'Send to the camera').click();
   await expect(page.getByText('C1 to C3 written and read back. C4 to C7 not written.')).toBeVisible();
   expect(await demoSlotNames(page)).toEqual(['Look 1', 'Look 2', 'Look 3', 'Street Mono', '', '', '']);
   await button(page, 'Retry the rest').click();
@@ -82,6 +82,7 @@ test('a paired camera goes over the cable once it is plugged in, and a refused f
 test('the wrong USB mode gives the menu path', async ({ page }) => {
   await seedCabledDemo(page, { cable: true, usbMode: 'card' });
   await page.goto('/send/harbour');
+  await button(page, 'Change the USB mode').click();
   await expect(page.getByText(/CONNECTION MODE > USB RAW CONV\.\/BACKUP RESTORE/)).toBeVisible();
 });
 
@@ -94,6 +95,7 @@ test('a camera on WebUSB becomes the current one with no pairing, and takes a re
   expect(await readRecords(page, 'camera')).toMatchObject([{ model: 'X-S20', demo: false, pairing: null }]);
 
   await page.goto('/send/harbour');
+  await button(page, 'Connect USB-C').click();
   await button(page, 'Find camera on USB').click();
   await sendTo(page, 4);
   await expect(heading(page, 'Sent')).toBeVisible();

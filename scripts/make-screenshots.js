@@ -28,7 +28,7 @@ await capture();
 await page.getByRole('tab', { name: 'Palettes' }).click();
 await button(page, /^Add/).first().click();
 await button(page, /^Load/).first().click();
-await button(page, 'Load the camera').click();
+await button(page, 'Send to the camera').click();
 await button(page, 'Undo').waitFor();
 await page.goto('/');
 await page.getByTestId('recipe-card').nth(1).click();

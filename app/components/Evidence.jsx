@@ -12,14 +12,19 @@ const GRADES = {
   unavailable: { label: 'unavailable', icon: 'remove-circle-outline', color: colors.caption },
 };
 
+export function describeEvidence(transport, status) {
+  const { label, icon, color } = GRADES[status];
+  return { text: `${LINKS[transport]}: ${label}`, icon, color };
+}
+
 /** How well it is known that slots can be written over one link. */
 export default function Evidence({ transport, status, message }) {
-  const { label, icon, color } = GRADES[status];
+  const { text, icon, color } = describeEvidence(transport, status);
   return (
     <Row alignItems="flex-start" gap={10}>
       <Icon name={icon} size={20} color={color} />
       <Grow>
-        <Body fontSize={14}>{`${LINKS[transport]}: ${label}`}</Body>
+        <Body fontSize={14}>{text}</Body>
         <Caption>{message}</Caption>
       </Grow>
     </Row>

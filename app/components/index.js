@@ -11,7 +11,7 @@ export { default as CameraDrawing } from './CameraDrawing';
 export { default as CheckRow } from './CheckRow';
 export { default as ChoicePills } from './ChoicePills';
 export { default as EmptyState } from './EmptyState';
-export { default as Evidence } from './Evidence';
+export { default as Evidence, describeEvidence } from './Evidence';
 export { default as FetchState } from './FetchState';
 export { default as FieldNote } from './FieldNote';
 export { default as FormFooter } from './FormFooter';

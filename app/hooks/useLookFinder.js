@@ -1,5 +1,4 @@
-import { findLook } from '../../core/camera';
-import { bodyOf } from '../stores/cameras';
+import { bodyOf, findLook } from '../../core/camera';
 import { useCachedRecipes, useSeen } from '../stores/discover';
 import { useRecipes } from '../stores/recipes';
 

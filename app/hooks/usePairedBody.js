@@ -1,8 +1,7 @@
-import { findBody } from '../../core/camera';
+import { bodyOf } from '../../core/camera';
 import { useCurrentCamera } from '../stores/cameras';
 
-/** The profile of the camera in use, or null when none is paired. */
+/** The body of the camera in use, or null when none is paired. */
 export default function usePairedBody() {
-  const { model, firmware } = useCurrentCamera() ?? {};
-  return model ? findBody(model, firmware) : null;
+  return bodyOf(useCurrentCamera());
 }

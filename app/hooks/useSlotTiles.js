@@ -1,4 +1,4 @@
-import { slotCountOf } from '../stores/cameras';
+import { slotCountOf } from '../../core/camera';
 import useCoverOf from './useCoverOf';
 import useLookFinder from './useLookFinder';
 

@@ -1,25 +1,29 @@
 // The RAW file in hand and what the camera has made of it. The store holds only handles: the bytes stay in files.
 import { create } from 'zustand';
-import { CameraError } from '../../core/camera';
-import { checkRaw, runBracket } from '../../core/camera/links/usb';
+import { isActive } from '../../core/camera';
+import { checkRaw } from '../../core/camera/links/usb';
 import { createDemoRaw } from '../../core/camera/virtual/usb';
 import { foldText } from '../../core/recipe';
 import { newId } from '../data/ids';
-import { whileAwake } from '../device/keepAwake';
 import { createSink, pickFile } from '../device/scratchFiles';
-import { inTurn } from './jobs';
-import { usbLink } from './usb';
+import { cameraManager, useLastJob } from './cameraManager';
+
+export const useRaw = create(() => ({ source: null }));
+
+const RENDER_PAGES = {
+  rawPreview: { title: 'RAW preview', page: 'RawPreview' },
+  bracket: { title: 'Virtual bracket', page: 'Bracket' },
+};
 
 /**
- * `rawPreview` and `bracket` are jobs, or null: `{ state, step, progress, error, recipes, results }`.
+ * The last job of a `kind`, rawPreview or bracket, with its `results`.
  * A result is `{ id, recipe, file, notes, rawName, demo }`, or has a `problem` in place of its file.
  */
-export const useRaw = create(() => ({ source: null, rawPreview: null, bracket: null }));
+export const useRenderJob = (kind) => useLastJob((job) => job.kind === kind);
 
-export const isRendering = (job) => job?.state === 'queued' || job?.state === 'running';
+export const isRendering = (job) => Boolean(job) && isActive(job);
 
 const DEMO_RAW = { ...createDemoRaw(), demo: true };
-const controllers = {};
 
 /** The demo camera needs no RAF from the user, and its stand-in never goes to a real one. */
 export const sourceFor = (source, camera) =>
@@ -32,10 +36,7 @@ const pathSafe = (text) =>
 
 const newSink = (name) => createSink(newId(), name);
 
-function requireLink() {
-  if (!usbLink()) throw new CameraError('noCable');
-  return usbLink();
-}
+const currentId = () => cameraManager.current()?.id;
 
 async function takeSource(file) {
   await checkRaw(file).catch((error) => (file.discard(), Promise.reject(error)));
@@ -48,11 +49,11 @@ export async function pickRawFromFiles() {
   if (file) await takeSource(file);
 }
 
-export const listCard = async (options) => requireLink().listRaws(options);
+export const listCard = (options) => cameraManager.listRaws(currentId(), options);
 
 /** A temporary file, or null. */
 export async function cardThumbnail(raw, signal) {
-  const bytes = await requireLink().readThumbnail(raw, { signal });
+  const bytes = await cameraManager.readThumbnail(currentId(), raw, { signal });
   if (!bytes) return null;
   const sink = newSink('thumbnail.jpg');
   sink.write(bytes);
@@ -60,10 +61,9 @@ export async function cardThumbnail(raw, signal) {
 }
 
 export async function copyRawFromCard(raw, onProgress) {
-  const link = requireLink();
-  const { demo } = await link.connect();
   const sink = newSink('card.raf');
-  await whileAwake(() => link.copyRaw(raw, { sink, onProgress })).catch((error) => {
+  const request = { kind: 'copyRaw', title: raw.name, page: 'RawPreview', raw, sink, onProgress };
+  const { demo } = await cameraManager.perform(request).catch((error) => {
     sink.finish().discard();
     throw error;
   });
@@ -71,52 +71,26 @@ export async function copyRawFromCard(raw, onProgress) {
 }
 
 export function clearRenders(kind) {
-  const results = useRaw.getState()[kind]?.results ?? [];
-  useRaw.setState({ [kind]: null });
-  for (const { file } of results) file?.discard();
+  const ended = Object.values(cameraManager.getState().jobs).filter((job) => job.kind === kind && !isActive(job));
+  for (const { id, results } of ended) {
+    cameraManager.dismissJob(id);
+    for (const { file } of results) file?.discard();
+  }
 }
 
-/** `kind` is rawPreview or bracket. Failures end up in the job. */
-export async function startRendering(kind, source, recipes, { fullSize }) {
+/** Resolves when the job has ended. Failures end up in it. */
+export function startRendering(kind, source, recipes, { fullSize }) {
   clearRenders(kind);
-  const { signal } = (controllers[kind] = new AbortController());
-  function update(change) {
-    const isCurrent = controllers[kind]?.signal === signal;
-    if (isCurrent) useRaw.setState((state) => ({ [kind]: { ...state[kind], ...change(state[kind]) } }));
-  }
-  update(() => ({ state: 'queued', step: null, progress: 0, error: null, recipes, results: [] }));
-
-  async function render() {
-    const link = requireLink();
-    const { demo } = await link.connect({ signal });
-    const stem = pathSafe(source.name.replace(/\.raf$/i, ''));
-    await runBracket(link, source, recipes, {
-      signal,
-      fullSize,
-      createSink: (recipe) => newSink(`${[stem, pathSafe(recipe.name)].filter(Boolean).join('-') || 'render'}.jpg`),
-      onProgress: ({ step, fraction }) =>
-        update(({ results }) => ({
-          state: 'running',
-          step,
-          progress: step === 'uploading' ? fraction : results.length / recipes.length,
-        })),
-      onResult: (result) =>
-        update(({ results }) => ({ results: [...results, { ...result, id: newId(), rawName: source.name, demo }] })),
-    });
-  }
-
-  try {
-    await whileAwake(() => inTurn(render));
-    update(() => ({ state: 'done', progress: 1 }));
-  } catch (error) {
-    update(() => (error.kind === 'cancelled' ? { state: 'cancelled' } : { state: 'failed', error: error.message }));
-  }
+  const stem = pathSafe(source.name.replace(/\.raf$/i, ''));
+  return cameraManager.startJob({
+    ...{ kind, source, recipes, fullSize, ...RENDER_PAGES[kind] },
+    createSink: (recipe) => newSink(`${[stem, pathSafe(recipe.name)].filter(Boolean).join('-') || 'render'}.jpg`),
+    describeResult: ({ demo }) => ({ id: newId(), rawName: source.name, demo }),
+  }).finished;
 }
 
 /** The render in hand is finished first, and kept. A job that is still waiting its turn ends at once. */
-export function cancelRendering(kind) {
-  controllers[kind].abort();
-  if (useRaw.getState()[kind].state !== 'queued') return;
-  controllers[kind] = null;
-  clearRenders(kind);
+export function cancelRendering({ id, kind, state }) {
+  cameraManager.cancelJob(id);
+  if (state === 'queued') clearRenders(kind);
 }

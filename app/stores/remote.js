@@ -1,28 +1,27 @@
-// A run of the shutter belongs to the app, so that it goes on while the user looks at another screen.
+// The remote's set-up and its run belong to the app, so that both are there when the user comes back.
 import { create } from 'zustand';
-import { runShutter } from '../../core/camera/jobs/shutter-run';
-import { whileAwake } from '../device/keepAwake';
-import { currentCamera } from './cameras';
-import { inTurn } from './jobs';
-import { bluetoothLinkOf } from './links';
-import { usbLink } from './usb';
+import { isActive } from '../../core/camera';
+import { cameraManager, useLastJob } from './cameraManager';
 
-/** The run in progress or the last one: `{ frames, taken, nextAt, active, error }`. */
-export const useShutterRun = create(() => ({ run: null }));
+/** What the shutter button is set to do. */
+export const useRelease = create(() => ({
+  kind: 'single',
+  timer: 2,
+  timerSeconds: 5,
+  intervalSeconds: 5,
+  frames: 10,
+  delaySeconds: 0,
+}));
 
-let controller = null;
+const isRunOf = (camera) => (job) => job.kind === 'shutter' && job.cameraId === camera?.id;
 
-/** `plan` is `{ delaySeconds, intervalSeconds, frames }`; with none, one picture now. */
-export async function startRun(plan = {}) {
-  if (useShutterRun.getState().run?.active) return;
-  controller = new AbortController();
-  const { signal } = controller;
-  const show = (changes) => useShutterRun.setState(({ run }) => ({ run: { ...run, ...changes } }));
-  show({ frames: plan.frames ?? 1, taken: 0, nextAt: null, active: true, error: null });
+/** The camera's run in progress or its last one: a job with `taken` and `nextAt`. */
+export const useShutterRun = (camera) => useLastJob(isRunOf(camera));
 
-  const link = usbLink() ?? bluetoothLinkOf(currentCamera());
-  const { taken, error } = await whileAwake(() => inTurn(() => runShutter(link, plan, { signal, onProgress: show })));
-  show({ taken, active: false, error: error?.message ?? null });
+/** `plan` is `{ delaySeconds, intervalSeconds, frames }`; when it is empty, one picture now. */
+export function startRun(camera, { title, plan }) {
+  const last = Object.values(cameraManager.getState().jobs).findLast(isRunOf(camera));
+  if (last && isActive(last)) return;
+  cameraManager.startJob({ kind: 'shutter', title, page: 'Remote', plan }, { cameraId: camera.id });
+  if (last) cameraManager.dismissJob(last.id);
 }
-
-export const stopRun = () => controller.abort();

@@ -1,14 +1,13 @@
 import { sweep } from '../../core/records';
 import { database } from '../data/records';
-import { followCable } from './cameraChoice';
 import { clearScratch } from '../device/scratchFiles';
+import { openCameras } from './cameraManager';
 import { loadCollections } from './collection';
 import { downloadPhotos } from './photos';
 import { loadPurchases } from './purchases';
 import { watchReminders } from './reminders';
 import { restoreSession } from './session';
 import { startSync } from './sync';
-import { watchUsb } from './usb';
 
 const SWEEP_DELAY_MS = 5000;
 
@@ -17,8 +16,7 @@ export async function startUp() {
   await loadCollections();
   await loadPurchases();
   watchReminders();
-  followCable();
-  watchUsb();
+  openCameras();
   await restoreSession();
   downloadPhotos();
   startSync();

@@ -114,6 +114,8 @@ const MESSAGES = {
     'After the upload, a slot that was not being written has changed. Unless you changed it on the camera just now, put every setting back from the copy made just before.',
 
   // Backups
+  changedOnCamera: ({ contents }) =>
+    `The camera now holds ${contents}, changed since the app last looked. If you go on, that is replaced and kept in Backups.`,
   noEffect:
     'The camera’s settings read back as they were before, so the restore may not have taken effect. Check a setting on the camera, and restore again if it is wrong.',
   otherModel: ({ from, to }) => `This backup is from a different model (${from}) and cannot go on the ${to}.`,

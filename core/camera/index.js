@@ -17,11 +17,19 @@ export {
   partOfBackup,
   undoRequest,
 } from './jobs/backups.js';
-export { describeJob, followUps } from './jobs/describe.js';
+export { bodyOf, cameraName, chosenCamera, profileOf, slotCountOf } from './cameras.js';
+export { NO_CONNECTION } from './capabilities.js';
+export { activeJobsOf, isActive } from './jobs/board.js';
+export { countFrames, describeJob, followUps } from './jobs/describe.js';
+export { planRestore } from './jobs/restores.js';
+export { isSend, overlappedSends, refreshRequest, sendContents, sendRequest, slotsOfRequest } from './jobs/sends.js';
+export { createCameraManager } from './manager.js';
+export { placeRecipes } from './placement.js';
+export { createSlotFinder, originOf, sourceOf, withOrigins } from './slot-origins.js';
 export { createCameraQueue } from './jobs/queue.js';
-export { SLOT_STATUS, listSlots } from './jobs/report.js';
+export { SLOT_STATUS, describeHeld, isSettled, listSlots, nameHeld } from './jobs/report.js';
 export { createTransferLog } from './log.js';
-export { findLook, recipeOfSlot } from './looks.js';
+export { findExactRecipe, findLook, recipeOfSlot } from './looks.js';
 export { planWrite } from './plan.js';
 export { createVirtualBluetooth } from './virtual/bluetooth/port.js';
 export { DEMO_BODIES, createVirtualBody } from './virtual/body.js';

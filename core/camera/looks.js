@@ -1,6 +1,7 @@
 // From what a slot holds back to recipes.
 import { SETTINGS, clampToField, completeRecipe, lookKey } from '../recipe/index.js';
 import { fitRecipe } from './profiles/fit.js';
+import { slotName } from './profiles/slot-name.js';
 
 /** The first of `recipes` that would put the `held` settings in a slot of this body, preferring one of the same name. */
 export function findLook(body, held, recipes) {
@@ -10,6 +11,15 @@ export function findLook(body, held, recipes) {
     .map((recipe) => ({ recipe, sent: fitRecipe(body, recipe).recipe }))
     .filter(({ sent }) => lookKey(sent) === key);
   return (matches.find(({ sent }) => sent.name === held.name) ?? matches[0])?.recipe;
+}
+
+/** The first of `recipes` that is what the slot holds: the same settings with nothing rounded or left out, and its name. */
+export function findExactRecipe(body, held, recipes) {
+  if (held.unknown) return undefined;
+  const key = lookKey(held);
+  return recipes.find(
+    (recipe) => recipe.baseSim === held.baseSim && lookKey(recipe) === key && slotName(recipe.name, body) === held.name,
+  );
 }
 
 /** A slot as a recipe, and the settings that were `clamped` on the way, as `{ field, from, to }`. */

@@ -1,11 +1,12 @@
-import { FIELD, SETTINGS, applies, diff, formatValue, validateRecipe } from '../recipe/index.js';
+import { FIELD, SETTINGS, applies, completeRecipe, diff, formatValue, validateRecipe } from '../recipe/index.js';
 import { CameraError } from './errors.js';
-import { missingFields } from './profiles/bodies.js';
+import { lackedFields, missingFields } from './profiles/bodies.js';
 import { fitRecipe } from './profiles/fit.js';
 import { uncodedField, unconfirmedFields, unmappedFields } from './profiles/layout.js';
 import { slotName } from './profiles/slot-name.js';
 
 const MOST_SLOTS = 7;
+const ADVICE_FIELDS = ['isoAdvice', 'exposureAdvice'];
 
 /** What `slot` lacks of `wanted`, as `{ field, from, to }`, its name included. Fields absent from `wanted` do not count. */
 export function slotDifferences(slot, wanted) {
@@ -35,21 +36,33 @@ function codeProblem(layout, recipe) {
   const id = layout && uncodedField(layout, recipe);
   if (!id) return null;
   const setting = FIELD[id].label.toLowerCase();
-  return `The app has not learned how this camera stores ${setting} ${formatValue(id, recipe[id])}. Pick another ${setting}.`;
+  const unlearned = `The app has not learned how this camera stores ${formatValue(id, recipe[id])}`;
+  return { blockedField: id, blocked: `${unlearned} as a ${setting}. Pick another.` };
+}
+
+const valuesOf = (recipe, fields) => fields.map((field) => ({ field, value: recipe[field] }));
+
+/** What the camera's menu has and the slot did not get. A default counts too, since the camera's own value stays. */
+function settingsToSetByHand(body, wanted, fit) {
+  const lacked = lackedFields(body);
+  const unsent = SETTINGS.map(({ id }) => id).filter((id) => !(id in fit.recipe) && !lacked[id] && applies(id, wanted));
+  return valuesOf(wanted, [...ADVICE_FIELDS.filter((id) => wanted[id]), ...unsent]);
 }
 
 function planSlot({ profile: { body, slotCount }, layout, slot, wanted, current, unwritable }) {
   const replaces = current?.[slot - 1] ?? null;
   const problem = slotProblem(slot, slotCount ?? current?.length) ?? recipeProblem(body, wanted);
-  if (problem) return { slot, replaces, recipe: null, leftOut: [], rounded: [], unconfirmed: [], blocked: problem };
+  if (problem)
+    return { slot, replaces, recipe: null, leftOut: [], rounded: [], byHand: [], unconfirmed: [], blocked: problem };
   const fit = fitRecipe(body, wanted, { ...(layout && unmappedFields(layout)), ...unwritable });
   if (layout) fit.recipe.name = slotName(fit.recipe.name, { nameLength: layout.names[0].length - 1 });
   return {
     slot,
     replaces,
     ...fit,
-    blocked: fit.blocked ?? codeProblem(layout, fit.recipe),
-    unconfirmed: layout ? unconfirmedFields(layout, [fit.recipe]) : [],
+    ...(!fit.blocked && codeProblem(layout, fit.recipe)),
+    byHand: settingsToSetByHand(body, completeRecipe(wanted), fit),
+    unconfirmed: valuesOf(fit.recipe, layout ? unconfirmedFields(layout, [fit.recipe]) : []),
     renamed: fit.recipe.name !== wanted.name,
     unchanged: replaces !== null && slotDifferences(replaces, fit.recipe).length === 0,
   };
@@ -79,9 +92,10 @@ export function planWrite({ profile, transport = 'bluetooth', recipes, current, 
     slots.length === 0 && 'There is nothing to send. Choose a recipe for at least one slot.',
     stopped && (slots.length > 1 ? `C${stopped.slot}: ${stopped.blocked}` : stopped.blocked),
   ];
-  const doubts = [...new Set(slots.flatMap(({ unconfirmed }) => unconfirmed))].map((id) => FIELD[id].label);
+  const doubts = [...new Set(slots.flatMap(({ unconfirmed }) => unconfirmed.map(({ field }) => field)))].map(
+    (id) => FIELD[id].label,
+  );
   const notes = [
-    support.status === 'inferred' && support.message,
     doubts.length > 0 && `Not confirmed on the ${model}, so check on the camera: ${doubts.join(', ')}.`,
     body?.firstGeneration &&
       `On the ${body.model}, white balance shift, mono toning and D-Range Priority stay as they are. Check them by hand.`,

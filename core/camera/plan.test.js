@@ -126,7 +126,10 @@ test('a plan is blocked by a bad slot, a bad recipe, no recipe or a body out of 
 test('what nobody has confirmed is said before sending', () => {
   const notesOf = (camera, values) =>
     planWrite({ profile: resolveProfile(camera), recipes: { 1: completeRecipe(values) } }).notes.join(' ');
-  assert.match(notesOf({ model: 'X100VI', firmware: '1.32' }, {}), /not confirmed on firmware 1\.32/);
+  assert.match(
+    resolveProfile({ model: 'X100VI', firmware: '1.32' }).support.bluetooth.message,
+    /not confirmed on firmware 1\.32/,
+  );
   assert.match(notesOf({ model: 'X-T5', firmware: '4.31' }, { baseSim: 'acros', monoWC: 2 }), /Mono warm\/cool/);
   const priorityOnXT5 = (dRangePriority) => notesOf({ model: 'X-T5', firmware: '4.31' }, { dRangePriority, color: 1 });
   assert.deepEqual(

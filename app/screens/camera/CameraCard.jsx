@@ -1,10 +1,10 @@
 import { CameraDrawing, Caption, Card, Grow, Heading, Row } from '../../components';
-import useConnection from '../../hooks/useConnection';
+import { useConnection } from '../../stores/cameraManager';
 import { Lamp } from './Camera.styles';
 
 export default function CameraCard({ camera }) {
-  const { transport, isConnected } = useConnection(camera);
-  const idle = camera.pairing ? 'Connects when you send' : 'Connect USB-C';
+  const { remoteLinkName, isConnected } = useConnection(camera);
+  const idle = camera.pairing ? 'Connects when you send' : 'Not plugged in';
   return (
     <Card flexDirection="row" alignItems="center" gap={16}>
       <CameraDrawing width={96} lit={isConnected} />
@@ -13,7 +13,7 @@ export default function CameraCard({ camera }) {
         <Caption>{camera.demo ? `A simulated ${camera.model}` : `Firmware ${camera.firmware ?? 'not known'}`}</Caption>
         <Row gap={6} role="status">
           <Lamp on={isConnected} />
-          <Caption>{isConnected ? `Connected by ${transport === 'usb' ? 'USB' : 'Bluetooth'}` : idle}</Caption>
+          <Caption>{isConnected ? `Connected by ${remoteLinkName}` : idle}</Caption>
         </Row>
       </Grow>
     </Card>

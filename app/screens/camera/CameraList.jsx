@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { activeJobsOf, cameraName } from '../../../core/camera';
 import { Button, Column, Grow, Icon, IconButton, ListRow, Row, Sheet, attempt, confirm } from '../../components';
-import { forgetCamera, switchCamera } from '../../stores/cameraChoice';
-import { cameraName, useCameras } from '../../stores/cameras';
+import { cameraManager } from '../../stores/cameraManager';
+import { useCameras } from '../../stores/cameras';
 import { colors } from '../../theme';
-import { formatMoment } from './send/wording';
+import { formatMoment } from './wording';
 
 export default function CameraList({ current, onClose }) {
   const navigation = useNavigation();
@@ -17,9 +18,11 @@ export default function CameraList({ current, onClose }) {
       camera.pairing && !camera.demo
         ? ' Before pairing it again, forget it in the phone’s Bluetooth settings too.'
         : '';
-    const message = `Its slots stay as they are, and so do its backups.${bond}`;
+    const isBusy = activeJobsOf(cameraManager.getState().jobs, camera.id).length > 0;
+    const running = isBusy ? ' What it is running stops.' : '';
+    const message = `Its slots stay as they are, and so do its backups.${running}${bond}`;
     if (await confirm({ title: `Forget ${cameraName(camera)}?`, message, action: 'Forget', destructive: true }))
-      await forgetCamera(camera);
+      await cameraManager.forget(camera.id);
   }
   return (
     <Sheet title="Your cameras" onClose={onClose}>
@@ -41,7 +44,7 @@ export default function CameraList({ current, onClose }) {
                   label={cameraName(camera)}
                   detail={`Last seen ${formatMoment(camera.lastSeen)}`}
                   trailing={false}
-                  onPress={closeThen(() => switchCamera(camera.id))}
+                  onPress={closeThen(() => cameraManager.choose(camera.id))}
                 />
               </Grow>
               <IconButton

@@ -6,15 +6,15 @@ import NoCamera from './send/NoCamera';
 import CameraCard from './CameraCard';
 import CameraList from './CameraList';
 import CameraSlots from './CameraSlots';
-import LinkSupport from './LinkSupport';
 import StandbyOption from './StandbyOption';
+import SupportChip from './SupportChip';
 import Waiting from './Waiting';
 
 const TOOLS = [
   { page: 'Backups', icon: 'archive-outline', label: 'Backups', detail: 'The whole camera or one slot' },
   { page: 'Remote', icon: 'radio-button-on-outline', label: 'Remote', detail: 'Shutter, self timer and intervals' },
-  { page: 'RawPreview', icon: 'aperture-outline', label: 'RAW preview', detail: 'One RAW in one look, over USB' },
-  { page: 'Bracket', icon: 'grid-outline', label: 'Virtual bracket', detail: 'One RAW in every look, over USB' },
+  { page: 'RawPreview', icon: 'aperture-outline', label: 'RAW preview', detail: 'One RAW in one recipe, over USB' },
+  { page: 'Bracket', icon: 'grid-outline', label: 'Virtual bracket', detail: 'One RAW in every recipe, over USB' },
 ];
 const DEMO = {
   page: 'Demo',
@@ -46,8 +46,8 @@ export default function CameraScreen({ navigation }) {
       <Section title="Tools" gap={0}>
         {[...(camera.demo ? [DEMO] : []), ...TOOLS].map(row)}
       </Section>
-      <Section title="Connection">
-        <LinkSupport camera={camera} />
+      <Section title="Connection" gap={0}>
+        <SupportChip camera={camera} />
         <Column gap={0}>
           <StandbyOption key={camera.id} camera={camera} />
           {row(BODIES)}

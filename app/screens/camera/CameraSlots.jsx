@@ -1,25 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, Caption, Column, Grow, Heading, ListRow, Notice, Row, SlotGrid, attempt } from '../../components';
-import useConnection from '../../hooks/useConnection';
+import { Button, Caption, Column, Grow, Heading, ListRow, Row, SlotGrid, attempt } from '../../components';
 import useSlotTiles from '../../hooks/useSlotTiles';
-import { startReading, useIsBusy } from '../../stores/jobs';
+import { cameraManager, useConnection, useIsBusy } from '../../stores/cameraManager';
 import { describeContents } from './backups/restore';
 import useUndo from './backups/useUndo';
-import CableHelp from './send/CableHelp';
-import { formatMoment } from './send/wording';
+import ReachSlots from './ReachSlots';
+import { formatMoment } from './wording';
 import { saveSlotsAsPalette } from './saveSlots';
 import SlotSheet from './SlotSheet';
 
 export default function CameraSlots({ camera }) {
   const navigation = useNavigation();
-  const { support } = useConnection(camera);
+  const { can } = useConnection(camera);
   const tiles = useSlotTiles(camera);
   const isBusy = useIsBusy(camera);
   const undo = useUndo(camera);
   const [openSlot, setOpenSlot] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
-  const canRead = support.status !== 'unavailable';
+  const canRead = can.slots.isReady;
 
   const opening = (page, work) => async () => {
     const result = await attempt(work);
@@ -42,12 +41,11 @@ export default function CameraSlots({ camera }) {
             icon="refresh-outline"
             label="Read now"
             disabled={isBusy}
-            onPress={() => startReading()}
+            onPress={() => cameraManager.readSlots(camera.id)}
           />
         )}
       </Row>
-      {!canRead && <Notice tone="warning" text={support.message} />}
-      <CableHelp camera={camera} />
+      <ReachSlots camera={camera} kind="outline" />
       {(canRead || camera.slots) && (
         <SlotGrid label="Slots" tiles={tiles} onPress={camera.slots ? setOpenSlot : undefined} />
       )}
@@ -57,7 +55,7 @@ export default function CameraSlots({ camera }) {
             icon="arrow-undo-outline"
             label="Undo the last change"
             detail={`Puts back ${describeContents(undo.backup)}`}
-            disabled={isBusy}
+            disabled={isBusy || !undo.isReady}
             trailing={false}
             onPress={opening('Transfer', undo.start)}
           />
@@ -72,7 +70,9 @@ export default function CameraSlots({ camera }) {
           />
         )}
       </Column>
-      {openSlot && <SlotSheet tile={tiles[openSlot - 1]} camera={camera} onClose={() => setOpenSlot(null)} />}
+      {openSlot && camera.slots && (
+        <SlotSheet tile={tiles[openSlot - 1]} camera={camera} onClose={() => setOpenSlot(null)} />
+      )}
     </Column>
   );
 }

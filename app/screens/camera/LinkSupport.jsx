@@ -1,5 +1,5 @@
+import { profileOf } from '../../../core/camera';
 import { Column, Evidence } from '../../components';
-import { profileOf } from '../../stores/cameras';
 
 export default function LinkSupport({ camera }) {
   return (

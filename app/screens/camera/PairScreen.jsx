@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { DEMO_BODIES } from '../../../core/camera';
+import { DEMO_BODIES, cameraName } from '../../../core/camera';
 import { Body, Button, CameraDrawing, Column, EmptyState, ListRow, Notice, Screen } from '../../components';
-import { cameraName, isSameCamera, useCameras } from '../../stores/cameras';
-import { useUsb } from '../../stores/usb';
+import { useCameraState } from '../../stores/cameraManager';
+import { useCameras } from '../../stores/cameras';
 import CableRow from './send/CableRow';
 import Remedies from './send/Remedies';
 import NearbyCameras from './NearbyCameras';
@@ -36,10 +36,8 @@ function Pairing({ chosen, step }) {
 export default function PairScreen({ navigation }) {
   const { stage, found, chosen, step, error, cameraId, search, cancel, pair, pairDemo } = usePairing();
   const [wantsCable, setWantsCable] = useState(false);
-  const cabled = useUsb((state) => wantsCable && state.camera);
-  const camera = useCameras(({ list }) =>
-    list.find((stored) => stored.id === cameraId || isSameCamera(stored, cabled)),
-  );
+  const cabledId = useCameraState(({ cable }) => wantsCable && cable.cameraId);
+  const camera = useCameras((state) => state.byId.get(cameraId ?? cabledId));
 
   if (camera) {
     return (

@@ -1,5 +1,5 @@
+import { cameraName, slotCountOf } from '../../../core/camera';
 import { Body, CameraDrawing, Card, Column, Heading, Notice } from '../../components';
-import { cameraName, slotCountOf } from '../../stores/cameras';
 import LinkSupport from './LinkSupport';
 import StandbyOption from './StandbyOption';
 

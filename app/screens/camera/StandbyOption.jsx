@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { CheckRow, Column, FieldNote } from '../../components';
 import useTask from '../../hooks/useTask';
-import { setCameraOption } from '../../stores/links';
+import { cameraManager } from '../../stores/cameraManager';
 import { colors } from '../../theme';
 
 /** The camera's own CONNECT WHILE POWER OFF, on bodies that have it. */
@@ -16,7 +16,7 @@ export default function StandbyOption({ camera }) {
         checked={camera.connectWhileOff}
         disabled={busy}
         trailing={busy && <ActivityIndicator color={colors.accent} aria-hidden />}
-        onChange={(on) => run(() => setCameraOption(camera, 'connectWhileOff', on))}
+        onChange={(on) => run(() => cameraManager.setOption(camera.id, 'connectWhileOff', on))}
       />
       <FieldNote error={error?.message} />
     </Column>

@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
-import { addCamera, addDemoCamera } from '../../stores/cameraChoice';
-import { createLink } from '../../stores/links';
+import { cameraManager, pairDemoCamera } from '../../stores/cameraManager';
 
 const READY = { stage: 'ready', found: [], chosen: null, step: null, error: null, cameraId: null };
 
 /** Finding and pairing a camera. `stage` is ready, searching, searched, pairing or paired. Leaving the screen cancels. */
 export default function usePairing() {
   const [state, setState] = useState(READY);
-  const searchLink = useRef(null);
   const attempt = useRef(null);
   useEffect(() => () => attempt.current?.abort(), []);
+  // A camera that the lookout has connected to stops advertising.
+  useEffect(() => cameraManager.pauseLookout(), []);
 
   /** Runs `work` in place of any earlier attempt. It resolves to the next state; a failure goes back to `onFailure`. */
   function run(start, onFailure, work) {
@@ -23,11 +23,9 @@ export default function usePairing() {
   const paired = (camera) => ({ stage: 'paired', cameraId: camera.id });
 
   function search() {
-    const link = createLink();
-    searchLink.current = link;
     run({ stage: 'searching', found: [] }, 'ready', async (options) => ({
       stage: 'searched',
-      found: await link.scan(options),
+      found: await cameraManager.search(options),
     }));
   }
   function cancel() {
@@ -39,12 +37,10 @@ export default function usePairing() {
     search,
     cancel,
     pair: (chosen) =>
-      run({ stage: 'pairing', chosen }, 'searched', (options) =>
-        addCamera(searchLink.current, chosen.id, options).then(paired),
-      ),
+      run({ stage: 'pairing', chosen }, 'searched', (options) => cameraManager.pair(chosen.id, options).then(paired)),
     pairDemo: (model) =>
       run({ stage: 'pairing', chosen: { model, demo: true } }, 'ready', (options) =>
-        addDemoCamera(model, options).then(paired),
+        pairDemoCamera(model, options).then(paired),
       ),
   };
 }

@@ -23,7 +23,13 @@ export const lastCopy = (backups, cameraId) =>
 /** The request that puts back what this camera's last send or restore replaced, or null. */
 export function undoRequest(backups, cameraId) {
   const last = lastCopy(backups, cameraId);
-  return last && !last.beforeUndo ? { kind: 'restore', backupId: last.id } : null;
+  return last && !last.beforeUndo && !last.isOvertaken ? { kind: 'restore', backupId: last.id, undo: true } : null;
+}
+
+/** Now, or just after this camera's newest backup if the clock was set back, since their order decides what is undone. */
+export function nextBackupTime(backups, cameraId, now) {
+  const newest = newestFirst(backups).find((backup) => backup.cameraId === cameraId);
+  return new Date(newest ? Math.max(now, Date.parse(newest.createdAt) + 1) : now).toISOString();
 }
 
 /** `refusal` is a CameraError when the backup cannot go on this camera, and `warnings` are to be read before it does. */
@@ -79,6 +85,15 @@ export async function saveBackup(storage, { camera, snapshot, slots, ...details 
 }
 
 export async function deleteBackup(storage, backup) {
+  const all = storage.backups.all();
+  if (lastCopy(all, backup.cameraId)?.id === backup.id) {
+    // The copy before it becomes the newest, but its change is not the last one.
+    const previous = lastCopy(
+      all.filter(({ id }) => id !== backup.id),
+      backup.cameraId,
+    );
+    if (previous) await storage.backups.save({ ...previous, isOvertaken: true });
+  }
   await storage.backups.remove(backup.id);
   await storage.files.deleteFile(backup.path);
 }

@@ -4,7 +4,8 @@ import { CameraError, asCameraError } from '../errors.js';
 import { planWrite, slotDifferences } from '../plan.js';
 import { checkRestore, partOfBackup, readPayload, savedSlots } from './backups.js';
 import { closeJournal, keepCopy } from './journal.js';
-import { buildReport, isSettled } from './report.js';
+import { buildReport, describeHeld, isSettled } from './report.js';
+import { unexpectedSlots } from './restores.js';
 
 // Each intent has `targetsFor(snapshot)`, which lists `{ slot, wanted }`, and `perform(options)`.
 function sending({ link, request }) {
@@ -21,7 +22,13 @@ function sending({ link, request }) {
     targetsFor: (snapshot) =>
       plan(snapshot)
         .slots.filter(({ blocked }) => !blocked)
-        .map(({ slot, recipe, leftOut }) => ({ slot, wanted: recipe, leftOut })),
+        .map(({ slot, recipe, leftOut, byHand, unconfirmed }) => ({
+          slot,
+          wanted: recipe,
+          leftOut,
+          byHand,
+          unconfirmed,
+        })),
     perform: (options) => link.writeSlots(recipes, { ...options, oneAtATime }),
   };
 }
@@ -71,8 +78,16 @@ export async function runChange(context) {
 
   async function beforeWrite(snapshot) {
     first = newest = snapshot;
+    const unexpected = unexpectedSlots(request, targets());
+    if (unexpected.length > 0) {
+      update({ foundSlots: snapshot.slots });
+      throw new CameraError('changedOnCamera', {
+        contents: describeHeld(unexpected.map(({ slot, before }) => ({ slot, held: before }))),
+      });
+    }
     try {
-      const backup = await keepCopy(context, snapshot, whole ? null : targets().map(({ slot }) => slot));
+      const left = Object.fromEntries(targets().map(({ slot, wanted }) => [slot, wanted]));
+      const backup = await keepCopy(context, snapshot, whole ? null : targets().map(({ slot }) => slot), left);
       const intent = { id: job.cameraId, jobId: job.id, request, backupId: backup.id, targets: targets(), whole };
       // An earlier attempt's copy that already stands for a change goes on doing so, whatever comes of this one.
       intent.changedEarlier = backup.id === request.continues && !backup.spare;
@@ -82,6 +97,8 @@ export async function runChange(context) {
     } catch (cause) {
       throw new CameraError('notSaved', { cause, reason: cause.message });
     }
+    // A file that cannot be read is about to replace the slots, so the last reading no longer stands.
+    if (!snapshot.slots) await context.forgetSlots();
   }
 
   let error = null;

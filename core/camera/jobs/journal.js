@@ -3,20 +3,24 @@ import { slotDifferences } from '../plan.js';
 import { deleteBackup, lastCopy, saveBackup } from './backups.js';
 import { hasChanged, isSettled } from './report.js';
 
-/** Saves the `slots` of a snapshot (null for everything), and resolves to the backup that undo should restore. */
-export async function keepCopy({ storage, request, camera, job, backupDetails }, snapshot, slots) {
-  const save = (details) => saveBackup(storage, { ...backupDetails(), camera, snapshot, slots, ...details });
+/**
+ * Saves the `slots` of a snapshot (null for everything), and resolves to the backup that undo should restore.
+ * `left` is what the change is to leave in them, by which an undo can tell that a slot was edited since.
+ */
+export async function keepCopy({ storage, request, camera, job, backupDetails }, snapshot, slots, left) {
+  const cause = request.undo ? 'undo' : request.kind === 'restore' ? 'restore' : 'send';
+  const save = (details) => saveBackup(storage, { ...backupDetails(), camera, snapshot, slots, cause, ...details });
   const last = lastCopy(storage.backups.all(), job.cameraId);
   const earlier = storage.backups.get(request.continues);
   const covers = earlier && (earlier.scope === 'full' || slots?.every((slot) => earlier.slots[slot]));
   if (!covers || (last && last.createdAt > earlier.createdAt)) {
-    const purpose = request.keepBackup === false || request.kind === 'restore' ? 'undo' : 'beforeWrite';
-    return save({ purpose, beforeUndo: Boolean(last) && last.id === request.backupId });
+    const purpose = request.keepBackup === false ? 'undo' : 'beforeWrite';
+    return save({ purpose, left, beforeUndo: Boolean(request.undo) });
   }
 
   // A retry leaves the first copy alone. Slots that have changed since, by hand or by half a write, get one of their own.
   const differs = (slot) => slotDifferences(snapshot.slots[slot - 1], earlier.slots[slot]).length > 0;
-  if (slots?.some(differs)) await save({ purpose: 'beforeWrite', spare: true });
+  if (!slots || slots.some(differs)) await save({ purpose: 'beforeWrite', spare: true });
   if (earlier.spare) await storage.backups.save({ ...earlier, spare: false });
   return earlier;
 }

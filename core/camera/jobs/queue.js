@@ -3,10 +3,10 @@ import { createLock } from '../../lock.js';
 import { follow, realClock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { createTransferLog } from '../log.js';
-import { slotProblem } from '../plan.js';
-import { saveBackup } from './backups.js';
-import { runChange } from './change.js';
+import { nextBackupTime } from './backups.js';
+import { JOB_KINDS } from './kinds.js';
 import { recover } from './recovery.js';
+import { withEarlierRows } from './report.js';
 
 // Links set a deadline on each answer. This one catches a link that hangs all the same.
 const STALL_LIMIT_MS = 120_000;
@@ -23,33 +23,20 @@ function endingOf(error) {
   return { state, step: null, error: error.message, errorKind: error.kind };
 }
 
-async function runBackup({ link, camera, request, storage, watched, update, backupDetails }) {
-  const slot = request.slot ?? null;
-  const snapshot = await watched(slot === null ? link.backup : link.readSlots);
-  const reason = slot !== null && slotProblem(slot, snapshot.slots.length);
-  if (reason) throw new CameraError('blocked', { reason });
-  const details = { ...backupDetails(), camera, snapshot, slots: slot === null ? null : [slot], purpose: 'manual' };
-  const backup = await saveBackup(storage, details).catch((cause) => {
-    throw new CameraError('notSaved', { cause, reason: cause.message });
-  });
-  update({ backupId: backup.id });
+/** A retry that fails is still part of the same change, so it reports what the attempts before it wrote. */
+function outcomeOf({ request, backupId }, { error = null, report = null, result }) {
+  const isFailedRetry = error && request.earlierRows;
+  if (!isFailedRetry) return { ...endingOf(error), report, result };
+  return {
+    ...endingOf(error),
+    report: withEarlierRows(report, request.earlierRows),
+    backupId: backupId ?? request.continues,
+  };
 }
 
-async function runRead({ link, watched, recoveredSnapshot }) {
-  if (!recoveredSnapshot) await watched(link.readSlots);
-}
-
-const RUNNERS = {
-  sendSlot: runChange,
-  loadPalette: runChange,
-  restore: runChange,
-  backup: runBackup,
-  readSlots: runRead,
-};
-
-export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, onRead, ...rest }) {
+export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, onRead, onConnect, ...rest }) {
   const { clock = realClock, log = createTransferLog(clock) } = rest;
-  const inTurn = createLock();
+  const withLock = createLock();
   const controllers = new Map();
 
   /** Makes one call on the link, passing on its progress and readings, and failing it when it shows no sign of life. */
@@ -78,32 +65,46 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
     });
   }
 
-  async function execute(job, signal, update) {
-    const link = await linkFor();
+  async function execute(job, { run, via, recovers }, signal, update) {
+    const link = await linkFor(via);
     update({ state: 'connecting', transport: link.transport });
     const camera = await watch({ signal, update }, link.connect);
+    onConnect?.(camera, link);
     update({ state: 'running', step: 'reading' });
+    let areSlotsForgotten = false;
     const context = {
-      link,
-      camera,
-      storage,
-      log,
-      job,
-      update,
+      ...{ link, camera, job, signal, update, storage, clock, log },
       request: job.request,
       watched: (call, options) => watch({ signal, update, camera }, call, options),
-      backupDetails: () => ({ id: newId(), cameraId, createdAt: new Date(clock.now()).toISOString() }),
+      backupDetails: () => ({
+        id: newId(),
+        cameraId,
+        createdAt: nextBackupTime(storage.backups.all(), cameraId, clock.now()),
+      }),
+      areSlotsForgotten: () => areSlotsForgotten,
+      async forgetSlots() {
+        areSlotsForgotten = true;
+        await onRead?.({ camera, slots: null });
+      },
     };
 
-    const entry = storage.journal.get(cameraId);
-
+    const entry = recovers && storage.journal.get(cameraId);
     const found = entry && (await recover(context, entry));
-    if (found) onJob({ ...NEW_JOB, cameraId, transport: link.transport, ...found.job, ...endingOf(found.error) });
-    return RUNNERS[job.kind]({ ...context, recoveredSnapshot: found?.snapshot });
+    if (found)
+      onJob({
+        ...NEW_JOB,
+        cameraId,
+        transport: link.transport,
+        ...found.job,
+        ...outcomeOf(found.job, { error: found.error, report: found.job.report }),
+      });
+    return run({ ...context, recoveredSnapshot: found?.snapshot });
   }
 
-  function start(request) {
-    let job = { ...NEW_JOB, id: newId(), cameraId, kind: request.kind, request };
+  /** `ownKind` is for a request that is not one of JOB_KINDS. */
+  function start(request, ownKind) {
+    const kind = { ...JOB_KINDS[request.kind], ...ownKind };
+    let job = { ...NEW_JOB, ...kind.initial, id: newId(), cameraId, kind: request.kind, request };
     const { id } = job;
     const { signal } = controllers.set(id, new AbortController()).get(id);
     function update(changes) {
@@ -111,9 +112,9 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
       job = { ...job, ...changes };
       onJob(job);
     }
-    function end({ error = null, report = null } = {}) {
-      if (controllers.has(id)) log.note(`${job.kind} ended`, error);
-      update({ ...endingOf(error), report });
+    function end(outcome = {}) {
+      if (controllers.has(id)) log.note(`${job.kind} ended`, outcome.error);
+      update(outcomeOf(job, outcome));
       controllers.delete(id);
       return job;
     }
@@ -125,15 +126,15 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
         'abort',
         () => job.state === 'queued' && resolve(end({ error: new CameraError('cancelled') })),
       );
-      inTurn(async () => {
+      withLock(async () => {
         if (signal.aborted) return;
         log.note(`${job.kind} started`);
         update({ state: 'connecting' });
-        resolve(end(await execute(job, signal, update).catch((cause) => ({ error: asCameraError(cause) }))));
+        resolve(end(await execute(job, kind, signal, update).catch((cause) => ({ error: asCameraError(cause) }))));
       });
     });
     return { id, finished };
   }
 
-  return { start, cancel: (id) => controllers.get(id)?.abort(), exclusive: inTurn };
+  return { start, cancel: (id) => controllers.get(id)?.abort() };
 }

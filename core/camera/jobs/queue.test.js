@@ -129,7 +129,8 @@ test('jobs run in turn, and one that is still waiting is cancelled at once', asy
   const start = clock.now();
   queue.cancel(second.id);
   assert.deepEqual([(await second.finished).state, clock.now()], ['cancelled', start]);
-  const names = await queue.exclusive(() => body.getSlots().map(({ name }) => name));
+  const listNames = () => ({ result: body.getSlots().map(({ name }) => name) });
+  const { result: names } = await queue.start({ kind: 'own' }, { run: async () => listNames() }).finished;
   assert.deepEqual(names.slice(0, 4), ['Harbour', 'Landscape', 'Portrait', 'Harbour']);
   assert.deepEqual([(await first.finished).state, (await third.finished).state], ['done', 'done']);
 });
@@ -174,7 +175,7 @@ test('the transfer log names each step, and holds no serial, key, address or slo
 
 test('jobs need only a CameraLink: the fake drops after three slots, falls silent, or hangs', async () => {
   const clock = createSimulatedClock();
-  const link = createFakeLink({ clock, delayMs: 300, dropAfterSlots: 3 });
+  const link = createFakeLink({ transport: 'usb', clock, delayMs: 300, dropAfterSlots: 3 });
   const { run } = queueOver(link, { clock });
   const failed = await run(LOAD);
   assert.equal(statuses(failed), 'wwwuuuu');
@@ -182,7 +183,7 @@ test('jobs need only a CameraLink: the fake drops after three slots, falls silen
 
   link.faults.silent = true;
   const start = clock.now();
-  assert.deepEqual([(await run(SEND)).errorKind, clock.now() - start], ['notReachable', 20_000]);
+  assert.deepEqual([(await run(SEND)).errorKind, clock.now() - start], ['usbSilent', 20_000]);
   link.connect = () => new Promise(() => {});
   assert.equal((await run(SEND)).errorKind, 'silent');
 });

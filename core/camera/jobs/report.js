@@ -1,4 +1,5 @@
 // What became of each slot, worked out from readings of the camera and never from how far a transfer got.
+import { formatValue } from '../../recipe/index.js';
 import { adviceAfterWrite, slotDifferences } from '../plan.js';
 
 export const SLOT_STATUS = {
@@ -36,6 +37,16 @@ export function listSlots(slots) {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names[0];
 }
 
+/** A slot's contents by name, or by simulation when it has none. */
+export function nameHeld({ name, baseSim }) {
+  if (name) return `“${name}”`;
+  return baseSim ? `an unnamed ${formatValue('baseSim', baseSim)} recipe` : 'an unnamed recipe';
+}
+
+/** "“Portrait” in C3, whatever is in C4", for a list of `{ slot, held }`. */
+export const describeHeld = (slots) =>
+  slots.map(({ slot, held }) => `${held ? nameHeld(held) : 'whatever is'} in C${slot}`).join(', ');
+
 const SENTENCES = {
   written: (slots) => `${slots} written and read back.`,
   already: (slots) => `${slots} already matched.`,
@@ -64,12 +75,12 @@ function summariseWhole(rows, restored) {
 }
 
 /**
- * `targets` are `{ slot, wanted, before, leftOut }`, and `slots` the newest reading. Unless that `isCurrent`, a write
+ * `targets` are `{ slot, wanted, before, leftOut, byHand, unconfirmed }`, and `slots` the newest reading. Unless that `isCurrent`, a write
  * may have come after it. `whole` is `{ restored }` for a whole-camera restore.
  */
 export function buildReport({ body, targets, slots, isCurrent, whole }) {
   const rows = targets.map((target) => {
-    const { slot, wanted, leftOut = [] } = target;
+    const { slot, wanted, leftOut = [], byHand = [], unconfirmed = [] } = target;
     const now = slots?.[slot - 1];
     const status = statusOf(target, now, isCurrent);
     return {
@@ -77,6 +88,8 @@ export function buildReport({ body, targets, slots, isCurrent, whole }) {
       name: wanted.name,
       status,
       leftOut,
+      byHand,
+      unconfirmed,
       differences: status === 'partial' ? slotDifferences(now, wanted) : [],
     };
   });
@@ -86,4 +99,15 @@ export function buildReport({ body, targets, slots, isCurrent, whole }) {
     summary: whole ? summariseWhole(rows, whole.restored) : summarise(rows),
     advice: changed ? adviceAfterWrite(body) : [],
   };
+}
+
+/** The `report` of a retry, or null, with the `earlier` attempts' rows for the slots that it did not change itself. */
+export function withEarlierRows(report, earlier) {
+  const bySlot = new Map(earlier.map((row) => [row.slot, row]));
+  for (const row of report?.slots ?? []) {
+    const isStillPartial = row.status === 'untouched' && bySlot.get(row.slot)?.status === 'partial';
+    if (!isStillPartial) bySlot.set(row.slot, row);
+  }
+  const rows = [...bySlot.values()].sort((a, b) => a.slot - b.slot);
+  return { advice: [], ...report, slots: rows, summary: summarise(rows) };
 }

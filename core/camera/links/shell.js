@@ -12,7 +12,7 @@ export const unsupported = (reason) => async () => {
   throw new CameraError('unsupported', { reason });
 };
 
-export function createLinkShell({ layouts: firstLayouts = [] } = {}) {
+export function createLinkShell({ layouts: firstLayouts } = {}) {
   const withLock = createLock();
   const listeners = new Set();
   const unfinished = new Set();
@@ -60,6 +60,7 @@ export function createLinkShell({ layouts: firstLayouts = [] } = {}) {
         return session.camera() && profileOf(session.camera());
       },
       setLayouts(next) {
+        if (next === layouts) return;
         layouts = next;
         profiles = new WeakMap();
       },

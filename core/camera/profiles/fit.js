@@ -16,15 +16,19 @@ const NEAREST = {
   shadow: wholeStep,
 };
 
+const NOT_BLOCKED = { blocked: null, blockedField: null };
+
 function blockOf(body, { baseSim, wbMode }) {
   if (!simulationsOf(body).includes(baseSim)) {
     const update = baseSim === 'realaAce' && body.realaFrom ? ` before firmware ${body.realaFrom.toFixed(2)}` : '';
     const lacks = `The ${body.model} does not have ${formatValue('baseSim', baseSim)}${update}`;
-    return `${lacks.replace(/\.$/, '')}. Pick another film simulation.`;
+    return { blockedField: 'baseSim', blocked: `${lacks.replace(/\.$/, '')}. Pick another film simulation.` };
   }
-  if (body.firstGeneration && wbMode.startsWith('custom'))
-    return `The app cannot set a custom white balance on the ${body.model}. Pick another white balance.`;
-  return null;
+  if (body.firstGeneration && wbMode.startsWith('custom')) {
+    const blocked = `The app cannot set a custom white balance on the ${body.model}. Pick another white balance.`;
+    return { blockedField: 'wbMode', blocked };
+  }
+  return NOT_BLOCKED;
 }
 
 /**
@@ -49,5 +53,5 @@ export function fitRecipe(body, values, unwritable = {}) {
     .filter(({ from, to }) => from !== to);
   for (const { field, to } of rounded) recipe[field] = to;
 
-  return { recipe, leftOut, rounded, blocked: body ? blockOf(body, wanted) : null };
+  return { recipe, leftOut, rounded, ...(body ? blockOf(body, wanted) : NOT_BLOCKED) };
 }

@@ -1,90 +1,107 @@
 import { completeRecipe } from '../../recipe/index.js';
-import { fitRecipe } from '../profiles/fit.js';
-import { resolveProfile } from '../profiles/profile.js';
 import { realClock } from '../clock.js';
 import { CameraError } from '../errors.js';
+import { createLinkShell, unsupported } from '../links/shell.js';
 import { plannedRecipes, slotDifferences } from '../plan.js';
+import { findBody } from '../profiles/bodies.js';
+import { fitRecipe } from '../profiles/fit.js';
+
+const REACH_LIMIT_MS = 20_000;
 
 /**
- * A CameraLink with no bytes behind it, which writes slot by slot and answers after `delayMs`.
- * Set `link.faults.silent` to be unreachable, or `link.faults.dropAfterSlots` to drop once after that many writes.
+ * A CameraLink with no bytes behind it, which answers after `delayMs`. As the real ones do, it writes every slot in one
+ * upload over Bluetooth, unless asked for `oneAtATime`, and slot by slot over USB.
+ * Set `link.faults.silent` to be unreachable, or `link.faults.dropAfterSlots` to drop once after that many uploads or slots.
  */
-export function createFakeLink({ model = 'X-T50', firmware = '1.32', delayMs = 0, clock = realClock, ...faults } = {}) {
-  const profile = resolveProfile({ model, firmware });
-  const { body } = profile;
-  const camera = { id: 'fake', model, firmware, serial: 'FAKE', demo: true, pairing: { id: 'fake' } };
-  const listeners = new Set();
+export function createFakeLink(options = {}) {
+  const {
+    transport = 'bluetooth',
+    model = 'X-T50',
+    firmware = '1.32',
+    delayMs = 0,
+    clock = realClock,
+    ...faults
+  } = options;
+  const isWireless = transport === 'bluetooth';
+  const body = findBody(model, firmware);
+  const shell = createLinkShell();
+  const identity = { id: 'fake', model, firmware, serial: 'FAKE', demo: false };
+  const camera = { ...identity, ...(isWireless ? { pairing: { id: 'fake' } } : { mode: 'conversion' }) };
   let slots = Array.from({ length: body.slotCount }, () => fitRecipe(body, completeRecipe({})).recipe);
+  let isConnected = false;
 
   function disconnect() {
-    link.camera = null;
-    listeners.forEach((listener) => listener());
+    isConnected = false;
+    shell.notifyDisconnect();
   }
 
-  async function connect({ signal } = {}) {
-    await clock.sleep(faults.silent ? 20_000 : delayMs, signal);
-    if (faults.silent) throw new CameraError('notReachable');
-    return (link.camera = camera);
+  async function connect(signal) {
+    await clock.sleep(faults.silent ? REACH_LIMIT_MS : delayMs, signal);
+    if (faults.silent) throw new CameraError(isWireless ? 'notReachable' : 'usbSilent');
+    isConnected = true;
   }
 
-  async function readSlots(options = {}) {
-    await connect(options);
+  async function read({ signal, onRead }) {
+    await connect(signal);
     const snapshot = { slots, unwritable: {}, file: new TextEncoder().encode(JSON.stringify(slots)) };
-    options.onRead?.(snapshot);
+    onRead?.(snapshot);
     return snapshot;
   }
 
-  async function put(recipes, options = {}) {
-    const before = await readSlots(options);
+  async function write(recipes, turn) {
+    const before = await read(turn);
     const changes = Object.entries(recipes).filter(
       ([slot, recipe]) => slotDifferences(slots[slot - 1], recipe).length > 0,
     );
-    if (changes.length > 0) await options.beforeWrite?.(before);
-    for (const [index, [slot, recipe]] of changes.entries()) {
-      options.onProgress?.({ step: 'writing', slot: Number(slot), fraction: index / changes.length });
-      await clock.sleep(delayMs, options.signal);
-      if (faults.dropAfterSlots === index) {
+    if (changes.length === 0) return before;
+    await turn.beforeWrite?.(before);
+    const batches = isWireless && !turn.oneAtATime ? [changes] : changes.map((change) => [change]);
+    for (const [index, batch] of batches.entries()) {
+      const slot = batch.length === 1 ? Number(batch[0][0]) : undefined;
+      turn.onProgress?.({ step: 'writing', slot, fraction: index / batches.length });
+      await clock.sleep(delayMs, turn.signal);
+      if (faults.dropAfterSlots === 0) {
         faults.dropAfterSlots = null;
         disconnect();
-        throw new CameraError('linkLost');
+        throw new CameraError(isWireless ? 'linkLost' : 'cableLost');
       }
-      slots = slots.map((held, at) => (at === slot - 1 ? recipe : held));
+      if (faults.dropAfterSlots > 0) faults.dropAfterSlots -= 1;
+      slots = slots.map((held, at) => Object.fromEntries(batch)[at + 1] ?? held);
     }
-    return readSlots(options);
+    return read(turn);
   }
 
-  const writeSlots = async (recipes, options) => put(plannedRecipes({ profile, transport: 'usb', recipes }), options);
-  const bySlot = (entries) => Object.fromEntries(entries);
-  const unsupported = async () => Promise.reject(new CameraError('unsupported', { reason: 'Connect USB-C.' }));
+  const writing = (toRecipes) => (given, callOptions) =>
+    shell.run(callOptions, (turn) => write(toRecipes(given), turn));
+  const readSlots = (callOptions) => shell.run(callOptions, read);
+  const slotsIn = (file) => JSON.parse(new TextDecoder().decode(file)).map((recipe, index) => [index + 1, recipe]);
 
-  const link = {
-    faults,
-    profile,
-    transport: 'bluetooth',
+  const link = shell.createLink({
+    transport,
     capabilities: { shutter: true, controls: false, raw: false },
-    camera: null,
-    scan: async () => (faults.silent ? [] : [{ id: camera.id, model, rssi: -50 }]),
-    pair: (id, options) => connect(options),
-    connect,
-    readSlots,
-    readSlot: async (slot) => (await readSlots()).slots[slot - 1],
-    writeSlots,
-    writeSlot: (slot, recipe, options) => writeSlots({ [slot]: recipe }, options),
-    backup: readSlots,
-    restoreSlots: (saved, options) =>
-      put(bySlot(Object.entries(saved).map(([slot, { recipe }]) => [slot, recipe])), options),
-    restoreFile: (file, options) =>
-      put(bySlot(JSON.parse(new TextDecoder().decode(file)).map((recipe, index) => [index + 1, recipe])), options),
-    pressShutter: connect,
-    releaseShutter: connect,
-    setOption: async (name, on) => Object.assign(camera, { [name]: on }),
-    setControl: unsupported,
-    renderRaw: unsupported,
-    onDisconnect(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    session: {
+      camera: () => camera,
+      isConnected: () => isConnected,
+      connect,
+      close: async () => isConnected && disconnect(),
     },
-    close: async () => disconnect(),
-  };
+    methods: {
+      faults,
+      scan: async () => (faults.silent ? [] : [{ id: camera.id, model, rssi: -50 }]),
+      pair: (id, callOptions) => link.connect(callOptions),
+      readSlots,
+      backup: readSlots,
+      writeSlots: writing((recipes) => plannedRecipes({ profile: link.profile, transport, recipes })),
+      restoreSlots: writing((saved) =>
+        Object.fromEntries(Object.entries(saved).map(([slot, { recipe }]) => [slot, recipe])),
+      ),
+      restoreFile: writing((file) => Object.fromEntries(slotsIn(file))),
+      pressShutter: () => link.connect(),
+      releaseShutter: () => link.connect(),
+      setOption: async (name, isOn) => Object.assign(camera, { [name]: isOn }),
+      setControl: unsupported('This link has no controls.'),
+      renderRaw: unsupported('This link develops no RAW files.'),
+    },
+  });
   return link;
 }

@@ -1,21 +1,23 @@
-import { checkRestore, describeScope } from '../../../../core/camera';
+import { cameraName, checkRestore, describeScope } from '../../../../core/camera';
 import { formatValue } from '../../../../core/recipe';
 import { Body, Button, Caption, Column, Grow, Notice, Row, Sheet, Strong, attempt, confirm } from '../../../components';
 import { removeBackup, useJournal } from '../../../stores/backups';
-import { cameraName } from '../../../stores/cameras';
-import { useIsBusy } from '../../../stores/jobs';
-import { formatMoment } from '../send/wording';
+import { useConnection, useIsBusy } from '../../../stores/cameraManager';
+import { formatMoment } from '../wording';
+import UsbPrompt from '../UsbPrompt';
 import { askToRestore } from './restore';
 
 export default function BackupSheet({ backup, camera, onStart, onClose }) {
   const refusal = camera ? checkRestore(backup, camera).refusal?.message : 'Pair a camera to restore this backup.';
   const isBusy = useIsBusy(camera);
   const isInUse = useJournal(({ list }) => list.some(({ backupId }) => backupId === backup.id));
+  const { can } = useConnection(camera);
+  const needed = backup.scope === 'full' ? can.backup : can.slots;
   const slots = Object.entries(backup.slots);
 
   async function restore(slot) {
     onClose();
-    onStart(await askToRestore(backup, camera, slot));
+    onStart(await askToRestore(backup, camera, { slot }));
   }
   async function remove() {
     onClose();
@@ -35,6 +37,8 @@ export default function BackupSheet({ backup, camera, onStart, onClose }) {
           .join(' · ')}
       </Caption>
       {refusal && <Notice tone="warning" text={refusal} />}
+      {!refusal && !needed.isReady && !needed.usbMode && <Notice tone="warning" text={needed.reason} />}
+      {!refusal && <UsbPrompt capability={needed} reason="Restoring this needs the cable." />}
       <Column gap={4}>
         {slots.map(([slot, held]) => (
           <Row key={slot} minHeight={44}>
@@ -43,13 +47,18 @@ export default function BackupSheet({ backup, camera, onStart, onClose }) {
               <Body>{held.name || 'No name'}</Body>
               <Caption>{formatValue('baseSim', held.baseSim)}</Caption>
             </Grow>
-            {slots.length > 1 && !refusal && (
+            {slots.length > 1 && !refusal && can.slots.isReady && (
               <Button kind="plain" label={`Only C${slot}`} onPress={() => restore(Number(slot))} />
             )}
           </Row>
         ))}
       </Column>
-      <Button kind="primary" label="Restore…" disabled={Boolean(refusal)} onPress={() => restore()} />
+      <Button
+        kind="primary"
+        label="Restore…"
+        disabled={Boolean(refusal) || !needed.isReady}
+        onPress={() => restore()}
+      />
       <Button kind="danger" label="Delete…" disabled={isBusy || isInUse} onPress={remove} />
     </Sheet>
   );

@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { describeScope, listedBackups } from '../../../../core/camera';
+import { cameraName, describeScope, listedBackups } from '../../../../core/camera';
 import { Button, Caption, EmptyState, ListRow, Screen } from '../../../components';
 import { useBackups } from '../../../stores/backups';
-import { cameraName, useCurrentCamera } from '../../../stores/cameras';
+import { useCurrentCamera } from '../../../stores/cameras';
 import { space } from '../../../theme';
-import { formatMoment } from '../send/wording';
+import { formatMoment } from '../wording';
 import BackupSheet from './BackupSheet';
 import ScopeSheet from './ScopeSheet';
 
 const LIST_PADDING = { paddingHorizontal: space.lg, paddingBottom: space.lg };
+const CAUSES = { send: 'a send', restore: 'a restore', undo: 'an undo' };
 
 function BackupRow({ backup, onPress }) {
   const isManual = backup.purpose === 'manual';
@@ -18,7 +19,7 @@ function BackupRow({ backup, onPress }) {
     <ListRow
       icon={backup.scope === 'full' ? 'camera-outline' : isManual ? 'film-outline' : 'time-outline'}
       label={[describeScope(backup), name].filter(Boolean).join(' · ')}
-      detail={`${formatMoment(backup.createdAt)}${isManual ? '' : ', before a send'}\n${cameraName(backup)}`}
+      detail={`${formatMoment(backup.createdAt)}${isManual ? '' : `, before ${CAUSES[backup.cause] ?? CAUSES.send}`}\n${cameraName(backup)}`}
       onPress={onPress}
     />
   );
@@ -42,7 +43,7 @@ export default function BackupsScreen({ navigation }) {
         <EmptyState
           icon="archive-outline"
           title="No backups yet"
-          text="Keep a copy of one slot or of the whole camera. Each send also adds a copy of what it replaces."
+          text="Keep a copy of one slot or of the whole camera. Each send or restore also adds a copy of what it replaces."
         />
       ) : (
         <FlashList

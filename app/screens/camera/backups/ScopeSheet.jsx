@@ -1,15 +1,20 @@
 import { Body, ListRow, Sheet, SlotGrid } from '../../../components';
-import useConnection from '../../../hooks/useConnection';
 import useSlotTiles from '../../../hooks/useSlotTiles';
-import { startJob } from '../../../stores/jobs';
+import { cameraManager, useConnection } from '../../../stores/cameraManager';
+import UsbPrompt from '../UsbPrompt';
 
 export default function ScopeSheet({ camera, onStart, onClose }) {
   const tiles = useSlotTiles(camera);
-  const { support } = useConnection(camera);
-  const hasSlots = support.status !== 'unavailable';
+  const { can } = useConnection(camera);
+  const hasSlots = can.slots.isReady;
   function backUp(slot) {
     onClose();
-    onStart(startJob({ kind: 'backup', title: slot ? `C${slot}` : 'Whole camera', slot }));
+    onStart(
+      cameraManager.startJob(
+        { kind: 'backup', title: slot ? `C${slot}` : 'Whole camera', slot },
+        { cameraId: camera.id },
+      ),
+    );
   }
   return (
     <Sheet title="What to back up" onClose={onClose}>
@@ -17,9 +22,14 @@ export default function ScopeSheet({ camera, onStart, onClose }) {
         icon="camera-outline"
         label="Whole camera"
         detail="Every slot and menu setting"
+        disabled={!can.backup.isReady}
         onPress={() => backUp(null)}
       />
-      <Body tone="quiet">{hasSlots ? 'Or one slot' : support.message}</Body>
+      {can.backup.isReady ? (
+        <Body tone="quiet">{hasSlots ? 'Or one slot' : can.slots.reason}</Body>
+      ) : (
+        <UsbPrompt capability={can.backup} reason="This camera is backed up over the cable." />
+      )}
       {hasSlots && <SlotGrid label="Slots" tiles={tiles} onPress={backUp} />}
     </Sheet>
   );

@@ -1,11 +1,13 @@
-import { checkRestore, undoRequest } from '../../../../core/camera';
+import { planRestore, undoRequest } from '../../../../core/camera';
 import { useBackups } from '../../../stores/backups';
-import { askToRestore, startRestore } from './restore';
+import { useConnection } from '../../../stores/cameraManager';
+import { askToRestore } from './restore';
 
-/** `{ backup, start }` for the camera's last change, or null. It asks first only when there is something to warn of. */
+/** `{ backup, isReady, start }` for the camera's last change, or null. It is not ready while it needs the cable. */
 export default function useUndo(camera) {
   const backup = useBackups(({ list, byId }) => byId.get(undoRequest(list, camera?.id)?.backupId));
+  const { can } = useConnection(camera);
   if (!backup || !camera) return null;
-  const restore = checkRestore(backup, camera).warnings.length > 0 ? askToRestore : startRestore;
-  return { backup, start: async () => restore(backup, camera) };
+  const { isReady } = can[planRestore(backup, camera).needs];
+  return { backup, isReady, start: () => askToRestore(backup, camera, { isUndo: true }) };
 }

@@ -16,7 +16,7 @@ export default function BracketGrid({ job }) {
   const toggle = ({ id }) => setChosenIds((ids) => toggled(ids, id));
   const rendering = isRendering(job);
   const pictures = job.results.filter(({ file }) => file);
-  const tiles = rendering ? job.recipes.map((recipe, index) => job.results[index] ?? { recipe }) : job.results;
+  const tiles = rendering ? job.request.recipes.map((recipe, index) => job.results[index] ?? { recipe }) : job.results;
 
   async function startOver() {
     const message = 'Pictures that you have not kept, exported or attached are discarded.';
@@ -29,15 +29,15 @@ export default function BracketGrid({ job }) {
   }
 
   const summary = [
-    `${job.state === 'cancelled' ? 'Cancelled: ' : ''}${pictures.length} of ${job.recipes.length} rendered.`,
+    `${job.state === 'cancelled' ? 'Cancelled: ' : ''}${pictures.length} of ${job.request.recipes.length} rendered.`,
     pictures.length > 0 && 'Choose pictures to keep, export or attach.',
-    pictures[0]?.demo && 'These are the demo camera’s drawings, not the real looks.',
+    pictures[0]?.demo && 'These are the demo camera’s drawings, not the real results.',
   ];
   const footer = (
     <>
       <RenderProgress job={job} />
       {rendering ? (
-        <Button label="Cancel" onPress={() => cancelRendering('bracket')} />
+        <Button label="Cancel" onPress={() => cancelRendering(job)} />
       ) : (
         <>
           <Caption role="status">{summary.filter(Boolean).join(' ')}</Caption>

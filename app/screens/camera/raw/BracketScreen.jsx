@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, CheckRow, ListRow, RecipePicker, Row, Screen, Section } from '../../../components';
 import useCoverOf from '../../../hooks/useCoverOf';
-import { startRendering, useRaw } from '../../../stores/raw';
+import { startRendering, useRenderJob } from '../../../stores/raw';
 import { useRecipes } from '../../../stores/recipes';
 import { sortRecipes } from '../../library/filter';
 import Paywall from '../../purchases/Paywall';
@@ -15,7 +15,7 @@ export default function BracketScreen() {
   const mine = useRecipes((state) => state.list);
   const coverOf = useCoverOf();
   const { entitled, source, busy, canRender } = useRawSetup();
-  const job = useRaw((state) => state.bracket);
+  const job = useRenderJob('bracket');
   const [skipped, setSkipped] = useState(new Set());
   const [fullSize, setFullSize] = useState(false);
   const [picking, setPicking] = useState(false);

@@ -2,10 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { Button, Column, EmptyState, Notice, ProgressBar, Sheet } from '../../../components';
 import useTask from '../../../hooks/useTask';
+import { useConnection } from '../../../stores/cameraManager';
 import { copyRawFromCard, listCard } from '../../../stores/raw';
-import { useUsb } from '../../../stores/usb';
+import { useCurrentCamera } from '../../../stores/cameras';
 import { space } from '../../../theme';
-import UsbPrompt from '../remote/UsbPrompt';
+import UsbPrompt from '../UsbPrompt';
 import CardRow from './CardRow';
 
 const LIST_PADDING = { paddingHorizontal: space.lg };
@@ -58,11 +59,12 @@ function CardFiles({ onCopied, onRetry }) {
 
 /** The conversion mode cannot see the card, so the file is first copied to the phone in the card reader mode. */
 export default function CardPicker({ onClose }) {
-  const isReader = useUsb((state) => state.camera?.mode === 'card');
+  const { card } = useConnection(useCurrentCamera()).can;
+  const isReader = card.isReady;
   const [attempt, setAttempt] = useState(0);
   return (
     <Sheet title="RAW files on the card" scroll={!isReader} onClose={onClose}>
-      <UsbPrompt mode="card" reason="The card shows only in the card reader mode." />
+      <UsbPrompt capability={card} reason="The card shows only in the card reader mode." />
       {isReader && <CardFiles key={attempt} onCopied={onClose} onRetry={() => setAttempt(attempt + 1)} />}
     </Sheet>
   );

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import useCoverOf from '../../../hooks/useCoverOf';
 import useRecipe from '../../../hooks/useRecipe';
-import { cancelRendering, isRendering, startRendering, useRaw } from '../../../stores/raw';
+import { cancelRendering, isRendering, startRendering, useRenderJob } from '../../../stores/raw';
 import { useRecipes } from '../../../stores/recipes';
 import Paywall from '../../purchases/Paywall';
 import KeptRenders from './KeptRenders';
@@ -34,7 +34,7 @@ function Render({ result }) {
         <Picture uri={result.file.uri} label={label} />
       </Tap>
       <Caption>
-        {result.demo ? `${label}. A drawing from the demo camera, not the real look.` : `${label}. Tap to zoom.`}
+        {result.demo ? `${label}. A drawing from the demo camera, not the real result.` : `${label}. Tap to zoom.`}
       </Caption>
       {result.notes.length > 0 && <Notice tone="warning" text={result.notes.join(' ')} />}
       <RenderActions results={[result]} />
@@ -48,7 +48,7 @@ export default function RawPreviewScreen({ navigation, route }) {
   const recipes = useRecipes((state) => state.list);
   const coverOf = useCoverOf();
   const { entitled, source, busy, canRender } = useRawSetup();
-  const job = useRaw((state) => state.rawPreview);
+  const job = useRenderJob('rawPreview');
   const [picking, setPicking] = useState(false);
   const scroller = useRef(null);
 
@@ -66,7 +66,7 @@ export default function RawPreviewScreen({ navigation, route }) {
     <>
       {job && <RenderProgress job={job} />}
       {isRendering(job) ? (
-        <Button label="Cancel" onPress={() => cancelRendering('rawPreview')} />
+        <Button label="Cancel" onPress={() => cancelRendering(job)} />
       ) : (
         <Button kind="primary" label="Render" disabled={!canRender || !recipe} onPress={render} />
       )}

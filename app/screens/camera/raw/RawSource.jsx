@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { Body, Button, Grow, Notice, Row, Section } from '../../../components';
 import useTask from '../../../hooks/useTask';
+import { useConnection } from '../../../stores/cameraManager';
+import { useCurrentCamera } from '../../../stores/cameras';
 import { pickRawFromFiles } from '../../../stores/raw';
-import UsbPrompt from '../remote/UsbPrompt';
+import UsbPrompt from '../UsbPrompt';
 import CardPicker from './CardPicker';
 import { formatSize } from './formatSize';
 
 /** The cable, and the choice of RAW file. */
 export default function RawSource({ source, disabled }) {
   const [onCard, setOnCard] = useState(false);
+  const { can } = useConnection(useCurrentCamera());
   const picking = useTask();
   return (
     <>
       {!onCard && (
-        <UsbPrompt mode="conversion" reason="The camera’s own processor develops the RAW file, over the cable." />
+        <UsbPrompt capability={can.raw} reason="The camera’s own processor develops the RAW file, over the cable." />
       )}
       <Section title="RAW file">
         <Body tone={source ? undefined : 'quiet'}>

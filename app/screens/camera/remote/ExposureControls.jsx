@@ -2,13 +2,11 @@ import { useState } from 'react';
 import { CONTROLS } from '../../../../core/camera/links/usb';
 import { Caption, ChoicePills, ListRow, Notice, Section, Sheet, Strong } from '../../../components';
 import useTask from '../../../hooks/useTask';
-import UsbPrompt from './UsbPrompt';
+import UsbPrompt from '../UsbPrompt';
 import useLiveControls from './useLiveControls';
 
-const NOT_WIRELESS = 'No way to set these over Bluetooth is public, so they need the cable.';
-
-export default function ExposureControls({ link: { transport, tethered, noTether } }) {
-  const { controls, error, set } = useLiveControls(tethered);
+export default function ExposureControls({ link: { camera, can, isConnected, isOnCable } }) {
+  const { controls, error, set } = useLiveControls(camera?.id, can.controls.isReady);
   const [open, setOpen] = useState(null);
   const change = useTask();
   const failure = change.error?.message ?? error;
@@ -38,8 +36,8 @@ export default function ExposureControls({ link: { transport, tethered, noTether
         );
       })}
       {failure && <Notice tone="danger" text={failure} />}
-      {transport && noTether && <Caption>{`${noTether} No way over Bluetooth is public.`}</Caption>}
-      {transport === 'bluetooth' && !noTether && <UsbPrompt mode="tether" reason={NOT_WIRELESS} />}
+      {isConnected && can.controls.reason && !can.controls.usbMode && <Caption>{can.controls.reason}</Caption>}
+      {isConnected && !isOnCable && <UsbPrompt capability={can.controls} reason={can.controls.reason} />}
       {open && controls && (
         <Sheet title={open.label} onClose={() => setOpen(null)}>
           <ChoicePills

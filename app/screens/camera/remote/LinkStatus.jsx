@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { cameraName } from '../../../../core/camera';
 import { Body, Button, Icon, Notice, Row } from '../../../components';
 import useTask from '../../../hooks/useTask';
-import { cameraName } from '../../../stores/cameras';
-import { connectCamera } from '../../../stores/links';
-import { connectUsb, useUsb } from '../../../stores/usb';
+import { cameraManager, useCameraState } from '../../../stores/cameraManager';
 import { colors } from '../../../theme';
-import UsbPrompt from './UsbPrompt';
+import UsbPrompt from '../UsbPrompt';
 
 function Disconnected({ camera }) {
   const navigation = useNavigation();
   const connection = useTask();
-  const usb = useUsb();
+  const usb = useCameraState((state) => state.cable);
   const failure = connection.error?.message ?? usb.error;
   return (
     <Notice
@@ -23,27 +22,26 @@ function Disconnected({ camera }) {
           label="Connect"
           icon="bluetooth"
           busy={connection.busy}
-          onPress={() => connection.run(() => connectCamera(camera))}
+          onPress={() => connection.run(() => cameraManager.connect(camera.id))}
         />
       ) : (
         <Button label="Pair a camera" onPress={() => navigation.navigate('Pair')} />
       )}
-      <Button kind="plain" label="Find camera on USB" busy={usb.connecting} onPress={connectUsb} />
+      <Button kind="plain" label="Find camera on USB" busy={usb.isConnecting} onPress={cameraManager.findOnCable} />
     </Notice>
   );
 }
 
-export default function LinkStatus({ link: { camera, transport, noTether } }) {
-  if (!transport) return <Disconnected camera={camera} />;
-  const isUsb = transport === 'usb';
+export default function LinkStatus({ link: { camera, can, isConnected, isOnCable, remoteLinkName } }) {
+  if (!isConnected) return <Disconnected camera={camera} />;
   return (
     <>
       <Row>
-        <Icon name={isUsb ? 'flash-outline' : 'bluetooth'} size={18} color={colors.accent} />
-        <Body>{`${cameraName(camera)} over ${isUsb ? 'USB' : 'Bluetooth'}`}</Body>
+        <Icon name={isOnCable ? 'flash-outline' : 'bluetooth'} size={18} color={colors.accent} />
+        <Body>{`${cameraName(camera)} over ${remoteLinkName}`}</Body>
       </Row>
-      {isUsb && noTether && <Notice text="Unplug the cable to release the shutter over Bluetooth." />}
-      {isUsb && !noTether && <UsbPrompt mode="tether" reason="The shutter and exposure need the tether mode." />}
+      {can.shutter.reason && <Notice text={can.shutter.reason} />}
+      <UsbPrompt capability={can.shutter} reason="The shutter and exposure need the tether mode." />
     </>
   );
 }

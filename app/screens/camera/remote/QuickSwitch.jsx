@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { describeJob, fitRecipe } from '../../../../core/camera';
+import { bodyOf, describeJob, fitRecipe, isActive, sendRequest, slotCountOf } from '../../../../core/camera';
 import { FIELD, formatValue } from '../../../../core/recipe';
 import { Button, Caption, ChoicePills, Notice, RecipePicker, Section, attempt, confirm } from '../../../components';
 import useCoverOf from '../../../hooks/useCoverOf';
 import useTask from '../../../hooks/useTask';
-import { bodyOf, slotCountOf } from '../../../stores/cameras';
-import { inTurn, isActive, startSend, useJob } from '../../../stores/jobs';
+import { cameraManager, useJob } from '../../../stores/cameraManager';
 import { setPreference, usePreference } from '../../../stores/preferences';
 import { useRecipes } from '../../../stores/recipes';
-import { usbLink } from '../../../stores/usb';
-import UsbPrompt from './UsbPrompt';
+import UsbPrompt from '../UsbPrompt';
 
 const describeFit = ({ leftOut, rounded }) =>
   [
@@ -29,7 +27,7 @@ function SendOutcome({ job }) {
 }
 
 /** Over USB it sets the live look. Bluetooth cannot reach that, so there it sends to a slot set aside for it. */
-export default function QuickSwitch({ link: { camera, transport, usbMode }, disabled }) {
+export default function QuickSwitch({ link: { camera, can, isConnected, isOnCable }, disabled }) {
   const recipes = useRecipes((state) => state.list);
   const coverOf = useCoverOf();
   const slotPreference = `quickSlot-${camera?.id}`;
@@ -38,7 +36,8 @@ export default function QuickSwitch({ link: { camera, transport, usbMode }, disa
   const [last, setLast] = useState({});
   const job = useJob(last.jobId);
   const task = useTask();
-  const ready = transport === 'usb' ? usbMode === 'conversion' : transport === 'bluetooth' && slot !== null;
+  const usesSlot = isConnected && !isOnCable;
+  const ready = can.liveLook.isReady || (usesSlot && can.slots.isReady && slot !== null);
 
   async function switchTo(recipe) {
     setLast({});
@@ -46,9 +45,9 @@ export default function QuickSwitch({ link: { camera, transport, usbMode }, disa
     if (fit.blocked) throw new Error(fit.blocked);
     const message = describeFit(fit);
     if (message && !(await confirm({ title: `On the ${camera.model}`, message, action: 'Switch' }))) return;
-    if (transport === 'bluetooth') return setLast({ jobId: startSend(recipe, slot).id });
-    const link = usbLink();
-    const applied = await inTurn(() => link.setLook(recipe));
+    const job = { cameraId: camera.id };
+    if (usesSlot) return setLast({ jobId: cameraManager.startJob(sendRequest(recipe, slot), job).id });
+    const applied = await cameraManager.perform({ kind: 'setLook', title: recipe.name, page: 'Remote', recipe }, job);
     setLast({ look: `The live look is ${recipe.name}. ${describeFit(applied)}`.trim() });
   }
 
@@ -63,8 +62,9 @@ export default function QuickSwitch({ link: { camera, transport, usbMode }, disa
   }));
   return (
     <Section title="Recipe quick-switch">
-      {transport === 'usb' && <UsbPrompt mode="conversion" reason="The live look needs the RAW conversion mode." />}
-      {transport === 'bluetooth' && (
+      {isOnCable && <UsbPrompt capability={can.liveLook} reason="The live look needs the RAW conversion mode." />}
+      {usesSlot && !can.slots.isReady && <Caption>{can.slots.reason}</Caption>}
+      {usesSlot && can.slots.isReady && (
         <>
           <Caption>
             {slot === null

@@ -12,21 +12,18 @@ const TIMERS = [
   { value: 'custom', label: 'Custom' },
 ];
 
-export const FIRST_RELEASE = {
-  kind: 'single',
-  timer: 2,
-  timerSeconds: 5,
-  intervalSeconds: 5,
-  frames: 10,
-  delaySeconds: 0,
-};
-
-/** The button's `action`, the numbers that were `typed`, and the `plan` to run. */
+/** The button's `action`, the run's `title`, the numbers that were `typed`, and the `plan` to run. */
 export function describeRelease({ kind, timer, timerSeconds, ...series }) {
-  if (kind === 'single') return { action: 'Take a picture', typed: {}, plan: {} };
-  if (kind === 'interval') return { action: 'Start intervalometer', typed: series, plan: series };
+  if (kind === 'single') return { action: 'Take a picture', title: 'One picture', typed: {}, plan: {} };
+  if (kind === 'interval')
+    return { action: 'Start intervalometer', title: 'Intervalometer', typed: series, plan: series };
   const seconds = timer === 'custom' ? timerSeconds : timer;
-  return { action: 'Start self timer', typed: { timerSeconds: seconds }, plan: { delaySeconds: seconds } };
+  return {
+    action: 'Start self timer',
+    title: 'Self timer',
+    typed: { timerSeconds: seconds },
+    plan: { delaySeconds: seconds },
+  };
 }
 
 export default function ReleaseForm({ value, errors, disabled, onChange }) {

@@ -1,34 +1,36 @@
-import { useState } from 'react';
+import { isActive } from '../../../../core/camera';
 import { validateRun } from '../../../../core/camera/jobs/shutter-run';
 import { Button, Screen } from '../../../components';
-import { startRun, stopRun, useShutterRun } from '../../../stores/remote';
+import { cameraManager } from '../../../stores/cameraManager';
+import { startRun, useRelease, useShutterRun } from '../../../stores/remote';
 import ExposureControls from './ExposureControls';
 import LinkStatus from './LinkStatus';
 import QuickSwitch from './QuickSwitch';
-import ReleaseForm, { FIRST_RELEASE, describeRelease } from './ReleaseForm';
+import ReleaseForm, { describeRelease } from './ReleaseForm';
 import RunCounter from './RunCounter';
 import useRemoteLink from './useRemoteLink';
 
 export default function RemoteScreen() {
   const link = useRemoteLink();
-  const run = useShutterRun((state) => state.run);
-  const [release, setRelease] = useState(FIRST_RELEASE);
-  const { action, typed, plan } = describeRelease(release);
+  const run = useShutterRun(link.camera);
+  const isRunning = Boolean(run) && isActive(run);
+  const release = useRelease();
+  const { action, title, typed, plan } = describeRelease(release);
   const errors = validateRun(typed);
-  const canStart = link.canShoot && Object.keys(errors).length === 0;
+  const canStart = link.can.shutter.isReady && Object.keys(errors).length === 0;
 
   const footer = (
     <>
       {run && <RunCounter run={run} />}
-      {run?.active ? (
-        <Button kind="danger" icon="stop-outline" label="Stop" onPress={stopRun} />
+      {isRunning ? (
+        <Button kind="danger" icon="stop-outline" label="Stop" onPress={() => cameraManager.cancelJob(run.id)} />
       ) : (
         <Button
           kind="primary"
           icon="aperture-outline"
           label={action}
           disabled={!canStart}
-          onPress={() => startRun(plan)}
+          onPress={() => startRun(link.camera, { title, plan })}
         />
       )}
     </>
@@ -36,9 +38,14 @@ export default function RemoteScreen() {
   return (
     <Screen title="Remote" footer={footer}>
       <LinkStatus link={link} />
-      <ReleaseForm value={release} errors={errors} disabled={!link.canShoot || run?.active} onChange={setRelease} />
+      <ReleaseForm
+        value={release}
+        errors={errors}
+        disabled={!link.can.shutter.isReady || isRunning}
+        onChange={(next) => useRelease.setState(next)}
+      />
       <ExposureControls link={link} />
-      <QuickSwitch link={link} disabled={run?.active} />
+      <QuickSwitch link={link} disabled={isRunning} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { countFrames, isActive } from '../../../../core/camera';
 import { Caption, Grow, Notice, Row, Strong } from '../../../components';
 
 const TICK_MS = 250;
@@ -19,9 +20,11 @@ function Countdown({ to }) {
   return <Caption figures>{seconds > 0 ? `Next in ${formatWait(seconds)}` : 'Shooting…'}</Caption>;
 }
 
-export default function RunCounter({ run: { frames, taken, nextAt, active, error } }) {
-  const count = `${taken} of ${frames} ${frames === 1 ? 'frame' : 'frames'} taken`;
-  if (error) return <Notice tone="danger" title={`Stopped: ${count}`} text={error} />;
+export default function RunCounter({ run }) {
+  const { state, nextAt, error } = run;
+  const active = isActive(run);
+  const count = countFrames(run);
+  if (state === 'failed') return <Notice tone="danger" title={`Stopped: ${count}`} text={error} />;
   return (
     <Row>
       <Grow>

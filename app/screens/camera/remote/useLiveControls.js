@@ -1,28 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { usbLink } from '../../../stores/usb';
+import { cameraManager } from '../../../stores/cameraManager';
 
 // The photographer may turn a dial at any time.
 const REFRESH_MS = 1500;
 
-/** The camera's exposure controls while it is `tethered`: `controls` is null until they are read. */
-export default function useLiveControls(tethered) {
+/** The camera's exposure controls while they are within reach: `controls` is null until they are read. */
+export default function useLiveControls(cameraId, isReady) {
   const isFocused = useIsFocused();
   const [reading, setReading] = useState({ controls: null, error: null });
 
   useEffect(() => {
-    if (!tethered || !isFocused) return;
+    if (!isReady || !isFocused) return;
     let timer;
     let wanted = true;
     async function refresh() {
-      const next = await usbLink()
-        ?.readControls()
-        .then(
-          (controls) => ({ controls, error: null }),
-          (error) => ({ controls: null, error: error.message }),
-        );
+      const next = await cameraManager.readControls(cameraId).then(
+        (controls) => ({ controls, error: null }),
+        (error) => ({ controls: null, error: error.message }),
+      );
       if (!wanted) return;
-      if (next) setReading(next);
+      setReading(next);
       timer = setTimeout(refresh, REFRESH_MS);
     }
     refresh();
@@ -30,14 +28,12 @@ export default function useLiveControls(tethered) {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [tethered, isFocused]);
+  }, [cameraId, isReady, isFocused]);
 
   async function set(name, value) {
-    const link = usbLink();
-    if (!link) return;
-    await link.setControl(name, value);
-    setReading({ controls: await link.readControls(), error: null });
+    await cameraManager.setControl(cameraId, name, value);
+    setReading({ controls: await cameraManager.readControls(cameraId), error: null });
   }
 
-  return { controls: tethered ? reading.controls : null, error: tethered ? reading.error : null, set };
+  return { controls: isReady ? reading.controls : null, error: isReady ? reading.error : null, set };
 }

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { ListRow, Sheet } from '../../../components';
-import { useUsb } from '../../../stores/usb';
-import UsbPrompt from '../remote/UsbPrompt';
+import { useConnection } from '../../../stores/cameraManager';
+import UsbPrompt from '../UsbPrompt';
 
 /** Offers the cable, until a camera is on it and ready for slots. */
-export default function CableRow({ onOpen }) {
+export default function CableRow({ camera, onOpen }) {
   const [isOpen, setIsOpen] = useState(false);
-  if (useUsb((state) => state.camera?.mode === 'conversion')) return null;
+  // The mode in which the cable reaches slots is the one that develops RAW files.
+  const capability = useConnection(camera).can.raw;
+  if (capability.isReady) return null;
   function open() {
     setIsOpen(true);
     onOpen?.();
@@ -16,7 +18,7 @@ export default function CableRow({ onOpen }) {
       <ListRow icon="flash-outline" label="Use a USB-C cable" onPress={open} />
       {isOpen && (
         <Sheet title="Use a USB-C cable" onClose={() => setIsOpen(false)}>
-          <UsbPrompt mode="conversion" reason="A cable needs no pairing." />
+          <UsbPrompt capability={capability} reason="A cable needs no pairing." />
         </Sheet>
       )}
     </>

@@ -1,5 +1,5 @@
 import { Button, Notice } from '../../../components';
-import { startReading, useIsBusy } from '../../../stores/jobs';
+import { cameraManager, useIsBusy } from '../../../stores/cameraManager';
 
 /** For a write in the journal that no running job accounts for. */
 export default function CutShort({ entry, camera }) {
@@ -10,7 +10,7 @@ export default function CutShort({ entry, camera }) {
       title="A transfer was cut short"
       text={`“${entry.request.title}” may or may not have reached the camera. The next connection reads the slots and says which changed.`}
     >
-      <Button label="Check now" busy={isBusy} onPress={() => startReading(camera.id)} />
+      <Button label="Check now" busy={isBusy} onPress={() => cameraManager.readSlots(camera.id)} />
     </Notice>
   );
 }

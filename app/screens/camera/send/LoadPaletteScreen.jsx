@@ -1,28 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { listSlots } from '../../../../core/camera';
+import { listSlots, nameHeld, placeRecipes, slotCountOf } from '../../../../core/camera';
 import {
   Body,
   Caption,
   CheckRow,
   Column,
   EmptyState,
-  Notice,
   Row,
   Screen,
   SlotGrid,
   Strong,
+  attempt,
 } from '../../../components';
 import useCoverOf from '../../../hooks/useCoverOf';
-import { slotCountOf, useCurrentCamera } from '../../../stores/cameras';
-import { startJob } from '../../../stores/jobs';
+import { cameraManager } from '../../../stores/cameraManager';
+import { useCurrentCamera } from '../../../stores/cameras';
+import SupportChip from '../SupportChip';
 import Destination from './Destination';
 import NoCamera from './NoCamera';
-import { PlanEvidence, PlanWarnings } from './PlanNotes';
+import { PlanDoubts, PlanWarnings } from './PlanNotes';
 import SendFooter from './SendFooter';
+import SlotPicker from './SlotPicker';
 import usePositions from './usePositions';
 import useWritePlan from './useWritePlan';
-import { nameHeld } from './wording';
 
 const TITLE = 'Load all';
 
@@ -41,52 +42,69 @@ function Replacements({ plan }) {
   );
 }
 
-function Loading({ name, positions, camera }) {
+function summarise({ slots }) {
+  if (slots.length === 0) return 'Tap a slot to choose its recipe.';
+  const changing = slots.filter(({ unchanged }) => !unchanged).map(({ slot }) => slot);
+  const there = slots.filter(({ unchanged }) => unchanged).map(({ slot }) => slot);
+  if (changing.length === 0) return 'The camera held all of these when it was last read.';
+  const kept = there.length > 0 ? ` ${listSlots(there)} ${there.length > 1 ? 'are' : 'is'} already there.` : '';
+  return `Replaces ${listSlots(changing)}.${kept}`;
+}
+
+/** `picksKey` names the set of recipes, under which a body with fewer slots remembers the user's choice among them. */
+function Loading({ name, positions, picksKey, camera }) {
   const navigation = useNavigation();
   const coverOf = useCoverOf();
-  const [picked, setPicked] = useState([]);
+  const [openSlot, setOpenSlot] = useState(null);
   const [keepBackup, setKeepBackup] = useState(true);
   const [oneAtATime, setOneAtATime] = useState(false);
 
   const slotCount = slotCountOf(camera);
-  const mustPick = positions.slice(slotCount).some(Boolean);
-  const slotOf = (position) => (mustPick ? picked.indexOf(position) + 1 : position);
-  const wanted = positions.flatMap((recipe, index) =>
-    recipe && slotOf(index + 1) ? [[slotOf(index + 1), recipe]] : [],
-  );
-  const plan = useWritePlan(camera, Object.fromEntries(wanted));
+  const canPick = positions.slice(slotCount).some(Boolean);
+  const { recipes, unplaced } = placeRecipes(positions, slotCount, canPick ? camera.picks?.[picksKey] : undefined);
+  const plan = useWritePlan(camera, recipes);
 
-  const tiles = positions.slice(0, mustPick ? undefined : slotCount).map((recipe, index) => ({
-    slot: index + 1,
-    label: slotOf(index + 1) ? `C${slotOf(index + 1)}` : '–',
-    name: recipe?.name ?? (mustPick ? 'Empty' : 'Left as it is'),
-    baseSim: recipe?.baseSim,
-    photo: coverOf(recipe),
-    chosen: picked.includes(index + 1),
-    disabled: !recipe || (picked.length === slotCount && !picked.includes(index + 1)),
-  }));
-  const pick = (position) =>
-    setPicked(picked.includes(position) ? picked.filter((other) => other !== position) : [...picked, position]);
+  const tiles = Array.from({ length: slotCount }, (_, index) => {
+    const recipe = recipes[index + 1];
+    const print = { name: recipe?.name ?? 'Left as it is', baseSim: recipe?.baseSim, photo: coverOf(recipe) };
+    return { slot: index + 1, label: `C${index + 1}`, ...print };
+  });
 
-  function load() {
-    const { id } = startJob({ kind: 'loadPalette', title: name, recipes: plan.recipes, keepBackup, oneAtATime });
-    navigation.replace('Transfer', { id });
+  function pick(recipeId) {
+    setOpenSlot(null);
+    const withPick = ({ picks = {} }) => ({ ...picks, [picksKey]: { ...picks[picksKey], [openSlot]: recipeId } });
+    attempt(() => cameraManager.updateCamera(camera.id, (stored) => ({ ...stored, picks: withPick(stored) })));
   }
-  const summary = wanted.length > 0 ? `Replaces ${listSlots(Object.keys(plan.recipes))}.` : 'Choose the looks to load.';
+  function load() {
+    const request = { kind: 'loadPalette', title: name, ...plan.contents, keepBackup, oneAtATime };
+    navigation.replace('Transfer', { id: cameraManager.startJob(request, { cameraId: camera.id }).id });
+  }
+  const footer = (
+    <SendFooter camera={camera} plan={plan} summary={summarise(plan)} label="Send to the camera" onSend={load} />
+  );
   return (
-    <Screen title={TITLE} footer={<SendFooter plan={plan} summary={summary} label="Load the camera" onSend={load} />}>
+    <Screen title={TITLE} footer={footer}>
       <Destination name={name} camera={camera} />
-      {mustPick && (
-        <Notice
-          title={`The ${camera.model} has ${slotCount} slots`}
-          text={`Choose which looks go in. They fill C1 to C${slotCount} in the order that you tap them.`}
+      <SlotGrid label="Recipes to load" tiles={tiles} onPress={canPick ? setOpenSlot : undefined} />
+      {canPick && (
+        <Caption>
+          {unplaced.length > 0 ? `Not loaded: ${unplaced.map((recipe) => recipe.name).join(', ')}. ` : ''}
+          Tap a slot to change its recipe.
+        </Caption>
+      )}
+      {openSlot && (
+        <SlotPicker
+          slot={openSlot}
+          recipes={positions.filter(Boolean)}
+          chosen={recipes[openSlot]}
+          onPick={pick}
+          onClose={() => setOpenSlot(null)}
         />
       )}
-      <SlotGrid label="Looks to load" role="checkbox" tiles={tiles} onPress={mustPick ? pick : undefined} />
       <PlanWarnings camera={camera} plan={plan} />
       <Column gap={0}>
         <CheckRow label="Back up slots first" checked={keepBackup} onChange={setKeepBackup} />
-        {plan.transport === 'bluetooth' && (
+        {plan.can.oneAtATime.isReady && (
           <CheckRow
             label="One slot at a time"
             detail="Slower. Use it if loading them together fails."
@@ -95,13 +113,16 @@ function Loading({ name, positions, camera }) {
           />
         )}
       </Column>
-      {wanted.length > 0 && (
+      {plan.slots.length > 0 && camera.slots && (
         <Column gap={6}>
           <Body>What changes</Body>
           <Replacements plan={plan} />
         </Column>
       )}
-      <PlanEvidence plan={plan} />
+      <Column gap={0}>
+        <SupportChip camera={camera} />
+        <PlanDoubts plan={plan} />
+      </Column>
     </Screen>
   );
 }
@@ -109,11 +130,12 @@ function Loading({ name, positions, camera }) {
 export default function LoadPaletteScreen({ route }) {
   const { name, positions } = usePositions(route.params);
   const camera = useCurrentCamera();
-  const hasLooks = positions.some(Boolean);
-  if (hasLooks && camera) return <Loading key={camera.id} name={name} positions={positions} camera={camera} />;
+  const hasRecipes = positions.some(Boolean);
+  const picksKey = route.params?.paletteId ?? route.params?.recipeIds;
+  if (hasRecipes && camera) return <Loading key={camera.id} {...{ name, positions, picksKey, camera }} />;
   return (
     <Screen title={TITLE}>
-      {hasLooks ? (
+      {hasRecipes ? (
         <NoCamera text={`Pair your camera, or try the demo camera, to load “${name}”.`} />
       ) : (
         <EmptyState

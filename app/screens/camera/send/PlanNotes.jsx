@@ -1,59 +1,24 @@
-import { Caption, Column, Evidence, Notice } from '../../../components';
-import { bodyOf } from '../../../stores/cameras';
-import CableHelp from './CableHelp';
+import { Caption, Notice } from '../../../components';
+import { describeAdjustments } from '../wording';
 import Substitute from './Substitute';
-import { changesOf } from './useWritePlan';
-import { describeChange, describeLeftOut } from './wording';
 
-const linesOf = (entry) => [
-  ...changesOf(entry).map(describeChange),
-  ...entry.leftOut.map(describeLeftOut),
-  ...(entry.renamed
-    ? [entry.recipe.name ? `The slot will be named “${entry.recipe.name}”.` : 'The slot will have no name.']
-    : []),
-];
+export const hasAdjustments = (plan) => plan.slots.some((entry) => describeAdjustments(entry).length > 0);
 
-export const hasAdjustments = (plan) => plan.slots.some((entry) => linesOf(entry).length > 0);
-
-function Obstacles({ camera, plan }) {
-  if (plan.support.status === 'unavailable')
-    return <Notice tone="danger" title="This link cannot reach the slots" text={plan.support.message} />;
-  return plan.slots.map((entry) => {
-    const { slot, original, blocked } = entry;
-    if (blocked) {
-      const onChoose = (changes) => plan.substitute(original.id, changes);
-      return (
-        <Substitute key={slot} body={bodyOf(camera)} recipe={plan.recipes[slot]} reason={blocked} onChoose={onChoose} />
-      );
-    }
-    const lines = linesOf(entry);
-    const title = plan.slots.length > 1 ? `C${slot}, ${original.name}` : `Adjusted for the ${camera.model}`;
-    return lines.length > 0 && <Notice key={slot} tone="warning" title={title} text={lines.join('\n')} />;
-  });
-}
-
-/** Whatever stops a write plan, and every way in which the camera will differ from the recipes. */
+/** Whatever stops a write plan, and in one notice every way in which the camera will differ from the recipes. */
 export function PlanWarnings({ camera, plan }) {
+  const prefix = ({ slot }) => (plan.slots.length > 1 ? `C${slot}: ` : '');
+  const lines = plan.slots
+    .filter(({ blocked }) => !blocked)
+    .flatMap((entry) => describeAdjustments(entry).map((line) => prefix(entry) + line));
   return (
     <>
-      <Obstacles camera={camera} plan={plan} />
-      <CableHelp camera={camera} />
+      {plan.slots.map((entry) => entry.blocked && <Substitute key={entry.slot} plan={plan} entry={entry} />)}
+      {lines.length > 0 && <Notice tone="warning" title={`Adjusted for the ${camera.model}`} text={lines.join('\n')} />}
     </>
   );
 }
 
-export function PlanEvidence({ plan: { transport, support, notes } }) {
-  if (support.status === 'unavailable') return null;
-  return (
-    <Column gap={6}>
-      <Evidence transport={transport} {...support} />
-      {notes
-        .filter((note) => note !== support.message)
-        .map((note) => (
-          <Caption key={note} paddingLeft={30}>
-            {note}
-          </Caption>
-        ))}
-    </Column>
-  );
+/** What to check on the camera afterwards. */
+export function PlanDoubts({ plan }) {
+  return plan.notes.map((note) => <Caption key={note}>{note}</Caption>);
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 import { Column, ListRow, attempt, notify } from '../../../components';
-import { setCameraOption } from '../../../stores/links';
+import { cameraManager } from '../../../stores/cameraManager';
 import CableRow from './CableRow';
 import LogRow from './LogRow';
 
@@ -12,7 +12,7 @@ const NEEDS_PERMISSION = ['bluetoothDenied', 'locationDenied'];
 export default function Remedies({ errorKind, camera }) {
   const navigation = useNavigation();
   async function stopLocationSync() {
-    await setCameraOption(camera, 'locationSync', false);
+    await cameraManager.setOption(camera.id, 'locationSync', false);
     notify('Location sync is off. Try again.');
   }
   return (
@@ -31,7 +31,7 @@ export default function Remedies({ errorKind, camera }) {
           onPress={() => attempt(stopLocationSync)}
         />
       )}
-      {camera && <CableRow />}
+      {camera && <CableRow camera={camera} />}
       {camera?.demo && (
         <ListRow icon="options-outline" label="Demo camera panel" onPress={() => navigation.navigate('Demo')} />
       )}

@@ -1,35 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { describeHeld } from '../../../../core/camera';
 import { CheckRow, Column, RecipeUnavailable, Screen, SlotGrid } from '../../../components';
 import useRecipe from '../../../hooks/useRecipe';
 import useSlotTiles from '../../../hooks/useSlotTiles';
+import { cameraManager } from '../../../stores/cameraManager';
 import { useCurrentCamera } from '../../../stores/cameras';
-import { startSend } from '../../../stores/jobs';
+import SupportChip from '../SupportChip';
 import Destination from './Destination';
 import NoCamera from './NoCamera';
-import { PlanEvidence, PlanWarnings } from './PlanNotes';
+import { PlanDoubts, PlanWarnings } from './PlanNotes';
 import SendFooter from './SendFooter';
 import useWritePlan from './useWritePlan';
-import { nameHeld } from './wording';
 
 const TITLE = 'Send to slot';
 
 function summarise({ slot, replaces, unchanged }) {
   if (unchanged) return `C${slot} already held this when it was last read.`;
-  return `Replaces ${replaces ? nameHeld(replaces) : 'whatever is'} in C${slot}.`;
+  return `Replaces ${describeHeld([{ slot, held: replaces }])}.`;
 }
 
-function SlotChoice({ recipe, camera }) {
+function SlotChoice({ recipe, camera, firstSlot }) {
   const navigation = useNavigation();
-  const [slot, setSlot] = useState(null);
   const [keepBackup, setKeepBackup] = useState(true);
   const tiles = useSlotTiles(camera);
+  const [slot, setSlot] = useState(tiles.some((tile) => tile.slot === firstSlot) ? firstSlot : null);
   // What the body makes of a recipe is the same in every slot, so it shows before one is chosen.
   const plan = useWritePlan(camera, { [slot ?? 1]: recipe });
 
-  const send = () => navigation.replace('Transfer', { id: startSend(plan.recipes[slot], slot, { keepBackup }).id });
+  function send() {
+    const request = { kind: 'sendSlot', title: recipe.name, ...plan.contents, keepBackup };
+    navigation.replace('Transfer', { id: cameraManager.startJob(request, { cameraId: camera.id }).id });
+  }
   const footer = (
     <SendFooter
+      camera={camera}
       plan={plan}
       ready={slot !== null}
       summary={slot ? summarise(plan.slots[0]) : 'Choose the slot to replace.'}
@@ -47,14 +52,15 @@ function SlotChoice({ recipe, camera }) {
         tiles={tiles.map((tile) => ({ ...tile, chosen: tile.slot === slot }))}
         onPress={setSlot}
       />
-      <Column>
+      <Column gap={0}>
         <CheckRow
           label="Back up slot first"
           detail={keepBackup ? 'Kept in Backups, to restore at any time' : 'You can undo only until the next send'}
           checked={keepBackup}
           onChange={setKeepBackup}
         />
-        <PlanEvidence plan={plan} />
+        <SupportChip camera={camera} />
+        <PlanDoubts plan={plan} />
       </Column>
     </Screen>
   );
@@ -63,7 +69,8 @@ function SlotChoice({ recipe, camera }) {
 export default function SendScreen({ route }) {
   const { recipe, status, retry } = useRecipe(route.params.id);
   const camera = useCurrentCamera();
-  if (recipe && camera) return <SlotChoice key={camera.id} recipe={recipe} camera={camera} />;
+  if (recipe && camera)
+    return <SlotChoice key={camera.id} recipe={recipe} camera={camera} firstSlot={Number(route.params.slot)} />;
   return (
     <Screen title={TITLE}>
       {recipe ? (

@@ -1,11 +1,12 @@
 import { SLOT_STATUS } from '../../../../core/camera';
 import { Body, Caption, Card, Column, Grow, Icon, Row, Strong } from '../../../components';
 import { MARKS } from './TransferPicture';
-import { describeDifference, describeLeftOut } from './wording';
+import { describeDifference, describeLeftOut } from '../wording';
 
-const detailsOf = ({ differences, leftOut }) => [
+// What can be set by hand has a list of its own.
+const detailsOf = ({ differences, leftOut, byHand }) => [
   ...differences.map(describeDifference),
-  ...leftOut.map(describeLeftOut),
+  ...leftOut.filter(({ field }) => !byHand.some((setting) => setting.field === field)).map(describeLeftOut),
 ];
 
 /** What the read-back found in each slot. One slot with nothing to add needs no list. */

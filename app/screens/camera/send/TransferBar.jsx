@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { describeJob } from '../../../../core/camera';
+import { describeJob, isActive, refreshRequest } from '../../../../core/camera';
 import { Caption, Grow, Icon, IconButton, Strong, notify } from '../../../components';
-import useConnection from '../../../hooks/useConnection';
-import { useCurrentCamera } from '../../../stores/cameras';
-import { isActive, markSeen, useJobs } from '../../../stores/jobs';
-import { useKeptSends } from '../../../stores/keptSends';
+import { cameraManager, useCameraState, useConnection, useLastJob } from '../../../stores/cameraManager';
+import { useCurrentCamera, useKeptSends } from '../../../stores/cameras';
+import { useRecipes } from '../../../stores/recipes';
 import { colors } from '../../../theme';
 import confirmKeptSend from './confirmKeptSend';
 import { Dock, Fill, Opener, Strip } from './TransferBar.styles';
-import useLookout from './useLookout';
-import { describeKept, headlineOf } from './wording';
+import { describeKept, headlineOf } from '../wording';
 
 const isNews = (job) => !job.seen && !isActive(job) && (job.kind !== 'readSlots' || job.state === 'failed');
 const captionOf = (job) => `${headlineOf(job)}: ${job.request.title}`;
+
+/** A job that has a page of its own shows there, and any other as a transfer. */
+function openJob(navigation, { id, request }) {
+  if (!request?.page) return navigation.navigate('Transfer', { id });
+  if (!isActive(cameraManager.getState().jobs[id] ?? {})) cameraManager.markSeen(id);
+  navigation.navigate(request.page);
+}
 
 function Bar({ icon, color = colors.accent, title, text, progress, onOpen, onDismiss }) {
   return (
@@ -40,20 +45,22 @@ export default function TransferBar({ page }) {
   const navigation = useNavigation();
   const camera = useCurrentCamera();
   const { isConnected } = useConnection(camera);
-  const running = useJobs((jobs) => Object.values(jobs).find(isActive));
-  const ended = useJobs((jobs) => Object.values(jobs).findLast(isNews));
+  const running = useCameraState(({ jobs }) => Object.values(jobs).find(isActive));
+  const ended = useLastJob(isNews);
   const [declined, setDeclined] = useState([]);
   const kept = useKeptSends(({ list }) =>
     list.find((send) => send.cameraId === camera?.id && !declined.includes(send)),
   );
-  useLookout(camera, page === 'Pair');
+  const mine = useRecipes((state) => state.byId);
 
-  const open = (job) => job && navigation.navigate('Transfer', { id: job.id });
+  const open = (job) => job && openJob(navigation, job);
   useEffect(() => {
+    if (!ended) return;
     const pageNow = navigation.getState().routes.at(-1).name;
+    if (pageNow === ended.request.page) cameraManager.markSeen(ended.id);
     // The bar is hidden under other pages, and the remote reports its own sends.
-    if (ended && !['Tabs', 'Transfer', 'Remote'].includes(pageNow))
-      notify(captionOf(ended), { label: 'View', onPress: () => navigation.navigate('Transfer', { id: ended.id }) });
+    else if (!['Tabs', 'Transfer', 'Remote'].includes(pageNow))
+      notify(captionOf(ended), { label: 'View', onPress: () => openJob(navigation, ended) });
   }, [ended, navigation]);
 
   if (page !== 'Tabs') return null;
@@ -78,7 +85,7 @@ export default function TransferBar({ page }) {
         title={captionOf(ended)}
         text={describeJob(ended)}
         onOpen={() => open(ended)}
-        onDismiss={() => markSeen(ended.id)}
+        onDismiss={() => cameraManager.markSeen(ended.id)}
       />
     );
   }
@@ -87,7 +94,7 @@ export default function TransferBar({ page }) {
     <Bar
       icon="paper-plane-outline"
       title="The camera is back"
-      text={`Send ${describeKept(kept)} now?`}
+      text={`Send ${describeKept(refreshRequest(kept.request, (id) => mine.get(id)))} now?`}
       onOpen={async () => open(await confirmKeptSend(kept, camera))}
       onDismiss={() => setDeclined([...declined, kept])}
     />

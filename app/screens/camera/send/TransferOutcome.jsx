@@ -1,5 +1,6 @@
 import { describeJob } from '../../../../core/camera';
 import { Column, Notice } from '../../../components';
+import SetByHand from './SetByHand';
 import SlotReport from './SlotReport';
 
 const STANDBY_TIP =
@@ -22,8 +23,15 @@ export default function TransferOutcome({ job, camera }) {
           text={recovered ? 'The transfer was cut short, but the camera had already taken it.' : null}
         />
       )}
-      {state === 'failed' && <Notice tone="danger" title={report?.summary ?? untouched} text={error} />}
+      {state === 'failed' && (
+        <Notice
+          tone={errorKind === 'changedOnCamera' ? 'warning' : 'danger'}
+          title={report?.summary ?? untouched}
+          text={error}
+        />
+      )}
       {state === 'cancelled' && <Notice title={report?.summary ?? untouched} text="You cancelled this transfer." />}
+      {report && <SetByHand slots={report.slots} />}
       {advice.length > 0 && <Notice text={advice.join(' ')} />}
       {report && <SlotReport slots={report.slots} />}
     </Column>

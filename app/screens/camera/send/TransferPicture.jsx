@@ -1,10 +1,8 @@
-import { SLOT_STATUS, fitRecipe, partOfBackup } from '../../../../core/camera';
+import { SLOT_STATUS, bodyOf, fitRecipe, isActive, partOfBackup } from '../../../../core/camera';
 import { CameraDrawing, Column, SlotGrid } from '../../../components';
 import useCoverOf from '../../../hooks/useCoverOf';
 import useLookFinder from '../../../hooks/useLookFinder';
 import { useBackups } from '../../../stores/backups';
-import { bodyOf } from '../../../stores/cameras';
-import { isActive } from '../../../stores/jobs';
 import { colors } from '../../../theme';
 
 const UNDEVELOPED = 0.75;
@@ -22,7 +20,7 @@ function veilOf(job, status) {
   return status === 'written' || status === 'already' ? 0 : UNDEVELOPED;
 }
 
-/** The looks on their way, as prints that develop fully only once they have been read back. */
+/** The recipes on their way, as prints that develop fully only once they have been read back. */
 export default function TransferPicture({ job, camera }) {
   const findLook = useLookFinder(camera);
   const coverOf = useCoverOf();

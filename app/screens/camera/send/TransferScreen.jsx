@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { describeJob } from '../../../../core/camera';
+import { cameraName, describeJob, isActive } from '../../../../core/camera';
 import { Body, Button, Caption, Column, EmptyState, Heading, ProgressBar, Screen } from '../../../components';
 import { useJournal } from '../../../stores/backups';
-import { cameraName, useCameras } from '../../../stores/cameras';
-import { isActive, markSeen, useJob } from '../../../stores/jobs';
+import { cameraManager, useJob } from '../../../stores/cameraManager';
+import { useCameras } from '../../../stores/cameras';
 import CutShort from './CutShort';
 import Remedies from './Remedies';
 import TransferActions from './TransferActions';
 import TransferOutcome from './TransferOutcome';
 import TransferPicture from './TransferPicture';
-import { headlineOf, titleOf } from './wording';
+import { headlineOf, titleOf } from '../wording';
 
 function Progress({ job }) {
   return (
@@ -52,7 +52,7 @@ export default function TransferScreen({ navigation, route }) {
   const camera = useCameras((state) => state.byId.get(job?.cameraId));
   const isOnShow = useIsFocused() && job && !isActive(job) && !job.seen;
   useEffect(() => {
-    if (isOnShow) markSeen(id);
+    if (isOnShow) cameraManager.markSeen(id);
   }, [id, isOnShow]);
 
   if (!job) return <PastTransfer id={id} onLeave={navigation.goBack} />;
@@ -68,7 +68,9 @@ export default function TransferScreen({ navigation, route }) {
         </Body>
       </Column>
       {isActive(job) ? <Progress job={job} /> : <TransferOutcome job={job} camera={camera} />}
-      {job.state === 'failed' && <Remedies errorKind={job.errorKind} camera={camera} />}
+      {job.state === 'failed' && job.errorKind !== 'changedOnCamera' && (
+        <Remedies errorKind={job.errorKind} camera={camera} />
+      )}
     </Screen>
   );
 }

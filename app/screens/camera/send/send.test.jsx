@@ -1,9 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createFakeLink } from '../../../../core/camera/testing/fake-link';
-import { addCamera } from '../../../stores/cameraChoice';
+import { cameraManager } from '../../../stores/cameraManager';
 import { useCameras } from '../../../stores/cameras';
-import { useJobs } from '../../../stores/jobs';
 import { savePalette } from '../../../stores/palettes';
 import { saveRecipe } from '../../../stores/recipes';
 import { renderApp, resetApp } from '../../../testing/renderApp';
@@ -19,7 +18,6 @@ const press = async (role, name) => userEvent.press(await screen.findByRole(role
 
 beforeEach(async () => {
   await resetApp();
-  useJobs.setState({}, true);
   mockLink = createFakeLink();
 });
 
@@ -42,10 +40,12 @@ test('a palette that drops partway says what was written and retries the rest', 
   const slots = [];
   for (const baseSim of ['astia', 'eterna', 'velvia']) slots.push((await saveRecipe({ name: baseSim, baseSim })).id);
   const { id } = await savePalette({ name: 'Trip', slots });
-  await addCamera(mockLink, 'fake');
+  await cameraManager.search();
+  await cameraManager.pair('fake');
   mockLink.faults.dropAfterSlots = 2;
   await renderApp(`load?paletteId=${id}`);
-  await press('button', 'Load the camera');
+  await press('checkbox', /^One slot at a time/);
+  await press('button', 'Send to the camera');
   expect(await screen.findByText('C1 and C2 written and read back. C3 not written.')).toBeOnTheScreen();
   await press('button', 'Retry the rest');
   expect(await screen.findByText('C3 written and read back.')).toBeOnTheScreen();

@@ -11,7 +11,7 @@ export default function usePositions({ paletteId, recipeIds = '' } = {}) {
   const ids = palette?.slots ?? recipeIds.split(',');
   const find = (id) => [mine.get(id), seen[id], ...cached].find((recipe) => id && recipe?.id === id) ?? null;
   return {
-    name: palette?.name ?? 'Chosen looks',
+    name: palette?.name ?? 'Chosen recipes',
     positions: Array.from({ length: POSITIONS }, (_, index) => find(ids[index])),
   };
 }

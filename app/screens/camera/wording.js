@@ -1,17 +1,25 @@
 import { format } from 'date-fns';
-import { listSlots } from '../../../../core/camera';
-import { FIELD, formatValue } from '../../../../core/recipe';
+import { listSlots } from '../../../core/camera';
+import { FIELD, formatValue } from '../../../core/recipe';
 
 export const formatMoment = (date) => format(new Date(date), 'd MMM yyyy, HH:mm');
-
-/** A slot's contents by name, or by simulation when it has none. */
-export const nameHeld = ({ name, baseSim }) =>
-  name ? `“${name}”` : `an unnamed ${formatValue('baseSim', baseSim)} look`;
 
 export const describeChange = ({ field, from, to }) =>
   `${FIELD[field].label} ${formatValue(field, from)} becomes ${formatValue(field, to)}.`;
 
 export const describeLeftOut = ({ field, reason }) => `${FIELD[field].label} is left out. ${reason}`;
+
+function describeName({ renamed, recipe }) {
+  if (!renamed) return [];
+  return [recipe.name ? `The slot will be named “${recipe.name}”.` : 'The slot will have no name.'];
+}
+
+/** Each way in which a slot of a write plan will differ from its recipe. */
+export const describeAdjustments = (entry) => [
+  ...[...(entry.swaps ?? []), ...entry.rounded].map(describeChange),
+  ...entry.leftOut.map(describeLeftOut),
+  ...describeName(entry),
+];
 
 const showValue = (field, value) => (field === 'name' ? `“${value}”` : formatValue(field, value));
 
@@ -24,22 +32,27 @@ const HEADLINES = {
   restore: { title: 'Restore', active: 'Restoring', done: 'Restored', failed: 'Not restored' },
   backup: { title: 'Back up', active: 'Backing up', done: 'Backed up', failed: 'Not backed up' },
   readSlots: { title: 'Read the slots', active: 'Reading', done: 'Slots read', failed: 'Not read' },
+  shutter: { active: 'Shooting', done: 'Finished', failed: 'Stopped' },
 };
+const OTHER_HEADLINES = { active: 'Running', done: 'Finished', failed: 'Stopped' };
 
-export const titleOf = (job) => HEADLINES[job.kind].title;
+export const titleOf = (job) => HEADLINES[job.kind]?.title ?? job.request.title;
 
 const hasSlot = (job, ...statuses) => job.report?.slots.some(({ status }) => statuses.includes(status));
 
 /** Where a job stands, in a word or two. It never says "not sent" of a camera that may have changed. */
 export function headlineOf(job) {
-  const words = HEADLINES[job.kind];
+  const words = HEADLINES[job.kind] ?? OTHER_HEADLINES;
   if (job.state === 'done') return words.done;
   if (job.state !== 'failed' && job.state !== 'cancelled') return words.active;
+  if (job.errorKind === 'changedOnCamera') return 'Changed on the camera';
   if (hasSlot(job, 'written', 'partial')) return 'Partly written';
   if (hasSlot(job, 'unknown') || (job.request.whole && job.backupId)) return 'Not confirmed';
   return job.state === 'cancelled' ? 'Cancelled' : words.failed;
 }
 
-export function describeKept({ request }) {
-  return `“${request.title}” to ${listSlots(Object.keys(request.recipes))}`;
-}
+export const describeKept = ({ title, recipes }) => `“${title}” to ${listSlots(Object.keys(recipes))}`;
+
+/** Takes the result of `overlappedSends`. */
+export const describeOverlaps = (overlaps) =>
+  overlaps.map(({ kept, slots }) => `“${kept.request.title}”, kept for ${listSlots(slots)}`).join(' and ');
