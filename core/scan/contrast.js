@@ -1,12 +1,14 @@
 import { median, quantile } from './geometry.js';
 
+const LEAST_CLEARANCE = 14;
+
 function shadeAt(shades, { x, y }) {
   const isInside = x >= 0 && y >= 0 && x < shades.width && y < shades.height;
   // Beyond the edge there could be anything, so it counts as ink.
   return isInside ? shades.data[Math.floor(y) * shades.width + Math.floor(x)] : 255;
 }
 
-const shadeOfLetters = (letters, { data, width }) =>
+export const shadeOfLetters = (letters, { data, width }) =>
   median(letters.flatMap(({ runs }) => runs.map(({ y, from, to }) => data[y * width + ((from + to - 1) >> 1)])));
 
 /**
@@ -26,7 +28,7 @@ export function contrastOf({ left, right, top, bottom, size, letters }, shades, 
 /** Whether the place of a sign before a figure holds faint ink, glare or the picture's edge. */
 export function mayHideSign(figure, phrase, onPicture) {
   const { shades, letters, baseline, size } = phrase;
-  const clear = shadeOfLetters(letters, shades) - 0.7 * contrastOf(phrase, shades, onPicture);
+  const clear = shadeOfLetters(letters, shades) - Math.max(LEAST_CLEARANCE, 0.7 * contrastOf(phrase, shades, onPicture));
   for (let x = figure.left - 0.36 * size; x < figure.left - 0.14 * size; x++) {
     for (let y = baseline - 0.52 * size; y < baseline - 0.28 * size; y++) {
       if (shadeAt(shades, onPicture(x, y)) > clear) return true;

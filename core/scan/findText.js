@@ -5,6 +5,7 @@ import { keepLettering } from './lettering.js';
 import { findPatches, measureMark } from './marks.js';
 import { completePhrases, findPhrases, isLetter } from './phrases.js';
 import { levelling, noSlant, slanting } from './slant.js';
+import { withWhiteText } from './whiteText.js';
 
 // Bounds the engine's work on a picture of gravel or newsprint.
 const MOST_PHRASES = 600;
@@ -38,9 +39,10 @@ export function findText(pixels) {
   );
   const phrases = layers.flatMap((layer) => {
     const own = kept.filter((phrase) => phrase.layer === layer);
-    return completePhrases(own, layer.marks).map((phrase) => ({ ...phrase, ink: layer.ink, shades: layer.shades }));
+    return completePhrases(own, layer.marks).map((phrase) => ({ ...phrase, ink: layer.ink, shades: layer.shades, isLight: layer.shades === grey }));
   });
-  return { slant, phrases: inReadingOrder(phrases.sort((a, b) => b.peak - a.peak).slice(0, MOST_PHRASES)) };
+  const all = slant.angle === 0 && slant.fan === 0 ? withWhiteText(phrases, pixels, grey) : phrases;
+  return { slant, phrases: inReadingOrder(all.sort((a, b) => b.peak - a.peak).slice(0, MOST_PHRASES)) };
 }
 
 function inReadingOrder(phrases) {

@@ -30,22 +30,33 @@ function spreadOn(data, offset) {
   for (let at = data.length - 1; at >= offset; at--) data[at] = larger(data[at], data[at - offset]);
 }
 
+/** The shade under each pixel, once thin light strokes are taken away (an opening). */
+export function groundOf(grey) {
+  const offsets = offsetsOf(STROKE_STEPS, grey.width);
+  const eroded = invert(grey);
+  for (const offset of offsets) spreadBack(eroded.data, offset);
+  const { data } = invert(eroded);
+  for (const offset of offsets) spreadOn(data, offset);
+  return data;
+}
+
+/** The highest value within the sum of `steps` of each pixel. */
+export function strongestAround({ data, width }, steps) {
+  const strongest = data.slice();
+  for (const offset of offsetsOf(steps, width)) {
+    spreadBack(strongest, offset);
+    spreadOn(strongest, offset);
+  }
+  return strongest;
+}
+
 /**
  * How far each pixel stands above its ground (a top-hat filter), and the strongest such ink around it.
  * Thin light strokes remain; panels, gradients and shade vanish.
  */
 export function liftInk(grey) {
   const { width, height } = grey;
-  const eroded = invert(grey);
-  for (const offset of offsetsOf(STROKE_STEPS, width)) spreadBack(eroded.data, offset);
-  const { data } = invert(eroded);
-  for (const offset of offsetsOf(STROKE_STEPS, width)) spreadOn(data, offset);
+  const data = groundOf(grey);
   for (let at = 0; at < data.length; at++) data[at] = grey.data[at] - data[at];
-
-  const strongest = data.slice();
-  for (const offset of offsetsOf(NEIGHBOUR_STEPS, width)) {
-    spreadBack(strongest, offset);
-    spreadOn(strongest, offset);
-  }
-  return { data, strongest, width, height };
+  return { data, strongest: strongestAround({ data, width }, NEIGHBOUR_STEPS), width, height };
 }

@@ -1,0 +1,71 @@
+import { contrastOf, shadeOfLetters } from './contrast.js';
+import { middleX, middleY } from './geometry.js';
+import { isWord, keepLettering } from './lettering.js';
+import { findPatches, measureMark } from './marks.js';
+import { completePhrases, findPhrases } from './phrases.js';
+import { liftWhiteInk, toWhiteness } from './whiteInk.js';
+
+const SAMPLE_STEP = 7;
+// A page of an app or a site is mostly a few flat shades.
+const FLAT_SHADES = 8;
+const FLAT_SHARE = 0.75;
+// Thin or blurred letters never get this white, and are better found by their contrast.
+const LEAST_WHITE = 235;
+const BOLD_CONTRAST = 100;
+const FAINT_CONTRAST = 20;
+
+const inPlace = (x, y) => ({ x, y });
+const holds = (box, mark) =>
+  middleX(mark) > box.left && middleX(mark) < box.right && middleY(mark) > box.top && middleY(mark) < box.bottom;
+const overlaps = (a, b) => a.left < b.right && b.left < a.right && Math.abs(middleY(a) - middleY(b)) < 0.7 * Math.max(a.size, b.size);
+
+function isPhotograph({ data }) {
+  const counts = new Array(256).fill(0);
+  for (let at = 0; at < data.length; at += SAMPLE_STEP) counts[data[at]] += SAMPLE_STEP;
+  const commonest = counts.sort((a, b) => b - a).slice(0, FLAT_SHADES);
+  return commonest.reduce((sum, count) => sum + count) < FLAT_SHARE * data.length;
+}
+
+function findWhitePhrases(pixels, grey) {
+  const shades = toWhiteness(pixels, grey);
+  const ink = liftWhiteInk(shades);
+  const marks = findPatches(ink).map((runs) => measureMark(runs, inPlace));
+  const lettering = keepLettering(findPhrases(marks).map((phrase) => ({ ...phrase, contrast: phrase.peak })));
+  return completePhrases(lettering, marks)
+    .map((phrase) => ({ ...phrase, ink, shades, isLight: true, isOnPhoto: true }))
+    .filter(({ letters }) => shadeOfLetters(letters, shades) >= LEAST_WHITE);
+}
+
+/** The white paper between dark letters is made of thin white strokes too. */
+const isPaper = (white, rivals) =>
+  contrastOf(white, white.shades, inPlace) < FAINT_CONTRAST &&
+  rivals.some((rival) => !rival.isLight && isWord(rival) && contrastOf(rival, rival.shades, inPlace) > BOLD_CONTRAST);
+
+/** A grey label and its white value make one phrase, of which only a part is white. */
+function hasOtherWords(phrase, whites) {
+  const isStanding = ({ bottom }) => Math.abs(bottom - phrase.baseline) <= 1 + 0.05 * phrase.size;
+  const others = phrase.letters.filter((letter) => !whites.some((white) => holds(white, letter)));
+  return phrase.isLight && others.filter(isStanding).length >= Math.max(3, 0.7 * others.length);
+}
+
+const isNeat = (phrase) => isWord(phrase) && phrase.standing >= 4 && phrase.evenness > 0.7;
+const countLetters = (phrases) => phrases.reduce((sum, { letters }) => sum + letters.length, 0);
+
+/** Beside white text, the rest is the grain of the photograph, unless it is neatly set or stands on a row of text. */
+function withoutGrain(others, whites) {
+  const words = [...whites, ...others].filter(isNeat);
+  const sharesBaseline = (phrase, word) =>
+    Math.abs(phrase.baseline - word.baseline) < 0.1 * word.size && Math.abs(phrase.size - word.size) < 0.2 * word.size;
+  return others.filter((phrase) => words.some((word) => sharesBaseline(phrase, word)));
+}
+
+/** The phrases of a level picture, with those that are white over a photograph found again by their colour. */
+export function withWhiteText(phrases, pixels, grey) {
+  if (!isPhotograph(grey)) return phrases;
+  const rivalsOf = (white) => phrases.filter((phrase) => overlaps(phrase, white));
+  const found = findWhitePhrases(pixels, grey).filter((white) => !isPaper(white, rivalsOf(white)));
+  const whites = found.filter((white) => !rivalsOf(white).some((rival) => hasOtherWords(rival, found)));
+  const others = phrases.filter((phrase) => !whites.some((white) => overlaps(phrase, white)));
+  const isMostlyWhite = countLetters(whites.filter(isNeat)) > countLetters(others.filter(isNeat));
+  return [...whites, ...(isMostlyWhite ? withoutGrain(others, whites) : others)];
+}
