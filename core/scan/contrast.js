@@ -27,7 +27,8 @@ export function contrastOf({ left, right, top, bottom, size, letters }, shades, 
 
 /** Whether the place of a sign before a figure holds faint ink, glare or the picture's edge. */
 export function mayHideSign(figure, phrase, onPicture) {
-  const { shades, letters, baseline, size } = phrase;
+  const { letters, baseline, size } = phrase;
+  const { shades } = phrase.layer;
   const clear = shadeOfLetters(letters, shades) - Math.max(LEAST_CLEARANCE, 0.7 * contrastOf(phrase, shades, onPicture));
   for (let x = figure.left - 0.36 * size; x < figure.left - 0.14 * size; x++) {
     for (let y = baseline - 0.52 * size; y < baseline - 0.28 * size; y++) {

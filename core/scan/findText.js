@@ -5,17 +5,20 @@ import { keepLettering } from './lettering.js';
 import { findPatches, measureMark } from './marks.js';
 import { completePhrases, findPhrases, isLetter } from './phrases.js';
 import { levelling, noSlant, slanting } from './slant.js';
-import { withWhiteText } from './whiteText.js';
+import { isPhotograph, withWhiteText } from './whiteText.js';
 
 // Bounds the engine's work on a picture of gravel or newsprint.
 const MOST_PHRASES = 600;
 
-/** The phrases in RGBA pixels, light or dark, in reading order, with boxes levelled by `slant`. */
+/**
+ * The phrases in RGBA pixels, light or dark, in reading order, with boxes levelled by `slant`.
+ * Each has the `layer` that it was found in: `{ shades, ink, marks, isLight }`.
+ */
 export function findText(pixels) {
   const grey = toGrey(pixels);
   const layers = [grey, invert(grey)].map((shades) => {
     const ink = liftInk(shades);
-    return { shades, ink, patches: findPatches(ink) };
+    return { shades, ink, isLight: shades === grey, patches: findPatches(ink) };
   });
   const marksIn = ({ patches }, slant) => {
     const level = levelling(slant);
@@ -37,12 +40,13 @@ export function findText(pixels) {
       })),
     ),
   );
-  const phrases = layers.flatMap((layer) => {
+  const byContrast = layers.flatMap((layer) => {
     const own = kept.filter((phrase) => phrase.layer === layer);
-    return completePhrases(own, layer.marks).map((phrase) => ({ ...phrase, ink: layer.ink, shades: layer.shades, isLight: layer.shades === grey }));
+    return completePhrases(own, layer.marks).map((phrase) => ({ ...phrase, layer }));
   });
-  const all = slant.angle === 0 && slant.fan === 0 ? withWhiteText(phrases, pixels, grey) : phrases;
-  return { slant, phrases: inReadingOrder(all.sort((a, b) => b.peak - a.peak).slice(0, MOST_PHRASES)) };
+  const isLevel = slant.angle === 0 && slant.fan === 0;
+  const phrases = isLevel && isPhotograph(grey) ? withWhiteText(byContrast, pixels, grey) : byContrast;
+  return { slant, phrases: inReadingOrder(phrases.sort((a, b) => b.peak - a.peak).slice(0, MOST_PHRASES)) };
 }
 
 function inReadingOrder(phrases) {

@@ -17,17 +17,35 @@ export function invert({ data, width, height }) {
   return { data: inverse, width, height };
 }
 
-// These run some fifty times over two million pixels, and a branch on noise costs four times as much as this arithmetic.
-const larger = (a, b) => a - ((a - b) & ((a - b) >> 31));
+const HIGH_BITS = 0x80808080 | 0;
+
+// The spreads run some fifty times over two million pixels, so they take four at once, and never branch.
+function largerBytes(a, b) {
+  const lowBitsAtLeast = ((a | HIGH_BITS) - (b & ~HIGH_BITS)) | 0;
+  const atLeast = ((a & ~b) | (~(a ^ b) & lowBitsAtLeast)) & HIGH_BITS;
+  const fromA = Math.imul(atLeast >>> 7, 255);
+  return (a & fromA) | (b & ~fromA);
+}
 
 const offsetsOf = (steps, width) => steps.flatMap((step) => [step, step * width]);
 
 function spreadBack(data, offset) {
-  for (let at = 0, end = data.length - offset; at < end; at++) data[at] = larger(data[at], data[at + offset]);
+  const view = new DataView(data.buffer);
+  const end = data.length - offset;
+  let at = 0;
+  for (; at + 4 <= end; at += 4) {
+    view.setInt32(at, largerBytes(view.getInt32(at, true), view.getInt32(at + offset, true)), true);
+  }
+  for (; at < end; at++) data[at] = Math.max(data[at], data[at + offset]);
 }
 
 function spreadOn(data, offset) {
-  for (let at = data.length - 1; at >= offset; at--) data[at] = larger(data[at], data[at - offset]);
+  const view = new DataView(data.buffer);
+  let at = data.length - 4;
+  for (; at >= offset; at -= 4) {
+    view.setInt32(at, largerBytes(view.getInt32(at, true), view.getInt32(at - offset, true)), true);
+  }
+  for (at += 3; at >= offset; at--) data[at] = Math.max(data[at], data[at - offset]);
 }
 
 /** The shade under each pixel, once thin light strokes are taken away (an opening). */

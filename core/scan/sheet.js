@@ -8,7 +8,7 @@ const GAP = 30;
 const LINE_WIDTH = 1100;
 
 // The phrase's own ink with its soft edges, and nothing of its neighbours, at an even strength.
-function cutOut({ marks, ink, peak }) {
+function cutOut({ marks, peak, layer: { ink } }) {
   const box = boxAround(
     marks.flatMap(({ runs }) =>
       runs.map(({ y, from, to }) => ({ left: from - 3, right: to + 3, top: y - 3, bottom: y + 4 })),

@@ -1,15 +1,21 @@
+import { SETTINGS, parseRecipeText } from '../recipe/index.js';
 import { mayHideSign } from './contrast.js';
 import { findText } from './findText.js';
 import { frameAround, middleX, middleY, quantile } from './geometry.js';
 import { glyphsOf } from './glyphs.js';
+import { isForeignScript, isGarbled } from './legibility.js';
 import { isWord } from './lettering.js';
 import { readingSize, zoomedSize } from './limits.js';
 import { proofread } from './proofread.js';
+import { findPlainProse } from './prose.js';
 import { toPgm, typeset } from './sheet.js';
 import { slanting } from './slant.js';
+import { findUnreadInk } from './unreadInk.js';
 
 /** One block of dark text at a known resolution, which is what `typeset` makes. */
 export const TESSERACT_PARAMETERS = { tessedit_pageseg_mode: '6', tessedit_do_invert: '0', user_defined_dpi: '300' };
+
+const SETTINGS_IN_A_LIST = 6;
 
 const wordsOf = ({ blocks }) =>
   (blocks ?? [])
@@ -53,25 +59,50 @@ async function findAtGoodSize(picture) {
   return { ...findText(await picture.decode(larger)), size: larger };
 }
 
-/**
- * Reads a picture with a tesseract.js worker. `picture` is `{ width, height, decode(size) }`, which gives RGBA pixels.
- * Resolves to `{ lines, slant, size }`: one line for each phrase, with frames in the pixels of `size`.
- */
-export async function readWithTesseract(picture, worker) {
-  const { phrases, slant, size } = await findAtGoodSize(picture);
-  if (phrases.length === 0) return { lines: [], slant, size };
-  const { sheet, places } = typeset(phrases, slanting(slant));
+/** Each phrase with its `line`, which is null when the engine made nothing of it, and the engine's `words`. */
+async function readPhrases(phrases, slant, worker) {
+  if (phrases.length === 0) return [];
+  const onPicture = slanting(slant);
+  const { sheet, places } = typeset(phrases, onPicture);
   const { data } = await worker.recognize(toPgm(sheet), {}, { text: false, blocks: true });
   const wordsAt = new Map(places.map((place) => [place, []]));
   for (const word of wordsOf(data)) {
     wordsAt.get(places.reduce((a, b) => (distance(word, b) < distance(word, a) ? b : a))).push(word);
   }
-  const lines = places.flatMap((place) => {
-    const { phrase } = place;
-    const line = proofread(wordsAt.get(place), glyphsOf(place, sheet), ({ source }) =>
-      mayHideSign(source, phrase, slanting(slant)),
-    );
-    return line ? { ...line, frame: frameOf(phrase) } : [];
+  return places.map((place) => {
+    const [{ phrase }, words] = [place, wordsAt.get(place)];
+    const read = proofread(words, glyphsOf(place, sheet), ({ source }) => mayHideSign(source, phrase, onPicture));
+    return { phrase, words, line: read && { ...read, isGarbled: isGarbled(words), frame: frameOf(phrase) } };
   });
-  return { lines, slant, size };
+}
+
+const linesOf = (readings) => readings.flatMap(({ line }) => line ?? []);
+
+function holdsList(readings) {
+  const { values } = parseRecipeText(linesOf(readings));
+  return 'baseSim' in values && SETTINGS.filter(({ id }) => id in values).length >= SETTINGS_IN_A_LIST;
+}
+
+/**
+ * Reads a picture with a tesseract.js worker. `picture` is `{ width, height, decode(size) }`, which gives RGBA pixels.
+ * Resolves to a page of pages.js with its `size`, in whose pixels the frames count.
+ */
+export async function readWithTesseract(picture, worker) {
+  const { phrases, slant, size } = await findAtGoodSize(picture);
+  const prose = findPlainProse(phrases);
+  const readings = await readPhrases(
+    phrases.filter((phrase) => !prose.includes(phrase)),
+    slant,
+    worker,
+  );
+  // Prose takes the engine longest, and beside a list of settings it is only talk.
+  if (prose.length > 0 && !holdsList(readings)) readings.push(...(await readPhrases(prose, slant, worker)));
+  const unread = new Set(readings.filter(({ line }) => !line).map(({ phrase }) => phrase));
+  return {
+    lines: linesOf(readings),
+    unreadInk: findUnreadInk(phrases.filter((phrase) => !unread.has(phrase))),
+    hasForeignScript: isForeignScript(readings),
+    slant,
+    size,
+  };
 }

@@ -15,11 +15,12 @@ const BOLD_CONTRAST = 100;
 const FAINT_CONTRAST = 20;
 
 const inPlace = (x, y) => ({ x, y });
+const contrastInPlace = (phrase) => contrastOf(phrase, phrase.layer.shades, inPlace);
 const holds = (box, mark) =>
   middleX(mark) > box.left && middleX(mark) < box.right && middleY(mark) > box.top && middleY(mark) < box.bottom;
 const overlaps = (a, b) => a.left < b.right && b.left < a.right && Math.abs(middleY(a) - middleY(b)) < 0.7 * Math.max(a.size, b.size);
 
-function isPhotograph({ data }) {
+export function isPhotograph({ data }) {
   const counts = new Array(256).fill(0);
   for (let at = 0; at < data.length; at += SAMPLE_STEP) counts[data[at]] += SAMPLE_STEP;
   const commonest = counts.sort((a, b) => b - a).slice(0, FLAT_SHADES);
@@ -30,22 +31,24 @@ function findWhitePhrases(pixels, grey) {
   const shades = toWhiteness(pixels, grey);
   const ink = liftWhiteInk(shades);
   const marks = findPatches(ink).map((runs) => measureMark(runs, inPlace));
+  const layer = { shades, ink, marks, isLight: true };
   const lettering = keepLettering(findPhrases(marks).map((phrase) => ({ ...phrase, contrast: phrase.peak })));
   return completePhrases(lettering, marks)
-    .map((phrase) => ({ ...phrase, ink, shades, isLight: true, isOnPhoto: true }))
+    .map((phrase) => ({ ...phrase, layer }))
     .filter(({ letters }) => shadeOfLetters(letters, shades) >= LEAST_WHITE);
 }
 
 /** The white paper between dark letters is made of thin white strokes too. */
 const isPaper = (white, rivals) =>
-  contrastOf(white, white.shades, inPlace) < FAINT_CONTRAST &&
-  rivals.some((rival) => !rival.isLight && isWord(rival) && contrastOf(rival, rival.shades, inPlace) > BOLD_CONTRAST);
+  contrastInPlace(white) < FAINT_CONTRAST &&
+  rivals.some((rival) => !rival.layer.isLight && isWord(rival) && contrastInPlace(rival) > BOLD_CONTRAST);
 
 /** A grey label and its white value make one phrase, of which only a part is white. */
 function hasOtherWords(phrase, whites) {
-  const isStanding = ({ bottom }) => Math.abs(bottom - phrase.baseline) <= 1 + 0.05 * phrase.size;
+  const isStanding = ({ bottom, height }) =>
+    Math.abs(bottom - phrase.baseline) <= 1 + 0.05 * phrase.size && height > 0.6 * phrase.size;
   const others = phrase.letters.filter((letter) => !whites.some((white) => holds(white, letter)));
-  return phrase.isLight && others.filter(isStanding).length >= Math.max(3, 0.7 * others.length);
+  return phrase.layer.isLight && others.filter(isStanding).length >= Math.max(3, 0.7 * others.length);
 }
 
 const isNeat = (phrase) => isWord(phrase) && phrase.standing >= 4 && phrase.evenness > 0.7;
@@ -59,9 +62,8 @@ function withoutGrain(others, whites) {
   return others.filter((phrase) => words.some((word) => sharesBaseline(phrase, word)));
 }
 
-/** The phrases of a level picture, with those that are white over a photograph found again by their colour. */
+/** The phrases of a level photograph, with those that are white found again by their colour. */
 export function withWhiteText(phrases, pixels, grey) {
-  if (!isPhotograph(grey)) return phrases;
   const rivalsOf = (white) => phrases.filter((phrase) => overlaps(phrase, white));
   const found = findWhitePhrases(pixels, grey).filter((white) => !isPaper(white, rivalsOf(white)));
   const whites = found.filter((white) => !rivalsOf(white).some((rival) => hasOtherWords(rival, found)));
