@@ -29,7 +29,8 @@ export function contrastOf({ left, right, top, bottom, size, letters }, shades, 
 export function mayHideSign(figure, phrase, onPicture) {
   const { letters, baseline, size } = phrase;
   const { shades } = phrase.layer;
-  const clear = shadeOfLetters(letters, shades) - Math.max(LEAST_CLEARANCE, 0.7 * contrastOf(phrase, shades, onPicture));
+  const clear =
+    shadeOfLetters(letters, shades) - Math.max(LEAST_CLEARANCE, 0.7 * contrastOf(phrase, shades, onPicture));
   for (let x = figure.left - 0.36 * size; x < figure.left - 0.14 * size; x++) {
     for (let y = baseline - 0.52 * size; y < baseline - 0.28 * size; y++) {
       if (shadeAt(shades, onPicture(x, y)) > clear) return true;

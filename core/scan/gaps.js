@@ -1,6 +1,14 @@
 // The places in a picture's list where a setting may have gone unread. Frames here are level.
-import { SETTINGS, applies } from '../recipe/index.js';
-import { bottomOf, frameAround, middleOf, rightOf, sharedHeight, sharedWidth } from '../recipe/text/layout/frames.js';
+import { missingFields } from '../recipe/text/judging/unread.js';
+import {
+  bottomOf,
+  frameAround,
+  middleOf,
+  overlaps,
+  rightOf,
+  sharedHeight,
+  sharedWidth,
+} from '../recipe/text/layout/frames.js';
 import { median } from './geometry.js';
 
 export const UNREAD_INK = 'Unread part of the picture';
@@ -14,13 +22,6 @@ const FEWEST_ROWS = 4;
 
 /** "wb" for wbMode and wbShiftR, which often share a line. */
 const topicOf = (id) => /^(wb|grain|mono)|.*/.exec(id)[0];
-const overlaps = (a, b) => sharedHeight(a, b) > 0.4 && sharedWidth(a, b) > 0;
-
-// D-Range Priority is left out, since most recipes never name it.
-const missingSettings = (values) =>
-  SETTINGS.map(({ id }) => id).filter(
-    (id) => !(id in values) && id !== 'dRangePriority' && applies(id, { baseSim: 'provia', ...values }),
-  );
 
 function rowsOf(frames) {
   const rows = [];
@@ -48,7 +49,12 @@ function findHoles(rows, box) {
 /** Whether a frame starts, ends or is centred where some of the list's lines are, or spans their middle. */
 function linesUpWith(listed, frame) {
   const edges = [({ left }) => left, rightOf, ({ left, width }) => left + width / 2];
-  return listed.filter((line) => sharedWidth(line, frame) > 0.7 || edges.some((edge) => Math.abs(edge(line) - edge(frame)) < line.height)).length >= 2;
+  return (
+    listed.filter(
+      (line) =>
+        sharedWidth(line, frame) > 0.7 || edges.some((edge) => Math.abs(edge(line) - edge(frame)) < line.height),
+    ).length >= 2
+  );
 }
 
 /**
@@ -56,7 +62,7 @@ function linesUpWith(listed, frame) {
  * `sources` are the settings read from that page, as `[{ id, frame }]`. With every setting read, nothing can be lost.
  */
 export function findGaps({ lines, unreadInk }, sources, values) {
-  const missing = missingSettings(values);
+  const missing = missingFields(values);
   const sourcesOn = ({ frame }) => sources.filter((source) => overlaps(source.frame, frame));
   const listed = lines.filter((line) => sourcesOn(line).length > 0).map(({ frame }) => frame);
   const rows = rowsOf(listed);
@@ -65,10 +71,15 @@ export function findGaps({ lines, unreadInk }, sources, values) {
   const box = frameAround(listed);
   const reach = REACH_PAST_LIST * median(stepsBetween(rows));
   const isInList = (frame) =>
-    sharedWidth(frame, box) > 0.5 && middleOf(frame) > middleOf(rows[0]) - reach && middleOf(frame) < middleOf(rows.at(-1)) + reach;
+    sharedWidth(frame, box) > 0.5 &&
+    middleOf(frame) > middleOf(rows[0]) - reach &&
+    middleOf(frame) < middleOf(rows.at(-1)) + reach;
   const isBesideLine = (ink, { frame }) =>
-    sharedHeight(ink, frame) > 0.4 && ink.left < rightOf(frame) + frame.height && rightOf(ink) > frame.left - frame.height;
-  const lacksItsRest = (line) => sourcesOn(line).some(({ id }) => missing.some((other) => topicOf(other) === topicOf(id)));
+    sharedHeight(ink, frame) > 0.4 &&
+    ink.left < rightOf(frame) + frame.height &&
+    rightOf(ink) > frame.left - frame.height;
+  const lacksItsRest = (line) =>
+    sourcesOn(line).some(({ id }) => missing.some((other) => topicOf(other) === topicOf(id)));
   const isSpoilt = (line) => line.isGarbled || unreadInk?.some((ink) => isBesideLine(ink, line));
 
   const inList = lines.filter(({ frame }) => isInList(frame));
@@ -78,7 +89,9 @@ export function findGaps({ lines, unreadInk }, sources, values) {
   const isAlone = (ink) => !inList.some((line) => isBesideLine(ink, line));
   const allRows = rowsOf(inList.map(({ frame }) => frame));
   const holes = allRows.length >= FEWEST_ROWS && !unreadInk ? findHoles(allRows, box) : [];
-  const ink = rowsOf((unreadInk ?? []).filter((frame) => isInList(frame) && isAlone(frame) && linesUpWith(listed, frame)));
+  const ink = rowsOf(
+    (unreadInk ?? []).filter((frame) => isInList(frame) && isAlone(frame) && linesUpWith(listed, frame)),
+  );
   return [
     ...garbled.map(({ text, frame }) => ({ text, frame })),
     ...[...holes, ...ink].map((frame) => ({ text: UNREAD_INK, frame })),

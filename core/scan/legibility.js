@@ -10,11 +10,13 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const widthOf = ({ left, right }) => right - left;
 
 /** Whether the engine only guessed at some word of a phrase. */
-export const isGarbled = (words) =>
-  words.some(({ text, confidence }) => text.length >= 3 && confidence < SURE_OF_WORD);
+export const isGarbled = (words) => words.some(({ text, confidence }) => text.length >= 3 && confidence < SURE_OF_WORD);
 
 function isIllegible({ phrase, words }) {
-  return sum(words.map((word) => word.confidence * widthOf(word))) <= SURE_OF_PHRASE * sum(words.map(widthOf)) && isWord(phrase);
+  return (
+    sum(words.map((word) => word.confidence * widthOf(word))) <= SURE_OF_PHRASE * sum(words.map(widthOf)) &&
+    isWord(phrase)
+  );
 }
 
 /** Whether much of a page's lettering defeats the engine, which knows only Latin letters. */

@@ -16,7 +16,10 @@ function isSignOrColon(mark, { baseline, size }) {
 /** A figure that stands alone, or a run of three such as in "DR400". */
 function hasNumber({ letters, baseline, size }) {
   const isFigure = (mark) =>
-    mark?.height > 0.9 * size && mark.width > 0.4 * size && mark.width < 0.8 * size && mark.bottom < baseline + 0.1 * size;
+    mark?.height > 0.9 * size &&
+    mark.width > 0.4 * size &&
+    mark.width < 0.8 * size &&
+    mark.bottom < baseline + 0.1 * size;
   const isSpace = (before, after) => !before || !after || after.left - before.right > 0.3 * size;
   return letters.some((mark, at) => {
     const [before, after] = [letters[at - 1], letters[at + 1]];

@@ -23,7 +23,8 @@ function runsOf({ size, marks }) {
   const runs = [];
   for (const mark of [...marks].sort((a, b) => a.left - b.left)) {
     const run = runs.findLast(
-      ({ last }) => mark.left - last.right < WIDEST_SPACE * size && Math.abs(middleY(mark) - middleY(last)) < 0.5 * size,
+      ({ last }) =>
+        mark.left - last.right < WIDEST_SPACE * size && Math.abs(middleY(mark) - middleY(last)) < 0.5 * size,
     );
     if (run) Object.assign(run, boxAround([run, mark]), { last: mark });
     else runs.push({ ...boxAround([mark]), last: mark });

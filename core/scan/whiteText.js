@@ -18,7 +18,8 @@ const inPlace = (x, y) => ({ x, y });
 const contrastInPlace = (phrase) => contrastOf(phrase, phrase.layer.shades, inPlace);
 const holds = (box, mark) =>
   middleX(mark) > box.left && middleX(mark) < box.right && middleY(mark) > box.top && middleY(mark) < box.bottom;
-const overlaps = (a, b) => a.left < b.right && b.left < a.right && Math.abs(middleY(a) - middleY(b)) < 0.7 * Math.max(a.size, b.size);
+const overlaps = (a, b) =>
+  a.left < b.right && b.left < a.right && Math.abs(middleY(a) - middleY(b)) < 0.7 * Math.max(a.size, b.size);
 
 export function isPhotograph({ data }) {
   const counts = new Array(256).fill(0);

@@ -2,6 +2,8 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
 import { createWorker } from 'tesseract.js';
+import { findShareCodeInPixels } from '../../recipe/index.js';
+import { readingSize } from '../limits.js';
 import { TESSERACT_PARAMETERS, readWithTesseract } from '../tesseract.js';
 
 const language = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
@@ -24,7 +26,8 @@ export async function startEngine() {
           .raw()
           .toBuffer(),
       });
-      return readWithTesseract({ width, height, decode }, worker);
+      const shareCode = findShareCodeInPixels(await decode(readingSize({ width, height })));
+      return { ...(await readWithTesseract({ width, height, decode }, worker)), shareCode };
     },
     close: () => worker.terminate(),
   };

@@ -20,3 +20,6 @@ export function frameAround(frames) {
 
 /** The empty space between two frames that stand side by side. */
 export const spaceBetween = (a, b) => Math.max(a.left, b.left) - Math.min(rightOf(a), rightOf(b));
+
+/** Whether two frames hold some of the same words. */
+export const overlaps = (a, b) => sharedHeight(a, b) > 0.4 && sharedWidth(a, b) > 0;
