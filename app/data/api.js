@@ -17,9 +17,9 @@ const MESSAGES = {
 };
 
 class ApiError extends Error {
-  constructor(kind, { message, field, status } = {}) {
+  constructor(kind, { message, field, status, retryAfter } = {}) {
     super(message ?? MESSAGES[kind]);
-    Object.assign(this, { kind, field, status });
+    Object.assign(this, { kind, field, status, retryAfter });
   }
 }
 
@@ -60,7 +60,8 @@ async function exchange(path, { method = 'GET', query, body, contentType, bytes 
   const { status } = response;
   if (!response.ok) {
     const { message, field } = status < 500 ? await response.json().catch(() => ({})) : {};
-    throw new ApiError(kindOf(status), { message, field, status });
+    const retryAfter = Number(response.headers.get('retry-after')) || undefined;
+    throw new ApiError(kindOf(status), { message, field, status, retryAfter });
   }
   if (bytes) return wholeBody(response);
   return status === 204 ? null : response.json();

@@ -2,3 +2,7 @@
 export const readSecret = async (name) => localStorage.getItem(`secret:${name}`);
 export const writeSecret = async (name, value) => localStorage.setItem(`secret:${name}`, value);
 export const deleteSecret = async (name) => localStorage.removeItem(`secret:${name}`);
+
+/** Calls `listener` when another tab changes the secret. */
+export const watchSecret = (name, listener) =>
+  addEventListener('storage', ({ key }) => key === `secret:${name}` && listener());

@@ -1,27 +1,19 @@
-import { createLock } from '../../core/lock';
-import { photoPath } from '../../core/records';
+import * as sync from '../../core/sync';
 import { request } from '../data/api';
-import { writeFile } from '../device/files';
+import { database } from '../data/records';
 import { createCollection } from './collection';
 
-export { photoPath };
+export { photoPath } from '../../core/records';
 
 /** `{ id, recipeId, localUri, remoteUrl, width, height, illustration?, credit? }`; both addresses are relative. */
 export const usePhotos = createCollection('photo');
 
-async function downloadPhoto({ id, remoteUrl }) {
-  await writeFile(photoPath(id), await request(remoteUrl, { bytes: true }));
-  await usePhotos.update(id, (photo) => photo && { ...photo, localUri: photoPath(id) });
-}
-
-const inTurn = createLock();
-
 /** Copies each photo that is only on the server into the app's storage. One that fails waits for the next call. */
-export function downloadPhotos() {
-  return inTurn(async () => {
-    for (const photo of usePhotos.all().filter(({ localUri, remoteUrl }) => !localUri && remoteUrl)) {
-      const failure = await downloadPhoto(photo).catch((error) => error);
-      if (['unreachable', 'timeout'].includes(failure?.kind)) return;
-    }
+export const downloadPhotos = () => sync.downloadPhotos(database, request);
+
+/** Takes a photo that is lost for good off the recipes that list it. */
+export const dropPhoto = (photoId) =>
+  database.transact(({ put, now }) => {
+    for (const recipe of database.collections.recipe.all().filter(({ photoIds }) => photoIds.includes(photoId)))
+      put('recipe', { ...recipe, photoIds: recipe.photoIds.filter((id) => id !== photoId), updatedAt: now() });
   });
-}

@@ -1,8 +1,10 @@
 import { create } from 'zustand';
+import { claimRecords, libraryOwner, openLibrary, uploadPicture } from '../../core/sync';
 import { connectSession, request } from '../data/api';
-import { storing } from '../data/records';
-import { deleteSecret, readSecret, writeSecret } from '../device/secrets';
-import { getPreference, setPreference } from './preferences';
+import { database, storing } from '../data/records';
+import { readUri } from '../device/files';
+import { deleteSecret, readSecret, watchSecret, writeSecret } from '../device/secrets';
+import { getPreference, setPreference, watchPreferences } from './preferences';
 
 const TOKEN = 'token';
 
@@ -28,22 +30,35 @@ async function begin({ token, account }) {
 function onRefusal({ kind }, refusedToken) {
   const { account, token } = useSession.getState();
   if (refusedToken !== token) return;
-  useSession.setState(
-    kind === 'forbidden' ? { account: { ...account, curator: false } } : { token: null, wasRefused: true },
-  );
+  if (kind === 'forbidden') keepAccount({ ...account, curator: false }).catch(() => {});
+  else useSession.setState({ token: null, wasRefused: true });
 }
 
 connectSession({ token: () => useSession.getState().token, onRefusal });
 
 const post = (path, body) => request(path, { method: 'POST', body });
 
-export async function restoreSession() {
-  const account = getPreference('account') ?? null;
+async function readSession() {
+  const stored = getPreference('account');
+  // A sign-in that was cut short may have given the library to another account.
+  const account = stored && (libraryOwner(database) ?? stored.id) === stored.id ? stored : null;
   // The keychain outlives an uninstall on iOS, and can be unreadable after a restore on Android: both mean signed out.
   const token = account && (await readSecret(TOKEN).catch(() => null));
   useSession.setState({ account, token });
+}
+
+export async function restoreSession() {
+  await readSession();
   refreshSession();
 }
+
+// Another tab has signed in or out, or changed the profile.
+watchSecret(TOKEN, () => database.catchUp().then(readSession));
+watchPreferences(() => {
+  const stored = getPreference('account');
+  const { account } = useSession.getState();
+  if (stored && stored.id === account?.id && stored !== account) useSession.setState({ account: stored });
+});
 
 /** Extends the session, and learns of a new role or a profile changed elsewhere. Offline, the stored session stands. */
 export function refreshSession() {
@@ -54,16 +69,33 @@ export function refreshSession() {
     .catch(() => {});
 }
 
-export const signIn = async ({ email, password }) => begin(await post('/auth/sign-in', { email, password }));
-export const register = async (details) => begin(await post('/auth/register', details));
+/** Ties the work done so far to the account that is signed in, or whose session has ended. */
+async function claimForPresentAccount() {
+  const { account } = useSession.getState();
+  if (account) await claimRecords(database, account.id);
+}
+
+async function enter(session) {
+  const { account, token } = session;
+  if (useSession.getState().account?.id !== account.id) await claimForPresentAccount();
+  await openLibrary(database, account.id, (path) => request(path, { token }));
+  await begin(session);
+}
+
+export const signIn = async ({ email, password }) => enter(await post('/auth/sign-in', { email, password }));
+export const register = async (details) => enter(await post('/auth/register', details));
 export const changePassword = (passwords) => post('/auth/change-password', passwords);
 
-export const updateProfile = async (changes) =>
-  keepAccount(await request('/creators/me', { method: 'PUT', body: changes }));
+/** Changes only what `changes` names. `avatar` is a temporary picture (`{ uri }`), or null to remove it. */
+export async function updateProfile({ avatar, ...changes }) {
+  const avatarUrl = avatar && (await uploadPicture(request, await readUri(avatar.uri)));
+  await keepAccount(await request('/creators/me', { method: 'PUT', body: { ...changes, avatarUrl } }));
+}
 
 /** Signs this device out, and resolves to the token that it held. */
 export async function endSession() {
   const { token } = useSession.getState();
+  await claimForPresentAccount();
   await deleteSecret(TOKEN);
   useSession.setState({ token: null });
   await keepAccount(null);

@@ -2,105 +2,85 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { createLock } from '../../core/lock';
-import { isValidRecord } from '../../core/records';
-import { database } from '../data/records';
-import { KINDS, claimRecords, createPrinter, markId, releaseRecords, synchronise } from '../../core/sync';
+import { SYNCED_KINDS, releaseRecords, sendSubmissions, synchronise } from '../../core/sync';
 import { request } from '../data/api';
-import { newId } from '../data/ids';
-import { isPassing, uploadPicture } from '../data/uploads';
-import { readFile } from '../device/files';
-import { createCollection } from './collection';
-import { downloadPhotos, usePhotos } from './photos';
-import { getPreference, setPreference } from './preferences';
+import { database } from '../data/records';
 import { endSession, useSession } from './session';
-import { sendSubmissions } from './submissions';
 
 const AFTER_CHANGE_MS = 1500;
 const FIRST_RETRY_MS = 5000;
 const POLL_MS = 60_000;
+const THOROUGH_EVERY_MS = 60 * 60_000;
 
-const ledger = createCollection('mark');
-const shelves = () =>
-  Object.fromEntries(
-    KINDS.map((kind) => [kind, { ...database.collections[kind], isWhole: (record) => isValidRecord(kind, record) }]),
-  );
-const print = createPrinter(async (text) => (await digestStringAsync(CryptoDigestAlgorithm.SHA256, text)).slice(0, 24));
+const IDLE = { state: 'idle', error: null, waiting: [], photosLeft: 0 };
 
-/** `state` is idle, running, synced, partial or failed. */
-export const useSync = create(() => ({ state: 'idle', error: null }));
-
-export const useOwnerOf = (recipeId) => ledger((state) => state.byId.get(markId('recipe', recipeId))?.owner);
-
-async function uploadPhoto(photo, token) {
-  try {
-    const remoteUrl = await uploadPicture(await readFile(photo.localUri), token);
-    return await usePhotos.update(photo.id, (newest) => newest && { ...newest, remoteUrl });
-  } catch (error) {
-    // A file that is gone, or that is no picture, must not hold up everything else.
-    if (isPassing(error) || error.status === 413) throw error;
-    return null;
-  }
-}
-
-async function exchange(accountId, token) {
-  // Without every mark, records could be claimed from another account.
-  if (ledger.getState().status !== 'ready') throw new Error('The sync history could not be read. Reopen the app.');
-  await claimRecords({ shelves: shelves(), ledger }, accountId);
-  await sendSubmissions(accountId, token);
-  const isComplete = await synchronise({
-    accountId,
-    ledger,
-    print,
-    newId,
-    shelves: shelves(),
-    cursor: {
-      get: () => getPreference(`cursor-${accountId}`) ?? 0,
-      save: (value) => setPreference(`cursor-${accountId}`, value),
-    },
-    post: (body) => request('/sync', { method: 'POST', body, token }),
-    uploadPhoto: (photo) => (photo.localUri ? uploadPhoto(photo, token) : null),
-  });
-  await downloadPhotos();
-  return isComplete;
-}
+/** `state` is idle (a run is due), running, synced, partial (some are `waiting`) or failed (with an `error`). */
+export const useSync = create(() => IDLE);
 
 let timer;
 let failures = 0;
-const inTurn = createLock();
+let thoroughAt = 0;
+const withRunLock = createLock();
+
+/** The API client for one account. It stops once that account has left, so that no work goes on under another. */
+const requestAs = (accountId) => async (path, options) => {
+  const { account, token } = useSession.getState();
+  if (token && account.id === accountId) return request(path, { ...options, token });
+  throw Object.assign(new Error('Sign in to continue.'), { kind: 'unauthorized' });
+};
+
+function showOutcome(waiting) {
+  useSync.setState({ state: waiting.length > 0 ? 'partial' : 'synced', waiting, error: null });
+  const isFresh = ({ kind, reason }) => reason === 'unsent' && kind !== 'photo';
+  syncIn(waiting.some(isFresh) ? AFTER_CHANGE_MS : POLL_MS);
+}
+
+async function exchange(accountId) {
+  const isThorough = Date.now() - thoroughAt > THOROUGH_EVERY_MS;
+  await sendSubmissions(database, accountId, requestAs(accountId));
+  const waiting = await synchronise({
+    database,
+    accountId,
+    isThorough,
+    request: requestAs(accountId),
+    wait: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+    sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+    onProgress: (photosLeft) => useSync.setState({ photosLeft }),
+    onOutcome: showOutcome,
+  });
+  // What waits may be a photo that the server lost, which only a thorough run sees again.
+  if (isThorough && waiting.every(({ kind }) => kind !== 'photo')) thoroughAt = Date.now();
+}
 
 function syncIn(delay) {
   clearTimeout(timer);
-  if (useSession.getState().token) timer = setTimeout(syncNow, delay);
+  if (useSession.getState().token) timer = setTimeout(() => withRunLock(run), delay);
 }
 
 async function run() {
   const { account, token } = useSession.getState();
   if (!token) return;
   clearTimeout(timer);
-  timer = null;
-  useSync.setState({ state: 'running' });
+  useSync.setState({ state: 'running', photosLeft: 0 });
   try {
-    useSync.setState({ state: (await exchange(account.id, token)) ? 'synced' : 'partial', error: null });
+    await exchange(account.id);
     failures = 0;
   } catch (error) {
+    if (useSession.getState().account?.id !== account.id) return;
     useSync.setState({ state: 'failed', error });
     failures += 1;
+    syncIn(Math.min(POLL_MS, FIRST_RETRY_MS * failures));
   }
-  if (failures > 0) syncIn(Math.min(POLL_MS, FIRST_RETRY_MS * failures));
-  else if (!timer) syncIn(POLL_MS);
 }
 
-/** Resolves once a run that began after this call has ended; `useSync` holds its outcome. */
-export const syncNow = () => inTurn(run);
-
-/** Ties the work done so far to the account that is, or last was, signed in. Call it before that account changes. */
-export async function settleOwnership() {
-  const { account } = useSession.getState();
-  if (account) await claimRecords({ shelves: shelves(), ledger }, account.id);
-}
+/** Resolves once a thorough run that began after this call has ended; `useSync` holds its outcome. */
+export const syncNow = () =>
+  withRunLock(() => {
+    thoroughAt = 0;
+    return run();
+  });
 
 export async function signOut() {
-  await settleOwnership();
   const token = await endSession();
   // Offline, the server's session lapses by itself.
   if (token) request('/auth/sign-out', { method: 'POST', token }).catch(() => {});
@@ -112,18 +92,33 @@ export async function deleteAccount(password) {
   await syncNow();
   await request('/auth/delete-account', { method: 'POST', body: { password } });
   await endSession();
-  await inTurn(() => releaseRecords(ledger, account.id));
+  await database.locks.withLock('sync', () => releaseRecords(database, account.id));
+}
+
+// A run counts what changed while it ran, and asks for the next itself.
+function noteChange() {
+  const { state } = useSync.getState();
+  if (state === 'running') return;
+  if (state === 'synced') useSync.setState(IDLE);
+  syncIn(AFTER_CHANGE_MS);
+}
+
+function noteSession({ account, token }, before) {
+  if (account?.id !== before.account?.id) {
+    useSync.setState(IDLE);
+    thoroughAt = 0;
+  }
+  if (token !== before.token) syncIn(0);
 }
 
 let isWatching = false;
 
 export function startSync() {
-  syncNow();
+  // After the first cards, since a run reads what start-up does not.
+  syncIn(AFTER_CHANGE_MS);
   if (isWatching) return;
   isWatching = true;
-  for (const shelf of Object.values(shelves())) {
-    shelf.subscribe(() => syncIn(AFTER_CHANGE_MS));
-  }
-  useSession.subscribe(({ token }, before) => token !== before.token && syncIn(0));
+  for (const kind of SYNCED_KINDS) database.collections[kind].subscribe(noteChange);
+  useSession.subscribe(noteSession);
   AppState.addEventListener('change', (state) => state === 'active' && syncIn(0));
 }

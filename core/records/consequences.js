@@ -27,11 +27,14 @@ function keepDeletedRecipes(transaction, recipeChanges) {
 
 /** Only a deletion noted here is synced: a record that is merely absent was lost, and sync puts it back. */
 async function noteDeletions(transaction, changes) {
-  const ids = changes.flatMap(({ kind, id, after }) => (KINDS[kind].synced && !after ? markId(kind, id) : []));
-  await transaction.fetch('mark', ids);
-  for (const id of ids) {
-    const mark = transaction.get('mark', id);
-    if (mark) transaction.put('mark', { ...mark, deleted: true });
+  const comingsAndGoings = changes.filter(({ kind, before, after }) => KINDS[kind].synced && !(before && after));
+  await transaction.fetch(
+    'mark',
+    comingsAndGoings.map(({ kind, id }) => markId(kind, id)),
+  );
+  for (const { kind, id, after } of comingsAndGoings) {
+    const mark = transaction.get('mark', markId(kind, id));
+    if (mark && mark.deleted !== !after) transaction.put('mark', { ...mark, deleted: !after });
   }
 }
 

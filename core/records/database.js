@@ -82,7 +82,7 @@ export function createDatabase({ storage, tabs, files, newId, now = () => new Da
     return eachTable((table, kind) => table.refresh(idsOf(kind)));
   }
 
-  async function catchUp() {
+  async function readUnseen() {
     try {
       const keys = await changeLog.unseenKeys();
       if (keys) return await refresh(keys);
@@ -95,7 +95,7 @@ export function createDatabase({ storage, tabs, files, newId, now = () => new Da
   /** Work under this lock sees what is stored now, whichever tab stored it. */
   const withLock = (work) =>
     locks.withLock('records', async () => {
-      if (changeLog) await catchUp();
+      if (changeLog) await readUnseen();
       return work();
     });
 
@@ -119,9 +119,11 @@ export function createDatabase({ storage, tabs, files, newId, now = () => new Da
       return result;
     });
 
-  tabs?.onAnnouncement(() => withLock(() => {}));
+  const catchUp = () => withLock(() => {});
+  tabs?.onAnnouncement(catchUp);
 
   return {
+    catchUp,
     files,
     locks,
     newId,

@@ -1,7 +1,7 @@
 export { markId } from './consequences.js';
 export { createDatabase } from './database.js';
 export { storing } from './errors.js';
-export { openStoredText, openWithFormat, recordKey, toStoredText, withFormat } from './formats.js';
+export { openStoredText, openWithFormat, recordKey, splitKey, toStoredText, withFormat } from './formats.js';
 export { KINDS, isValidRecord, kindsThatAre, referencesOf } from './kinds.js';
 export { conflictCopy, mergeRecords, recipeKey, saveEdit } from './merge.js';
 export { deleteRecipes, eraseRecipes, restoreRecipes, saveRecipes } from './recipes.js';

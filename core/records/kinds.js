@@ -1,6 +1,7 @@
 // The one table of what is stored. docs/architecture.md says how to add a kind, a field or a migration.
 import { isWholePlan } from '../light/plan.js';
 import { isValidHistory, mergeHistories } from '../recipe/versions.js';
+import { clockOfRevision } from '../sync/clocks.js';
 import { mergeLines, mergePositions, mergeSets } from './mergeLists.js';
 import { hasFileNameId, isValidBackup, isValidPalette, isValidPhoto, isValidRecipe } from './validity.js';
 
@@ -108,7 +109,21 @@ const TABLE = {
   },
   discover: { noun: 'Discover page', isValid: ({ recipes }) => Array.isArray(recipes) },
   submission: { references: { photoIds: 'photo' } },
-  mark: { noun: 'sync mark', isValid: ({ sent }) => Array.isArray(sent) },
+  mark: {
+    noun: 'sync mark',
+    lazy: true,
+    isValid: ({ sent, clock }) => Array.isArray(sent) && typeof clock === 'object',
+    migrations: [
+      // Format 1 had a hash of the last synced copy, and no clock.
+      ({ print, ...mark }) => ({
+        ...mark,
+        ...(print ? { hash: print } : { base: null }),
+        clock: mark.revision > 0 ? clockOfRevision(mark.revision) : {},
+        sent: [],
+      }),
+    ],
+  },
+  syncPlace: { noun: 'sync position', isValid: ({ cursor }) => Number.isInteger(cursor) },
 };
 
 /** @type {Object<string, Kind>} */

@@ -1,5 +1,6 @@
 // The one place where files are deleted.
 import { dequal } from 'dequal/lite';
+import { markId } from './consequences.js';
 import { ASIDE_PREFIX, splitKey } from './formats.js';
 import { KINDS, kindsThatAre, referencesOf } from './kinds.js';
 
@@ -10,7 +11,6 @@ export const DAYS_IN_RECENTLY_DELETED = 30;
 export const PARKED_PREFIX = 'parked:';
 
 const FILES_LOCK = 'files';
-const STRAYS_PREFERENCE = 'strayFiles';
 
 // "photos/0b9c6f1e.jpg" gives "0b9c6f1e"
 const ID_IN_PATH = /\/([^/.]*)[^/]*$/;
@@ -33,7 +33,7 @@ export const daysLeft = ({ deletedAt }, now) =>
 const REFERRING_KINDS = Object.keys(KINDS).filter((kind) =>
   Object.values(KINDS[kind].references).some((target) => KINDS[target].attached),
 );
-const SWEPT_KINDS = [...new Set([...REFERRING_KINDS, ...kindsThatAre('attached'), ...kindsThatAre('files')])];
+const SWEPT_KINDS = [...new Set([...REFERRING_KINDS, ...kindsThatAre('attached'), ...kindsThatAre('files'), 'mark'])];
 
 function isReadWhole(collection) {
   const { status, problems } = collection.getState();
@@ -47,23 +47,47 @@ async function readSparedIds({ storage }) {
   return { asideIds: new Set(aside), parkedIds: new Set(parked) };
 }
 
-/** Removes expired recipes and the attachments that nothing refers to. Returns the paths of their files. */
-function removeUnwantedRecords({ collections }, transaction, asideIds) {
+/** Those of `keys` that every sweep has found for more than `days`. The preference remembers since when. */
+function foundForLong(transaction, preference, keys, days) {
   const now = transaction.now();
-  for (const deleted of collections.deletedRecipe.all())
+  const before = transaction.get('preference', preference)?.value ?? {};
+  const isOld = (key) => Date.parse(now) - Date.parse(before[key]) > days * DAY_MS;
+  const waiting = Object.fromEntries(keys.filter((key) => !isOld(key)).map((key) => [key, before[key] ?? now]));
+  if (!dequal(before, waiting)) transaction.put('preference', { id: preference, value: waiting });
+  return keys.filter(isOld);
+}
+
+/** The records of an attached kind that nothing refers to, and that nothing can come to refer to. */
+function findUnwanted({ collections }, transaction, attachedKind, asideIds) {
+  const { recipeIdOf } = KINDS[attachedKind];
+  const remaining = (kind) => collections[kind].all().filter(({ id }) => transaction.get(kind, id));
+  const wantedIds = new Set(
+    REFERRING_KINDS.flatMap((kind) => remaining(kind).flatMap((record) => referencesOf(kind, record, attachedKind))),
+  );
+  const unlisted = remaining(attachedKind).filter(
+    (record) => !wantedIds.has(record.id) && !asideIds.has(recipeIdOf(record)),
+  );
+
+  // Another device's version of a synced recipe may still list a photo that was taken off it here.
+  const isOfSyncedRecipe = (id) =>
+    transaction.get('mark', markId('recipe', id)) &&
+    (transaction.get('recipe', id) || transaction.get('deletedRecipe', id));
+  const spared = new Set(unlisted.filter((record) => isOfSyncedRecipe(recipeIdOf(record))).map(({ id }) => id));
+  for (const id of foundForLong(transaction, `unlisted-${attachedKind}`, [...spared], DAYS_IN_RECENTLY_DELETED))
+    spared.delete(id);
+  return unlisted.filter(({ id }) => !spared.has(id));
+}
+
+/** Removes expired recipes and unwanted attachments. Returns the paths of their files. */
+function removeUnwantedRecords(database, transaction, asideIds) {
+  const now = transaction.now();
+  for (const deleted of database.collections.deletedRecipe.all())
     if (daysLeft(deleted, now) <= 0) transaction.remove('deletedRecipe', deleted.id);
 
-  const remaining = (kind) => collections[kind].all().filter(({ id }) => transaction.get(kind, id));
-  return kindsThatAre('attached').flatMap((attachedKind) => {
-    const { recipeIdOf, files } = KINDS[attachedKind];
-    const wantedIds = new Set(
-      REFERRING_KINDS.flatMap((kind) => remaining(kind).flatMap((record) => referencesOf(kind, record, attachedKind))),
-    );
-    const unwanted = remaining(attachedKind).filter(
-      (record) => !wantedIds.has(record.id) && !asideIds.has(recipeIdOf(record)),
-    );
-    for (const { id } of unwanted) transaction.forget(attachedKind, id);
-    return unwanted.flatMap((record) => files?.pathsOf(record) ?? []);
+  return kindsThatAre('attached').flatMap((kind) => {
+    const unwanted = findUnwanted(database, transaction, kind, asideIds);
+    for (const { id } of unwanted) transaction.forget(kind, id);
+    return unwanted.flatMap((record) => KINDS[kind].files?.pathsOf(record) ?? []);
   });
 }
 
@@ -96,15 +120,11 @@ async function sweepNow(database) {
 
   await database.transact(async (transaction) => {
     if (!canTell()) return;
+    const strays = await findStrays(database, spared);
     // A file is written before its record, so one whose record was never seen gets a day.
-    const foundAt = transaction.get('preference', STRAYS_PREFERENCE)?.value ?? {};
-    const now = transaction.now();
-    const waiting = {};
-    for (const path of await findStrays(database, spared)) {
-      if (freed.has(path) || Date.parse(now) - Date.parse(foundAt[path]) > DAY_MS) await files.deleteFile(path);
-      else waiting[path] = foundAt[path] ?? now;
-    }
-    if (!dequal(foundAt, waiting)) transaction.put('preference', { id: STRAYS_PREFERENCE, value: waiting });
+    const unknown = strays.filter((path) => !freed.has(path));
+    const abandoned = foundForLong(transaction, 'strayFiles', unknown, 1);
+    for (const path of [...strays.filter((stray) => freed.has(stray)), ...abandoned]) await files.deleteFile(path);
   });
 }
 

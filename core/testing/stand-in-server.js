@@ -72,7 +72,7 @@ export function createStandInServer() {
     if (standIn.delayMs > 0) await wait(standIn.delayMs, signal);
     if (standIn.isDown) throw new TypeError('Network request failed');
     const [status, body] = answer(route, headers);
-    return { ok: status < 300, status, json: async () => JSON.parse(JSON.stringify(body)) };
+    return { ok: status < 300, status, headers: new Headers(), json: async () => JSON.parse(JSON.stringify(body)) };
   };
   return standIn;
 }

@@ -3,6 +3,7 @@ import { SetupError } from '../errors.js';
 import { byEngine } from './engines.js';
 import { FIRST_SCHEMA as FIRST_ON_POSTGRES } from './migrations/0001-first-schema.postgres.js';
 import { FIRST_SCHEMA as FIRST_ON_SQLITE } from './migrations/0001-first-schema.sqlite.js';
+import { SYNC_HISTORY } from './migrations/0003-sync-history.js';
 
 export const FIRST_MIGRATION = '0001-first-schema';
 
@@ -10,6 +11,7 @@ export const FIRST_MIGRATION = '0001-first-schema';
 const MIGRATIONS = {
   [FIRST_MIGRATION]: { postgres: FIRST_ON_POSTGRES, sqlite: FIRST_ON_SQLITE },
   '0002-drop-unused': { postgres: ['drop sequence queue_positions', 'drop index records_media_ids_idx'], sqlite: [] },
+  '0003-sync-history': SYNC_HISTORY,
 };
 
 const toMigration = ([name, statements]) => [

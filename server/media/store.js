@@ -80,5 +80,5 @@ export function createMediaStore(db, dataDir) {
     await oneAtATime(() => files.write(row, images));
   }
 
-  return { read: files.read, restore, purge, withDrafts, withCopies, findUploads };
+  return { read: files.read, exist: files.exist, restore, purge, withDrafts, withCopies, findUploads };
 }

@@ -1,39 +1,23 @@
 import { lockAccount } from '../accounts/accounts.js';
-import { Refusal } from '../errors.js';
 import { mediaIdsIn } from '../media/addresses.js';
-import { digestOf, keyOf, mergeChanges } from './merge.js';
+import { prepareChange } from './changes.js';
+import { checkHistory, checkpointAt } from './checkpoints.js';
+import { clockOf, keyOf, mergeChanges, sizeOf } from './merge.js';
 import { presentRecord } from './records.js';
 
 export const SYNC_PAGE = 200;
-const MAX_RECORD_KB = 64;
-const MAX_DEPTH = 16;
-const QUOTA_MB = 50;
-// What a row costs beside its data, so that deletion markers count too.
-const ROW_BYTES = 200;
-
-const sizeOf = (row) => (row ? ROW_BYTES + Buffer.byteLength(row.data ?? '') : 0);
-
-const nestsBeyond = (value, depth) =>
-  value instanceof Object && (depth === 0 || Object.values(value).some((inner) => nestsBeyond(inner, depth - 1)));
-
-function prepare({ kind, id, baseRevision, data: record }, index, all) {
-  const refuse = (status, problem, field) =>
-    new Refusal(status, `This ${kind} ${problem}.`, `changes.${index}.${field}`);
-  if (all.findIndex((other) => other.kind === kind && other.id === id) < index)
-    throw refuse(400, 'is sent twice', 'id');
-  if (nestsBeyond(record, MAX_DEPTH)) throw refuse(400, `nests deeper than ${MAX_DEPTH} levels`, 'data');
-  const change = { kind, id, baseRevision, data: record && JSON.stringify(record) };
-  if (sizeOf(change) > ROW_BYTES + MAX_RECORD_KB * 1024)
-    throw refuse(413, `is too large to sync (over ${MAX_RECORD_KB} KB)`, 'data');
-  return { ...change, digest: digestOf(change) };
-}
+// A page must come down a slow link within the request's time.
+const PAGE_BYTES = 500_000;
+const COLUMNS = ['kind', 'id', 'revision', 'data', 'clock'];
+// What a client gets that does not say which kinds it knows.
+const FIRST_KINDS = ['recipe', 'photo', 'palette', 'plan'];
 
 async function readHistory(trx, accountId, changes) {
   if (changes.length === 0) return { stored: new Map(), receipts: new Map() };
   const sent = (name) => [...new Set(changes.map((change) => change[name]))];
   const records = await trx
     .selectFrom('records')
-    .select(['kind', 'id', 'revision', 'data'])
+    .select(COLUMNS)
     .where('accountId', '=', accountId)
     .where('kind', 'in', sent('kind'))
     .where('id', 'in', sent('id'))
@@ -50,17 +34,14 @@ async function readHistory(trx, accountId, changes) {
   };
 }
 
-async function store(trx, { id: accountId, syncBytes: bytesBefore }, writes, stored) {
-  const syncBytes = writes.reduce((sum, write) => sum + sizeOf(write) - sizeOf(stored.get(keyOf(write))), bytesBefore);
-  if (syncBytes > QUOTA_MB * 1e6) {
-    throw new Refusal(413, `An account can sync at most ${QUOTA_MB} MB of records. Delete some first.`, 'changes');
-  }
-  const rowOf = ({ kind, id, revision, data }) => ({
+async function store(trx, accountId, { writes, syncBytes }) {
+  const rowOf = ({ kind, id, revision, data, clock }) => ({
     accountId,
     kind,
     id,
     revision,
     data,
+    clock,
     mediaIds: mediaIdsIn(data ?? ''),
   });
   await trx
@@ -70,6 +51,7 @@ async function store(trx, { id: accountId, syncBytes: bytesBefore }, writes, sto
       conflict.columns(['accountId', 'kind', 'id']).doUpdateSet(({ ref }) => ({
         revision: ref('excluded.revision'),
         data: ref('excluded.data'),
+        clock: ref('excluded.clock'),
         mediaIds: ref('excluded.mediaIds'),
       })),
     )
@@ -85,39 +67,58 @@ async function store(trx, { id: accountId, syncBytes: bytesBefore }, writes, sto
     .execute();
 }
 
+async function readPage(trx, accountId, since, kinds) {
+  const unseen = await trx
+    .selectFrom('records')
+    .select(COLUMNS)
+    .where('accountId', '=', accountId)
+    .where('revision', '>', since)
+    .where('kind', 'in', kinds)
+    .orderBy('revision')
+    .limit(SYNC_PAGE + 1)
+    .execute();
+  const page = [];
+  let bytes = 0;
+  for (const row of unseen.slice(0, SYNC_PAGE)) {
+    if (bytes > PAGE_BYTES) break;
+    page.push(row);
+    bytes += sizeOf(row);
+  }
+  return { page, more: page.length < unseen.length };
+}
+
 /**
  * Stores a device's changes, then returns a page of what it has not seen. Revisions are counted on the account's row
  * under its lock, so they commit in order: whichever process answers, no device's cursor passes an unseen change.
  */
-export function exchange(db, accountId, { since = 0, changes: sent = [] }) {
-  const changes = sent.map(prepare);
+export function exchange(db, accountId, { since = 0, changes: sent = [], kinds, checkpoint }) {
+  const changes = sent.map(prepareChange);
+  const present = (row) => ({ ...presentRecord(row), ...(kinds && { clock: clockOf(row) }) });
   return db.transaction().execute(async (trx) => {
     const account = await lockAccount(trx, accountId);
-    if (since > account.syncRevision) {
-      throw new Refusal(409, 'The server holds less than this device has seen. Sync everything again from 0.', 'since');
-    }
-    const history = await readHistory(trx, accountId, changes);
-    const { accepted, conflicts, writes, overtaken } = mergeChanges(changes, {
-      ...history,
-      lastRevision: account.syncRevision,
-    });
-    if (writes.length > 0) await store(trx, account, writes, history.stored);
+    await checkHistory(trx, account, { since, checkpoint });
+    const history = await readHistory(
+      trx,
+      accountId,
+      changes.filter(({ refusal }) => !refusal),
+    );
+    const outcome = mergeChanges(changes, history, account);
+    const { accepted, conflicts, refused, writes, overtaken } = outcome;
+    // A client that names no kinds knows nothing of `refused`, so its call is all or nothing.
+    if (!kinds && refused.length > 0) throw refused[0].refusal;
+    if (writes.length > 0) await store(trx, accountId, outcome);
 
-    const unseen = await trx
-      .selectFrom('records')
-      .select(['kind', 'id', 'revision', 'data'])
-      .where('accountId', '=', accountId)
-      .where('revision', '>', since)
-      .orderBy('revision')
-      .limit(SYNC_PAGE + 1)
-      .execute();
-    const page = unseen.slice(0, SYNC_PAGE);
+    const { page, more } = await readPage(trx, accountId, since, kinds ?? FIRST_KINDS);
     return {
       accepted,
-      conflicts: conflicts.map(presentRecord),
-      records: [...overtaken.filter(({ revision }) => revision <= since), ...page].map(presentRecord),
+      conflicts: conflicts.map(present),
+      records: [...overtaken.filter(({ revision }) => revision <= since), ...page].map(present),
       cursor: page.at(-1)?.revision ?? since,
-      more: unseen.length > SYNC_PAGE,
+      more,
+      ...(kinds && {
+        refused: refused.map(({ kind, id, refusal }) => ({ kind, id, message: refusal.message })),
+        checkpoint: await checkpointAt(trx, accountId, account.syncRevision + writes.length),
+      }),
     };
   });
 }

@@ -67,7 +67,7 @@ test('a call with one bad change stores nothing and names it', async () => {
   await refused(400, 'changes.1.kind', { ...change('f', 0, {}), kind: 'backup' });
   await refused(400, 'changes.1.id', change('e', 0, null));
   await refused(400, 'changes.1.data', change('f', 0, JSON.parse(`${'{"a":'.repeat(17)}1${'}'.repeat(17)}`)));
-  await refused(413, 'changes.1.data', change('f', 0, { text: 'x'.repeat(66_000) }));
+  await refused(413, 'changes.1.data', change('f', 0, { text: 'x'.repeat(263_000) }));
   await user.refused(409, 'since', 'POST /sync', { since: cursor + 1 });
   assert.deepEqual((await sync(cursor)).records, []);
 });

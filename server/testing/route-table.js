@@ -71,6 +71,7 @@ export function routeTable({ stranger, owner, curator }) {
     { route: 'GET /creators/me/recipes', statuses: SIGNED_IN(200) },
     { route: 'GET /creators/me/export', statuses: SIGNED_IN(200) },
     { route: 'POST /sync', body: () => ({ since: 0, changes: [change()] }), statuses: SIGNED_IN(200) },
+    { route: 'POST /sync/photos', body: () => ({ urls: ['/media/none'] }), statuses: SIGNED_IN(200) },
     { route: 'GET /curator/queue', statuses: CURATOR },
     { route: 'POST /curator/{id}/approve', id: idOf(pending), statuses: CURATOR },
     { route: 'POST /curator/{id}/reject', id: idOf(pending), body: () => ({ reason }), statuses: CURATOR },

@@ -14,7 +14,7 @@ import {
 import useFetched from '../../hooks/useFetched';
 import { fetchOwnEntries, withdraw } from '../../stores/curation';
 import { photoPath } from '../../stores/photos';
-import { useSubmissions } from '../../stores/submissions';
+import { cancelSubmission, useSubmissions } from '../../stores/submissions';
 import { radius, space } from '../../theme';
 
 const STATUSES = {
@@ -43,8 +43,9 @@ const statusOf = ({ status, anonymous, rejectReason }) =>
   `${STATUSES[status]}${anonymous ? ', anonymous' : ''}${rejectReason ? `: ${rejectReason}` : ''}`;
 
 export default function OwnRecipes({ accountId }) {
-  const queued = useSubmissions((state) => state.list).filter((submission) => submission.accountId === accountId);
-  const fetched = useFetched(fetchOwnEntries, queued.length);
+  const all = useSubmissions((state) => state.list).filter((submission) => submission.accountId === accountId);
+  const queued = all.filter(({ cancelled }) => !cancelled);
+  const fetched = useFetched(fetchOwnEntries, all.length);
 
   async function confirmWithdrawal({ id, name }) {
     const message = 'It leaves the library and the review queue. Copies that people saved stay with them.';
@@ -62,7 +63,7 @@ export default function OwnRecipes({ accountId }) {
           photo={{ localUri: photoPath(photoIds[0]) }}
           status={refusal ? `Not accepted: ${refusal}` : 'Waiting to upload'}
           action={refusal ? 'Dismiss' : 'Cancel'}
-          onPress={() => useSubmissions.remove(id)}
+          onPress={() => cancelSubmission(id)}
         />
       ))}
       {fetched.data?.map((recipe) => (

@@ -13,8 +13,6 @@ import {
   confirmDiscard,
   notify,
 } from '../../components';
-import { uploadPicture } from '../../data/uploads';
-import { readUri } from '../../device/files';
 import { pickPictures, shrinkPicture } from '../../device/pictures';
 import useForm from '../../hooks/useForm';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
@@ -32,7 +30,9 @@ export default function ProfileScreen({ navigation }) {
   );
 }
 
-function ProfileForm({ account, onDone }) {
+function ProfileForm({ account: newest, onDone }) {
+  // Only what differs from the profile as it was opened is saved, so that changes from another device stay.
+  const [account] = useState(newest);
   const form = useForm({ displayName: account.displayName, bio: account.bio }, validateProfile);
   const [anonymousDefault, setAnonymousDefault] = useState(account.anonymousDefault);
   const [avatar, setAvatar] = useState({ remoteUrl: account.avatarUrl });
@@ -46,8 +46,9 @@ function ProfileForm({ account, onDone }) {
   }
 
   async function save(values) {
-    const avatarUrl = avatar.uri ? await uploadPicture(await readUri(avatar.uri)) : avatar.remoteUrl;
-    await updateProfile({ ...values, anonymousDefault, avatarUrl });
+    const changed = Object.entries({ ...values, anonymousDefault }).filter(([key, value]) => value !== account[key]);
+    const isNewAvatar = avatar.remoteUrl !== account.avatarUrl;
+    await updateProfile({ ...Object.fromEntries(changed), ...(isNewAvatar && { avatar: avatar.uri ? avatar : null }) });
     guard.release();
     notify('Profile saved');
     onDone();

@@ -3,7 +3,6 @@ import { validateRegistration, validateSignIn } from '../../../core/account';
 import { Button, Caption, FormFooter, Notice, Screen, TextField } from '../../components';
 import useForm from '../../hooks/useForm';
 import { register, signIn, useSession } from '../../stores/session';
-import { settleOwnership } from '../../stores/sync';
 import { CURRENT_PASSWORD, EMAIL, NEW_PASSWORD } from './inputs';
 
 export default function SignInScreen({ navigation }) {
@@ -16,7 +15,6 @@ export default function SignInScreen({ navigation }) {
   const title = isNew ? 'Create account' : 'Sign in';
 
   async function enter(values) {
-    await settleOwnership();
     await (isNew ? register : signIn)(values);
     navigation.goBack();
   }
@@ -51,8 +49,8 @@ export default function SignInScreen({ navigation }) {
         onPress={() => setIsNew(!isNew)}
       />
       <Caption>
-        Recipes, photos, palettes and plans on this device are synced to the account, unless they belong to another. If
-        you forget your password, whoever runs the server can reset it.
+        Recipes, photos, palettes and plans on this device are synced to the account, but those of another account are
+        put away until it signs in again. If you forget your password, whoever runs the server can reset it.
       </Caption>
     </Screen>
   );

@@ -16,10 +16,9 @@ import useRecipe from '../../hooks/useRecipe';
 import useTask from '../../hooks/useTask';
 import { useAccount } from '../../stores/session';
 import { queueSubmission } from '../../stores/submissions';
-import { syncNow, useOwnerOf } from '../../stores/sync';
+import { syncNow } from '../../stores/sync';
 
-function obstacleTo({ recipe, photos, account, owner }) {
-  if (owner && owner !== account.id) return 'This recipe belongs to another account that used this device.';
+function obstacleTo({ recipe, photos, account }) {
   const { maker } = validateCredit(recipe, account.displayName);
   if (maker && ['library', 'code'].includes(recipe.source))
     return `This is a copy of a recipe by ${recipe.maker}, and you can publish only your own.`;
@@ -30,7 +29,6 @@ function obstacleTo({ recipe, photos, account, owner }) {
 export default function PublishScreen({ navigation, route }) {
   const { id } = route.params;
   const account = useAccount();
-  const owner = useOwnerOf(id);
   const { recipe, photos, isMine } = useRecipe(id);
   const [choice, setChoice] = useState(null);
   const [isOwnWork, setIsOwnWork] = useState(false);
@@ -46,7 +44,7 @@ export default function PublishScreen({ navigation, route }) {
   }
 
   const anonymous = choice ?? account.anonymousDefault;
-  const obstacle = obstacleTo({ recipe, photos, account, owner });
+  const obstacle = obstacleTo({ recipe, photos, account });
   const edit = () => navigation.navigate('RecipeEditor', { id });
 
   // The account's page follows the upload from here, so nothing waits on the network.

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createDatabase } from '../database.js';
 import { createLocks } from '../locks.js';
 
+export { storedPlan } from '../../light/testing/plans.js';
+
 function memoryStorage(texts) {
   const keys = async (prefix) => [...texts.keys()].filter((key) => key.startsWith(prefix));
   const read = async (wanted) => wanted.map((key) => [key, texts.get(key) ?? null]);
