@@ -34,9 +34,10 @@ export default function App() {
       <SafeAreaProvider>
         <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
           <StatusBar style="light" />
-          {canDraw && (IS_INSECURE ? <EmptyState {...NEEDS_HTTPS} /> : <Navigator />)}
-          <ToastHost />
-          <ConfirmHost />
+          <ToastHost>
+            {canDraw && (IS_INSECURE ? <EmptyState {...NEEDS_HTTPS} /> : <Navigator />)}
+            <ConfirmHost />
+          </ToastHost>
         </TamaguiProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

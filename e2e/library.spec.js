@@ -2,19 +2,10 @@ import { seriousFaults } from './testing/accessibility.js';
 import { pairDemoCamera } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 import { readStored, writeStored } from './testing/records.js';
+import { card, cards, namesOnScreen, search } from './testing/library.js';
 
 const button = (page, name) => page.getByRole('button', { name });
-const cards = (page) => page.getByTestId('recipe-card').locator('visible=true');
-const card = (page, name) => cards(page).filter({ hasText: name });
-const search = (page, text) => page.getByRole('textbox', { name: 'Search recipes' }).fill(text);
 
-// Recycled cards keep their place in the document, so their order is read from the screen.
-const namesOnScreen = (page) =>
-  cards(page).evaluateAll((nodes) =>
-    nodes
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((node) => node.querySelector('[data-testid=recipe-name]').textContent),
-  );
 const expectNames = (page, names) => expect.poll(() => namesOnScreen(page)).toEqual(names);
 
 const MINE = [
@@ -109,6 +100,7 @@ test('Mine searches blind to case and accents, filters and sorts', async ({ page
   await expectNames(page, ['Café Noir']);
   await search(page, 'nothing like it');
   await button(page, 'Clear filters').click();
+  await button(page, 'By name').click();
 
   await button(page, 'Tags').click();
   await page.getByRole('checkbox', { name: 'street' }).click();
@@ -136,6 +128,7 @@ test('deleting names the palette that uses the recipe, and can be undone', async
   await seedRecords(page, { recipe: MINE, palette: [palette] });
   await page.goto('/?shelf=mine');
   await card(page, 'Beach').click();
+  await button(page, 'More').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('It is in the palette “Weekend”.')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
@@ -168,9 +161,7 @@ test('a long list behind a recipe keeps its place and its few cards', async ({ p
   await page.mouse.wheel(0, 20_000);
   await expect.poll(() => namesOnScreen(page)).not.toContain(first);
   const name = (await namesOnScreen(page))[2];
-  await cards(page)
-    .filter({ has: page.getByText(name, { exact: true }) })
-    .click();
+  await card(page, name).click();
   await page.getByRole('checkbox', { name: 'Favourite', exact: true }).click();
   expect(await page.getByTestId('recipe-card').count()).toBeLessThan(60);
   await page.goBack();

@@ -130,9 +130,11 @@ test('a new palette is filled from Mine, saved, deleted and brought back', async
   await seedPalette(page);
   await page.goto('/palettes');
   await button(page, 'New palette').click();
+  await button(page, 'Done').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Second');
   await button(page, 'C3 Empty').click();
-  await button(page, /^Look 5/).click();
+  await page.getByRole('checkbox', { name: /^Look 5/ }).click();
+  await button(page, 'Done').click();
   await button(page, 'Save').click();
   await button(page, 'Delete').click();
   await expect(button(page, 'Open Second')).toBeHidden();

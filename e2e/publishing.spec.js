@@ -47,6 +47,7 @@ async function createRecipe(page, name, clarity) {
 
 async function publish(page, name, { clarity, anonymous = false }) {
   await createRecipe(page, name, clarity);
+  await button(page, 'More').click();
   await button(page, 'Publish').click();
   await page.getByRole('checkbox', { name: 'my own' }).click();
   if (anonymous) await page.getByRole('checkbox', { name: 'Publish anonymously' }).click();
@@ -152,6 +153,7 @@ test('a recipe and its photo reach a second device, and a deletion comes back', 
   await expect(card(tablet, 'Travelling').locator('img')).toHaveJSProperty('naturalWidth', 900);
 
   await card(tablet, 'Travelling').click();
+  await button(tablet, 'More').click();
   await button(tablet, 'Delete').click();
   await expect(async () => {
     await button(page, 'Sync now').click();

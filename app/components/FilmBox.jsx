@@ -1,31 +1,44 @@
-import Svg, { Rect, Text } from 'react-native-svg';
+import { useState } from 'react';
 import { formatValue } from '../../core/recipe';
-import { FILM_BOXES, colors, fontFamilies } from '../theme';
+import { FILM_BOXES, fitFontSize } from '../theme';
+import { Band, Bands, Box, Tint } from './FilmBox.styles';
+import { Strong } from './Type.styles';
 
-const PERFORATIONS = Array.from({ length: 15 }, (_, index) => 5 + index * 20);
+const MARGIN = 0.08;
+const LARGEST_TYPE = 30;
 
-/** Stands in for a photo: a film-box label in the simulation's colours. */
-export default function FilmBox({ baseSim }) {
+/**
+ * Stands in for a photo: a muted box in the simulation's colours, with a `label` that is by default the simulation's name.
+ * Give `width` where it is known, to save measuring it.
+ */
+export default function FilmBox({ baseSim, label = formatValue('baseSim', baseSim), width, children }) {
   const { box, band, stripe } = FILM_BOXES[baseSim] ?? FILM_BOXES.monochrome;
-  const name = formatValue('baseSim', baseSim).toUpperCase();
+  const [measured, setMeasured] = useState(0);
+  const size = width ?? measured;
+  const margin = Math.min(16, size * MARGIN);
+  const fontSize = fitFontSize(label, size - 2 * margin, Math.min(LARGEST_TYPE, 8 + size / 13));
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 300 300" preserveAspectRatio="xMidYMid slice" aria-hidden>
-      <Rect width={300} height={300} fill={box} />
-      {PERFORATIONS.map((x) => (
-        <Rect key={x} x={x} y={66} width={10} height={14} rx={2} fill={colors.scrim} />
-      ))}
-      <Rect y={96} width={300} height={66} fill={band} />
-      <Rect y={168} width={300} height={12} fill={stripe} />
-      <Text
-        x={150}
-        y={138}
-        textAnchor="middle"
-        fontSize={Math.min(28, 340 / name.length)}
-        fontFamily={fontFamilies.strong}
-        fill={colors.ground}
-      >
-        {name}
-      </Text>
-    </Svg>
+    <Box padding={margin} onLayout={width ? undefined : ({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
+      <Tint backgroundColor={box} />
+      <Bands>
+        <Band flex={3} backgroundColor={band} />
+        <Band flex={1} backgroundColor={stripe} />
+      </Bands>
+      {size > 0 && (
+        <Strong
+          testID={children ? 'recipe-name' : undefined}
+          position="relative"
+          aria-hidden={!children}
+          fontSize={fontSize}
+          lineHeight={1.15}
+          letterSpacing={-0.02 * fontSize}
+          maxFontSizeMultiplier={1}
+          numberOfLines={3}
+        >
+          {label}
+        </Strong>
+      )}
+      {children}
+    </Box>
   );
 }

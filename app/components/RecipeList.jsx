@@ -1,39 +1,105 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { View } from 'tamagui';
+import { space } from '../theme';
+import { Grow } from './Layout.styles';
 import RecipeCard from './RecipeCard';
+import RecipeRow from './RecipeRow';
 
-const PADDING = { paddingHorizontal: 10, paddingBottom: 10 };
 const NO_ANCHOR = { disabled: true };
 
-/** Cards that open their recipe. It goes back to the top when `resetKey` changes; other props go to FlashList. */
-export default function RecipeList({ recipes, coverOf, resetKey, ...rest }) {
+/** `narrowest(room)` is the least width of a column. A tile grows with the window, or a desktop would show stamps. */
+export const LAYOUTS = {
+  cards: { label: 'Large cards', icon: 'square-outline', gap: 12, narrowest: () => 290 },
+  grid: { label: 'Grid', icon: 'grid-outline', gap: 6, narrowest: (room) => Math.min(180, 88 + room / 14) },
+  list: { label: 'List', icon: 'list-outline', gap: 0, narrowest: () => 340 },
+};
+
+function measureColumns(layout, listWidth) {
+  const { narrowest, gap } = LAYOUTS[layout];
+  const room = listWidth - 2 * space.lg + gap;
+  const columns = Math.max(1, Math.floor(room / narrowest(room)));
+  return { columns, gap, itemWidth: room / columns - gap };
+}
+
+function Item({ layout, columns, gap, itemWidth, ...props }) {
+  if (layout === 'list') return <RecipeRow testID="recipe-card" marginRight={columns > 1 ? space.xl : 0} {...props} />;
+  const isGrid = layout === 'grid';
+  // Alone in its row, a card with no photograph needs no more height than its name.
+  const cardShape = columns === 1 && !props.photo ? 2.4 : 1.25;
+  return (
+    <View padding={gap / 2}>
+      <RecipeCard small={isGrid} width={itemWidth} aspectRatio={isGrid ? 0.9 : cardShape} {...props} />
+    </View>
+  );
+}
+
+/**
+ * Recipes in one of `LAYOUTS`, in as many columns as fit. A press opens the recipe's page, unless `onPress(recipe)` is given.
+ * With `selectionOf(recipe)` they are checkboxes; see RecipeCard for that and for `placeOf(recipe)`.
+ * It goes back to the top when `resetKey` changes. Other props go to FlashList.
+ */
+export default function RecipeList({
+  recipes,
+  coverOf,
+  layout = 'cards',
+  placeOf,
+  selectionOf,
+  openId,
+  onPress,
+  onLongPress,
+  resetKey,
+  ...rest
+}) {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(null);
+  const grid = measureColumns(layout, Math.min(measuredWidth ?? windowWidth, windowWidth));
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
 
-  const renderItem = ({ item }) => (
-    <View padding={6}>
-      <RecipeCard recipe={item} photo={coverOf(item)} onPress={() => navigation.push('Recipe', { id: item.id })} />
-    </View>
-  );
-  return (
-    <FlashList
-      ref={list}
-      data={recipes}
-      renderItem={renderItem}
-      keyExtractor={(recipe) => recipe.id}
-      numColumns={width >= 600 ? 2 : 1}
-      contentContainerStyle={PADDING}
+  const revealOpenRecipe = useEffectEvent(() => {
+    const index = openId ? recipes.findIndex(({ id }) => id === openId) : -1;
+    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+  });
+  useEffect(() => revealOpenRecipe(), [grid.columns]);
 
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHOR}
-      {...rest}
+  const press = onPress ?? (({ id }) => navigation.push('Recipe', { id }));
+  const renderItem = ({ item }) => (
+    <Item
+      layout={layout}
+      {...grid}
+      recipe={item}
+      photo={coverOf(item)}
+      place={placeOf?.(item)}
+      selection={selectionOf?.(item)}
+      isOpen={item.id === openId}
+      role={selectionOf ? 'checkbox' : 'button'}
+      aria-checked={selectionOf && Boolean(selectionOf(item))}
+      onPress={() => press(item)}
+      onLongPress={onLongPress && (() => onLongPress(item))}
     />
+  );
+  // A screen that is behind another measures as zero.
+  const noteWidth = ({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasuredWidth(nativeEvent.layout.width);
+  return (
+    <Grow onLayout={noteWidth}>
+      <FlashList
+        key={layout}
+        ref={list}
+        data={recipes}
+        renderItem={renderItem}
+        keyExtractor={(recipe) => recipe.id}
+        numColumns={grid.columns}
+        contentContainerStyle={{ paddingHorizontal: space.lg - grid.gap / 2, paddingBottom: space.md }}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHOR}
+        {...rest}
+      />
+    </Grow>
   );
 }

@@ -1,58 +1,75 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'tamagui';
-import { formatValue, searchRecipes } from '../../core/recipe';
-import { colors, radius, space } from '../theme';
+import { NO_FILTER, isNarrowed, tagsOf } from '../../core/recipe';
+import useFoundRecipes from '../hooks/useFoundRecipes';
+import { space } from '../theme';
 import EmptyState from './EmptyState';
-import Icon from './Icon';
-import ListRow from './ListRow';
-import RecipePicture from './RecipePicture';
-import SearchBox from './SearchBox';
+import FilterBar from './FilterBar';
+import NoMatches from './NoMatches';
+import RecipeRow from './RecipeRow';
 import Sheet from './Sheet';
 
 const LIST_PADDING = { paddingHorizontal: space.lg };
+const NO_ANCHOR = { disabled: true };
 
-/** A searchable sheet of recipes. With `chosenIds` (a Set) its rows are checkboxes. Children go above the list. */
-export default function RecipePicker({ title, recipes, coverOf, chosenIds, onPick, onClose, children }) {
-  const [query, setQuery] = useState('');
-  const renderItem = ({ item }) => {
-    const chosen = chosenIds?.has(item.id);
-    return (
-      <ListRow
-        role={chosenIds ? 'checkbox' : 'button'}
-        aria-checked={chosen}
-        label={item.name}
-        detail={formatValue('baseSim', item.baseSim)}
-        leading={
-          <View width={52} height={52} borderRadius={radius.control} overflow="hidden">
-            <RecipePicture baseSim={item.baseSim} photo={coverOf(item)} />
-          </View>
-        }
-        trailing={chosen ? <Icon name="checkmark-circle" color={colors.accent} /> : false}
-        onPress={() => onPick(item)}
-      />
-    );
-  };
+/**
+ * A sheet of recipes with the library's search and filters; `body` adds "Works on my camera". Children go above the list.
+ * With `chosenIds` (a Set, or a Map to the text of each mark) its rows are checkboxes.
+ */
+export default function RecipePicker({ title, recipes, coverOf, chosenIds, body, footer, onPick, onClose, children }) {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const onFilter = (change) => setFilter({ ...filter, ...change });
+  const found = useFoundRecipes(recipes, filter, body);
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  const renderItem = ({ item }) => (
+    <RecipeRow
+      recipe={item}
+      photo={coverOf(item)}
+      role={chosenIds ? 'checkbox' : 'button'}
+      aria-checked={chosenIds?.has(item.id)}
+      selection={chosenIds?.get?.(item.id) ?? chosenIds?.has(item.id)}
+      onPress={() => onPick(item)}
+    />
+  );
+  const empty = isNarrowed(filter) ? (
+    <NoMatches onFilter={onFilter} />
+  ) : (
+    <EmptyState title="No recipes" text="Save or create one in the library first." />
+  );
   return (
     <Sheet title={title} onClose={onClose} scroll={false}>
-      <View gap={space.sm} paddingHorizontal={space.lg} paddingBottom={space.sm}>
-        <SearchBox label="Search recipes" value={query} onChangeText={setQuery} />
-        {children}
-      </View>
+      <FilterBar
+        filter={filter}
+        onFilter={onFilter}
+        getTags={() => tagsOf(recipes)}
+        hasFavourites={!recipes[0]?.listing}
+        hasCamera={Boolean(body)}
+      />
+      {children && (
+        <View gap={space.sm} paddingHorizontal={space.lg} paddingBottom={space.sm}>
+          {children}
+        </View>
+      )}
       <FlashList
-        data={searchRecipes(recipes, { query }).recipes}
+        ref={list}
+        data={found.recipes}
         renderItem={renderItem}
         keyExtractor={(recipe) => recipe.id}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_ANCHOR}
         contentContainerStyle={LIST_PADDING}
-        ListEmptyComponent={
-          <EmptyState
-            title="No recipes"
-            text={query ? 'Try other words.' : 'Save or create one in the library first.'}
-          />
-        }
+        ListEmptyComponent={empty}
       />
+      {footer && (
+        <View paddingHorizontal={space.lg} paddingVertical={space.sm}>
+          {footer}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -5,21 +5,28 @@ import FilmBox from './FilmBox';
 
 const FILL = { width: '100%', height: '100%' };
 
-/** Fills its parent with a recipe's photo, or with a film box when there is none or it cannot be loaded. */
-export default function RecipePicture({ baseSim, photo, full = false, label = '' }) {
+/**
+ * Fills its parent with a recipe's photo, and its children over that. When there is none, or it cannot be loaded, it shows
+ * `fallback`, which is by default a film box.
+ */
+export default function RecipePicture({ baseSim, photo, full = false, label = '', fallback, children }) {
   const uri = usePhotoUri(photo, { full });
   const [failedUri, setFailedUri] = useState(null);
-  if (uri === undefined) return null;
-  if (uri === null || uri === failedUri) return <FilmBox baseSim={baseSim} />;
+  if (uri === null || uri === failedUri) return fallback ?? <FilmBox baseSim={baseSim} />;
   return (
-    <Image
-      source={{ uri, headers: photo.headers }}
-      recyclingKey={uri}
-      accessibilityLabel={label}
-      alt={label}
-      contentFit="cover"
-      style={FILL}
-      onError={() => setFailedUri(uri)}
-    />
+    <>
+      {uri && (
+        <Image
+          source={{ uri, headers: photo.headers }}
+          recyclingKey={uri}
+          accessibilityLabel={label}
+          alt={label}
+          contentFit="cover"
+          style={FILL}
+          onError={() => setFailedUri(uri)}
+        />
+      )}
+      {children}
+    </>
   );
 }

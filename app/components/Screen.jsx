@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
@@ -8,6 +8,7 @@ import IconButton from './IconButton';
 import { Grow } from './Layout.styles';
 import { Bar, Content, Footer, Ground, Page } from './Screen.styles';
 import Scroller from './Scroller';
+import { ToastDock } from './Toasts';
 import { Title } from './Type.styles';
 
 const FILL = { flex: 1 };
@@ -16,16 +17,29 @@ const SCROLL_CONTENT = { flexGrow: 1 };
 /**
  * The frame of every screen: title bar, safe areas, keyboard room and a fixed footer for the main action.
  * With `scroll={false}` the children fill the page, for a list that scrolls by itself.
+ * A `wide` screen uses all of a wide window. A `pane` stands beside another screen, which shows the messages.
  */
-export default function Screen({ title, heading, actions, footer, back = true, scroll = true, scrollRef, children }) {
+export default function Screen({
+  title,
+  heading,
+  actions,
+  footer,
+  back = true,
+  scroll = true,
+  wide = false,
+  pane = false,
+  scrollRef,
+  children,
+}) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
   return (
     <Ground paddingTop={insets.top} paddingBottom={isTab ? 0 : insets.bottom}>
       <KeyboardAvoidingView behavior="padding" style={FILL}>
-        <Page>
+        <Page role={pane ? 'complementary' : 'main'} wide={wide}>
           <Bar>
             {!isTab && back && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
             <Grow paddingLeft={isTab ? space.md : 0}>
@@ -44,6 +58,7 @@ export default function Screen({ title, heading, actions, footer, back = true, s
           ) : (
             <Grow>{children}</Grow>
           )}
+          <ToastDock active={isFocused && !pane} />
           {footer ? <Footer>{footer}</Footer> : null}
         </Page>
       </KeyboardAvoidingView>

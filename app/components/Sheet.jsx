@@ -5,6 +5,7 @@ import IconButton from './IconButton';
 import { Grow } from './Layout.styles';
 import Scroller from './Scroller';
 import { Head, Panel, backdrop, content } from './Sheet.styles';
+import { ToastDock } from './Toasts';
 import { Heading } from './Type.styles';
 
 /** A panel over the screen, shown while it is mounted. With `scroll={false}` it is tall and the children fill it. */
@@ -22,6 +23,7 @@ export default function Sheet({ title, onClose, scroll = true, children }) {
             <IconButton label="Close" icon="close-outline" onPress={onClose} />
           </Head>
           {scroll ? <Scroller contentContainerStyle={content}>{children}</Scroller> : <Grow>{children}</Grow>}
+          <ToastDock />
         </Panel>
       </KeyboardAvoidingView>
     </Modal>

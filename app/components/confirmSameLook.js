@@ -4,7 +4,7 @@ import { confirm } from './Confirm';
 export const confirmSameLook = async (twin) =>
   !twin ||
   confirm({
-    title: 'This look is already in Mine',
+    title: 'This recipe is already in Mine',
     message: `“${twin.name}” has exactly the same settings.`,
     action: 'Save anyway',
   });

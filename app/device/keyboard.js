@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
 // Room for the error or hint under a field.
 const MARGIN = 36;
@@ -17,16 +16,4 @@ export function revealFocusedInput(scroller, visibleHeight) {
       );
     }),
   );
-}
-
-export function useKeyboardHeight() {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return height;
 }

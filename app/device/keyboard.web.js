@@ -1,3 +1,2 @@
 // A browser makes room for its keyboard by itself.
 export const revealFocusedInput = () => {};
-export const useKeyboardHeight = () => 0;

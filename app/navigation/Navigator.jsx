@@ -3,7 +3,8 @@ import { DarkTheme, NavigationContainer, getStateFromPath, useNavigationState } 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components';
+import { Grow, Icon } from '../components';
+import useIsWide from '../hooks/useIsWide';
 import * as screens from '../screens';
 import { getPreference, usePreference } from '../stores/preferences';
 import { colors, fontFamilies } from '../theme';
@@ -43,34 +44,46 @@ const PAGE_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const documentTitle = { formatter: (options) => [options?.title, 'Camera Film Recipe'].filter(Boolean).join(' · ') };
 
+const TAB_OPTIONS = {
+  headerShown: false,
+  tabBarInactiveTintColor: colors.caption,
+  tabBarLabelPosition: 'below-icon',
+  tabBarLabelStyle: { fontFamily: fontFamilies.body, fontSize: 11, lineHeight: 15 },
+};
+const RAIL_OPTIONS = {
+  ...TAB_OPTIONS,
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarActiveBackgroundColor: colors.accentWash,
+};
+
 function Tabs() {
   useSignInOnRefusal();
   const insets = useSafeAreaInsets();
-  const options = {
-    headerShown: false,
-    tabBarInactiveTintColor: colors.caption,
-    tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontFamily: fontFamilies.body, fontSize: 11, lineHeight: 15 },
-    tabBarStyle: { height: 58 + insets.bottom },
-  };
+  const isWide = useIsWide();
+  const options = isWide ? RAIL_OPTIONS : { ...TAB_OPTIONS, tabBarStyle: { height: 58 + insets.bottom } };
   const page = useNavigationState(({ routes }) => routes.at(-1).name);
+  const transferBar = <screens.TransferBar page={page} />;
   const tabBar = (props) => (
     <>
-      <screens.TransferBar page={page} />
+      {!isWide && transferBar}
       <BottomTabBar {...props} />
     </>
   );
   return (
-    <Tab.Navigator screenOptions={options} backBehavior="history" tabBar={tabBar}>
-      {TABS.map(({ name, title, icon }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={screenOf(name)}
-          options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> }}
-        />
-      ))}
-    </Tab.Navigator>
+    <Grow paddingBottom={isWide ? insets.bottom : 0}>
+      <Tab.Navigator screenOptions={options} backBehavior="history" tabBar={tabBar}>
+        {TABS.map(({ name, title, icon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screenOf(name)}
+            options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> }}
+          />
+        ))}
+      </Tab.Navigator>
+      {isWide && transferBar}
+    </Grow>
   );
 }
 

@@ -11,6 +11,8 @@ export const TABS = [
 export const PAGES = [
   // Library
   { name: 'Recipe', path: 'recipe/:id', title: 'Recipe' },
+  { name: 'Compare', path: 'compare', title: 'Compare' },
+  { name: 'Versions', path: 'versions/:id', title: 'Versions' },
   { name: 'RecipeEditor', path: 'edit/:id?', title: 'Edit recipe' },
   { name: 'Privacy', path: 'privacy', title: 'Privacy' },
 

@@ -12,7 +12,16 @@ const LONGEST_NAME = 40;
 /** `{ id, ownerId, name, slots, updatedAt }`. Each slot is null or the id of a recipe in Mine, which may since have gone. */
 export const usePalettes = createCollection('palette');
 
-export const palettesUsing = (recipeId) => usePalettes.all().filter(({ slots }) => slots.includes(recipeId));
+export const newestFirst = (palettes) =>
+  [...palettes].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+
+/** "Palette 1", or the first such name that is free. */
+export function suggestPaletteName() {
+  const taken = new Set(usePalettes.all().map(({ name }) => name));
+  let number = 1;
+  while (taken.has(`Palette ${number}`)) number++;
+  return `Palette ${number}`;
+}
 
 export function paletteNameProblem(name) {
   if (name.trim() === '') return 'Name is required.';

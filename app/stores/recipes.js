@@ -1,5 +1,5 @@
 import { createLock } from '../../core/lock';
-import { lookKey } from '../../core/recipe';
+import { lookKey, originalOf } from '../../core/recipe';
 import * as records from '../../core/records';
 import { database } from '../data/records';
 import { requestPersistence } from '../data/storage';
@@ -43,7 +43,12 @@ export const keepInMine = (recipe) =>
   withCopyLock(async () => {
     const kept = useRecipes.get(recipe.id) ?? copyAmong(useRecipes.all(), recipe);
     if (kept) return kept;
-    const copy = await saveRecipe(recipe, { source: 'library', libraryId: recipe.id, photos: recipe.photos });
+    const copy = await saveRecipe(recipe, {
+      source: 'library',
+      libraryId: recipe.id,
+      original: originalOf(recipe),
+      photos: recipe.photos,
+    });
     downloadPhotos();
     return copy;
   });

@@ -29,3 +29,6 @@ export const TARGET = 44;
 
 /** On tablets and desktops, content stays in a column of this width. */
 export const PAGE_WIDTH = 720;
+
+/** From this width the tabs become a side rail, and a recipe opens beside its list. */
+export const WIDE_WINDOW = 900;

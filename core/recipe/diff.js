@@ -16,6 +16,8 @@ export function diff(a, b) {
 /** Equal for two recipes exactly when their `diff` is empty, so that recipes can be indexed by their settings. */
 export const lookKey = (recipe) => SETTINGS.map((field) => effectiveValue(field, recipe)).join();
 
+export const MAX_COMPARED = 4;
+
 /** The settings on which `recipes` do not all agree, in menu order, as `{ field, values }` with a value for each recipe. */
 export function compareRecipes(recipes) {
   const differing = new Set(recipes.flatMap((recipe) => diff(recipes[0], recipe).map(({ field }) => field)));

@@ -1,21 +1,33 @@
 import { useEffect, useState } from 'react';
 import { simulationsOf } from '../../../core/camera';
-import { Button, EmptyState, Notice, RecipeList } from '../../components';
+import { isNarrowed, searchRecipes, tagsOf } from '../../../core/recipe';
+import { Button, EmptyState, FilterBar, NoMatches, Notice, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
+import useFoundRecipes, { worksOn } from '../../hooks/useFoundRecipes';
 import useListing from '../../hooks/useListing';
 import usePairedBody from '../../hooks/usePairedBody';
 import { fetchTags, useCachedRecipes } from '../../stores/discover';
-import { applyFilter, isNarrowed, sortRecipes, tagsOf, worksOn } from './filter';
-import FilterBar from './FilterBar';
+import { useLibraryLayout } from '../../stores/shelves';
 import { Inset } from './Library.styles';
-import NoMatches from './NoMatches';
+import ShelfHeader from './ShelfHeader';
 
 function queryOf({ query, baseSims, tags, sort }, body) {
   const wanted = baseSims.length === 0 && body ? simulationsOf(body) : baseSims;
   return { query: query.trim(), baseSim: wanted.join(), tags: tags.join(), sort: sort === 'newest' ? '' : sort };
 }
 
-export default function DiscoverShelf({ filter, onFilter }) {
+/** The server matches whole queries against names and tags. Settings and near matches come from the recipes at hand. */
+function joinResults(listing, local, { query, light }, body) {
+  if (!listing.recipes) return local;
+  const listed = searchRecipes(listing.recipes, { light }).recipes.filter((recipe) => !body || worksOn(body, recipe));
+  if (listing.hasMore || query.trim() === '') return { recipes: listed, partialCount: 0, hasMore: listing.hasMore };
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const isUnlisted = ({ id }) => !listedIds.has(id);
+  const partialCount = local.recipes.slice(local.recipes.length - local.partialCount).filter(isUnlisted).length;
+  return { recipes: [...listed, ...local.recipes.filter(isUnlisted)], partialCount };
+}
+
+export default function DiscoverShelf({ filter, onFilter, openId, onOpen }) {
   const pairedBody = usePairedBody();
   const body = filter.onMyCamera ? pairedBody : null;
   const listing = useListing(queryOf(filter, body));
@@ -28,9 +40,9 @@ export default function DiscoverShelf({ filter, onFilter }) {
     if (isOnline) fetchTags().then(setServerTags, () => {});
   }, [isOnline]);
 
-  const recipes =
-    listing.recipes?.filter((recipe) => !body || worksOn(body, recipe)) ??
-    applyFilter(sortRecipes(cached, filter.sort), filter, body);
+  const layout = useLibraryLayout();
+  const found = joinResults(listing, useFoundRecipes(cached, filter, body), filter, body);
+  const { recipes } = found;
 
   function renderEmpty() {
     if (listing.isLoading) return <EmptyState busy title="Loading recipes" />;
@@ -44,7 +56,12 @@ export default function DiscoverShelf({ filter, onFilter }) {
 
   return (
     <>
-      <FilterBar filter={filter} onFilter={onFilter} tags={serverTags ?? tagsOf(cached)} />
+      <FilterBar
+        filter={filter}
+        onFilter={onFilter}
+        getTags={() => serverTags ?? tagsOf(cached)}
+        hasCamera={Boolean(pairedBody)}
+      />
       {listing.error && (
         <Inset>
           <Notice
@@ -59,6 +76,10 @@ export default function DiscoverShelf({ filter, onFilter }) {
       <RecipeList
         recipes={recipes}
         coverOf={coverOf}
+        layout={layout}
+        openId={openId}
+        onPress={onOpen}
+        ListHeaderComponent={<ShelfHeader found={found} layout={layout} />}
         resetKey={filter}
         onEndReached={() => isOnline && listing.loadMore()}
         onEndReachedThreshold={2}

@@ -11,7 +11,7 @@ export default function EmptyMine() {
   const navigation = useNavigation();
   return (
     <ScrollView contentContainerStyle={FILL}>
-      <EmptyState icon="film-outline" title="No recipes yet" text="Save a look from Discover, or start a new recipe.">
+      <EmptyState icon="film-outline" title="No recipes yet" text="Save one from Discover, or start your own.">
         <Wrap alignSelf="stretch" alignItems="stretch" marginTop={space.md}>
           {WAYS_TO_CREATE.map(({ route, label, detail, icon }) => (
             <Way key={route} onPress={() => navigation.navigate(route)}>

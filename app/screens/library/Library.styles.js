@@ -1,9 +1,8 @@
-import { styled } from 'tamagui';
+import { View, styled } from 'tamagui';
 import { Column, Row, tappable } from '../../components';
 import { TARGET, colors, radius, space } from '../../theme';
 
 export const Inset = styled(Column, { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm });
-export const pills = { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs };
 
 export const Tabs = styled(Row, { gap: 0, borderRadius: radius.pill, backgroundColor: colors.surface });
 export const Tab = tappable({
@@ -25,11 +24,25 @@ export const Way = tappable({
   backgroundColor: colors.surface,
 });
 
-export const menu = {
-  width: 264,
-  paddingHorizontal: space.lg,
-  paddingVertical: space.xs,
-  borderRadius: radius.control,
-  backgroundColor: colors.raised,
-};
-export const behindMenu = { backgroundColor: colors.scrim };
+export const LayoutChoice = tappable({ width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' });
+export const TextControl = tappable({
+  minWidth: 56,
+  minHeight: TARGET,
+  alignItems: 'center',
+  justifyContent: 'center',
+});
+export const BarAction = tappable({
+  flex: 1,
+  maxWidth: 140,
+  minHeight: 48,
+  alignItems: 'center',
+  justifyContent: 'center',
+});
+
+export const DetailPane = styled(View, {
+  width: '38%',
+  minWidth: 400,
+  maxWidth: 560,
+  borderLeftWidth: 1,
+  borderColor: colors.hairline,
+});

@@ -1,29 +1,66 @@
-import { useState } from 'react';
-import { Screen } from '../../components';
+import { useEffect, useState } from 'react';
+import { Button, Grow, Row, Screen } from '../../components';
+import useIsWide from '../../hooks/useIsWide';
+import { changeFilter, getLastShelf, rememberShelf, useShelfFilters } from '../../stores/shelves';
+import RecipePage from '../recipe/RecipePage';
 import DiscoverShelf from './DiscoverShelf';
-import { NO_FILTER } from './filter';
+import { DetailPane } from './Library.styles';
 import MineShelf from './MineShelf';
 import NewRecipeMenu from './NewRecipeMenu';
+import SelectionBar from './SelectionBar';
 import ShelfTabs from './ShelfTabs';
 import StorageFaults from './StorageFaults';
+import useSelection from './useSelection';
 
+/** The route's `shelf` is mine or discover. In a wide window, its `recipe` is the id of the one open beside the list. */
 export default function LibraryScreen({ navigation, route }) {
-  const shelf = route.params?.shelf === 'mine' ? 'mine' : 'discover';
-  const [filters, setFilters] = useState({ discover: NO_FILTER, mine: NO_FILTER });
+  const [firstShelf] = useState(getLastShelf);
+  const shelf = (route.params?.shelf ?? firstShelf) === 'mine' ? 'mine' : 'discover';
+  useEffect(() => {
+    rememberShelf(shelf);
+  }, [shelf]);
+
+  const filter = useShelfFilters((filters) => filters[shelf]);
+  const selection = useSelection(shelf === 'mine');
+  const isWide = useIsWide();
+  const openId = isWide && !selection.isActive ? route.params?.recipe : undefined;
+  const openBeside = (id) => navigation.setParams({ recipe: id });
+  const open = ({ id }) => (isWide ? openBeside(id) : navigation.navigate('Recipe', { id }));
+
   const Shelf = shelf === 'mine' ? MineShelf : DiscoverShelf;
-  const actions = (
-    <>
-      <ShelfTabs shelf={shelf} onChange={(next) => navigation.setParams({ shelf: next })} />
-      <NewRecipeMenu />
-    </>
-  );
+  const browsing = {
+    title: 'Library',
+    actions: (
+      <>
+        <ShelfTabs shelf={shelf} onChange={(next) => navigation.setParams({ shelf: next, recipe: undefined })} />
+        <NewRecipeMenu />
+      </>
+    ),
+  };
+  const selecting = {
+    title: `${selection.recipes.length.toLocaleString('en')} selected`,
+    actions: <Button kind="plain" label="Cancel" onPress={selection.end} />,
+    footer: <SelectionBar recipes={selection.recipes} onDone={selection.end} />,
+  };
   return (
-    <Screen title="Library" actions={actions} scroll={false}>
-      <StorageFaults />
-      <Shelf
-        filter={filters[shelf]}
-        onFilter={(change) => setFilters((all) => ({ ...all, [shelf]: { ...all[shelf], ...change } }))}
-      />
-    </Screen>
+    <Row flex={1} alignItems="stretch" gap={0}>
+      <Grow>
+        <Screen wide scroll={false} {...(selection.isActive ? selecting : browsing)}>
+          <StorageFaults />
+          <Shelf
+            filter={filter}
+            onFilter={(change) => changeFilter(shelf, change)}
+            selection={selection}
+            openId={openId}
+            onOpen={open}
+          />
+        </Screen>
+      </Grow>
+      {openId && (
+        <DetailPane>
+          <RecipePage key={openId} id={openId} pane onOpen={openBeside} onClose={() => openBeside(undefined)} />
+        </DetailPane>
+      )}
+    </Row>
   );
 }

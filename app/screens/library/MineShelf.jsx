@@ -1,28 +1,64 @@
-import { RecipeList } from '../../components';
+import { tagsOf } from '../../../core/recipe';
+import { Body, FilterBar, NoMatches, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
+import useFoundRecipes from '../../hooks/useFoundRecipes';
 import usePairedBody from '../../hooks/usePairedBody';
+import useWhileFocused from '../../hooks/useWhileFocused';
+import { POSITIONS } from '../../stores/palettes';
 import { useRecipes } from '../../stores/recipes';
+import { useLibraryLayout } from '../../stores/shelves';
 import EmptyMine from './EmptyMine';
-import { applyFilter, sortRecipes, tagsOf } from './filter';
-import FilterBar from './FilterBar';
-import NoMatches from './NoMatches';
+import { TextControl } from './Library.styles';
+import ShelfHeader from './ShelfHeader';
 
-export default function MineShelf({ filter, onFilter }) {
-  const recipes = useRecipes((state) => state.list);
+function SelectControl({ selection, recipes }) {
+  const hasAll = selection.isActive && recipes.every(selection.positionOf);
+  const [label, chosen] = selection.isActive && !hasAll ? ['All', recipes] : [hasAll ? 'None' : 'Select', []];
+  return (
+    <TextControl onPress={() => selection.select(chosen)}>
+      <Body fontSize={14}>{label}</Body>
+    </TextControl>
+  );
+}
+
+export default function MineShelf({ filter, onFilter, selection, openId, onOpen }) {
+  const recipes = useWhileFocused(useRecipes((state) => state.list));
   const failed = useRecipes((state) => state.status === 'failed');
   const coverOf = useCoverOf();
   const body = usePairedBody();
-  const sorted = sortRecipes(recipes, filter.sort);
-  const tags = tagsOf(recipes);
+  const layout = useLibraryLayout();
+  const found = useFoundRecipes(recipes, filter, body);
+
+  // The order matters only while the selection could be a palette or a comparison.
+  function selectionOf(recipe) {
+    const position = selection.positionOf(recipe);
+    return position && selection.recipes.length <= POSITIONS ? String(position) : Boolean(position);
+  }
 
   if (recipes.length === 0) return failed ? null : <EmptyMine />;
   return (
     <>
-      <FilterBar filter={filter} onFilter={onFilter} tags={tags} hasFavourites />
+      <FilterBar
+        filter={filter}
+        onFilter={onFilter}
+        getTags={() => tagsOf(recipes)}
+        hasFavourites
+        hasCamera={Boolean(body)}
+      />
       <RecipeList
-        recipes={applyFilter(sorted, filter, body)}
+        recipes={found.recipes}
         coverOf={coverOf}
+        layout={layout}
+        openId={openId}
+        selectionOf={selection.isActive ? selectionOf : undefined}
+        onPress={selection.isActive ? selection.toggle : onOpen}
+        onLongPress={selection.toggle}
         resetKey={filter}
+        ListHeaderComponent={
+          <ShelfHeader found={found} layout={layout}>
+            <SelectControl selection={selection} recipes={found.recipes} />
+          </ShelfHeader>
+        }
         ListEmptyComponent={<NoMatches onFilter={onFilter} />}
       />
     </>

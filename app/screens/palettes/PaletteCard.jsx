@@ -1,7 +1,8 @@
 import { View } from 'tamagui';
-import { Caption, Grow, Heading, RecipePicture, Row, Tap } from '../../components';
+import { Caption, FilmBox, Grow, Heading, RecipePicture, Row, Tap } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
-import { Foot, Frame, Pane } from './Palettes.styles';
+import { colors } from '../../theme';
+import { Foot, Frame, NameStrip, Pane } from './Palettes.styles';
 
 function Mosaic({ positions }) {
   const coverOf = useCoverOf();
@@ -10,7 +11,13 @@ function Mosaic({ positions }) {
     return (
       <Pane key={index}>
         {recipe ? (
-          <RecipePicture baseSim={recipe.baseSim} photo={coverOf(recipe)} />
+          <RecipePicture photo={coverOf(recipe)} fallback={<FilmBox baseSim={recipe.baseSim} label={recipe.name} />}>
+            <NameStrip>
+              <Caption fontSize={11} lineHeight={1.2} color={colors.text} numberOfLines={2}>
+                {recipe.name}
+              </Caption>
+            </NameStrip>
+          </RecipePicture>
         ) : (
           <Caption>{`C${index + 1}`}</Caption>
         )}
@@ -29,12 +36,12 @@ function Mosaic({ positions }) {
   );
 }
 
-/** A palette's seven pictures over its name. Children are its buttons. */
+/** A palette's seven recipes, each named on its picture, over its own name. Children are its buttons. */
 export default function PaletteCard({ name, positions, onOpen, children }) {
-  const count = positions.filter(Boolean).length;
+  const names = positions.filter(Boolean).map((recipe) => recipe.name);
   return (
     <Frame role="group" aria-label={name}>
-      <Tap aria-label={`Open ${name}`} onPress={onOpen}>
+      <Tap aria-label={`Open ${name}`} accessibilityHint={names.join(', ')} onPress={onOpen}>
         <Mosaic positions={positions} />
       </Tap>
       <Foot>
@@ -42,7 +49,7 @@ export default function PaletteCard({ name, positions, onOpen, children }) {
           <Heading fontSize={16} numberOfLines={2}>
             {name}
           </Heading>
-          <Caption>{count === 1 ? '1 look' : `${count} looks`}</Caption>
+          <Caption>{names.length === 1 ? '1 recipe' : `${names.length} recipes`}</Caption>
         </Grow>
         {children}
       </Foot>

@@ -12,19 +12,22 @@ import {
 } from '../../components';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
-import { POSITIONS, paletteNameProblem, savePalette, usePalettes } from '../../stores/palettes';
+import { POSITIONS, paletteNameProblem, savePalette, suggestPaletteName, usePalettes } from '../../stores/palettes';
 import Positions from './Positions';
 
-const BLANK = { name: '', slots: Array(POSITIONS).fill(null) };
+const slotsOf = (ids = []) => Array.from({ length: POSITIONS }, (_, index) => ids[index] ?? null);
 
+/** The route's `id` is the palette to edit. Without one, `recipeIds` (joined by commas) start a new palette. */
 export default function PaletteScreen({ navigation, route }) {
-  const id = route.params?.id;
+  const { id, recipeIds } = route.params ?? {};
   const stored = usePalettes((state) => state.byId.get(id));
+  const [blank] = useState(() => ({ name: suggestPaletteName(), slots: slotsOf() }));
   // `opened` is the palette as it was at the first edit, which a sync may overtake.
-  const [edits, setEdits] = useState(null);
-  const [wasTried, setWasTried] = useState(false);
+  const [edits, setEdits] = useState(
+    !id && recipeIds ? { ...blank, opened: blank, slots: slotsOf(recipeIds.split(',')) } : null,
+  );
   const { busy, error, run } = useTask();
-  const before = edits?.opened ?? stored ?? BLANK;
+  const before = edits?.opened ?? stored ?? blank;
   const { name, slots } = edits ?? before;
   const edit = (changes) => setEdits({ opened: before, name, slots, ...changes });
   const isChanged = name !== before.name || slots.some((slot, index) => slot !== before.slots[index]);
@@ -44,12 +47,11 @@ export default function PaletteScreen({ navigation, route }) {
 
   const nameProblem = paletteNameProblem(name);
   async function save() {
-    setWasTried(true);
     if (nameProblem) return;
     const saved = await run(() => savePalette({ id, name, slots, opened: id && before }));
     if (!saved) return;
     setEdits(null);
-    navigation.setParams({ id: saved.id });
+    navigation.setParams({ id: saved.id, recipeIds: undefined });
     notify('Palette saved');
   }
   async function remove() {
@@ -90,10 +92,11 @@ export default function PaletteScreen({ navigation, route }) {
         label="Name"
         placeholder="Weekend in Lisbon"
         value={name}
-        error={wasTried || name !== '' ? nameProblem : null}
+        error={nameProblem}
+        selectTextOnFocus={!stored}
         onChangeText={(text) => edit({ name: text })}
       />
-      <Positions slots={slots} onChange={(next) => edit({ slots: next })} />
+      <Positions slots={slots} startsPicking={!id && !recipeIds} onChange={(next) => edit({ slots: next })} />
     </Screen>
   );
 }

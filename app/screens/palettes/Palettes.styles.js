@@ -18,4 +18,14 @@ export const Pane = styled(View, {
   backgroundColor: colors.raised,
 });
 
+export const NameStrip = styled(View, {
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  bottom: 0,
+  paddingHorizontal: 6,
+  paddingVertical: 4,
+  backgroundColor: colors.scrim,
+});
+
 export const Foot = styled(Row, { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.md });

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { formatValue } from '../../../core/recipe';
 import { Button, Caption, Card, Column, Grow, IconButton, Row, SlotGrid, Strong } from '../../components';
 import { useRecipes } from '../../stores/recipes';
-import LookPicker from './LookPicker';
+import PositionPicker from './PositionPicker';
 import usePositionTiles from './usePositionTiles';
 
 /** The seven positions of a palette. Each of `slots` is null, the id of a recipe in Mine, or a recipe from Discover. */
-export default function Positions({ slots, onChange }) {
+export default function Positions({ slots, startsPicking, onChange }) {
   const mine = useRecipes((state) => state.byId);
   const tilesOf = usePositionTiles();
   const [chosen, setChosen] = useState(null);
-  const [picking, setPicking] = useState(null);
+  const [picking, setPicking] = useState(startsPicking ? 1 : null);
   const positions = slots.map((slot) => (slot?.id ? slot : mine.get(slot)));
   const recipe = positions[chosen - 1];
 
@@ -19,11 +19,7 @@ export default function Positions({ slots, onChange }) {
     put({ [slot]: slots[chosen - 1], [chosen]: slots[slot - 1] });
     setChosen(slot);
   }
-  function pick(picked) {
-    put({ [picking]: mine.has(picked.id) ? picked.id : picked });
-    setChosen(picking);
-    setPicking(null);
-  }
+  const putRecipe = (slot, picked) => put({ [slot]: mine.has(picked?.id) ? picked.id : picked });
   return (
     <Column>
       <SlotGrid
@@ -61,11 +57,11 @@ export default function Positions({ slots, onChange }) {
           </Row>
         </Card>
       ) : (
-        <Caption textAlign="center">
-          Tap a position to fill, change or move it. An empty one leaves that slot of the camera as it is.
-        </Caption>
+        <Caption textAlign="center">An empty position leaves that slot as it is.</Caption>
       )}
-      {picking && <LookPicker slot={picking} onPick={pick} onClose={() => setPicking(null)} />}
+      {picking && (
+        <PositionPicker positions={positions} firstSlot={picking} onPut={putRecipe} onClose={() => setPicking(null)} />
+      )}
     </Column>
   );
 }

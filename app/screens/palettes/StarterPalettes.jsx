@@ -1,14 +1,16 @@
 import { useState } from 'react';
-import { Button, Caption, Column, FetchState, Heading, Sheet, SlotGrid, attempt, notify } from '../../components';
+import { View } from 'tamagui';
+import { Button, Caption, Column, FetchState, Heading, Sheet, SlotGrid, Wrap, attempt, notify } from '../../components';
 import useFetched from '../../hooks/useFetched';
 import { fetchStarterPalettes, savePalette } from '../../stores/palettes';
+import { space } from '../../theme';
 import PaletteCard from './PaletteCard';
 import usePositionTiles from './usePositionTiles';
 
-const SOURCE = 'Made of starter recipes, which are not camera-verified. Adding one saves its recipes to Mine.';
+const SOURCE = 'Not camera-verified. Adding one saves its recipes to Mine.';
 
 /** The ready-made palettes, less those already added. */
-export default function StarterPalettes({ addedNames }) {
+export default function StarterPalettes({ addedNames, columns }) {
   const fetched = useFetched(fetchStarterPalettes);
   const tilesOf = usePositionTiles();
   const [adding, setAdding] = useState(null);
@@ -23,23 +25,27 @@ export default function StarterPalettes({ addedNames }) {
     setAdding(null);
   }
   return (
-    <Column gap={16}>
-      <Column gap={2}>
+    <Column gap={space.sm}>
+      <Column gap={2} paddingHorizontal={space.sm}>
         <Heading>Starter palettes</Heading>
         <Caption>{SOURCE}</Caption>
       </Column>
       {!starters && <FetchState label="Loading starter palettes" fetched={fetched} />}
-      {starters?.map((starter) => (
-        <PaletteCard key={starter.name} name={starter.name} positions={starter.slots} onOpen={() => setOpened(starter)}>
-          <Button
-            icon="add-outline"
-            label="Add"
-            busy={adding === starter.name}
-            disabled={Boolean(adding)}
-            onPress={() => add(starter)}
-          />
-        </PaletteCard>
-      ))}
+      <Wrap gap={0} alignItems="flex-start">
+        {starters?.map((starter) => (
+          <View key={starter.name} width={`${100 / columns}%`} padding={space.sm}>
+            <PaletteCard name={starter.name} positions={starter.slots} onOpen={() => setOpened(starter)}>
+              <Button
+                icon="add-outline"
+                label="Add"
+                busy={adding === starter.name}
+                disabled={Boolean(adding)}
+                onPress={() => add(starter)}
+              />
+            </PaletteCard>
+          </View>
+        ))}
+      </Wrap>
       {opened && (
         <Sheet title={opened.name} onClose={() => setOpened(null)}>
           <SlotGrid label="Positions" tiles={tilesOf(opened.slots)} />

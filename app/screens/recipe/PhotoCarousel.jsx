@@ -26,7 +26,7 @@ export default function PhotoCarousel({ recipe, photos }) {
   const picture = ({ item, index: at }) => (
     <RecipePicture full baseSim={recipe.baseSim} photo={item} label={labelOf(at)} />
   );
-  const shape = photos[0] ? Math.min(1.25, Math.max(0.8, photos[0].width / photos[0].height || 1)) : 1.6;
+  const shape = photos[0] ? Math.min(1.25, Math.max(0.8, photos[0].width / photos[0].height || 1)) : 2.4;
   const several = photos.length > 1;
 
   return (

@@ -1,5 +1,6 @@
 import { View, styled } from 'tamagui';
-import { colors, radius } from '../../theme';
+import { tappable } from '../../components';
+import { TARGET, colors, radius, space } from '../../theme';
 
 export const Stage = styled(View, {
   width: '100%',
@@ -8,3 +9,29 @@ export const Stage = styled(View, {
   backgroundColor: colors.surface,
 });
 export const slides = { width: '100%', height: '100%' };
+
+export const TagLink = tappable({ minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' });
+
+export const Difference = styled(View, {
+  paddingVertical: space.sm,
+  borderBottomWidth: 1,
+  borderColor: colors.hairline,
+});
+
+const TIMELINE_INSET = 20;
+const DOT_SIZE = 9;
+
+export const Timeline = styled(View, {
+  marginLeft: space.md,
+  paddingLeft: TIMELINE_INSET,
+  borderLeftWidth: 1,
+  borderColor: colors.hairline,
+});
+export const Dot = styled(View, {
+  position: 'absolute',
+  left: -TIMELINE_INSET - (DOT_SIZE + 1) / 2,
+  width: DOT_SIZE,
+  height: DOT_SIZE,
+  borderRadius: radius.pill,
+  backgroundColor: colors.caption,
+});

@@ -1,19 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button, Notice, confirmSameLook, notify } from '../../components';
 import useTask from '../../hooks/useTask';
 import { findSameLook, keepInMine } from '../../stores/recipes';
 
-export default function SaveToMine({ recipe, copy }) {
-  const navigation = useNavigation();
+export default function SaveToMine({ recipe, copy, onOpen }) {
   const { busy, error, run } = useTask();
-  if (copy)
-    return (
-      <Button
-        icon="checkmark"
-        label="Already in Mine: open"
-        onPress={() => navigation.push('Recipe', { id: copy.id })}
-      />
-    );
+  if (copy) return <Button icon="checkmark" label="Already in Mine: open" onPress={() => onOpen(copy.id)} />;
 
   async function save() {
     if (!(await confirmSameLook(findSameLook(recipe)))) return;

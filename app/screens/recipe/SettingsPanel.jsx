@@ -4,7 +4,7 @@ import { Card, Icon, ListRow, SettingsGrid } from '../../components';
 import usePairedBody from '../../hooks/usePairedBody';
 import { colors, space } from '../../theme';
 
-export default function SettingsPanel({ recipe }) {
+export default function SettingsPanel({ recipe, onPressSetting }) {
   const [open, setOpen] = useState(false);
   const body = usePairedBody();
   return (
@@ -16,7 +16,13 @@ export default function SettingsPanel({ recipe }) {
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.caption} />}
         onPress={() => setOpen(!open)}
       />
-      {open && <SettingsGrid recipe={recipe} missing={body ? missingFields(body) : undefined} />}
+      {open && (
+        <SettingsGrid
+          recipe={recipe}
+          missing={body ? missingFields(body) : undefined}
+          onPressSetting={onPressSetting}
+        />
+      )}
     </Card>
   );
 }

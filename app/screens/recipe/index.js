@@ -1,1 +1,3 @@
+export { default as CompareScreen } from './CompareScreen';
 export { default as RecipeScreen } from './RecipeScreen';
+export { default as VersionsScreen } from './VersionsScreen';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { sortRecipes } from '../../../../core/recipe';
 import { Button, CheckRow, ListRow, RecipePicker, Row, Screen, Section } from '../../../components';
 import useCoverOf from '../../../hooks/useCoverOf';
 import { startRendering, useRenderJob } from '../../../stores/raw';
 import { useRecipes } from '../../../stores/recipes';
-import { sortRecipes } from '../../library/filter';
 import Paywall from '../../purchases/Paywall';
 import BracketGrid from './BracketGrid';
 import KeptRenders from './KeptRenders';

@@ -1,4 +1,8 @@
-import { Body, Button, Pill, Sheet, Wrap } from '../../components';
+import Button from './Button';
+import { Wrap } from './Layout.styles';
+import Pill from './Pill';
+import Sheet from './Sheet';
+import { Body } from './Type.styles';
 
 export default function FilterSheet({ title, options, chosen, onChange, onClose }) {
   const toggle = (value) =>
