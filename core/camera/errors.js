@@ -113,6 +113,17 @@ const MESSAGES = {
   otherSlots:
     'After the upload, a slot that was not being written has changed. Unless you changed it on the camera just now, put every setting back from the copy made just before.',
 
+  // Learning a layout
+  unknownChecksum:
+    'The app cannot work out the checksum of this camera’s settings file, so it cannot send wirelessly. Nothing was uploaded. Use USB.',
+  unknownRecord: ({ found }) =>
+    `The app cannot work out this camera’s settings file (${found}), so it cannot send wirelessly. Nothing was uploaded. Use USB.`,
+  slotUnchanged: ({ slot }) =>
+    `C${slot} still has not changed. Save the slot on the camera, or turn on AUTO UPDATE CUSTOM SETTING, then try again.`,
+  valuesDiffer: ({ slot, labels }) => `C${slot} still does not hold what was asked for: ${labels}. Try again.`,
+  trialDiffers: ({ labels }) =>
+    `The camera did not show what the app sent for: ${labels}. The slot was put back, and wireless sending stays off. Try again, or use USB.`,
+
   // Backups
   changedOnCamera: ({ contents }) =>
     `The camera now holds ${contents}, changed since the app last looked. If you go on, that is replaced and kept in Backups.`,

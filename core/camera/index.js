@@ -28,6 +28,7 @@ export { placeRecipes } from './placement.js';
 export { createSlotFinder, originOf, sourceOf, withOrigins } from './slot-origins.js';
 export { createCameraQueue } from './jobs/queue.js';
 export { SLOT_STATUS, describeHeld, isSettled, listSlots, nameHeld } from './jobs/report.js';
+export { learnLayout } from './learning/learn.js';
 export { createTransferLog } from './log.js';
 export { findExactRecipe, findLook, recipeOfSlot } from './looks.js';
 export { planWrite } from './plan.js';

@@ -4,17 +4,18 @@ import { findBody } from '../profiles/bodies.js';
 import { compress, expand } from '../routes/settings-file/compression.js';
 import { createMemory } from './memory.js';
 import { createAccessPoint } from './wifi/access-point.js';
+import { borrowedShape, hasInventedShape, shapeOf } from './tables.js';
 
 const SAVE_FORMAT = 1;
 
-/** The bodies that the demo offers: one for each layout, one with four slots and one whose file is not mapped. */
+/** The bodies that the demo offers: one for each layout, and two whose files are invented and unknown to the app. */
 export const DEMO_BODIES = [
   { model: 'X-T50', firmware: '1.32', pairing: 'secure' },
   { model: 'X100VI', firmware: '1.10', pairing: 'legacy' },
   { model: 'X-T5', firmware: '4.31', pairing: 'secure' },
   { model: 'X-T3', firmware: '5.11', pairing: 'legacy' },
-  { model: 'X-S20', firmware: '3.30', pairing: 'secure' },
-  { model: 'X-H2', firmware: '5.30', pairing: 'secure' },
+  { model: 'X-S20', firmware: '3.30', pairing: 'secure', isInvented: true },
+  { model: 'X-H2', firmware: '5.30', pairing: 'secure', isInvented: true },
 ];
 
 const SWITCHES = {
@@ -34,15 +35,24 @@ const FIRST_SLOTS = [
   { name: 'Street Mono', baseSim: 'acrosR', grainStrength: 'weak', shadow: 2 },
 ];
 
+/** A demo body saved with the borrowed records keeps them, so that its slots and backups still fit it. */
+function shapeFor(model, saved) {
+  const slotCount = findBody(model)?.slotCount ?? 7;
+  const borrowed = borrowedShape(slotCount);
+  return hasInventedShape(model) && saved?.model === model && saved.size === borrowed.size
+    ? borrowed
+    : shapeOf(model, slotCount);
+}
+
 /** `saved` is what `save()` returned. One that is damaged, or of another model, gives a new camera. */
-export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', ...overrides } = {}) {
+export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', shape, ...overrides } = {}) {
   const { firmware = '1.00', pairing = 'secure' } = {
     ...DEMO_BODIES.find((body) => body.model === model),
     ...overrides,
   };
-  const slotCount = findBody(model)?.slotCount ?? 7;
   const serial = `DEMO-${model}`;
-  const memory = createMemory({ model, slotCount, identity: serial });
+  const memory = createMemory({ model, shape: shape ?? shapeFor(model, saved), identity: serial });
+  const { slotCount } = memory;
   const listeners = new Set();
 
   function savedFile() {

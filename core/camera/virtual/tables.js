@@ -62,32 +62,33 @@ export const SHIFT_ENTRY = {
   fluorescent1: 9, fluorescent2: 10, fluorescent3: 11, incandescent: 12, underwater: 13,
 };
 
-// Each row is a field, its list of values, and its offset on the X-T50, X100VI, X-T5 and X-T3.
+// Each row is a field, its list of values, and its offset on the X-T50, X100VI, X-T5, X-T3, X-S20 and X-H2.
+// The last two columns are invented, for the demo: nobody has published those bodies' files.
 const ROWS = [
-  ['wbMode', 'wbMode', 114, 117, 108, 12],
-  ['wbKelvin', 'wbKelvin', _, _, _, 13],
-  ['highIsoNR', 'highIsoNR', 172, 175, 166, 38],
-  ['clarity', 'clarity', 175, 178, 169, _],
-  ['baseSim', 'baseSim', 229, 232, 208, 46],
-  ['monoWC', 'toning', 241, 244, 220, _],
-  ['monoMG', 'toning', 243, 246, 222, _],
-  ['dynamicRange', 'dynamicRange', 245, 248, 224, 50],
-  ['dRangePriority', 'dRangePriority', 247, 250, 226, _],
-  ['color', 'color', 248, 251, 227, 55],
-  ['sharpness', 'sharpness', 250, 253, 229, 57],
-  ['highlight', 'tone', 252, 255, 231, 58],
-  ['shadow', 'tone', 254, 257, 233, 59],
-  ['colorChromeEffect', 'chrome', 256, 259, 235, 60],
-  ['colorChromeBlue', 'chrome', 257, 260, 236, _],
-  ['grainStrength', 'grainStrength', 258, 261, 237, 61],
-  ['grainSize', 'grainSize', 259, 262, 238, _],
+  ['wbMode', 'wbMode', 114, 117, 108, 12, 96, 131],
+  ['wbKelvin', 'wbKelvin', _, _, _, 13, _, _],
+  ['highIsoNR', 'highIsoNR', 172, 175, 166, 38, 154, 189],
+  ['clarity', 'clarity', 175, 178, 169, _, 157, 194],
+  ['baseSim', 'baseSim', 229, 232, 208, 46, 201, 262],
+  ['monoWC', 'toning', 241, 244, 220, _, 213, 275],
+  ['monoMG', 'toning', 243, 246, 222, _, 215, 277],
+  ['dynamicRange', 'dynamicRange', 245, 248, 224, 50, 217, 279],
+  ['dRangePriority', 'dRangePriority', 247, 250, 226, _, 219, 281],
+  ['color', 'color', 248, 251, 227, 55, 220, 282],
+  ['sharpness', 'sharpness', 250, 253, 229, 57, 222, 284],
+  ['highlight', 'tone', 252, 255, 231, 58, 224, 286],
+  ['shadow', 'tone', 254, 257, 233, 59, 226, 288],
+  ['colorChromeEffect', 'chrome', 256, 259, 235, 60, 228, 290],
+  ['colorChromeBlue', 'chrome', 257, 260, 236, _, 229, 291],
+  ['grainStrength', 'grainStrength', 258, 261, 237, 61, 230, 292],
+  ['grainSize', 'grainSize', 259, 262, 238, _, 231, 293],
 ];
 
 const column = (index, lists) =>
   ROWS.map(([id, list, ...offsets]) => ({ id, at: offsets[index], values: lists[list] })).filter(({ at }) => at);
 
 // prettier-ignore
-export const FILES = {
+const FILES = {
   'X-T50': {
     size: 70524, first: 63356, stride: 1024, checksum: 0x108, name: 622, nameLength: 26, kelvin: 16, shifts: 116,
     variants: { acros: 232, monochrome: 235 }, fields: column(0, X_T50_VALUES),
@@ -105,3 +106,23 @@ export const FILES = {
     variants: {}, fields: column(3, X_T3_VALUES),
   },
 };
+
+// prettier-ignore
+const INVENTED_FILES = {
+  'X-S20': {
+    size: 44156, first: 40060, stride: 1024, checksum: 0xf4, name: 571, nameLength: 26, kelvin: 16, shifts: 98,
+    variants: { acros: 204, monochrome: 207 }, fields: column(4, X_T5_VALUES),
+  },
+  'X-H2': {
+    size: 55420, first: 48252, stride: 1024, checksum: 0x114, name: 654, nameCopies: [680], nameLength: 26, kelvin: 0,
+    shifts: 133, variants: { acros: 265, monochrome: 268 }, fields: column(5, X_T50_VALUES),
+  },
+};
+
+/** A body whose file nobody has mapped borrows the X-T50's records under its own name. That is a stand-in, not a fact. */
+export const borrowedShape = (slotCount) => ({ ...FILES['X-T50'], size: FILES['X-T50'].first + slotCount * 1024 });
+
+export const hasInventedShape = (model) => model in INVENTED_FILES;
+
+export const shapeOf = (model, slotCount) =>
+  FILES[model === 'X-T30' ? 'X-T3' : model] ?? INVENTED_FILES[model] ?? borrowedShape(slotCount);

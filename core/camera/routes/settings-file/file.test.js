@@ -8,7 +8,7 @@ import { paddedText, readText, readU32, sumOf, u32 } from '../../bytes.js';
 import { createVirtualBody, findBody, fitRecipe } from '../../index.js';
 import { builtInLayout } from '../../profiles/layouts/index.js';
 import { LOOK } from '../../testing/rig.js';
-import { FILES, SHIFT_ENTRY } from '../../virtual/tables.js';
+import { SHIFT_ENTRY, shapeOf } from '../../virtual/tables.js';
 import { compress, expand } from './compression.js';
 import { openSettingsFile } from './file.js';
 
@@ -36,7 +36,7 @@ const inUse = (slot, recipe) =>
 
 for (const model of ['X-T50', 'X100VI', 'X-T5', 'X-T3', 'X-T30'])
   test(`${model}: any accepted recipe reads back as planned from any slot, and changes only its own bytes`, () => {
-    const shape = FILES[model] ?? FILES['X-T3'];
+    const shape = shapeOf(model);
     const body = createVirtualBody({ model });
     const fits = anyRecipe.map((recipe) => fitRecipe(findBody(model), recipe)).filter(({ blocked }) => !blocked);
     const carries = new Set();
