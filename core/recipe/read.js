@@ -1,13 +1,13 @@
 // The one way in for text and files. Data is cut into records first; anything else is running text.
 import { fitCaptions } from './captions.js';
 import { RecipeInputError } from './errors.js';
-import { SETTINGS } from './fields.js';
 import { MAX_FILE_BYTES, MAX_RECIPES, MAX_TEXT_LENGTH } from './limits.js';
-import { makeReading } from './reading.js';
+import { makeReading, settingsOf } from './reading.js';
 import { decodeFile } from './tables/decode.js';
 import { cutIntoRecords } from './tables/index.js';
 import { readRecord } from './tables/record.js';
 import { readRunningText } from './text/index.js';
+import { unstackColumns } from './text/layout/sideBySide.js';
 import { readInWindows } from './text/windows.js';
 
 export { readLineAs } from './text/assign.js';
@@ -21,8 +21,6 @@ const BYTE_ORDER_MARK = /^\ufeff/;
 const LINE_END = /\r\n?/g;
 // "Downloads/" and ".FP1"
 const FOLDER_OR_EXTENSION = /^.*[/\\]|\.\w{1,8}$/g;
-
-const settingsOf = ({ values }) => SETTINGS.map(({ id }) => id).filter((id) => id in values);
 
 function checkCount(count) {
   if (count > MAX_RECIPES)
@@ -62,7 +60,7 @@ function* readText(input) {
   const text = input.replace(BYTE_ORDER_MARK, '').replace(LINE_END, '\n');
   const table = yield* cutIntoRecords(text);
   const fromTable = table ? yield* readTable(table) : [];
-  return fromTable.length > 0 ? fromTable : yield* readInWindows(text, (share, count) => checkCount(count) ?? share);
+  return fromTable.length > 0 ? fromTable : yield* readInWindows(unstackColumns(text), (share, count) => checkCount(count) ?? share);
 }
 
 function runAtOnce(steps) {

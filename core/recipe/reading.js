@@ -1,3 +1,5 @@
+import { SETTINGS } from './fields.js';
+
 /**
  * @typedef {object} Reading One recipe, as a text, a picture's lines or a file states it.
  * @property {object} values Only what was stated: settings, name, maker, advice, notes, sourceUrl and tags.
@@ -13,6 +15,11 @@
  */
 
 const SHIFTS = ['wbShiftR', 'wbShiftB'];
+
+const SETTING_IDS = SETTINGS.map(({ id }) => id);
+
+/** The camera settings that a reading, if there is one, has values for. */
+export const settingsOf = (reading) => (reading ? SETTING_IDS.filter((id) => id in reading.values) : []);
 
 /** @returns {Reading} */
 export function makeReading({ values = {}, unreadLines = [], ...rest }) {

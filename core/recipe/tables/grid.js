@@ -81,7 +81,7 @@ function fitsHeader(cells) {
       fieldsOfLabel(label).some((id) => readCell(label, path.at(-1), value)?.values[id] !== undefined)
     );
   };
-  return stated.filter(isRead).length >= stated.length / 2 && (stated.length > 0 || settingsIn(cells).length > 2);
+  return stated.filter(isRead).length >= stated.length / 2 && (stated.length > 0 || settingsIn(cells).fields.length > 2);
 }
 
 function recordsByRow(rows, { countsCells }) {
@@ -166,7 +166,7 @@ function recordsByColumn(rows, labelColumn, { countsCells }) {
       title: COLUMN_CAPTION.test(titles[column]) ? undefined : titles[column],
     })).filter(
       ({ cells, title = '' }, column) =>
-        column < usual && !headingOf(title) && !/^(range|default|min|max)/i.test(title) && holdsRecipe(cells),
+        column < usual && headingOf(title) !== 'notes' && !/^(range|default|min|max)/i.test(title) && holdsRecipe(cells),
     );
   });
   if (records.length === 1) records[0].title ??= outside.find(isFilled);

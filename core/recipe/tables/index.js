@@ -3,6 +3,7 @@
 import { FAILSAFE_SCHEMA, loadAll, mergeTag } from 'js-yaml';
 import { RecipeInputError } from '../errors.js';
 import { readDelimited } from './formats/delimited.js';
+import { recordOfKeyedLines } from './formats/keyedLines.js';
 import { parseLiterals } from './formats/literals.js';
 import { recordsInProfiles } from './formats/profile.js';
 import { dataOf, isXml, parseXml } from './formats/xml.js';
@@ -90,5 +91,7 @@ export function* cutIntoRecords(input) {
   const parsed = isXml(text) ? undefined : parseData(text.replaceAll('\u00a0', ' '));
   yield;
   const records = isXml(text) ? yield* readXml(text) : parsed ? yield* readNested(parsed, text) : [];
-  return records.length > 0 ? { records, outside: [] } : readDelimited(text);
+  if (records.length > 0) return { records, outside: [] };
+  const lone = recordOfKeyedLines(text);
+  return lone ? { records: [lone], outside: [] } : readDelimited(text);
 }

@@ -22,7 +22,7 @@ export const WHOLE_KEYS = {
 export const KEY_PARTS = {
   wbMode: 'kelvin|kelvins|k|awb',
   grain: 'graininess',
-  mono: 'mono|monochrome|bw|b&w|black (and|&|) white|acros',
+  mono: 'mono|monochrome|bw|b&w|black (and|&|) white|acros|sw|nb|bn|чб',
   monoWC: 'warm|cool|cool warm|warm (and|to) cool',
   monoMG: 'magenta|green|green magenta|gm|magenta (and|to) green',
   wbShift: 'fine (tune|tuning)|shifts|offsets',

@@ -1,7 +1,7 @@
 // One record, from any format, as a reading.
 import { fitCaptions, isPictureAddress, readLink, splitTags } from '../captions.js';
-import { FIELD, SETTINGS } from '../fields.js';
-import { makeReading } from '../reading.js';
+import { FIELD } from '../fields.js';
+import { makeReading, settingsOf } from '../reading.js';
 import { describeExposureBias } from './formats/profile.js';
 import { meaningOfPath, isSerialKey, spaceWords } from './keys.js';
 import { judgeEntries, readEntries } from './settings.js';
@@ -115,10 +115,16 @@ function isDesktopPreset({ values, evidence, clamped }) {
   return !values.baseSim && wild.length >= 2;
 }
 
-/** The settings that some cells state under keys of their own, or in a block of text. */
+/** The `fields` that some cells state, under keys of their own or in a block of text, and those that are `sure`. */
 export function settingsIn(cells) {
-  const entries = readEntries(entriesOf(cells)).filter(({ isSetting, isBlock }) => isSetting || isBlock);
-  return SETTINGS.map(({ id }) => id).filter((id) => entries.some(({ reading }) => reading && id in reading.values));
+  const [fields, sure] = [new Set(), new Set()];
+  for (const { isSetting, isExact, isBlock, reading } of readEntries(entriesOf(cells))) {
+    for (const id of isSetting || isBlock ? settingsOf(reading) : []) {
+      fields.add(id);
+      if ((isExact || isBlock) && !reading.uncertain.includes(id)) sure.add(id);
+    }
+  }
+  return { fields: [...fields], sure: [...sure] };
 }
 
 /** The reading of a {@link RecipeRecord}, or undefined when it is no recipe. */

@@ -1,5 +1,6 @@
 // The settings that a record's cells state, once stale cells and second spellings are set aside.
 import { SETTINGS, applies } from '../fields.js';
+import { settingsOf } from '../reading.js';
 import { isMono } from '../simulations.js';
 import { DOUBT } from '../text/doubts.js';
 import { pairPage } from '../text/index.js';
@@ -9,7 +10,6 @@ import { getLexicon, keyOf } from '../text/vocabulary/index.js';
 import { isUnstated, readCell, readLooseCell } from './cells.js';
 import { memoise } from './memoise.js';
 
-const SETTING_IDS = SETTINGS.map(({ id }) => id);
 const FEWEST_IN_BLOCK = 3;
 const LONGEST_LONE_VALUE = 30;
 /** Where two cells disagree, the higher wins without a doubt. */
@@ -18,9 +18,9 @@ const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, ge
 const NAMES_SIMULATION = /sim|mode/i;
 // "5500K", "DR400"
 const NAMES_OWN_FIELD = /^(?:\d{4,5} ?k|dr.?\d00)$/i;
+// ExifTool's DynamicRange tag, which says nothing of the menu's setting
+const EXIF_RANGE = /^standard$/i;
 const YES_OR_NO = /^(?:true|false|yes|no)$/i;
-
-const settingsOf = (reading) => (reading ? SETTING_IDS.filter((id) => id in reading.values) : []);
 
 /** Labels with a second meaning, which holds when another key has taken the first and none has the second. */
 function secondMeaning({ label, key }, entries) {
@@ -36,7 +36,7 @@ function secondMeaning({ label, key }, entries) {
 function worthOf(entry, field, reading) {
   if (entry.isInherited) return WORTH.inherited;
   if (!entry.isSetting) return WORTH.loose;
-  if (!entry.isExact) return WORTH.qualified;
+  if (!entry.isExact || (field === 'dynamicRange' && EXIF_RANGE.test(entry.value))) return WORTH.qualified;
   const fields = entry.label === 'shared' ? [field] : fieldsOfLabel(entry.label);
   // A temperature alone only implies Kelvin: the cell beside it may name another mode.
   if (!fields.includes(field) || (field === 'wbMode' && 'wbKelvin' in reading.values)) return WORTH.aside;
@@ -58,7 +58,10 @@ function readUnlabelled({ label, value }, hasOwnCells) {
 /** Each entry with the `reading` of its value, if it has one. */
 export function readEntries(entries) {
   const stated = entries.filter(({ value }) => !isUnstated(value));
+  const hasGrain = entries.some(({ label }) => label === 'grain');
   const read = stated.map((entry) => {
+    // Many things besides grain have a size.
+    if (entry.label === 'grainSize' && !hasGrain && !/gr/i.test(entry.key)) return { ...entry, label: 'other', isSetting: false };
     const label = secondMeaning(entry, entries);
     const isCell = entry.isSetting && label !== 'filter';
     return { ...entry, label, reading: isCell ? readCell(label, entry.key, entry.value) : undefined };

@@ -84,7 +84,9 @@ const isDefaults = (key) => schemaKindOf(spaceWords(key)) === 'defaults';
 
 /** One setting is a recipe only with a name, and only when it is the simulation. */
 function asRecord(cells) {
-  const fields = settingsIn(cells);
+  const { fields, sure } = settingsIn(cells);
+  // Notes on a format give ranges and lists of choices, which read as doubts.
+  if (sure.length < fields.length / 2) return [];
   const isRecipe = fields.length >= 2 || (fields[0] === 'baseSim' && hasName({ cells }));
   return isRecipe ? [{ cells, fields }] : [];
 }

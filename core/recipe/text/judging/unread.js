@@ -108,9 +108,9 @@ function isLooseSize([first, ...rest], { missing }) {
 }
 
 /** "Ziarno: mocne": neither half is known, but it stands in the list like any other setting. */
-function isUnknownEntry(line, { missing, place, isWholeLine }) {
+function isUnknownEntry(line, { missing, isInList, isWholeLine }) {
   const [, label, words] = LABEL_AND_WORDS.exec(line.text) ?? [];
-  if (!label || !isWholeLine || place !== 'inside' || headingOf(label) || /\d\d/.test(words)) return false;
+  if (!label || !isWholeLine || !isInList || headingOf(label) || /\d\d/.test(words)) return false;
   return line.tokens.every(({ kind }) => kind === 'word') && missing.some((id) => FIELD[id].kind === 'choice');
 }
 
@@ -180,7 +180,8 @@ export function findUnread(allLines, statements, values) {
     const line = lines[index];
     const stretches = looseStretches(line, used);
     const isWholeLine = stretches[0]?.length === line.tokens.length;
-    const context = { values, missing, place, isWholeLine };
+    const isInList = place === 'inside' || (place === 'below' && unread.at(-1)?.row >= line.row - 2);
+    const context = { values, missing, place, isInList, isWholeLine };
     const above = isWholeLine && isLoneLabel(lines[index - 1], used) ? lines[index - 1] : undefined;
     const isUnder = above && isLooseUnder(above, stretches[0], context);
     const loose = isUnder ? stretches : stretches.filter((stretch) => looksLikeSetting(stretch, line, context));
