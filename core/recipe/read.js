@@ -59,8 +59,11 @@ function* readText(input) {
     throw new RecipeInputError('This text is larger than 5 MB. Copy only the part with the recipes.');
   const text = input.replace(BYTE_ORDER_MARK, '').replace(LINE_END, '\n');
   const table = yield* cutIntoRecords(text);
+  if (table?.records.length === 0) return [];
   const fromTable = table ? yield* readTable(table) : [];
-  return fromTable.length > 0 ? fromTable : yield* readInWindows(unstackColumns(text), (share, count) => checkCount(count) ?? share);
+  return fromTable.length > 0
+    ? fromTable
+    : yield* readInWindows(unstackColumns(text), (share, count) => checkCount(count) ?? share);
 }
 
 function runAtOnce(steps) {

@@ -67,6 +67,14 @@ const SPELLINGS = [
   [/^(?:p|pos)_?(\d(?:\.5)?)$/i, '+$1'],
   // "FLight2"
   [/^FLight(\d)$/i, 'Fluorescent $1'],
+  // A spreadsheet's "(2)" for -2. A trailing minus is read with a doubt.
+  [/^\((\d(?:[.,]\d+)?)\)$/, '$1-'],
+  // A spreadsheet's "#NAME?" or "#DIV/0!", in which nothing can be read
+  [/^#[A-Z/\d]+[!?]$/, '?'],
+  // "5 600", "5'600"
+  [/^(\d\d?)[\s'’](\d{3})\b/, '$1$2'],
+  // Kotlin's "2.5f"
+  [/^(-?\d(?:\.\d+)?)f$/, '$1'],
   // A spreadsheet's ="+2"
   [/^="?([^"]*)"?$/, '$1'],
 ];

@@ -13,6 +13,8 @@ const MOST_COLUMNS_SEARCHED = 40;
 const HOLDS_NUMBER = /^[^([]*\d/;
 // "Monochrome (+Y" and "Grain: Weak", which a comma has cut out of a typed line
 const PIECE_OF_LINE = /\([^)]*$|^[^(]*\)|: \S/;
+// A spreadsheet's last row
+const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|summe|average|mean):?$/i;
 // "Setting", "Value"
 const COLUMN_CAPTION = /^(?:settings?|values?|parameters?|options?|field|key)$/i;
 
@@ -81,7 +83,9 @@ function fitsHeader(cells) {
       fieldsOfLabel(label).some((id) => readCell(label, path.at(-1), value)?.values[id] !== undefined)
     );
   };
-  return stated.filter(isRead).length >= stated.length / 2 && (stated.length > 0 || settingsIn(cells).fields.length > 2);
+  return (
+    stated.filter(isRead).length >= stated.length / 2 && (stated.length > 0 || settingsIn(cells).fields.length > 2)
+  );
 }
 
 function recordsByRow(rows, { countsCells }) {
@@ -103,7 +107,7 @@ function recordsByRow(rows, { countsCells }) {
     } else if (!paths || countFilled(row) < 2) {
       if (row.length === 1 || !paths) outside.push(row.filter(isFilled).join(', '));
       if (!paths) heading = row.find(isFilled) ?? heading;
-    } else {
+    } else if (!SUMMARY.test(row.find(isFilled))) {
       const cells = row.map((value, column) => ({ path: paths[column] ?? [''], value }));
       const hasSlid = row.slice(paths.length).some(isFilled) || (countsCells && row.length !== paths.length);
       records.push({ cells, title: titleOf(cells), doubt: hasSlid ? DOUBT.column : undefined });
@@ -128,7 +132,9 @@ function blocksOf(rows, labelColumn) {
   const blocks = [];
   const outside = [];
   let block;
+  let group = '';
   for (const row of rows) {
+    group = row[labelColumn - 1] || group;
     const [key, values] = [row[labelColumn] ?? '', row.slice(labelColumn + 1)];
     if (!values.some(isFilled)) {
       if (row.length === 1) outside.push(row[0]);
@@ -138,13 +144,13 @@ function blocksOf(rows, labelColumn) {
       !headerMeaning(key) &&
       (!block || !key || COLUMN_CAPTION.test(key)) &&
       !values.some((cell) => /^[+-]?\d$/.test(cell));
-    const isRepeat = block?.keys.has(key) && (isSettingHeader(key) || headerMeaning(key)?.label === 'name');
+    const isRepeat = block?.keys.has(group + key) && (isSettingHeader(key) || headerMeaning(key)?.label === 'name');
     if (!block || isRepeat || (isTitles && block.rows.length > 1))
       blocks.push((block = { titles: [], rows: [], keys: new Set() }));
     if (isTitles && block.rows.length === 0) block.titles = values;
     else {
-      block.keys.add(key);
-      block.rows.push({ key, values });
+      block.keys.add(group + key);
+      block.rows.push({ path: isSettingHeader(group) ? [group, key] : [key], values });
     }
   }
   return { blocks, outside };
@@ -166,11 +172,20 @@ function recordsByColumn(rows, labelColumn, { countsCells }) {
       title: COLUMN_CAPTION.test(titles[column]) ? undefined : titles[column],
     })).filter(
       ({ cells, title = '' }, column) =>
-        column < usual && headingOf(title) !== 'notes' && !/^(range|default|min|max)/i.test(title) && holdsRecipe(cells),
+        column < usual &&
+        headingOf(title) !== 'notes' &&
+        !/^(range|default|min|max)/i.test(title) &&
+        holdsRecipe(cells),
     );
   });
   if (records.length === 1) records[0].title ??= outside.find(isFilled);
   return { records, outside, isOneColumn: records.length <= blocks.length };
+}
+
+/** A header with nothing under it, as a template or an empty export has. */
+export function isEmptyTable(rows) {
+  const filled = rows.filter((row) => row.some(isFilled));
+  return filled.length === 1 && isHeader(filled[0]) && labelsIn(filled[0]).size >= 3;
 }
 
 /** The columns that are mostly labels. */

@@ -24,6 +24,8 @@ const LOWER_CASE_KEY = /^[ -]*[a-z]\w*:(?: |$)/;
 const NESTED_KEY = /^( *)(?:- [^:\n]+: .*|[^\s:#*-][^:\n]*:) *\n\1 +(?:- )?[^\s:#*-][^:\n]*:(?: |$)/m;
 // "color: 2,", "Recipe(", "color = 2"
 const LINE_OF_CODE = /[,{([]\s*$|^\s*[\w.]+ ?= ?|^\s*[}\])]/;
+// YAML forbids it, and editors write it.
+const TAB_INDENT = /^\t+/gm;
 // Between "---" lines at the top of a Markdown page
 const FRONT_MATTER = /^---\n([^]*?)\n---\n([^]*)$/;
 
@@ -43,7 +45,13 @@ function attempt(parse) {
 }
 
 // Every value stays as it was written, so "+2" keeps its sign and "no" is not false.
-const parseYaml = (text) => attempt(() => loadAll(text, { schema: FAILSAFE_SCHEMA.withTags(mergeTag) }));
+const parseYaml = (text) =>
+  attempt(() =>
+    loadAll(
+      text.replace(TAB_INDENT, (tabs) => '  '.repeat(tabs.length)),
+      { schema: FAILSAFE_SCHEMA.withTags(mergeTag) },
+    ),
+  );
 
 function parseYamlOrFrontMatter(text) {
   const [, head, body] = FRONT_MATTER.exec(text) ?? [];

@@ -9,7 +9,9 @@ export const WHOLE_KEYS = {
   monoWC: 'black image tone|bw adjustment',
   monoMG: 'monochromatic color rg',
   highIsoNR: 'nois reduction',
-  name: 'label|recipe|preset|display name|look name|slot name|custom name|profile name',
+  color: 'co',
+  sharpness: 'sp|sharpen amount',
+  name: 'n|label|recipe|preset|display name|look name|slot name|custom name|profile name',
   maker:
     'artist|photographer|publisher|owner|attribution|user|username|user name|submitted by|contributor|designer|who|from',
   ignored: [

@@ -1,7 +1,7 @@
 // What a record's key, or a column's header, stands for.
 import { FREE_LABELS } from '../text/labels.js';
 import { foldWord, normalise, wordsIn } from '../text/layout/normalise.js';
-import { nearWords, splitWord } from '../text/tokens/spelling.js';
+import { completeWord, nearWords, splitWord } from '../text/tokens/spelling.js';
 import { createLookUp, getLexicon, headingOf } from '../text/vocabulary/index.js';
 import { KEY_PARTS, WHOLE_KEYS } from './keyWords.js';
 import { memoise } from './memoise.js';
@@ -85,10 +85,12 @@ function partOf(phrase, wordCount) {
   return own ?? (means?.mark ? 'filler' : undefined);
 }
 
-/** A word that is no part of any term may be several that ran together, or a slip of the hand. */
-function mendWord(word) {
+/** A word that is no part of any term may be cut short, several that ran together, or a slip of the hand. */
+function mendWord(word, previous) {
   const { words, terms } = getLexicon();
-  if (word.length < 6 || words.has(word) || terms.has(word) || partOf(word)) return [word];
+  if (word.length < 4 || words.has(word) || terms.has(word) || partOf(word)) return [word];
+  const whole = completeWord(word, previous);
+  if (whole || word.length < 6) return [whole ?? word];
   const parts = splitWord(word, { previous: '', following: '', afterNumber: false, beforeNumber: true });
   return parts ?? [nearWords(word).find((near) => near[0] === word[0] && terms.get(near)?.means.label) ?? word];
 }
@@ -100,7 +102,8 @@ function partsOf(words) {
     let end = Math.min(words.length, first + MOST_TERM_WORDS);
     const meaningTo = (last) => partOf(words.slice(first, last).join(''), words.length - (last - first) + 1);
     while (end > first + 1 && !meaningTo(end)) end--;
-    parts.push(meaningTo(end));
+    // A stray letter, as in "q_color", is a program's prefix.
+    parts.push(meaningTo(end) ?? (words.length > 1 && /^[a-z]$/.test(words[first]) ? 'filler' : undefined));
     first = end;
   }
   return parts;
@@ -159,7 +162,7 @@ export const meaningOfKey = memoise((key) => {
   if (words.length === 0) return meaning(key.trim() === '#' ? 'ignored' : undefined);
   const whole = wholeKeyOf(words.join(''));
   if (whole) return meaning(whole, { isSecondary: whole === 'name' || whole === 'maker' });
-  return meaningOfParts(partsOf(words.flatMap(mendWord)));
+  return meaningOfParts(partsOf(words.flatMap((word, at) => mendWord(word, words[at - 1]))));
 });
 
 const AXES_OF_GRID = { x: 'wbShiftR', y: 'wbShiftB' };

@@ -27,6 +27,7 @@ function secondMeaning({ label, key }, entries) {
   const [first, second] =
     (label === 'chromeFx' && ['colorChromeEffect', 'colorChromeBlue']) ||
     (label === 'shadow' && /^sh?$/i.test(key) && ['shadow', 'sharpness']) ||
+    (label === 'color' && /^clr$/i.test(key) && ['color', 'clarity']) ||
     [];
   const isTaken = (wanted) =>
     entries.some((other) => other.label === wanted && other.key !== key && other.key.toLowerCase() !== 'sh');
@@ -61,7 +62,8 @@ export function readEntries(entries) {
   const hasGrain = entries.some(({ label }) => label === 'grain');
   const read = stated.map((entry) => {
     // Many things besides grain have a size.
-    if (entry.label === 'grainSize' && !hasGrain && !/gr/i.test(entry.key)) return { ...entry, label: 'other', isSetting: false };
+    if (entry.label === 'grainSize' && !hasGrain && !/gr/i.test(entry.key))
+      return { ...entry, label: 'other', isSetting: false };
     const label = secondMeaning(entry, entries);
     const isCell = entry.isSetting && label !== 'filter';
     return { ...entry, label, reading: isCell ? readCell(label, entry.key, entry.value) : undefined };
@@ -85,6 +87,7 @@ function chooseCells(entries) {
       const isFuller = field === 'baseSim' && rival?.worth === cell.worth && cell.value.startsWith(rival.value);
       if (!rival || cell.worth > rival.worth || isFuller) chosen.set(field, cell);
       else if (cell.worth === rival.worth && cell.value !== rival.value) {
+        entry.isRival = entry.key !== rival.entry.key && typeof cell.value === 'number';
         Object.assign(rival, { doubt: DOUBT.conflict, alternatives: [cell.value] });
       }
     }
@@ -115,7 +118,9 @@ function reconcileWhiteBalance(chosen, entries) {
 const valuesIn = memoise((value) => pairPage(value).tokens.slice(0, -1));
 
 /** Whether a cell may hold a setting that the recipe is still missing. */
-function isUnread({ label, isSetting, isExact, isUsed, isInherited, reading, value }, values, missing) {
+function isUnread({ label, isSetting, isExact, isUsed, isInherited, isRival, reading, value }, values, missing) {
+  // Two keys that were taken for one setting may be two settings.
+  if (isRival && isSetting) return valuesIn(value).some((token) => couldFill(missing, token));
   if (isUsed || isInherited || (label && !isSetting)) return false;
   if (isSetting && isExact && label !== 'filter') {
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);

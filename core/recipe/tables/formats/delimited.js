@@ -1,8 +1,9 @@
-// Tables in text: CSV, TSV, Markdown, and columns that are lined up with spaces.
+// Tables in text: CSV, TSV, Markdown, HTML, and columns that are lined up with spaces.
 import Papa from 'papaparse';
 import { RecipeInputError } from '../../errors.js';
-import { recordsInGrid } from '../grid.js';
+import { isEmptyTable, recordsInGrid } from '../grid.js';
 import { unescapeFormula } from './formulas.js';
+import { rowsOfHtml } from './xml.js';
 
 const SAMPLE_LENGTH = 40000;
 // Excel's "sep=;"
@@ -44,6 +45,7 @@ const splitAtSpaces = (text) => ({
 
 /** People type tabs, bars and spaces between a label and its value too. One such list is left to the parser of running text. */
 const DIALECTS = [
+  { mark: '</t', split: (text) => ({ rows: rowsOfHtml(text) }), isTyped: true },
   { mark: '\t', split: splitWith('\t'), isTyped: true },
   { mark: ';', split: splitWith(';') },
   { mark: ',', split: splitWith(',') },
@@ -54,11 +56,12 @@ const DIALECTS = [
 
 function tableIn(text, { split, isTyped, countsCells }) {
   const { rows, brokenRow } = split(text);
+  if (isEmptyTable(rows)) return { records: [], outside: [] };
   const table = recordsInGrid(rows, { countsCells });
   return table?.records.length > 0 && !(isTyped && table.isOneColumn) ? { ...table, brokenRow } : undefined;
 }
 
-const sizeOf = (table) => table?.records.reduce((sum, { cells }) => sum + cells.length, 0) ?? 0;
+const sizeOf = (table) => table?.records.reduce((sum, { cells }) => sum + cells.length, 0) ?? -1;
 
 /** `{ records, outside }` for a text that is a table of recipes, or holds one; else undefined. */
 export function readDelimited(input) {

@@ -3,6 +3,7 @@ import { getLexicon, keyOf } from '../../text/vocabulary/index.js';
 import { meaningOfKey } from '../keys.js';
 
 const LONGEST_RECORD = 20000;
+const FEWEST_KEYS = 4;
 const MOST_LEADING_LINES = 2;
 const KEYED_LINE = /^([\p{L}][^:：\t]{0,79}?) *[:：](?!\/\/) *(.*)$/u;
 
@@ -15,15 +16,21 @@ function isHeaderOnly(key) {
 /** The record of a text whose lines all have keys, if some of them are such headers; else undefined. */
 export function recordOfKeyedLines(text) {
   if (text.length > LONGEST_RECORD) return undefined;
-  const lines = text.split('\n').map((line) => line.trim()).filter(Boolean);
+  const lines = text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
   const matches = lines.map((line) => KEYED_LINE.exec(line));
   const first = matches.findIndex(Boolean);
   const keyed = matches.slice(first);
-  if (first < 0 || first > MOST_LEADING_LINES || keyed.includes(null)) return undefined;
+  if (keyed.length < FEWEST_KEYS || first > MOST_LEADING_LINES || keyed.includes(null)) return undefined;
   const keys = keyed.map(([, key]) => key);
   const settingKeys = keys.filter((key) => meaningOfKey(key).isSetting);
   // A key that repeats starts another recipe, which running text can part.
   if (!keys.some(isHeaderOnly) || settingKeys.length - new Set(settingKeys).size > 1) return undefined;
   const leading = lines.slice(0, first).map((value) => ({ path: [''], value }));
-  return { cells: [...leading, ...keyed.map(([, key, value]) => ({ path: [key], value }))], title: first > 0 ? lines[0] : undefined };
+  return {
+    cells: [...leading, ...keyed.map(([, key, value]) => ({ path: [key], value }))],
+    title: first > 0 ? lines[0] : undefined,
+  };
 }

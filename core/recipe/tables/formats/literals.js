@@ -27,7 +27,7 @@ function valueOf({ words, inner, bracket }) {
   const text = words.join(' ');
   if (inner === undefined) return /^(?:null|nil|None|undefined)$/.test(text) ? '' : text;
   const name = ENUM_CASE.exec(text)?.[1];
-  if (name && bracket === '(' && !/^(?:init|of|new)$/.test(name))
+  if (name && bracket !== '[' && !/^(?:init|of|new)$/.test(name))
     return Array.isArray(inner) ? [name, ...inner] : new Map([['', name], ...inner]);
   // "Daylight (5500K)", with no quotes
   const isRemark =

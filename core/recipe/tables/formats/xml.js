@@ -9,6 +9,27 @@ const LIST_VALUES = { true: 'true', false: 'false' };
 // "FujiFilm:Sharpness"
 const withoutPrefix = (name) => name.slice(name.lastIndexOf(':') + 1);
 
+/** The rows of cells in a web page's tables. */
+export function rowsOfHtml(text) {
+  const rows = [];
+  let isInCell = false;
+  const isCell = (name) => name === 'td' || name === 'th';
+  const append = (words) => isInCell && rows.at(-1).push(rows.at(-1).pop() + words);
+  new Parser({
+    onopentag(name) {
+      if (name === 'tr') {
+        isInCell = false;
+        rows.push([]);
+      }
+      if (name === 'br') append('\n');
+      if (isCell(name) && rows.length > 0) isInCell = rows.at(-1).push('') > 0;
+    },
+    ontext: append,
+    onclosetag: (name) => (isInCell &&= !isCell(name)),
+  }).end(text);
+  return rows.map((row) => row.map((cell) => cell.trim()));
+}
+
 export const isXml = (text) => OPENS_TAG.test(text) && (/^\s*<\?xml/.test(text) || !HTML.test(text.slice(0, 2000)));
 
 /** `{ root, isCutOff }`, where an element is `{ name, attributes, children, text }`. Several top elements are allowed. */

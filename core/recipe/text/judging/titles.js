@@ -42,7 +42,10 @@ function isHeading(run) {
   if ((label && after.gap.includes(':')) || (label === 'maker' && opensCell(run[0])) || isFurniture(cell.text))
     return false;
   return run.some(
-    ({ kind, doubt, means, text }) => means.sim || ((kind === 'word' || doubt) && !/^[a-z]{1,2}$/.test(text)),
+    ({ kind, doubt, means, text }) =>
+      means.sim ||
+      (text.length > 2 && (means.simHint || means.filter || means.level)) ||
+      ((kind === 'word' || doubt) && !/^[a-z]{1,2}$/.test(text)),
   );
 }
 

@@ -79,7 +79,8 @@ function isLooseValue(token, stretch, context) {
   if (token.means.number !== undefined) return isLooseNumber(token, stretch, context);
   const { after, cell, gap, text, doubt } = token;
   const isAfterColon = /[:=\t]/.test(gap);
-  const endsEntry = after.cell !== cell || after.kind !== 'word';
+  const endsEntry = after.cell !== cell || (after.kind !== 'word' && !after.doubt);
+  if (!isAfterColon && !context.isWholeLine && countWords(stretch) > 1) return false;
   if (doubt || !endsEntry || (/^[a-z]{1,2}$/.test(text) && !isAfterColon)) return false;
   if (context.isWholeLine && isAfterColon && token.means.strength) return true;
   const isListed = isAfterColon || (context.place !== 'above' && !token.means.level);

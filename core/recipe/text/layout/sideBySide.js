@@ -25,7 +25,9 @@ function cellsOf(line) {
 /** Whether two columns name the same settings, as two recipes do and the halves of one do not. */
 function hasTwins(rows) {
   const firsts = new Set(rows.map(([first]) => first && labelOf(first.text)).filter(Boolean));
-  return rows.filter((cells) => cells.slice(1).some(({ text }) => firsts.has(labelOf(text)))).length >= FEWEST_TWIN_ROWS;
+  return (
+    rows.filter((cells) => cells.slice(1).some(({ text }) => firsts.has(labelOf(text)))).length >= FEWEST_TWIN_ROWS
+  );
 }
 
 function unstack(paragraph) {

@@ -1,6 +1,7 @@
 import { getLexicon } from '../vocabulary/index.js';
 
 const LONGEST_WORD = 48;
+const SHORTEST_ABBREVIATION = 3;
 const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', 5: 's', 8: 'b', g: 'c' };
 const RUN_TOGETHER = { rn: 'm', vv: 'w', ri: 'n', ti: 'n', ii: 'h' };
 
@@ -14,18 +15,35 @@ let index;
 function buildIndex() {
   const byShape = new Map();
   const byRemainder = new Map();
+  const byStart = new Map();
   for (const word of getLexicon().words) {
     if (word.length >= 3 && !byShape.has(shapeOf(word))) byShape.set(shapeOf(word), word);
     if (word.length < 4) continue;
+    const start = word.slice(0, SHORTEST_ABBREVIATION);
+    byStart.set(start, [...(byStart.get(start) ?? []), word]);
     for (const key of withOneLetterLess(lettersOf(word))) byRemainder.set(key, [...(byRemainder.get(key) ?? []), word]);
   }
-  return { byShape, byRemainder };
+  return { byShape, byRemainder, byStart };
 }
 
 const getIndex = () => (index ??= buildIndex());
 
 /** The known word that looks the same in print, as "color" for "c0lor" and "clarity" for "clanty". */
 export const lookalikeOf = (word) => getIndex().byShape.get(shapeOf(word));
+
+/** The word that is cut short in "Plage dyn." or "Sharpn.", if all the words that it could be make the same label. */
+export function completeWord(start, previous = '') {
+  const { terms } = getLexicon();
+  const candidates = (getIndex().byStart.get(start.slice(0, SHORTEST_ABBREVIATION)) ?? []).filter((word) =>
+    word.startsWith(start),
+  );
+  for (const before of start.length > SHORTEST_ABBREVIATION ? [previous, ''] : [previous].filter(Boolean)) {
+    const labelOf = (word) => terms.get(before + word)?.means.label;
+    const words = candidates.filter(labelOf);
+    if (new Set(words.map(labelOf)).size === 1) return words[0];
+  }
+  return undefined;
+}
 
 function isOneSlip(a, b) {
   if (a.length !== b.length) return true;

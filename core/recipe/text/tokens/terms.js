@@ -68,6 +68,8 @@ function classify(token, behind, after) {
     return { kind: 'label', label: TONE_WORDS.get(token.text) };
   const half = secondHalf(token, behind, after);
   if (half || token.kind === 'word') return half;
+  // In "К+2 С-4" the К is красный, not Kelvin.
+  if (token.text === 'к' && isSmallNumber(after) && after.gap.length <= 2) return { kind: 'label', label: 'wbShiftR' };
   // The camera marks ambience priority with an A.
   if (token.text === 'a' && before?.means.auto && /^ ?[),\n]/.test(after.gap)) return { kind: 'word' };
   if (numeral) return { kind: 'value', means: { number: Number(numeral), spelt: true } };

@@ -1,10 +1,19 @@
 import { DOUBT } from '../doubts.js';
 import { getLexicon } from '../vocabulary/index.js';
 import { cutIntoPieces, makeToken } from './pieces.js';
-import { nearWords, splitWord } from './spelling.js';
+import { completeWord, nearWords, splitWord } from './spelling.js';
+
+// The ". :" of "Hautes lum. : -1"
+const ENDS_ABBREVIATION = /^\. ?[:=+\t-]/;
 
 const isKnown = ({ text }) => getLexicon().words.has(text) || getLexicon().terms.has(text);
 const isTelling = ({ kind, text }) => kind === 'value' || (text.length > 1 && getLexicon().words.has(text));
+
+function expand({ text }, before) {
+  const previous = before?.kind === 'word' ? before.text : '';
+  const { terms } = getLexicon();
+  return terms.has(text) || terms.has(previous + text) ? undefined : completeWord(text, previous);
+}
 
 function splitToken(token, parts) {
   let { start } = token;
@@ -46,6 +55,9 @@ function correct(token, before, after) {
 export function findWords(page) {
   const tokens = joinCutWords(cutIntoPieces(page));
   return tokens.flatMap((token, index) => {
+    const whole =
+      token.kind === 'word' && ENDS_ABBREVIATION.test(tokens[index + 1].gap) && expand(token, tokens[index - 1]);
+    if (whole) return Object.assign(token, { text: whole });
     const shortest = tokens[index - 1]?.kind === 'word' && token.gap.endsWith('+') ? 2 : 3;
     // A long term with no space in it may be a value and the start of a label: "MonochromeColor Chrome".
     const isWhole = getLexicon().words.has(token.text) || (token.text.length < 12 && isKnown(token));

@@ -11,7 +11,7 @@ export default {
     highlight: '(tono|toni|) (alte|) luci|toni chiari',
     shadow: '(tono|toni|) (ombre|ombra)|toni scuri',
     color: 'colore|colori|saturazione',
-    sharpness: 'nitidezza',
+    sharpness: 'nitidezza|definizione',
     highIsoNR: '(riduzione|rid|) (del|) (rumore|disturbo) (iso elevati|alti iso|)|nr iso (elevati|alti)',
     clarity: 'chiarezza',
     grain: '(effetto|) (grana|granulosità)|ruvidità',
@@ -29,7 +29,7 @@ export default {
   wb: {
     autoWhite: 'priorità (del|al|) bianco',
     autoAmbience: "priorità (all'|dell'|) (ambiente|atmosfera)",
-    daylight: 'luce (diurna|del giorno|solare)|sereno|soleggiato',
+    daylight: 'luce (diurna|del giorno|solare)|sereno|soleggiato|sole',
     shade: 'ombra|nuvoloso',
     incandescent: 'incandescenza',
     underwater: 'subacqueo|subacquea',
@@ -37,7 +37,11 @@ export default {
     custom: 'personalizzato',
   },
   auto: { auto: 'automatico' },
-  strength: { off: 'spento|disattivato|disattivata|nessuno', weak: 'debole|leggero|leggera', strong: 'forte' },
+  strength: {
+    off: 'spento|disattivato|disattivata|nessuno',
+    weak: 'debole|leggero|leggera|basso|bassa',
+    strong: 'forte|alta',
+  },
   size: { small: 'piccolo|piccola', large: 'grande|grossa' },
   mark: { '−': 'meno', '+': 'più', '&': 'e', ' ': 'su|con' },
 };
