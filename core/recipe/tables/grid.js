@@ -119,7 +119,7 @@ function recordsByRow(rows, { countsCells }) {
 
 /** Whether a column holds values, and not remarks on them or their ranges. */
 function holdsRecipe(cells) {
-  const stated = cells.filter(({ path, value }) => isSettingHeader(path.at(-1)) && !isUnstated(value));
+  const stated = cells.filter(({ path, value }) => meaningOfPath(path).isSetting && !isUnstated(value));
   const isClean = ({ path, value }) => {
     const reading = readCell(meaningOfPath(path).label, path.at(-1), value);
     return reading && Object.keys(reading.values).length > 0 && reading.uncertain.length === 0;
@@ -164,8 +164,8 @@ function recordsByColumn(rows, labelColumn, { countsCells }) {
     const usual = titles.length || [...widths].sort((a, b) => a - b)[widths.length >> 1];
     const hasSlid = (values) => values.slice(usual).some(isFilled) || (countsCells && values.length !== usual);
     return Array.from({ length: width }, (_, column) => ({
-      cells: own.map(({ key, values }) => ({
-        path: [key],
+      cells: own.map(({ path, values }) => ({
+        path,
         value: usual === 1 && column === 0 ? values.filter(isFilled).join(', ') : (values[column] ?? ''),
         doubt: usual > 1 && hasSlid(values) ? DOUBT.column : undefined,
       })),

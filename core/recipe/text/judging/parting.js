@@ -95,15 +95,6 @@ function boundaryNear(statements, index, earliest, lines) {
   return best;
 }
 
-/** The line, since the last firm statement, that a picture's layout gives as the top of another recipe's column. */
-function columnStartBefore(statements, index, lines) {
-  if (!statements[index].source.cell.frame) return undefined;
-  const previous =
-    statements.slice(Math.max(0, index - SETTINGS.length), index).findLast(isFirm) ?? statements[index - 1];
-  const between = lines.slice(lastRowOf(previous) + 1, firstRowOf(statements[index]) + 1);
-  return between.find(({ cells }) => cells.some(({ startsRecipe }) => startsRecipe));
-}
-
 /** The places in `statements` at which a recipe starts, after the first, as `{ at, isGuess }`. */
 function findCuts(statements, lines) {
   const cuts = [];
@@ -111,11 +102,6 @@ function findCuts(statements, lines) {
   for (let index = 0; index < statements.length; index++) {
     const statement = statements[index];
     if (!isFirm(statement) && !isHeadingSimulation(statements, index)) continue;
-    const column = stated.size > 0 && columnStartBefore(statements, index, lines);
-    if (column) {
-      cuts.push({ at: index, isGuess: false, row: column.row });
-      stated = new Map();
-    }
     const earlier = stated.get(statement.field);
     if (!earlier) stated.set(statement.field, { ...statement, index });
     const verdict = earlier && stated.size > 1 && startsAnother(statements, index, stated, lines);
@@ -161,12 +147,12 @@ function clip(line, from, to) {
 
 /** The page in parts, as `{ statements, lines, start, isCutGuessed }`. `start` is a place in the page's text. */
 export function partPage(statements, lines) {
-  const cuts = findCuts(statements, lines).map(({ at, isGuess, row: columnRow }, index, all) => {
+  const cuts = findCuts(statements, lines).map(({ at, isGuess }, index, all) => {
     const previous = statements.slice(all[index - 1]?.at ?? 0, at);
     const last = previous.findLast(isFirm) ?? previous.at(-1);
     const [from, to] = [lastRowOf(last), firstRowOf(statements[at])];
     if (from >= to) return { at, isGuess, endRow: from + 1, row: to, start: startOf(statements[at]).start };
-    const row = columnRow ?? firstRowBetween(lines.slice(from + 1, to), to);
+    const row = firstRowBetween(lines.slice(from + 1, to), to);
     let first = at;
     while (statements[first - 1] !== last && firstRowOf(statements[first - 1]) >= row) first--;
     return { at: first, isGuess, endRow: row, row, start: lines[row].start };
