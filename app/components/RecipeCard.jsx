@@ -16,7 +16,7 @@ const LARGE = { corner: radius.photo, margin: space.lg, nameSize: 18, nameLines:
 const SMALL = { corner: radius.control, margin: space.sm, nameSize: 13, nameLines: 3, bylineSize: 11 };
 
 /**
- * The photograph first, and no settings. `small` is the grid's tile. `place` says where on a camera the recipe is.
+ * The photograph first, and no settings. `small` is the grid's tile. `place`, from usePlaceOf, is where it is on a camera.
  * While choosing, `selection` is false, true or the text of its mark. Other props go to the frame.
  */
 export default function RecipeCard({ recipe, photo, width, small = false, place, selection, isOpen = false, ...rest }) {
@@ -52,7 +52,7 @@ export default function RecipeCard({ recipe, photo, width, small = false, place,
       </RecipePicture>
       <Corner inset={margin * 0.75}>
         {selection !== undefined && <SelectionMark selection={selection} />}
-        {place && !(small && selection !== undefined) && <TextMark isActive text={place} />}
+        {place && !(small && selection !== undefined) && <TextMark isActive={place.isCurrent} text={place.text} />}
         {photo?.illustration && !(small && (place || selection !== undefined)) && <TextMark text="Illustration" />}
         {recipe.favourite && <FavouriteMark />}
       </Corner>

@@ -34,7 +34,7 @@ export default function RecipeRow({ recipe, photo, detail, place, selection, isO
         </Body>
         <Caption numberOfLines={detail ? 2 : 1}>{detail ?? bylineOf(recipe)}</Caption>
       </Grow>
-      {place && selection === undefined && <TextMark isActive text={place} />}
+      {place && selection === undefined && <TextMark isActive={place.isCurrent} text={place.text} />}
       {recipe.favourite && <FavouriteMark />}
       {selection !== undefined && <SelectionMark selection={selection} />}
       {trailing}

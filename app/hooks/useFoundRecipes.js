@@ -2,10 +2,22 @@ import { useEffect, useMemo } from 'react';
 import { fitRecipe } from '../../core/camera';
 import { prepareSearch, searchRecipes, sortRecipes } from '../../core/recipe';
 
-/** Whether the body can hold the recipe exactly. */
-export function worksOn(body, recipe) {
-  const { blocked, leftOut, rounded } = fitRecipe(body, recipe);
-  return !blocked && leftOut.length === 0 && rounded.length === 0;
+// Records are replaced, never changed, so each is fitted to a body once. Bodies are compared by what they say.
+let fitted = { bodyText: null, verdicts: null };
+
+/** Those of the recipes that the body can hold exactly; with no body, all of them. */
+export function recipesThatWorkOn(body, recipes) {
+  if (!body) return recipes;
+  const bodyText = JSON.stringify(body);
+  if (fitted.bodyText !== bodyText) fitted = { bodyText, verdicts: new WeakMap() };
+  const { verdicts } = fitted;
+  return recipes.filter((recipe) => {
+    if (!verdicts.has(recipe)) {
+      const { blocked, leftOut, rounded } = fitRecipe(body, recipe);
+      verdicts.set(recipe, !blocked && leftOut.length === 0 && rounded.length === 0);
+    }
+    return verdicts.get(recipe);
+  });
 }
 
 // Each slice is done well within a frame, and the first waits until the list has been drawn.
@@ -33,7 +45,7 @@ export default function useFoundRecipes(recipes, filter, body) {
   const sorted = useMemo(() => sortRecipes(recipes, sort), [recipes, sort]);
   const wantedBody = onMyCamera ? body : null;
   const candidates = useMemo(
-    () => sorted.filter((recipe) => (!favourites || recipe.favourite) && (!wantedBody || worksOn(wantedBody, recipe))),
+    () => recipesThatWorkOn(wantedBody, favourites ? sorted.filter((recipe) => recipe.favourite) : sorted),
     [sorted, favourites, wantedBody],
   );
   usePreparedSearch(sorted);

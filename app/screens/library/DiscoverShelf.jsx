@@ -3,9 +3,10 @@ import { simulationsOf } from '../../../core/camera';
 import { isNarrowed, searchRecipes, tagsOf } from '../../../core/recipe';
 import { Button, EmptyState, FilterBar, NoMatches, Notice, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
-import useFoundRecipes, { worksOn } from '../../hooks/useFoundRecipes';
+import useFoundRecipes, { recipesThatWorkOn } from '../../hooks/useFoundRecipes';
 import useListing from '../../hooks/useListing';
 import usePairedBody from '../../hooks/usePairedBody';
+import usePlaceOf from '../../hooks/usePlaceOf';
 import { fetchTags, useCachedRecipes } from '../../stores/discover';
 import { useLibraryLayout } from '../../stores/shelves';
 import { Inset } from './Library.styles';
@@ -19,7 +20,7 @@ function queryOf({ query, baseSims, tags, sort }, body) {
 /** The server matches whole queries against names and tags. Settings and near matches come from the recipes at hand. */
 function joinResults(listing, local, { query, light }, body) {
   if (!listing.recipes) return local;
-  const listed = searchRecipes(listing.recipes, { light }).recipes.filter((recipe) => !body || worksOn(body, recipe));
+  const listed = recipesThatWorkOn(body, searchRecipes(listing.recipes, { light }).recipes);
   if (listing.hasMore || query.trim() === '') return { recipes: listed, partialCount: 0, hasMore: listing.hasMore };
   const listedIds = new Set(listed.map(({ id }) => id));
   const isUnlisted = ({ id }) => !listedIds.has(id);
@@ -33,6 +34,7 @@ export default function DiscoverShelf({ filter, onFilter, openId, onOpen }) {
   const listing = useListing(queryOf(filter, body));
   const cached = useCachedRecipes();
   const coverOf = useCoverOf();
+  const placeOf = usePlaceOf();
   const [serverTags, setServerTags] = useState(null);
   const isOnline = !listing.error;
   useEffect(() => {
@@ -76,6 +78,7 @@ export default function DiscoverShelf({ filter, onFilter, openId, onOpen }) {
       <RecipeList
         recipes={recipes}
         coverOf={coverOf}
+        placeOf={placeOf}
         layout={layout}
         openId={openId}
         onPress={onOpen}

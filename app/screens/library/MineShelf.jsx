@@ -3,6 +3,7 @@ import { Body, FilterBar, NoMatches, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import useFoundRecipes from '../../hooks/useFoundRecipes';
 import usePairedBody from '../../hooks/usePairedBody';
+import usePlaceOf from '../../hooks/usePlaceOf';
 import useWhileFocused from '../../hooks/useWhileFocused';
 import { POSITIONS } from '../../stores/palettes';
 import { useRecipes } from '../../stores/recipes';
@@ -25,6 +26,7 @@ export default function MineShelf({ filter, onFilter, selection, openId, onOpen 
   const recipes = useWhileFocused(useRecipes((state) => state.list));
   const failed = useRecipes((state) => state.status === 'failed');
   const coverOf = useCoverOf();
+  const placeOf = usePlaceOf();
   const body = usePairedBody();
   const layout = useLibraryLayout();
   const found = useFoundRecipes(recipes, filter, body);
@@ -48,6 +50,7 @@ export default function MineShelf({ filter, onFilter, selection, openId, onOpen 
       <RecipeList
         recipes={found.recipes}
         coverOf={coverOf}
+        placeOf={placeOf}
         layout={layout}
         openId={openId}
         selectionOf={selection.isActive ? selectionOf : undefined}

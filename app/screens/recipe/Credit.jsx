@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NOT_NARROWED, formatValue } from '../../../core/recipe';
 import { Body, Caption, Column, Pill, Title, Wrap } from '../../components';
 import { changeFilter } from '../../stores/shelves';
+import OnCamera from './OnCamera';
 import { TagLink } from './Recipe.styles';
 
 function bylineOf({ maker, source }) {
@@ -9,7 +10,7 @@ function bylineOf({ maker, source }) {
   return ['scratch', 'jpeg'].includes(source) ? 'by you' : 'maker unknown';
 }
 
-export default function Credit({ recipe, isMine }) {
+export default function Credit({ recipe, isMine, slots }) {
   const navigation = useNavigation();
   const { status, creatorId } = recipe.listing ?? {};
   function showTag(tag) {
@@ -21,6 +22,7 @@ export default function Credit({ recipe, isMine }) {
     <Column gap={4}>
       <Title>{recipe.name}</Title>
       <Body tone="quiet">{`${formatValue('baseSim', recipe.baseSim)} · ${bylineOf(recipe)}`}</Body>
+      <OnCamera slots={slots} />
       {status === 'starter' && <Caption>Starter, not camera-verified</Caption>}
       {recipe.tags.length > 0 && (
         <Wrap columnGap={14} rowGap={0} marginVertical={-6}>

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, IconButton, RecipeUnavailable, Row, Screen, attempt } from '../../components';
+import useOnCamera from '../../hooks/useOnCamera';
 import useRecipe from '../../hooks/useRecipe';
 import { copyAmong, keepInMine, setFavourite, useRecipes } from '../../stores/recipes';
+import UpdateSlotButtons from '../camera/send/UpdateSlotButtons';
 import ClosestRecipes from './ClosestRecipes';
 import Credit from './Credit';
 import Notes from './Notes';
@@ -17,6 +19,7 @@ export default function RecipePage({ id, pane = false, onOpen, onClose }) {
   const navigation = useNavigation();
   const { recipe, photos, isMine, status, retry } = useRecipe(id);
   const copy = useRecipes(({ list }) => (isMine ? recipe : recipe && copyAmong(list, recipe)));
+  const findSlots = useOnCamera();
   const closeButton = pane && (
     <Row marginLeft={-12}>
       <IconButton label="Close recipe" icon="close-outline" onPress={onClose} />
@@ -48,18 +51,22 @@ export default function RecipePage({ id, pane = false, onOpen, onClose }) {
       {isMine && <RecipeMenu recipe={recipe} onOpen={onOpen} onDeleted={onClose} />}
     </>
   );
+  const slots = findSlots(recipe);
   const footer = (
-    <Button
-      kind="primary"
-      icon="bluetooth-outline"
-      label="Send to slot…"
-      onPress={() => navigation.navigate('Send', { id })}
-    />
+    <>
+      <UpdateSlotButtons recipe={recipe} />
+      <Button
+        kind={slots.some(({ needsUpdate }) => needsUpdate) ? 'outline' : 'primary'}
+        icon="bluetooth-outline"
+        label="Send to slot…"
+        onPress={() => navigation.navigate('Send', { id })}
+      />
+    </>
   );
   return (
     <Screen pane={pane} heading={closeButton} actions={actions} footer={footer}>
       <PhotoCarousel recipe={recipe} photos={photos} />
-      <Credit recipe={recipe} isMine={isMine} />
+      <Credit recipe={recipe} isMine={isMine} slots={slots} />
       {!isMine && <SaveToMine recipe={recipe} copy={copy} onOpen={onOpen} />}
       {isMine && <TunedFrom recipe={recipe} />}
       <SettingsPanel recipe={recipe} onPressSetting={isMine ? edit : undefined} />
