@@ -1,24 +1,12 @@
 import { ALMANAC } from '../core/light/testing/almanac.js';
 import { storedPlan } from '../core/light/testing/plans.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
+import { fakeNotifications } from './testing/notifications.js';
 import { unlock } from './testing/purchases.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByLabel(name, { exact: true });
 const reminder = (page) => page.getByRole('checkbox', { name: /Remind me to leave/ });
-
-/** Stands in for the browser's notifications, and lists those shown in `window.shown`. */
-const fakeNotifications = (page, permission) =>
-  page.addInitScript((state) => {
-    window.shown = [];
-    window.Notification = class {
-      static permission = state;
-      static requestPermission = async () => (this.permission = state === 'default' ? 'granted' : state);
-      constructor(title, { body }) {
-        window.shown.push(`${title}: ${body}`);
-      }
-    };
-  }, permission);
 
 async function enterCoordinates(page, lat, lng) {
   await button(page, 'Enter coordinates').click();

@@ -95,7 +95,7 @@ test('over Bluetooth, exposure is disabled with the reason, and quick-switch goe
   page,
 }) => {
   await openOverBluetooth(page);
-  await expect(page.getByText(/No way to set these over Bluetooth is public/)).toBeVisible();
+  await expect(page.getByText(/go over the camera’s own Wi-Fi/)).toBeVisible();
   await expect(button(page, /^ISO/)).toBeDisabled();
   await expect(button(page, 'Switch recipe…')).toBeDisabled();
   await radio(page, 'C7').click();

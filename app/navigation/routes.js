@@ -14,6 +14,7 @@ export const PAGES = [
   { name: 'Compare', path: 'compare', title: 'Compare' },
   { name: 'Versions', path: 'versions/:id', title: 'Versions' },
   { name: 'RecipeEditor', path: 'edit/:id?', title: 'Edit recipe' },
+  { name: 'SelfCheck', path: 'self-check', title: 'Self-check' },
   { name: 'Privacy', path: 'privacy', title: 'Privacy' },
 
   // Camera and palettes

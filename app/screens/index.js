@@ -10,3 +10,4 @@ export * from './publishing';
 export * from './purchases';
 export * from './recipe';
 export * from './scan';
+export * from './selfCheck';

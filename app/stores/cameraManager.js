@@ -6,6 +6,7 @@ import { newId } from '../data/ids';
 import { bluetoothPort } from '../device/bluetooth';
 import { whileAwake } from '../device/keepAwake';
 import { NO_USB_REASON, usbPort } from '../device/usbPort';
+import { NO_WIFI_REASON, wifiPort } from '../device/wifi';
 import { jobStorage } from './backups';
 import { currentCameraId, useCameras, useKeptSends } from './cameras';
 import { demoBody, demoPorts } from './demo';
@@ -20,7 +21,13 @@ export const cameraManager = createCameraManager({
     recipes: useRecipes,
     currentId: currentCameraId,
   },
-  ports: { bluetooth: bluetoothPort, usb: usbPort, noUsbReason: NO_USB_REASON },
+  ports: {
+    bluetooth: bluetoothPort,
+    usb: usbPort,
+    noUsbReason: NO_USB_REASON,
+    wifi: wifiPort,
+    noWifiReason: NO_WIFI_REASON,
+  },
   demoPorts,
   newId,
   whileAwake,

@@ -22,7 +22,7 @@ import { LINK_NAMES } from './profiles/profile.js';
 const READY = { isReady: true, usbMode: null, reason: null };
 const notReady = (details) => ({ ...READY, isReady: false, ...details });
 
-const NOT_OVER_BLUETOOTH = 'No way to set these over Bluetooth is public.';
+const CABLE_CONTROLS = 'The cable also reaches these, and drive mode.';
 
 function slotsCapability({ profile, transport }, byCable) {
   const { route, message } = profile.support[transport];
@@ -41,8 +41,8 @@ function shutterCapability({ profile, transport, isConnected, attached }, byCabl
 function controlsCapability({ profile, transport, attached }, byCable) {
   if (attached?.capabilities.controls) return READY;
   const noTether = tetherProblem(profile);
-  if (noTether) return notReady({ reason: `${noTether} ${NOT_OVER_BLUETOOTH}` });
-  return transport === 'usb' ? byCable('tether') : notReady({ usbMode: 'tether', reason: NOT_OVER_BLUETOOTH });
+  if (noTether) return notReady({ reason: transport === 'usb' ? `${noTether} Unplug it to use Wi-Fi.` : noTether });
+  return transport === 'usb' ? byCable('tether') : notReady({ usbMode: 'tether', reason: CABLE_CONTROLS });
 }
 
 /**

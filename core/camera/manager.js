@@ -308,6 +308,7 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
     setOption,
     readControls: forward('readControls', 'remote'),
     setControl: forward('setControl', 'remote'),
+    stepControl: forward('stepControl', 'remote'),
     listRaws: forward('listRaws', 'usb'),
     readThumbnail: forward('readThumbnail', 'usb'),
     attachLink: pool.attach,

@@ -72,6 +72,12 @@ export default function AccountScreen({ navigation }) {
         />
         <ListRow icon="key-outline" label="Purchases" onPress={open('Purchases')} />
         <ListRow icon="ribbon-outline" label="Verification standard" onPress={open('Standard')} />
+        <ListRow
+          icon="pulse-outline"
+          label="Self-check"
+          detail="Tries the app on this device"
+          onPress={open('SelfCheck')}
+        />
         <ListRow icon="lock-closed-outline" label="Privacy and credits" onPress={open('Privacy')} />
       </Section>
       {account && (

@@ -12,7 +12,7 @@ import Waiting from './Waiting';
 
 const TOOLS = [
   { page: 'Backups', icon: 'archive-outline', label: 'Backups', detail: 'The whole camera or one slot' },
-  { page: 'Remote', icon: 'radio-button-on-outline', label: 'Remote', detail: 'Shutter, self timer and intervals' },
+  { page: 'Remote', icon: 'radio-button-on-outline', label: 'Remote', detail: 'Exposure, shutter and timers' },
   { page: 'RawPreview', icon: 'aperture-outline', label: 'RAW preview', detail: 'One RAW in one recipe, over USB' },
   { page: 'Bracket', icon: 'grid-outline', label: 'Virtual bracket', detail: 'One RAW in every recipe, over USB' },
 ];

@@ -42,7 +42,7 @@ export async function runShutter(link, plan, { clock = realClock, signal, onProg
   // No timer stands between press and release: a phone stops timers in the background, and a held press is a burst.
   async function shoot() {
     try {
-      await link.pressShutter();
+      await link.pressShutter({ signal: controller.signal });
       taken += 1;
     } catch (failure) {
       // The press may have landed although its answer did not.

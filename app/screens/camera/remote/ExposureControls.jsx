@@ -1,40 +1,40 @@
 import { useState } from 'react';
 import { CONTROLS } from '../../../../core/camera/links/usb';
-import { Caption, ChoicePills, ListRow, Notice, Section, Sheet, Strong } from '../../../components';
+import { Caption, ChoicePills, Notice, Section, Sheet } from '../../../components';
 import useTask from '../../../hooks/useTask';
 import UsbPrompt from '../UsbPrompt';
+import ControlRow from './ControlRow';
 import useLiveControls from './useLiveControls';
+import WifiPanel from './WifiPanel';
 
-export default function ExposureControls({ link: { camera, can, isConnected, isOnCable } }) {
-  const { controls, error, set } = useLiveControls(camera?.id, can.controls.isReady);
+export default function ExposureControls({ link, isShooting }) {
+  const { camera, can, isConnected, isOnCable } = link;
+  const { controls, error, set, step } = useLiveControls(camera?.id, can.controls.isReady);
   const [open, setOpen] = useState(null);
   const change = useTask();
-  const failure = change.error?.message ?? error;
+  // A failure belongs to the connection on which it happened, and a lost link has its own message.
+  const [lastTry, setLastTry] = useState(null);
+  const failure = (lastTry === can && change.error?.message) || error;
 
-  function choose(value) {
+  function attemptChange(work) {
     setOpen(null);
-    change.run(() => set(open.name, value));
+    setLastTry(can);
+    change.run(work);
   }
 
   return (
     <Section title="Exposure" gap={4}>
-      {CONTROLS.map((control) => {
-        const { value = null, values = [] } = controls?.[control.name] ?? {};
-        return (
-          <ListRow
-            key={control.name}
-            label={control.label}
-            detail={controls && values.length === 0 ? 'The camera offers no choice now. Check its dials.' : undefined}
-            trailing={
-              <Strong figures tone={values.length > 0 ? 'accent' : undefined}>
-                {value === null ? '–' : control.format(value)}
-              </Strong>
-            }
-            disabled={values.length === 0 || change.busy}
-            onPress={() => setOpen(control)}
-          />
-        );
-      })}
+      {camera?.pairing && !isOnCable && <WifiPanel link={link} isShooting={isShooting} />}
+      {CONTROLS.map((control) => (
+        <ControlRow
+          key={control.name}
+          control={control}
+          reading={controls?.[control.name]}
+          isBusy={change.busy}
+          onOpen={() => setOpen(control)}
+          onStep={(sign) => attemptChange(() => step(control.name, sign))}
+        />
+      ))}
       {failure && <Notice tone="danger" text={failure} />}
       {isConnected && can.controls.reason && !can.controls.usbMode && <Caption>{can.controls.reason}</Caption>}
       {isConnected && !isOnCable && <UsbPrompt capability={can.controls} reason={can.controls.reason} />}
@@ -44,7 +44,7 @@ export default function ExposureControls({ link: { camera, can, isConnected, isO
             label={open.label}
             options={controls[open.name].values.map((value) => ({ value, label: open.format(value) }))}
             value={controls[open.name].value}
-            onChange={choose}
+            onChange={(value) => attemptChange(() => set(open.name, value))}
           />
         </Sheet>
       )}

@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { cameraName } from '../../../../core/camera';
+import { LINK_NAMES, cameraName } from '../../../../core/camera';
 import { Body, Button, Icon, Notice, Row } from '../../../components';
 import useTask from '../../../hooks/useTask';
 import { cameraManager, useCameraState } from '../../../stores/cameraManager';
 import { colors } from '../../../theme';
 import UsbPrompt from '../UsbPrompt';
+
+const LINK_ICONS = {
+  [LINK_NAMES.bluetooth]: 'bluetooth',
+  [LINK_NAMES.usb]: 'flash-outline',
+  [LINK_NAMES.wifi]: 'wifi',
+};
 
 function Disconnected({ camera }) {
   const navigation = useNavigation();
@@ -32,12 +38,12 @@ function Disconnected({ camera }) {
   );
 }
 
-export default function LinkStatus({ link: { camera, can, isConnected, isOnCable, remoteLinkName } }) {
+export default function LinkStatus({ link: { camera, can, isConnected, remoteLinkName } }) {
   if (!isConnected) return <Disconnected camera={camera} />;
   return (
     <>
       <Row>
-        <Icon name={isOnCable ? 'flash-outline' : 'bluetooth'} size={18} color={colors.accent} />
+        <Icon name={LINK_ICONS[remoteLinkName]} size={18} color={colors.accent} />
         <Body>{`${cameraName(camera)} over ${remoteLinkName}`}</Body>
       </Row>
       {can.shutter.reason && <Notice text={can.shutter.reason} />}

@@ -27,7 +27,8 @@ function SendOutcome({ job }) {
 }
 
 /** Over USB it sets the live look. Bluetooth cannot reach that, so there it sends to a slot set aside for it. */
-export default function QuickSwitch({ link: { camera, can, isConnected, isOnCable }, disabled }) {
+export default function QuickSwitch({ link, disabled }) {
+  const { camera, can, isConnected, isOnCable, linkName, remoteLinkName } = link;
   const recipes = useRecipes((state) => state.list);
   const coverOf = useCoverOf();
   const slotPreference = `quickSlot-${camera?.id}`;
@@ -71,6 +72,7 @@ export default function QuickSwitch({ link: { camera, can, isConnected, isOnCabl
               ? 'Over Bluetooth the recipe goes to a slot. Choose the one to use for this.'
               : `Replaces ${camera.slots?.[slot - 1]?.name || 'what is'} in C${slot}, after backing it up.`}
           </Caption>
+          {remoteLinkName !== linkName && <Caption>{`Switching ends ${remoteLinkName}.`}</Caption>}
           <ChoicePills
             label="Quick-switch slot"
             options={slots}

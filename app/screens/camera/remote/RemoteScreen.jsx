@@ -1,8 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { isActive } from '../../../../core/camera';
 import { validateRun } from '../../../../core/camera/jobs/shutter-run';
 import { Button, Screen } from '../../../components';
 import { cameraManager } from '../../../stores/cameraManager';
 import { startRun, useRelease, useShutterRun } from '../../../stores/remote';
+import { holdWifi } from '../../../stores/wifiRemote';
 import ExposureControls from './ExposureControls';
 import LinkStatus from './LinkStatus';
 import QuickSwitch from './QuickSwitch';
@@ -11,6 +13,7 @@ import RunCounter from './RunCounter';
 import useRemoteLink from './useRemoteLink';
 
 export default function RemoteScreen() {
+  useFocusEffect(holdWifi);
   const link = useRemoteLink();
   const run = useShutterRun(link.camera);
   const isRunning = Boolean(run) && isActive(run);
@@ -44,7 +47,7 @@ export default function RemoteScreen() {
         disabled={!link.can.shutter.isReady || isRunning}
         onChange={(next) => useRelease.setState(next)}
       />
-      <ExposureControls link={link} />
+      <ExposureControls link={link} isShooting={isRunning} />
       <QuickSwitch link={link} disabled={isRunning} />
     </Screen>
   );

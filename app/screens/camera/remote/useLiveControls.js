@@ -4,11 +4,12 @@ import { cameraManager } from '../../../stores/cameraManager';
 
 // The photographer may turn a dial at any time.
 const REFRESH_MS = 1500;
+const UNREAD = { controls: null, error: null };
 
 /** The camera's exposure controls while they are within reach: `controls` is null until they are read. */
 export default function useLiveControls(cameraId, isReady) {
   const isFocused = useIsFocused();
-  const [reading, setReading] = useState({ controls: null, error: null });
+  const [reading, setReading] = useState(UNREAD);
 
   useEffect(() => {
     if (!isReady || !isFocused) return;
@@ -27,13 +28,18 @@ export default function useLiveControls(cameraId, isReady) {
     return () => {
       wanted = false;
       clearTimeout(timer);
+      setReading(UNREAD);
     };
   }, [cameraId, isReady, isFocused]);
 
-  async function set(name, value) {
-    await cameraManager.setControl(cameraId, name, value);
+  const changeBy = (method) => async (name, value) => {
+    await method(cameraId, name, value);
     setReading({ controls: await cameraManager.readControls(cameraId), error: null });
-  }
+  };
 
-  return { controls: isReady ? reading.controls : null, error: isReady ? reading.error : null, set };
+  return {
+    ...(isReady ? reading : UNREAD),
+    set: changeBy(cameraManager.setControl),
+    step: changeBy(cameraManager.stepControl),
+  };
 }

@@ -4,7 +4,7 @@ import { encode } from '../../ptp/wire.js';
 import { CONTROLS } from '../usb/controls.js';
 import { EVENT, OPERATION, PROPERTY } from './codes.js';
 
-export const NO_DRIVE_REASON = 'Drive mode cannot be set over Wi-Fi. Connect USB-C.';
+const NO_DRIVE_REASON = 'Drive mode cannot be set over Wi-Fi. It needs the USB tether.';
 
 const ISO_UNKNOWN = 0xffffffff;
 const ISO_AUTO_BIT = 0x80000000;
@@ -19,10 +19,12 @@ const SETTLE_POLL_MS = 60;
 // A 30 s exposure, and as long again for its noise reduction.
 const SHOT_MS = 65_000;
 const SHOT_POLL_MS = 100;
+// After a stop, the frame in hand still gets this long to be counted.
+const STOPPED_SHOT_MS = 3000;
 
 /** Auto ISO is negative, as on USB. Here its number is the ceiling. */
 function decodeIso(code) {
-  if (code === ISO_UNKNOWN) return null;
+  if (code >>> 0 === ISO_UNKNOWN) return null;
   return (code & ISO_NUMBER_BITS) * (code & ISO_AUTO_BIT ? -1 : 1) || null;
 }
 
@@ -68,7 +70,7 @@ export async function readControls(remote) {
       : { value, values };
   }
   const controls = Object.fromEntries(Object.keys(WIFI_CONTROLS).map((name) => [name, describe(name)]));
-  return { ...controls, drive: { value: null, values: [] } };
+  return { ...controls, drive: { value: null, values: [], reason: NO_DRIVE_REASON } };
 }
 
 /** The reading once `isSettled(reading)`, or as it stands when the camera has had time enough. */
@@ -145,20 +147,25 @@ export async function stepControl(turn, name, sign) {
   if (reading === value) throw new CameraError('controlAtEnd', { label });
 }
 
-/** Resolves once the camera has confirmed the frame. */
-export async function takePicture({ remote, clock, signal }) {
+async function awaitPreview({ remote, clock, signal }) {
+  let deadline = clock.now() + SHOT_MS;
+  while (!remote.takeEvent(EVENT.previewReady)) {
+    if (!remote.isOpen()) throw new CameraError('wifiLost');
+    if (signal.aborted) deadline = Math.min(deadline, clock.now() + STOPPED_SHOT_MS);
+    if (!remote.hasEvents() || clock.now() > deadline)
+      throw new CameraError(signal.aborted ? 'cancelled' : 'wifiNoShot');
+    await clock.sleep(SHOT_POLL_MS);
+  }
+}
+
+/** Resolves once the camera has confirmed the frame. It takes no further one until each preview has been fetched. */
+export async function takePicture(turn) {
+  const { remote } = turn;
   if (!remote.hasEvents()) throw new CameraError('wifiNoEvents');
-  remote.takeEvent(EVENT.previewReady);
-  remote.noteShot();
-  await remote.run(OPERATION.initiateCapture, { params: [0, 0] });
-  const deadline = clock.now() + SHOT_MS;
+  if (remote.takeEvent(EVENT.previewReady)) await remote.request(OPERATION.getPreview);
   try {
-    while (!remote.takeEvent(EVENT.previewReady)) {
-      if (!remote.isOpen()) throw new CameraError('wifiLost');
-      if (!remote.hasEvents() || clock.now() > deadline) throw new CameraError('wifiNoShot');
-      await clock.sleep(SHOT_POLL_MS, signal);
-    }
-    // The camera takes no further frame until its preview has been fetched.
+    await remote.run(OPERATION.initiateCapture, { params: [0, 0] });
+    await awaitPreview(turn);
     await remote.request(OPERATION.getPreview);
   } finally {
     remote.noteShot();

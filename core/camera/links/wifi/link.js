@@ -32,8 +32,8 @@ export function createWifiLink({
     return camera;
   }
 
-  const inRemote = (work) =>
-    shell.run({}, ({ signal }) => {
+  const inRemote = (work, options) =>
+    shell.run(options, ({ signal }) => {
       if (!remote?.isOpen()) throw new CameraError('wifiLost');
       return work({ remote, clock, signal });
     });
@@ -48,7 +48,7 @@ export function createWifiLink({
       setControl: (name, value) => inRemote((turn) => setControl(turn, name, value)),
       stepControl: (name, sign) => inRemote((turn) => stepControl(turn, name, sign)),
       // One whole exposure: nothing stays pressed.
-      pressShutter: () => inRemote(takePicture),
+      pressShutter: (options) => inRemote(takePicture, options),
       releaseShutter: async () => {},
       renderRaw: unsupported('RAW files are developed over the cable. Connect USB-C.'),
     },

@@ -53,7 +53,7 @@ export function createRemote(context, onLost) {
   }
 
   function keepAlive() {
-    if (state !== 'open') return;
+    if (state === 'closed') return;
     // A lost connection is reported through `lose`, and after any other failure the next poll may work.
     cancelKeepAlive = clock.after(KEEP_ALIVE_MS, () => poll().then(keepAlive, keepAlive));
   }
@@ -91,6 +91,7 @@ export function createRemote(context, onLost) {
     descriptors = decodePropertyList((await unlessCancelled(run(OPERATION.listProperties))).data, LISTED);
     const starting = run(OPERATION.startRemote, { params: [0, 0] }).then(({ id }) => (remoteId = id));
     await unlessCancelled(starting);
+    keepAlive();
     await feeds.open(signal);
     await unlessCancelled(poll());
     log.note(`wifi ready, ${style} style`);
@@ -119,7 +120,6 @@ export function createRemote(context, onLost) {
       try {
         const name = await enter(options);
         state = 'open';
-        keepAlive();
         return name;
       } catch (error) {
         await close();

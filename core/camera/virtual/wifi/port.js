@@ -6,6 +6,7 @@ import { createExposure } from './controls.js';
 import { createRemoteSession } from './session.js';
 
 const DEMO_TIMING = { joinMs: 300, shotMs: 150 };
+const GET_PROPERTY = 0x1015;
 const TCP_PORTS = { 55740: 'commands', 55741: 'events', 55742: 'liveView' };
 
 /** The client's `socket`, and the camera's means to send on it and end it. Data that comes before a listener waits. */
@@ -37,7 +38,7 @@ function createSocketPair({ onBytes, onEnd }) {
 }
 
 /**
- * Its switches are `awaitsOk`, `busy`, `silent`, `dialsSet`, `noFocus` and `refusesJoin`; `body.accessPoint.stop()` drops it.
+ * Its switches are `awaitsOk`, `busy`, `silent`, `dialsSet`, `noFocus`, `refusesJoin` and `dropsWifi`.
  * `intercept(request, answer)` sees each request, and may answer in the camera's place.
  */
 export function createVirtualWifi(body, { clock = realClock, timing = DEMO_TIMING, intercept } = {}) {
@@ -63,6 +64,10 @@ export function createVirtualWifi(body, { clock = realClock, timing = DEMO_TIMIN
     function answer(request) {
       hasClient = true;
       accessPoint.noteClient();
+      if (body.switches.dropsWifi && opened.stage() === 'remote' && request.code !== GET_PROPERTY) {
+        body.setSwitches({ dropsWifi: false });
+        return accessPoint.stop();
+      }
       return intercept ? intercept(request, opened.answer) : opened.answer(request);
     }
     const send = (bytes) => pairs.get('commands')?.send(bytes);

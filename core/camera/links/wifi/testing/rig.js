@@ -4,7 +4,7 @@ import { createVirtualWifi } from '../../../virtual/wifi/port.js';
 import { createWifiLink } from '../link.js';
 
 /** A Wi-Fi link to a virtual camera whose network is up. `intercept(request, answer, rig)` may answer in its place. */
-export function createWifiRig({ model = 'X-T50', intercept, wrapSocket = (socket) => socket } = {}) {
+export function createWifiRig({ model = 'X-T50', intercept } = {}) {
   const clock = createSimulatedClock();
   const body = createVirtualBody({ model });
   const requests = [];
@@ -22,7 +22,7 @@ export function createWifiRig({ model = 'X-T50', intercept, wrapSocket = (socket
       written.push(bytes);
       return socket.write(bytes);
     }
-    return wrapSocket({ ...socket, write }, tcpPort);
+    return { ...socket, write };
   }
 
   body.accessPoint.start();
