@@ -4,9 +4,9 @@ import { makeReading } from '../reading.js';
 import { findCaptions } from './judging/captions.js';
 import { doubtEditorNotes } from './judging/editors.js';
 import { judge } from './judging/judge.js';
-import { partPage } from './judging/parting.js';
 import { isFirm } from './judging/ranks.js';
 import { isForeign, isRecipe, lowerRemarks, withoutTalk } from './judging/recipes.js';
+import { partSections } from './judging/sections.js';
 import { doubtSignRemarks } from './judging/signRemarks.js';
 import { findStatements } from './judging/statements.js';
 import { findUnread } from './judging/unread.js';
@@ -67,7 +67,7 @@ export function readParts(input) {
   const { text, tokens, lines } = pairPage(input);
   const statements = lowerRemarks(doubtSignRemarks(doubtEditorNotes(findStatements(tokens), text), lines), lines);
   if (statements.length === 0) return [];
-  return partPage(statements, lines).map((part) => ({
+  return partSections(statements, lines).map((part) => ({
     reading: readPart(part, text),
     start: part.start,
     end: (part.statements.findLast(isFirm) ?? part.statements.at(-1)).source.end,

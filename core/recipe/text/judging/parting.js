@@ -69,7 +69,8 @@ function startsAnother(statements, index, stated, lines) {
   const strength = breakBefore(statements, index, lines);
   const isNewPage = statement.source.cell.page !== stated.get(statement.field).source.cell.page;
   const opensWithOtherSimulation = isSimulation(statement) && changed.includes(statement) && ahead.size >= 3;
-  if (isNewPage && !(opensWithOtherSimulation && isFirm(statement) && !statement.doubt)) {
+  const restartsList = isSimulation(statement) && isFirm(statement) && !statement.doubt && changes > 0;
+  if (isNewPage && !restartsList) {
     const isOverlap = changes < Math.max(FEWEST_REPEATS, repeats.length / 3);
     return isOverlap ? undefined : eachHasSimulation ? 'sure' : 'guess';
   }
