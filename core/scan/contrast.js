@@ -11,18 +11,23 @@ function shadeAt(shades, { x, y }) {
 export const shadeOfLetters = (letters, { data, width }) =>
   median(letters.flatMap(({ runs }) => runs.map(({ y, from, to }) => data[y * width + ((from + to - 1) >> 1)])));
 
-/**
- * How much lighter the letters are than the ground above and below them. The gaps between dark letters
- * look like light letters, but have the ground's own shade.
- */
-export function contrastOf({ left, right, top, bottom, size, letters }, shades, onPicture) {
+/** Shades of the ground just above and below a phrase. */
+export function groundAround({ left, right, top, bottom, size }, shades, onPicture) {
   const ground = [];
   for (let step = 0; step <= 12; step++) {
     const x = left + ((right - left) * step) / 12;
     for (const y of [top - 1 - 0.15 * size, bottom + 1 + 0.15 * size]) ground.push(shadeAt(shades, onPicture(x, y)));
   }
+  return ground;
+}
+
+/**
+ * How much lighter the letters are than the ground above and below them. The gaps between dark letters
+ * look like light letters, but have the ground's own shade.
+ */
+export function contrastOf(phrase, shades, onPicture) {
   // Below the median, since half of the points may lie on a rule.
-  return shadeOfLetters(letters, shades) - quantile(ground, 0.4);
+  return shadeOfLetters(phrase.letters, shades) - quantile(groundAround(phrase, shades, onPicture), 0.4);
 }
 
 /** Whether the place of a sign before a figure holds faint ink, glare or the picture's edge. */

@@ -4,6 +4,7 @@ import { levelling, noSlant } from './slant.js';
 const DEGREE = Math.PI / 180;
 const MOST_LETTERS = 500;
 const WIDEST_FAN = 0.72;
+const CLEARLY_LEVEL = 2;
 
 function around(middle, reach, step) {
   const steps = Math.round(reach / step);
@@ -50,6 +51,9 @@ export function findSlant(allLetters, picture) {
   }
 
   const level = search([0], [0], 1);
+  // Nearly every picture is a screenshot, and a slight turn either way shows that at little cost.
+  const nearLevel = search(around(0, 0.6, 0.2), around(0, 0.04, 0.04), 1);
+  if (nearLevel.score <= 1.01 * level.score && level.score > CLEARLY_LEVEL * search([-2, 2], [0], 1).score) return flat;
   const rough = search(around(0, 15, 0.5), around(0, WIDEST_FAN, 0.06), 3);
   const best = search(around(rough.degrees, 1, 0.1), around(0, WIDEST_FAN, 0.02), 1);
   // Screenshots are level, so a slant must win clearly.

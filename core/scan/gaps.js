@@ -92,8 +92,10 @@ export function findGaps({ lines, unreadInk }, sources, values) {
   const ink = rowsOf(
     (unreadInk ?? []).filter((frame) => isInList(frame) && isAlone(frame) && linesUpWith(listed, frame)),
   );
+  // No more rows can have been lost than there are settings to find, and the widest ink is the likeliest to be one.
+  const likeliest = [...holes, ...ink].sort((a, b) => b.width - a.width).slice(0, missing.length);
   return [
     ...garbled.map(({ text, frame }) => ({ text, frame })),
-    ...[...holes, ...ink].map((frame) => ({ text: UNREAD_INK, frame })),
+    ...likeliest.map((frame) => ({ text: UNREAD_INK, frame })),
   ];
 }

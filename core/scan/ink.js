@@ -12,8 +12,10 @@ export function toGrey({ data, width, height }) {
 }
 
 export function invert({ data, width, height }) {
-  const inverse = new Uint8Array(data.length);
-  for (let at = 0; at < data.length; at++) inverse[at] = 255 - data[at];
+  const inverse = data.slice();
+  const words = new Int32Array(inverse.buffer, 0, data.length >> 2);
+  for (let at = 0; at < words.length; at++) words[at] = ~words[at];
+  for (let at = 4 * words.length; at < data.length; at++) inverse[at] = 255 - data[at];
   return { data: inverse, width, height };
 }
 

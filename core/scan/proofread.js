@@ -8,6 +8,8 @@ const SURE_OF_MIXED = 80;
 
 const ZERO_LIKE = /[0OoQ©®@Øe]/;
 const SIGN_READ_TWICE = /^[-+4t=~_—*]{2}$/;
+// "+1.", whose half was lost
+const CUT_NUMBER = /^[-+]?\d\.$/;
 const ONE_LIKE = /[Il|\]!]/;
 const isLetter = (character) => /\p{L}/u.test(character?.text ?? '');
 const isSign = (glyph) => glyph?.shape === '+' || glyph?.shape === '-';
@@ -127,7 +129,7 @@ const isDoubtful = (word) =>
 export function proofread(recognised, glyphs, mayHideSign) {
   const words = wordsWithGlyphs(recognised, glyphs);
   const text = words.map(textOf).join(' ');
-  const doubtful = words.some(isDoubtful);
+  const doubtful = words.some(isDoubtful) || CUT_NUMBER.test(text);
   const isNumber = /^[-+]?\d[\d.,]*$/.test(text) && words[0].every(({ glyph }) => glyph);
   const isLegible =
     recognised.some(({ confidence }) => confidence >= (/\d/.test(text) ? SURE_OF_MIXED : SURE_OF_WORDS)) ||

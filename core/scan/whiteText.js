@@ -1,4 +1,4 @@
-import { contrastOf, shadeOfLetters } from './contrast.js';
+import { contrastOf, groundAround, shadeOfLetters } from './contrast.js';
 import { middleX, middleY } from './geometry.js';
 import { isWord, keepLettering } from './lettering.js';
 import { findPatches, measureMark } from './marks.js';
@@ -11,7 +11,8 @@ const FLAT_SHADES = 8;
 const FLAT_SHARE = 0.75;
 // Thin or blurred letters never get this white, and are better found by their contrast.
 const LEAST_WHITE = 235;
-const BOLD_CONTRAST = 100;
+// On a ground darker than this, contrast alone finds more of each letter.
+const DARK_GROUND = 115;
 const FAINT_CONTRAST = 20;
 
 const inPlace = (x, y) => ({ x, y });
@@ -39,36 +40,50 @@ function findWhitePhrases(pixels, grey) {
     .filter(({ letters }) => shadeOfLetters(letters, shades) >= LEAST_WHITE);
 }
 
-/** The white paper between dark letters is made of thin white strokes too. */
-const isPaper = (white, rivals) =>
-  contrastInPlace(white) < FAINT_CONTRAST &&
-  rivals.some((rival) => !rival.layer.isLight && isWord(rival) && contrastInPlace(rival) > BOLD_CONTRAST);
+const isNeat = (phrase) => isWord(phrase) && phrase.standing >= 4 && phrase.evenness > 0.7;
+const countNeatLetters = (phrases) => phrases.filter(isNeat).reduce((sum, { letters }) => sum + letters.length, 0);
+
+/** The paper between dark letters is made of thin white strokes too. White on white is believed only among white text. */
+function withoutPaper(whites, phrases) {
+  const distinct = whites.filter((white) => contrastInPlace(white) > FAINT_CONTRAST);
+  const dark = phrases.filter(({ layer }) => !layer.isLight);
+  const isShadow = (phrase) => distinct.some((white) => isNeat(white) && overlaps(phrase, white));
+  if (countNeatLetters(distinct) > countNeatLetters(dark.filter((phrase) => !isShadow(phrase)))) return whites;
+  return distinct.filter((white) => isNeat(white) || !dark.some((phrase) => overlaps(phrase, white)));
+}
 
 /** A grey label and its white value make one phrase, of which only a part is white. */
 function hasOtherWords(phrase, whites) {
   const isStanding = ({ bottom, height }) =>
     Math.abs(bottom - phrase.baseline) <= 1 + 0.05 * phrase.size && height > 0.6 * phrase.size;
   const others = phrase.letters.filter((letter) => !whites.some((white) => holds(white, letter)));
-  return phrase.layer.isLight && others.filter(isStanding).length >= Math.max(3, 0.7 * others.length);
+  return isNeat(phrase) && others.filter(isStanding).length >= Math.max(3, 0.7 * others.length);
 }
 
-const isNeat = (phrase) => isWord(phrase) && phrase.standing >= 4 && phrase.evenness > 0.7;
-const countLetters = (phrases) => phrases.reduce((sum, { letters }) => sum + letters.length, 0);
+function isBetterFound(white, rival, whites) {
+  if (!rival.layer.isLight) return false;
+  const isOnDarkGround = Math.max(...groundAround(rival, rival.layer.shades, inPlace)) < DARK_GROUND;
+  const isAsWhole = rival.evenness >= white.evenness - 0.1 && white.letters.every((letter) => holds(rival, letter));
+  return (isOnDarkGround && isAsWhole) || hasOtherWords(rival, whites);
+}
 
-/** Beside white text, the rest is the grain of the photograph, unless it is neatly set or stands on a row of text. */
+/** Beside white text, the rest is the grain of the photograph, unless it is in a row or a column of neat words. */
 function withoutGrain(others, whites) {
   const words = [...whites, ...others].filter(isNeat);
-  const sharesBaseline = (phrase, word) =>
-    Math.abs(phrase.baseline - word.baseline) < 0.1 * word.size && Math.abs(phrase.size - word.size) < 0.2 * word.size;
-  return others.filter((phrase) => words.some((word) => sharesBaseline(phrase, word)));
+  const isInLine = (phrase, word) =>
+    Math.abs(phrase.size - word.size) < 0.2 * word.size &&
+    (Math.abs(phrase.baseline - word.baseline) < 0.1 * word.size ||
+      Math.abs(phrase.left - word.left) < 0.2 * word.size);
+  return others.filter((phrase) => words.some((word) => isInLine(phrase, word)));
 }
 
 /** The phrases of a level photograph, with those that are white found again by their colour. */
 export function withWhiteText(phrases, pixels, grey) {
-  const rivalsOf = (white) => phrases.filter((phrase) => overlaps(phrase, white));
-  const found = findWhitePhrases(pixels, grey).filter((white) => !isPaper(white, rivalsOf(white)));
-  const whites = found.filter((white) => !rivalsOf(white).some((rival) => hasOtherWords(rival, found)));
+  const found = withoutPaper(findWhitePhrases(pixels, grey), phrases);
+  const whites = found.filter(
+    (white) => !phrases.some((rival) => overlaps(rival, white) && isBetterFound(white, rival, found)),
+  );
   const others = phrases.filter((phrase) => !whites.some((white) => overlaps(phrase, white)));
-  const isMostlyWhite = countLetters(whites.filter(isNeat)) > countLetters(others.filter(isNeat));
+  const isMostlyWhite = countNeatLetters(whites) > countNeatLetters(others);
   return [...whites, ...(isMostlyWhite ? withoutGrain(others, whites) : others)];
 }
