@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { TamaguiProvider } from 'tamagui';
 import { ConfirmHost, EmptyState, ToastHost } from './components';
+import { doubleTapGuard } from './device/doubleTap';
 import Navigator from './navigation/Navigator';
 import { startUp } from './stores/startup';
 import { FONT_FILES, colors } from './theme';
@@ -30,7 +31,7 @@ export default function App() {
 
   const canDraw = recordsRead && (fontsLoaded || Boolean(fontError) || Platform.OS === 'web');
   return (
-    <GestureHandlerRootView style={ROOT}>
+    <GestureHandlerRootView style={ROOT} {...doubleTapGuard}>
       <SafeAreaProvider>
         <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
           <StatusBar style="light" />

@@ -49,6 +49,7 @@ export default function NumberField({
         <IconButton
           label={`Decrease ${label}`}
           icon="remove"
+          repeatable
           disabled={disabled || value <= min}
           onPress={() => nudge(-1)}
         />
@@ -66,6 +67,7 @@ export default function NumberField({
         <IconButton
           label={`Increase ${label}`}
           icon="add"
+          repeatable
           disabled={disabled || value >= max}
           onPress={() => nudge(1)}
         />

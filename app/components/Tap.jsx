@@ -1,9 +1,11 @@
 import { Pressable } from 'react-native';
 import { styled } from 'tamagui';
+import { guardAfterPress } from '../device/doubleTap';
 import { tick } from '../device/haptics';
 
-function Surface({ control: { role, disabled, onPress, testID }, style, ...rest }) {
-  const press = () => {
+function Surface({ control: { role, disabled, repeatable, onPress, testID }, style, ...rest }) {
+  const press = (event) => {
+    if (!repeatable) guardAfterPress(event);
     tick();
     onPress?.();
   };
@@ -26,12 +28,15 @@ function Surface({ control: { role, disabled, onPress, testID }, style, ...rest 
   );
 }
 
-/** `styled()` for anything that can be pressed: it has a role, works by keyboard, ticks, and dims when pressed or disabled. */
+/**
+ * `styled()` for anything that can be pressed: it has a role, works by keyboard, ticks, and dims when pressed or disabled.
+ * A double tap counts once, unless it is `repeatable`, as a stepper is.
+ */
 export function tappable(definition) {
   const Styled = styled(Surface, definition);
   // Tamagui keeps these props for itself, so they travel in one object.
-  return function Tappable({ role = 'button', disabled, onPress, testID, ...rest }) {
-    return <Styled control={{ role, disabled, onPress, testID }} {...rest} />;
+  return function Tappable({ role = 'button', disabled, repeatable, onPress, testID, ...rest }) {
+    return <Styled control={{ role, disabled, repeatable, onPress, testID }} {...rest} />;
   };
 }
 

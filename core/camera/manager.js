@@ -47,7 +47,7 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
   const timestamp = () => new Date(clock.now()).toISOString();
   const current = () => chosenCamera(storage.cameras.all(), storage.currentId.get());
   const portsOf = (camera) => (camera?.demo ? demoPorts(camera.model) : ports);
-  const onPlugged = (seen) => seen.demo || adopt(seen);
+  const onPlugged = (seen, port) => port === ports.usb && adopt(seen);
   const pool = createLinkPool({ portsOf, clock, log, linkMakers, onChange: () => publish(), onPlugged });
   const lookout = createLookout({ clock, connect: (id, signal) => connect(id, { signal }), check: readSlots });
 

@@ -58,3 +58,20 @@ export async function sendTo(page, slot) {
   await page.getByRole('radio', { name: new RegExp(`^C${slot}`) }).click();
   await button(page, `Send to C${slot}`).click();
 }
+
+/** Two taps on the spot where a control is, whatever has taken its place by the second. */
+export async function doubleTap(page, control) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 20 });
+}
+
+/** Renames a slot and gives it a film simulation in the demo camera's own menu. */
+export const editOnDemoCamera = (page, slot, { name, simulation }) =>
+  onDemoPanel(page, async () => {
+    await page.getByRole('group', { name: 'The demo camera’s slots' }).getByText(`C${slot}`).click();
+    await button(page, 'Edit in the camera’s menu').click();
+    await page.getByRole('textbox', { name: 'Slot name' }).fill(name);
+    await page.getByRole('radio', { name: simulation, exact: true }).click();
+    await button(page, 'Save on the camera').click();
+  });

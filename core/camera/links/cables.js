@@ -2,7 +2,7 @@
 import { createLock } from '../../lock.js';
 
 /**
- * `createLink(port)` makes a port's link. `onChange()` follows each change, and `onPlugged(camera)` is awaited when a
+ * `createLink(port)` makes a port's link. `onChange()` follows each change, and `onPlugged(camera, port)` is awaited when a
  * camera appears. A cable is `{ link, camera, isConnecting, error }`, whose `camera` stays for as long as it is plugged in.
  */
 export function createCables({ createLink, onChange, onPlugged }) {
@@ -20,7 +20,7 @@ export function createCables({ createLink, onChange, onPlugged }) {
     if (!(await port.isAttached())) return update(port, { camera: null });
     if (!link.camera) update(port, { camera: null, isConnecting: true });
     const camera = link.camera ?? (await link.connect());
-    if (camera.serial !== before?.serial) await onPlugged(camera);
+    if (camera.serial !== before?.serial) await onPlugged(camera, port);
     update(port, { camera });
   }
 
