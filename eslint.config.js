@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
@@ -14,6 +15,14 @@ const oneWay = [
   { target: './core', from: ['./app', './server', './modules'] },
   { target: './server', from: ['./app', './core/camera', './core/light'] },
 ];
+
+// An area of screens shares only what its index.js exports.
+const AREAS = readdirSync(new URL('./app/screens', import.meta.url)).filter((name) => !name.includes('.'));
+const throughIndex = AREAS.map((area) => ({
+  target: AREAS.filter((other) => other !== area).map((other) => `./app/screens/${other}`),
+  from: `./app/screens/${area}`,
+  except: ['./index.js'],
+}));
 
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.';
 const hermesGlobals = ['Buffer', 'crypto', 'WebAssembly', 'CompressionStream', 'DecompressionStream', 'Temporal'];
@@ -37,7 +46,7 @@ export default defineConfig([
       eqeqeq: 'error',
       'import/named': 'error',
       'import/no-named-as-default-member': 'off',
-      'import/no-restricted-paths': ['error', { zones: oneWay }],
+      'import/no-restricted-paths': ['error', { zones: [...oneWay, ...throughIndex] }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

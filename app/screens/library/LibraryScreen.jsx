@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Button, Grow, Row, Screen } from '../../components';
 import useIsWide from '../../hooks/useIsWide';
 import { changeFilter, getLastShelf, rememberShelf, useShelfFilters } from '../../stores/shelves';
-import RecipePage from '../recipe/RecipePage';
+import { RecipePage } from '../recipe';
 import DiscoverShelf from './DiscoverShelf';
 import { DetailPane } from './Library.styles';
 import MineShelf from './MineShelf';

@@ -4,7 +4,7 @@ import { MAX_COMPARED } from '../../../core/recipe';
 import { Caption, Icon, Row, attempt } from '../../components';
 import { POSITIONS } from '../../stores/palettes';
 import { colors } from '../../theme';
-import deleteWithUndo from '../recipe/deleteWithUndo';
+import { deleteWithUndo } from '../recipe';
 import { BarAction } from './Library.styles';
 import TagSheet from './TagSheet';
 

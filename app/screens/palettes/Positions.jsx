@@ -36,6 +36,7 @@ export default function Positions({ slots, startsPicking, onChange }) {
           <Row>
             <IconButton
               label="Move earlier"
+              repeatable
               icon="arrow-back-outline"
               disabled={chosen === 1}
               onPress={() => moveTo(chosen - 1)}
@@ -46,6 +47,7 @@ export default function Positions({ slots, startsPicking, onChange }) {
             </Grow>
             <IconButton
               label="Move later"
+              repeatable
               icon="arrow-forward-outline"
               disabled={chosen === slots.length}
               onPress={() => moveTo(chosen + 1)}

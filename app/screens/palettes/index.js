@@ -1,2 +1,3 @@
 export { default as PaletteScreen } from './PaletteScreen';
 export { default as PalettesScreen } from './PalettesScreen';
+export { default as AddToPalette } from './AddToPalette';

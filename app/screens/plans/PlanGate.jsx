@@ -1,6 +1,6 @@
 import { Button, EmptyState, Screen } from '../../components';
 import useEntitled from '../../hooks/useEntitled';
-import Paywall from '../purchases/Paywall';
+import { Paywall } from '../purchases';
 import { FEATURE } from './wording';
 
 /** Its children are a whole screen, shown when planning is unlocked and the plan is not `missing`. */

@@ -6,7 +6,7 @@ import useEntitled from '../../hooks/useEntitled';
 import useNow from '../../hooks/useNow';
 import { usePlans } from '../../stores/plans';
 import { space } from '../../theme';
-import Paywall from '../purchases/Paywall';
+import { Paywall } from '../purchases';
 import LightTimeline from './LightTimeline';
 import { PlanFrame } from './Plans.styles';
 import { CHECKLISTS, FEATURE, describeClock, placeUnlessTitle } from './wording';

@@ -1,1 +1,2 @@
 export { default as PurchasesScreen } from './PurchasesScreen';
+export { default as Paywall } from './Paywall';

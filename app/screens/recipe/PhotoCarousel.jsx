@@ -57,6 +57,7 @@ export default function PhotoCarousel({ recipe, photos }) {
             <>
               <IconButton
                 label="Previous photo"
+                repeatable
                 icon="chevron-back"
                 disabled={index === 0}
                 onPress={() => carousel.current.prev()}
@@ -64,6 +65,7 @@ export default function PhotoCarousel({ recipe, photos }) {
               <Caption figures>{`${index + 1} of ${photos.length}`}</Caption>
               <IconButton
                 label="Next photo"
+                repeatable
                 icon="chevron-forward"
                 disabled={index === photos.length - 1}
                 onPress={() => carousel.current.next()}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Column, ListRow } from '../../components';
 import { useIsCurator } from '../../stores/session';
-import AddToPalette from '../palettes/AddToPalette';
+import { AddToPalette } from '../palettes';
 import VersionsRow from './VersionsRow';
 
 export default function RecipeActions({ recipe, isMine }) {

@@ -3,7 +3,7 @@ import { Button, IconButton, RecipeUnavailable, Row, Screen, attempt } from '../
 import useOnCamera from '../../hooks/useOnCamera';
 import useRecipe from '../../hooks/useRecipe';
 import { copyAmong, keepInMine, setFavourite, useRecipes } from '../../stores/recipes';
-import UpdateSlotButtons from '../camera/send/UpdateSlotButtons';
+import { UpdateSlotButtons } from '../camera';
 import ClosestRecipes from './ClosestRecipes';
 import Credit from './Credit';
 import Notes from './Notes';

@@ -4,7 +4,7 @@ import { Button, CheckRow, ListRow, RecipePicker, Row, Screen, Section } from '.
 import useCoverOf from '../../../hooks/useCoverOf';
 import { startRendering, useRenderJob } from '../../../stores/raw';
 import { useRecipes } from '../../../stores/recipes';
-import Paywall from '../../purchases/Paywall';
+import { Paywall } from '../../purchases';
 import BracketGrid from './BracketGrid';
 import KeptRenders from './KeptRenders';
 import RawSource from './RawSource';

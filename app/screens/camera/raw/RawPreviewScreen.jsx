@@ -16,7 +16,7 @@ import useCoverOf from '../../../hooks/useCoverOf';
 import useRecipe from '../../../hooks/useRecipe';
 import { cancelRendering, isRendering, startRendering, useRenderJob } from '../../../stores/raw';
 import { useRecipes } from '../../../stores/recipes';
-import Paywall from '../../purchases/Paywall';
+import { Paywall } from '../../purchases';
 import KeptRenders from './KeptRenders';
 import Picture from './Picture';
 import RawSource from './RawSource';
