@@ -7,4 +7,3 @@ export * from './backups';
 export * from './raw';
 export * from './remote';
 export * from './send';
-export { default as UpdateSlotButtons } from './send/UpdateSlotButtons';
