@@ -27,7 +27,7 @@ export default function SelfCheckScreen() {
   const footer = (
     <>
       <Button kind="primary" label="Run checks" busy={isRunning} onPress={() => run(AUTOMATIC_CHECKS)} />
-      {hasResults && <Button label="Export report" disabled={isRunning} onPress={() => attempt(exportReport)} />}
+      <Button label="Export report" disabled={isRunning || !hasResults} onPress={() => attempt(exportReport)} />
     </>
   );
   return (

@@ -70,7 +70,7 @@ test('every check passes on a working phone, and leaves nothing behind', async (
   await resultOf('photoPicker', 'Passed');
 
   const report = await exportedReport();
-  expect(report).toMatch(/Download from the camera: passed \(\d+ ms\)\. Demo X-T50 1\.32: \d+ bytes over bluetooth/);
+  expect(report).toMatch(/Download from the camera: passed \(\d+ ms\)\. Demo X-T50 1\.32: \d+ bytes over Bluetooth/);
   expect(report).toMatch(/JPEG from Files: not run/);
   expect(report).not.toMatch(/DEMO-/);
   expect(

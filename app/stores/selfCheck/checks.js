@@ -1,5 +1,5 @@
 // What the self-check tries. Each check resolves to a note or throws, and removes whatever it made.
-import { realClock } from '../../../core/camera';
+import { LINK_NAMES, realClock } from '../../../core/camera';
 import { sameBytes } from '../../../core/camera/bytes';
 import { FIELD, PHOTO_HEAD_BYTES, completeRecipe, encodeShareCode, readRecipeFromPhoto } from '../../../core/recipe';
 import { recipesOnPages } from '../../../core/scan/pages';
@@ -126,7 +126,7 @@ async function checkCamera() {
     const { file } = await link.backup({ signal });
     const { body, firmware } = link.profile;
     const name = `${camera.demo ? 'Demo ' : ''}${body?.model ?? 'Unknown body'} ${firmware}`;
-    return { result: `${name}: ${file.length} bytes over ${link.transport}.` };
+    return { result: `${name}: ${file.length} bytes over ${LINK_NAMES[link.transport]}.` };
   }
   const request = { kind: 'selfCheck', title: 'Self-check', page: 'SelfCheck' };
   return cameraManager.perform(request, { cameraId: camera.id, run });

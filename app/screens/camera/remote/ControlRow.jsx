@@ -1,4 +1,4 @@
-import { Body, Grow, IconButton, ListRow, Row, Strong } from '../../../components';
+import { Body, Caption, Grow, IconButton, ListRow, Row, Strong } from '../../../components';
 
 const NO_CHOICE = 'The camera offers no choice now. Check its dials.';
 
@@ -24,12 +24,9 @@ export default function ControlRow({ control: { label, format }, reading, isBusy
     );
   }
   return (
-    <ListRow
-      label={label}
-      detail={reading && !hasChoice ? reason : undefined}
-      trailing={shown}
-      disabled={!hasChoice || isBusy}
-      onPress={onOpen}
-    />
+    <>
+      <ListRow label={label} trailing={shown} disabled={!hasChoice || isBusy} onPress={onOpen} />
+      {reading && !hasChoice && <Caption>{reason}</Caption>}
+    </>
   );
 }

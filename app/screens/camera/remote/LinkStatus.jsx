@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { LINK_NAMES, cameraName } from '../../../../core/camera';
-import { Body, Button, Icon, Notice, Row } from '../../../components';
+import { Body, Button, Grow, Icon, Notice, Row } from '../../../components';
 import useTask from '../../../hooks/useTask';
 import { cameraManager, useCameraState } from '../../../stores/cameraManager';
+import { useWifiState, wifiRemote } from '../../../stores/wifiRemote';
 import { colors } from '../../../theme';
 import UsbPrompt from '../UsbPrompt';
 
@@ -38,13 +39,17 @@ function Disconnected({ camera }) {
   );
 }
 
-export default function LinkStatus({ link: { camera, can, isConnected, remoteLinkName } }) {
+export default function LinkStatus({ link: { camera, can, isConnected, remoteLinkName }, isShooting }) {
+  const isWifiOn = useWifiState(({ phase }) => phase === 'on');
   if (!isConnected) return <Disconnected camera={camera} />;
   return (
     <>
       <Row>
         <Icon name={LINK_ICONS[remoteLinkName]} size={18} color={colors.accent} />
-        <Body>{`${cameraName(camera)} over ${remoteLinkName}`}</Body>
+        <Grow>
+          <Body>{`${cameraName(camera)} over ${remoteLinkName}`}</Body>
+        </Grow>
+        {isWifiOn && <Button kind="plain" label="End Wi-Fi" disabled={isShooting} onPress={wifiRemote.end} />}
       </Row>
       {can.shutter.reason && <Notice text={can.shutter.reason} />}
       <UsbPrompt capability={can.shutter} reason="The shutter and exposure need the tether mode." />

@@ -4,7 +4,7 @@ import { validateRun } from '../../../../core/camera/jobs/shutter-run';
 import { Button, Screen } from '../../../components';
 import { cameraManager } from '../../../stores/cameraManager';
 import { startRun, useRelease, useShutterRun } from '../../../stores/remote';
-import { holdWifi } from '../../../stores/wifiRemote';
+import { holdWifi, useWifiState } from '../../../stores/wifiRemote';
 import ExposureControls from './ExposureControls';
 import LinkStatus from './LinkStatus';
 import QuickSwitch from './QuickSwitch';
@@ -20,7 +20,9 @@ export default function RemoteScreen() {
   const release = useRelease();
   const { action, title, typed, plan } = describeRelease(release);
   const errors = validateRun(typed);
-  const canStart = link.can.shutter.isReady && Object.keys(errors).length === 0;
+  // A press would wait behind the handover, and fire long after it was meant.
+  const isHandingOver = useWifiState(({ phase }) => phase === 'starting' || phase === 'ending');
+  const canStart = link.can.shutter.isReady && !isHandingOver && Object.keys(errors).length === 0;
 
   const footer = (
     <>
@@ -40,7 +42,7 @@ export default function RemoteScreen() {
   );
   return (
     <Screen title="Remote" footer={footer}>
-      <LinkStatus link={link} />
+      <LinkStatus link={link} isShooting={isRunning} />
       <ReleaseForm
         value={release}
         errors={errors}
@@ -48,7 +50,7 @@ export default function RemoteScreen() {
         onChange={(next) => useRelease.setState(next)}
       />
       <ExposureControls link={link} isShooting={isRunning} />
-      <QuickSwitch link={link} disabled={isRunning} />
+      <QuickSwitch link={link} disabled={isRunning || isHandingOver} />
     </Screen>
   );
 }

@@ -32,14 +32,15 @@ function Starting({ camera, step, awaitsOk }) {
   const pressOk = () => demoBody(camera.model).setSwitches({ awaitsOk: false });
   return (
     <Card aria-live="polite">
-      <ProgressBar label={step.description} value={step.progress} />
+      {awaitsOk && <Strong>{step.description}</Strong>}
+      <ProgressBar label={awaitsOk ? 'Waiting for the camera…' : step.description} value={step.progress} />
       {awaitsOk && camera.demo && <Button label="Press OK on the demo camera" onPress={pressOk} />}
       <Button kind="plain" label="Cancel" onPress={wifiRemote.end} />
     </Card>
   );
 }
 
-/** Offers, starts and ends the camera's Wi-Fi. `isShooting` keeps it as it is. */
+/** The way to the camera's Wi-Fi, until it is on. */
 export default function WifiPanel({ link: { camera, profile }, isShooting }) {
   const { cameraId, phase, step, awaitsOk, network, error } = useWifiState();
   const { wifi: port, noWifiReason } = cameraManager.portsOf(camera);
@@ -48,7 +49,7 @@ export default function WifiPanel({ link: { camera, profile }, isShooting }) {
   if (!port) return <Notice title="Wi-Fi is not available here" text={noWifiReason} />;
   if (isOwn && network) return <JoinByHand network={network} />;
   if (isOwn && phase === 'starting') return <Starting {...{ camera, step, awaitsOk }} />;
-  if (isOwn && phase === 'on') return <Button label="End Wi-Fi" disabled={isShooting} onPress={wifiRemote.end} />;
+  if (isOwn && phase === 'on') return null;
   if (phase !== 'off') return <Button label="Ending Wi-Fi…" busy />;
 
   const failure = isOwn && error;
