@@ -17,6 +17,7 @@ import { resolveProfile } from './profiles/profile.js';
  * @property {object[] | null} slots The recipes as last read, with their names
  * @property {string | null} readAt
  * @property {import('./profiles/layout.js').Layout[]} [layouts] Learned and proved on this camera
+ * @property {import('./jobs/learning.js').Setup | null} [setup] A set-up of wireless sending that has not ended
  * @property {import('./slot-origins.js').Origin[]} [origins]
  * @property {Record<string, Record<number, string | null>>} [picks] By palette, the recipe chosen for a slot
  */

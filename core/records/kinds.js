@@ -96,6 +96,7 @@ const TABLE = {
     noun: 'kept send',
     isValid: ({ cameraId, request }) => typeof cameraId === 'string' && Object.keys(request.recipes).length > 0,
   },
+  layout: { noun: 'camera layout', isValid: ({ layout }) => typeof layout.model === 'string' },
   demo: { noun: 'demo camera' },
   render: {
     noun: 'kept picture',

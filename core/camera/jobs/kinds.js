@@ -4,6 +4,7 @@ import { slotProblem } from '../plan.js';
 import { saveBackup } from './backups.js';
 import { runBracket } from './bracket.js';
 import { runChange } from './change.js';
+import { runLearning } from './learning.js';
 import { runShutter } from './shutter-run.js';
 
 async function runBackup({ link, camera, request, storage, watched, update, backupDetails }) {
@@ -72,6 +73,7 @@ export const JOB_KINDS = {
   sendSlot: { run: runChange, recovers: true, writes: true },
   loadPalette: { run: runChange, recovers: true, writes: true },
   restore: { run: runRestore, recovers: true, writes: true },
+  learnLayout: { run: runLearning, recovers: true, writes: true, initial: { prompt: null } },
   backup: { run: runBackup, recovers: true },
   readSlots: { run: runRead, recovers: true },
   shutter: { run: runFrames, via: 'remote', initial: { taken: 0, nextAt: null } },

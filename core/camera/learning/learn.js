@@ -1,23 +1,14 @@
 // Finds where a body keeps its slots, from files that it makes while its owner sets known values. See README.md.
 import { realClock, throwIfCancelled } from '../clock.js';
 import { CameraError } from '../errors.js';
-import { slotProblem } from '../plan.js';
 import { findBody } from '../profiles/bodies.js';
-import { readHeader } from '../routes/settings-file/file.js';
 import { assess } from './assess.js';
 import { driftOf, geometryOf, nameBytesOf } from './evidence.js';
-import {
-  changedOffsets,
-  narrowGeometries,
-  offsetsOf,
-  possibleGeometries,
-  recordOf,
-  slotNumbers,
-  tailOf,
-} from './geometry.js';
+import { changedOffsets, offsetsOf, recordOf, slotNumbers, tailOf } from './geometry.js';
 import { provedLayout, unknownRecord } from './proof.js';
 import { nextRound, repeatedValues, roundsOf } from './requests.js';
 import { governorOf, labelsOf } from './rounds.js';
+import { openSession, withFile } from './session.js';
 import { runTrial } from './trial.js';
 
 const MOST_REPEATS = 3;
@@ -33,18 +24,6 @@ const WORTH_ANOTHER_DOWNLOAD = ['linkLost', 'locationDrop', 'garbled'];
  * @property {(slot: number, fieldIds: string[], details: object) => Promise<object>} read What the menu shows.
  *   `details` is `{ purpose: 'slip' | 'trial', isRepeat, name }`
  * @property {boolean} [isTireless] Then every film simulation is set, so that no code has to be borrowed
- *
- * @typedef {object} Session All that a set-up has seen. One that was cut short goes on from it
- * @property {string} model
- * @property {string | null} firmware
- * @property {number} size
- * @property {number} slot
- * @property {import('./geometry.js').Geometry[]} geometries
- * @property {Uint8Array} original The tail of the file as it was
- * @property {Uint8Array} unchanged The same, a moment earlier
- * @property {import('./evidence.js').Step[]} steps
- * @property {object | null} candidate A layout to prove in one round
- * @property {boolean} sweepsFilms
  */
 
 /** The link and the owner, and the rule that only a file downloaded since the owner last touched the camera is patched. */
@@ -76,42 +55,6 @@ function openCamera({ link, slot, owner, onProgress, ...options }) {
     readMenu: async (ids, details) => (await waitFor(() => owner.read(slot, ids, details))) ?? {},
     stopCancelling: () => (signal = undefined),
   };
-}
-
-/** The session, less the geometries and checksums that this file rules out. */
-function withFile(session, file) {
-  if (file.length !== session.size || readHeader(file).model !== session.model)
-    throw unknownRecord('its file changed in size or kind');
-  const geometries = narrowGeometries(session.geometries, file);
-  if (geometries.length === 0) throw new CameraError('unknownChecksum');
-  return { ...session, geometries };
-}
-
-/** Refuses here whatever can be refused before the slot is touched. */
-async function startSession(camera, { slot, owner, candidate = null, beforeRounds }, firmware) {
-  const first = await camera.download('reading');
-  const { model } = readHeader(first);
-  const body = findBody(model, firmware);
-  if (!body)
-    throw new CameraError('unsupported', { reason: `The ${model} is not a body that the app knows. USB may work.` });
-  const possible = possibleGeometries(first, body.slotCount);
-  if (possible.length === 0) throw unknownRecord('slots of an unknown length');
-  const reason = slotProblem(slot, Math.max(...possible.map(({ slotCount }) => slotCount)));
-  if (reason) throw new CameraError('blocked', { reason });
-
-  const geometries = possible.filter(({ slotCount }) => slot <= slotCount);
-  const started = withFile({ model, firmware, size: first.length, slot, geometries }, first);
-  const second = await camera.download('reading');
-  const session = {
-    ...withFile(started, second),
-    original: tailOf(second),
-    unchanged: tailOf(first),
-    steps: [],
-    candidate: candidate?.slotCount >= slot ? candidate : null,
-    sweepsFilms: Boolean(owner.isTireless),
-  };
-  await beforeRounds?.(second);
-  return session;
 }
 
 /** Every planned round changes the film, so a record that lay still was not saved, or another slot was. */
@@ -193,16 +136,17 @@ function advance(camera, session, body, findings) {
  * @param {object} options
  * @param {Owner} options.owner
  * @param {object} [options.candidate] A layout from elsewhere or from an earlier firmware. It shortens the rounds to one
- * @param {Session} [options.session] From `onSession`, to go on from there
- * @param {(file: Uint8Array) => Promise<void>} [options.beforeRounds] Awaited with the whole file before anything changes
- * @param {(session: Session) => Promise<void>} [options.onSession] Awaited whenever there is more to remember
+ * @param {import('./session.js').Session} [options.session] From `onSession`, to go on from there
+ * @param {(file: Uint8Array, details: { isOriginal: boolean }) => Promise<void>} [options.backUp] Awaited with the whole
+ *   file before the slot changes, and on going on if it has changed unseen
+ * @param {(session: object) => Promise<void>} [options.onSession] Awaited whenever there is more to remember
  * @param {(progress: { stage: string, fraction: number }) => void} [options.onProgress] The fraction is of one transfer
  */
 export async function learnLayout(options) {
   const { link, signal, onSession } = options;
   const { firmware = null } = await link.connect({ signal });
   const camera = openCamera(options);
-  let next = options.session ?? (await startSession(camera, options, firmware));
+  let next = await openSession(camera, { ...options, firmware });
   const body = findBody(next.model, firmware);
 
   let session;
@@ -215,6 +159,7 @@ export async function learnLayout(options) {
   }
 
   const layout = provedLayout(session, findings);
+  await onSession?.({ ...session, isProved: true });
   // The rule has to hold for each file that is patched, too.
   const proved = { ...session, geometries: [findings.geometry] };
   async function freshFile(stage) {

@@ -38,6 +38,7 @@ export function createMemoryStorage() {
     backups: createCollection(),
     journal: createCollection(),
     keptSends: createCollection(),
+    layouts: createCollection(),
     recipes: createCollection(),
     currentId: {
       get: () => preferences.get('camera')?.value,
