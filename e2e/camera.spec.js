@@ -43,7 +43,7 @@ test('slots are matched to the library by their settings, and saved to Mine or a
 
 test('cameras are switched and forgotten', async ({ page }) => {
   await pairDemoCamera(page, 'X-H2');
-  await expect(page.getByText('Bluetooth: unavailable')).toBeVisible();
+  await expect(page.getByText('Bluetooth: needs a set-up')).toBeVisible();
   await button(page, 'Your cameras').click();
   await page.getByRole('radio', { name: /X-T50/ }).click();
   await expect(page.getByText('A simulated X-T50', { exact: true })).toBeVisible();

@@ -9,6 +9,7 @@ const GRADES = {
   confirmed: { label: 'confirmed by others', icon: 'checkmark-circle-outline', color: colors.success },
   learned: { label: 'set up on this camera', icon: 'checkmark-circle-outline', color: colors.success },
   inferred: { label: 'inferred', icon: 'help-circle-outline', color: colors.accent },
+  learnable: { label: 'needs a set-up', icon: 'construct-outline', color: colors.accent },
   unavailable: { label: 'unavailable', icon: 'remove-circle-outline', color: colors.caption },
 };
 

@@ -26,6 +26,7 @@ export const PAGES = [
   { name: 'Palette', path: 'palette/:id?', title: 'Palette' },
   { name: 'Backups', path: 'backups', title: 'Backups' },
   { name: 'Demo', path: 'demo', title: 'Demo camera' },
+  { name: 'WirelessSetup', path: 'wireless-setup', title: 'Wireless sending' },
   { name: 'Bodies', path: 'supported-cameras', title: 'Supported cameras' },
 
   // Scan

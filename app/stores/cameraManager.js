@@ -10,6 +10,7 @@ import { NO_WIFI_REASON, wifiPort } from '../device/wifi';
 import { jobStorage } from './backups';
 import { currentCameraId, useCameras, useKeptSends } from './cameras';
 import { demoBody, demoPorts } from './demo';
+import { useLayouts } from './layouts';
 import { useRecipes } from './recipes';
 import { transferLog } from './transferLog';
 
@@ -18,6 +19,7 @@ export const cameraManager = createCameraManager({
     ...jobStorage,
     cameras: useCameras,
     keptSends: useKeptSends,
+    layouts: useLayouts,
     recipes: useRecipes,
     currentId: currentCameraId,
   },

@@ -30,7 +30,7 @@ export { createCameraQueue } from './jobs/queue.js';
 export { SLOT_STATUS, describeHeld, isSettled, listSlots, nameHeld } from './jobs/report.js';
 export { MAX_LAYOUT_FILE_BYTES, readLayoutFile, writeLayoutFile } from './learning/layout-file.js';
 export { learnLayout } from './learning/learn.js';
-export { cableProblem, setupOffer, storedLayout } from './learning/offer.js';
+export { cableProblem, layoutLimits, setupOffer } from './learning/offer.js';
 export { createTransferLog } from './log.js';
 export { findExactRecipe, findLook, recipeOfSlot } from './looks.js';
 export { planWrite } from './plan.js';

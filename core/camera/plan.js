@@ -88,7 +88,7 @@ export function planWrite({ profile, transport = 'bluetooth', recipes, current, 
 
   const stopped = slots.find(({ blocked }) => blocked);
   const blocks = [
-    support.status === 'unavailable' && support.message,
+    !support.route && support.message,
     slots.length === 0 && 'There is nothing to send. Choose a recipe for at least one slot.',
     stopped && (slots.length > 1 ? `C${stopped.slot}: ${stopped.blocked}` : stopped.blocked),
   ];

@@ -35,7 +35,7 @@ test('bodies are found by their whole name', () => {
 test('a body takes slots over Bluetooth exactly when it has a layout, which covers or skips every setting', () => {
   for (const body of BODIES) {
     const layout = builtInLayout(body.model);
-    assert.equal(body.bluetooth.status !== 'unavailable', Boolean(layout), body.model);
+    assert.equal(body.bluetooth.status !== 'learnable', Boolean(layout), body.model);
     if (!layout) continue;
     const covered = mappedFields(layout);
     assert.deepEqual([...covered, ...Object.keys(missingFields(body))].sort(), SETTINGS.map(({ id }) => id).sort());
@@ -119,7 +119,10 @@ test('a plan is blocked by a bad slot, a bad recipe, no recipe or a body out of 
   assert.match(blockOf({ 1: {} }), /Film simulation is required/);
   assert.match(blockOf({ 1: 'Provia' }), /not a recipe/);
   assert.match(blockOf({ 1: null }), /nothing to send/);
-  assert.match(blockOf({ 1: LOOK }, { model: 'X-H2' }), /cannot be read or written over Bluetooth\. Use USB/);
+  assert.match(
+    blockOf({ 1: LOOK }, { model: 'X-H2' }),
+    /cannot be read or written over Bluetooth until wireless sending is set up\. Use USB/,
+  );
   assert.match(blockOf({ 1: LOOK }, { model: 'X-Pro3' }), /by hand/);
 });
 

@@ -8,7 +8,8 @@ export default function BodiesScreen() {
     <Screen title="Supported cameras">
       <Body tone="quiet">
         How each body’s slots can be written. “Confirmed by others” means that another project did it on that body, and
-        “inferred” that it should work but nobody reports it. This app has not yet been tried on a real camera.
+        “inferred” that it should work but nobody reports it. A body that “needs a set-up” can try to teach the app
+        where it keeps its recipes. Neither that nor the rest of this app has yet been tried on a real camera.
       </Body>
       <Column>
         {NEWEST_FIRST.map((body) => (

@@ -3,6 +3,7 @@ import { Column, IconButton, ListRow, Screen, Section } from '../../components';
 import { useCurrentCamera } from '../../stores/cameras';
 import LogRow from './send/LogRow';
 import NoCamera from './send/NoCamera';
+import { SetupRow } from './setup/SetupEntry';
 import CameraCard from './CameraCard';
 import CameraList from './CameraList';
 import CameraSlots from './CameraSlots';
@@ -49,6 +50,7 @@ export default function CameraScreen({ navigation }) {
       <Section title="Connection" gap={0}>
         <SupportChip camera={camera} />
         <Column gap={0}>
+          <SetupRow camera={camera} />
           <StandbyOption key={camera.id} camera={camera} />
           {row(BODIES)}
           <LogRow />

@@ -1,9 +1,12 @@
 import { cameraName, slotCountOf } from '../../../core/camera';
 import { Body, CameraDrawing, Card, Column, Heading, Notice } from '../../components';
 import LinkSupport from './LinkSupport';
+import { SetupButton } from './setup/SetupEntry';
+import useSetupOffer from './setup/useSetupOffer';
 import StandbyOption from './StandbyOption';
 
 export default function Paired({ camera }) {
+  const offer = useSetupOffer(camera);
   const facts = [
     cameraName(camera),
     camera.firmware && `firmware ${camera.firmware}`,
@@ -32,6 +35,7 @@ export default function Paired({ camera }) {
       )}
       <Card>
         <LinkSupport camera={camera} />
+        {offer?.isNeeded && <SetupButton camera={camera} />}
       </Card>
       <StandbyOption camera={camera} />
     </>

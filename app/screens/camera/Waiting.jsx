@@ -7,6 +7,7 @@ import { useKeptSends } from '../../stores/cameras';
 import { useRecipes } from '../../stores/recipes';
 import confirmKeptSend from './send/confirmKeptSend';
 import CutShort from './send/CutShort';
+import { UnfinishedSetup } from './setup/SetupEntry';
 import { describeKept } from './wording';
 
 /** What waits for this camera: a write that has not been checked, and sends kept for later. */
@@ -23,6 +24,7 @@ export default function Waiting({ camera }) {
   }
   return (
     <>
+      <UnfinishedSetup camera={camera} />
       {entry && <CutShort entry={entry} camera={camera} />}
       {keptSends.map((kept) => (
         <Notice

@@ -7,3 +7,4 @@ export * from './backups';
 export * from './raw';
 export * from './remote';
 export * from './send';
+export * from './setup';

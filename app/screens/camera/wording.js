@@ -32,6 +32,7 @@ const HEADLINES = {
   restore: { title: 'Restore', active: 'Restoring', done: 'Restored', failed: 'Not restored' },
   backup: { title: 'Back up', active: 'Backing up', done: 'Backed up', failed: 'Not backed up' },
   readSlots: { title: 'Read the slots', active: 'Reading', done: 'Slots read', failed: 'Not read' },
+  learnLayout: { active: 'In progress', done: 'Finished', failed: 'Not finished' },
   shutter: { active: 'Shooting', done: 'Finished', failed: 'Stopped' },
 };
 const OTHER_HEADLINES = { active: 'Running', done: 'Finished', failed: 'Stopped' };

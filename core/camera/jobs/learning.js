@@ -53,7 +53,8 @@ function personAsOwner({ update }) {
     });
   return {
     set: (slot, values, details) => ask(`Waiting for you to set C${slot}.`, { kind: 'set', slot, values, ...details }),
-    read: (slot, fieldIds, details) => ask(`Waiting for you to check C${slot}.`, { kind: 'read', slot, fieldIds, ...details }),
+    read: (slot, fieldIds, details) =>
+      ask(`Waiting for you to check C${slot}.`, { kind: 'read', slot, fieldIds, ...details }),
   };
 }
 
@@ -114,7 +115,9 @@ async function settleFailure({ link, watched, log }, journal, error) {
   const endsHere = isRefused || ['cancelled', 'fieldRefused'].includes(error.kind);
   if (!endsHere || !setup.held || link.transport !== 'usb') return;
   const putBack = (options) => link.restoreSlots({ [setup.slot]: { recipe: setup.held } }, options);
-  await watched(putBack, { cancellable: false }).then(journal.close, (failure) => log.note('slot not put back', failure));
+  await watched(putBack, { cancellable: false }).then(journal.close, (failure) =>
+    log.note('slot not put back', failure),
+  );
 }
 
 /** The request is `{ slot, candidate? }`. With a journal for that slot it goes on from there. Its result is the layout. */

@@ -24,7 +24,13 @@ async function openApp(body, storage = createMemoryStorage()) {
   const clock = createSimulatedClock();
   const demo = { bluetooth: createVirtualBluetooth(body, { clock }), usb: createVirtualUsb(body, { clock }) };
   const ports = { bluetooth: demo.bluetooth, usb: null };
-  const manager = createCameraManager({ storage, ports, demoPorts: () => demo, newId: () => `id${(lastId += 1)}`, clock });
+  const manager = createCameraManager({
+    storage,
+    ports,
+    demoPorts: () => demo,
+    newId: () => `id${(lastId += 1)}`,
+    clock,
+  });
   manager.open();
   await manager.pairDemo(body.model);
   const owner = createMenuOwner(body);
@@ -62,10 +68,18 @@ test('by hand: a whole backup comes first, and afterwards the body takes palette
   const before = body.getSlots();
   const app = await openApp(body);
   assert.equal(setupOffer(app.camera()).need, 'learn');
-  const job = await app.setUp({}, () => assert.deepEqual(app.storage.backups.all().map(({ scope }) => scope), ['full']));
+  const job = await app.setUp({}, () =>
+    assert.deepEqual(
+      app.storage.backups.all().map(({ scope }) => scope),
+      ['full'],
+    ),
+  );
   assert.equal(job.state, 'done', job.error);
   assert.deepEqual(body.getSlots(), before);
-  assert.deepEqual(app.camera().slots.map(({ name }) => name), namesOn(body));
+  assert.deepEqual(
+    app.camera().slots.map(({ name }) => name),
+    namesOn(body),
+  );
   assert.deepEqual([app.camera().setup, setupOffer(app.camera()).need], [null, null]);
 
   const load = await app.run({ kind: 'loadPalette', recipes: FOUR });
@@ -101,14 +115,23 @@ test('a closed app goes on from the round that it was in, and from the check', a
   const before = body.getSlots();
   let app = await openApp(body);
   const closeAt = (isLast) => (prompt, id) => isLast(prompt) && (app.manager.cancelJob(id), true);
-  await app.setUp({}, closeAt(({ round }) => round === 3));
+  await app.setUp(
+    {},
+    closeAt(({ round }) => round === 3),
+  );
   assert.equal(app.camera().setup.slot, 2);
 
   app = await app.restart();
   // A killed app puts nothing back: keep the storage and the camera as they were at that moment.
   let atCheck;
-  await app.setUp({}, closeAt(({ kind }) => kind === 'read' && (atCheck = { file: body.getFile(), camera: app.camera() })));
-  assert.deepEqual(app.owner.requests.map(({ round }) => round), [3, 4]);
+  await app.setUp(
+    {},
+    closeAt(({ kind }) => kind === 'read' && (atCheck = { file: body.getFile(), camera: app.camera() })),
+  );
+  assert.deepEqual(
+    app.owner.requests.map(({ round }) => round),
+    [3, 4],
+  );
   body.setFile(atCheck.file);
   await app.storage.cameras.save(atCheck.camera);
   assert.equal(body.getSlot(2).name, 'CHECK');
@@ -127,7 +150,10 @@ test('a camera that goes out of reach in a round loses none of the work', async 
   assert.equal(lost.errorKind, 'notReachable');
   body.setSwitches({ power: 'on' });
   assert.equal((await app.setUp()).state, 'done');
-  assert.deepEqual(app.owner.requests.map(({ round }) => round), [1, 2, 2, 3, 4]);
+  assert.deepEqual(
+    app.owner.requests.map(({ round }) => round),
+    [1, 2, 2, 3, 4],
+  );
   assert.deepEqual(body.getSlots(), before);
 });
 
@@ -144,7 +170,10 @@ test('a recipe put in the lent slot during a break is not overwritten by the old
 function bodyWithFlag() {
   const shape = shapeOf('X-S20');
   const grainAt = shape.fields.find(({ id }) => id === 'grainStrength').at;
-  return createVirtualBody({ model: 'X-S20', shape: { ...shape, onSave: (file, record) => (record[900] = 50 + record[grainAt]) } });
+  return createVirtualBody({
+    model: 'X-S20',
+    shape: { ...shape, onSave: (file, record) => (record[900] = 50 + record[grainAt]) },
+  });
 }
 
 test('after a refusal by hand, the backup puts the slot back', async () => {
@@ -183,7 +212,8 @@ test('after a firmware update nothing is sent until one round has proved the lay
 test('an X100VI’s inferred settings are reported as unchecked until a set-up has confirmed them', async () => {
   const app = await openApp(createVirtualBody({ model: 'X100VI', firmware: '1.32' }));
   const unconfirmed = async (slot) =>
-    (await app.run({ kind: 'sendSlot', recipes: { [slot]: { ...LOOK, baseSim: 'acrosR' } } })).report.slots[0].unconfirmed;
+    (await app.run({ kind: 'sendSlot', recipes: { [slot]: { ...LOOK, baseSim: 'acrosR' } } })).report.slots[0]
+      .unconfirmed;
   assert.equal(setupOffer(app.camera()).need, 'confirm');
   assert.deepEqual((await unconfirmed(5)).map(({ field }) => field).sort(), ['baseSim', 'highIsoNR']);
   await app.setUp();
@@ -197,7 +227,10 @@ test('a layout file holds nothing private, and is only a candidate for the camer
   const { name, bytes } = writeLayoutFile({ layout, demo: true });
   assert.equal(name, 'demo-x-h2-5.30.json');
   assert.ok(bytes.length < 4096);
-  assert.doesNotMatch(new TextDecoder().decode(bytes), new RegExp([body.serial, ...namesOn(body).filter(Boolean)].join('|')));
+  assert.doesNotMatch(
+    new TextDecoder().decode(bytes),
+    new RegExp([body.serial, ...namesOn(body).filter(Boolean)].join('|')),
+  );
 
   const second = await openApp(createVirtualBody({ model: 'X-H2' }));
   const candidate = readLayoutFile(bytes, second.camera());

@@ -11,7 +11,10 @@ const FIRMWARE_VERSION = /^[\w. -]{1,16}$/;
 const pick = (object, keys) => Object.fromEntries(keys.filter((key) => key in object).map((key) => [key, object[key]]));
 
 function offsetsOnly(layout) {
-  const fields = Object.entries(layout.fields).map(([id, field]) => [id, pick(field, ['at', 'codes', 'width', 'partial'])]);
+  const fields = Object.entries(layout.fields).map(([id, field]) => [
+    id,
+    pick(field, ['at', 'codes', 'width', 'partial']),
+  ]);
   return {
     ...pick(layout, ['format', 'model', 'firmware', 'size', 'slotCount', 'stride', 'checksum']),
     names: layout.names.map((name) => pick(name, ['at', 'length', 'tag', 'whenEqual'])),
@@ -42,10 +45,13 @@ function parse(bytes) {
 export function readLayoutFile(bytes, camera) {
   if (bytes.length > MAX_LAYOUT_FILE_BYTES) throw new Error('That is not a layout file: it is over 64 kB.');
   const json = parse(bytes);
-  const problem = layoutProblem(json) ?? (FIRMWARE_VERSION.test(json.firmware ?? 'none') ? null : 'its firmware is not a version');
+  const problem =
+    layoutProblem(json) ?? (FIRMWARE_VERSION.test(json.firmware ?? 'none') ? null : 'its firmware is not a version');
   if (problem) throw new Error(`That is not a usable layout file: ${problem}.`);
   const model = findBody(json.model)?.model;
-  if (model !== camera.model) throw new Error(`That layout is for ${model ? `the ${model}` : 'another camera'}, not the ${camera.model}.`);
-  if (json.demo && !camera.demo) throw new Error('That layout is the demo camera’s. It is invented, and fits no real one.');
+  if (model !== camera.model)
+    throw new Error(`That layout is for ${model ? `the ${model}` : 'another camera'}, not the ${camera.model}.`);
+  if (json.demo && !camera.demo)
+    throw new Error('That layout is the demo camera’s. It is invented, and fits no real one.');
   return offsetsOnly({ ...json, model });
 }

@@ -28,7 +28,9 @@ test('what is no layout is refused with the cause', () => {
 
 test('any value in any place gives a usable layout or a message', () => {
   const paths = (value, path = []) =>
-    typeof value === 'object' && value ? [path, ...Object.keys(value).flatMap((key) => paths(value[key], [...path, key]))] : [path];
+    typeof value === 'object' && value
+      ? [path, ...Object.keys(value).flatMap((key) => paths(value[key], [...path, key]))]
+      : [path];
   const places = fc.constantFrom(...paths(JSON.parse(TEXT)).slice(1));
   const property = fc.property(places, fc.jsonValue({ maxDepth: 2 }), (path, value) => {
     const json = JSON.parse(TEXT);

@@ -73,8 +73,10 @@ export async function openSession(camera, options) {
   const { session, slot, firmware, owner, backUp } = options;
   const file = await camera.download('reading');
   const sweepsFilms = Boolean(owner.isTireless);
-  const isSameFile = session?.slot === slot && session.size === file.length && isSameFirmware(session.firmware, firmware);
-  if (!isSameFile || !isStillLent(session, file)) return { ...(await startSession(camera, file, options)), sweepsFilms };
+  const isSameFile =
+    session?.slot === slot && session.size === file.length && isSameFirmware(session.firmware, firmware);
+  if (!isSameFile || !isStillLent(session, file))
+    return { ...(await startSession(camera, file, options)), sweepsFilms };
 
   const lastSeen = session.steps.at(-1)?.tail ?? session.original;
   const hasChanged = (geometry) => !sameBytes(recordOf(file, geometry, slot), recordOf(lastSeen, geometry, slot));

@@ -5,7 +5,8 @@ import { builtInLayout } from './layouts/index.js';
 
 /**
  * @typedef {object} Evidence
- * @property {'confirmed' | 'inferred' | 'unavailable'} status Another project did it on that body; it should work; it cannot
+ * @property {'confirmed' | 'inferred' | 'learnable' | 'unavailable'} status Another project did it on that body; it should
+ *   work; it may, once the owner's camera has taught its layout; it cannot
  * @property {string} note
  *
  * @typedef {object} Body

@@ -5,7 +5,7 @@ import { builtInLayout } from './layouts/index.js';
 
 /**
  * @typedef {object} Support Whether slots can be written over one link
- * @property {'confirmed' | 'learned' | 'inferred' | 'unavailable'} status
+ * @property {'confirmed' | 'learned' | 'inferred' | 'learnable' | 'unavailable'} status
  * @property {string} message
  * @property {'file' | 'properties' | null} route
  *
@@ -23,7 +23,8 @@ export const LINK_NAMES = { bluetooth: 'Bluetooth', usb: 'USB', wifi: 'Wi-Fi' };
 const OTHER_LINK = {
   confirmed: (name) => `Use ${name}, where others have confirmed it.`,
   inferred: (name) => `${name} may work, though nobody has confirmed it.`,
-  unavailable: (name) => `No way over ${name} is known either, so enter recipes by hand.`,
+  learnable: (name) => `${name} may work once wireless sending is set up.`,
+  unavailable: (name) => `No way over ${name} is known.`,
 };
 
 function unknownBodySupport(model, transport) {
@@ -37,10 +38,15 @@ function unknownBodySupport(model, transport) {
 function publishedSupport(body, transport) {
   const { status, route = 'file' } = body[transport];
   const over = `over ${LINK_NAMES[transport]}`;
-  if (status === 'unavailable') {
+  if (status === 'unavailable' || status === 'learnable') {
     const other = transport === 'usb' ? 'bluetooth' : 'usb';
     const advice = OTHER_LINK[body[other].status](LINK_NAMES[other]);
-    return { status, route: null, message: `The ${body.model}’s slots cannot be read or written ${over}. ${advice}` };
+    const until = status === 'learnable' ? ' until wireless sending is set up' : '';
+    return {
+      status,
+      route: null,
+      message: `The ${body.model}’s slots cannot be read or written ${over}${until}. ${advice}`,
+    };
   }
   const subject = `Sending to the ${body.model} ${over}`;
   if (status === 'inferred') return { status, route, message: `${subject} is not confirmed on a real camera.` };

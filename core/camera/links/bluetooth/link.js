@@ -91,8 +91,8 @@ export function createBluetoothLink({
   /** Refuses at once a body whose slots are known to be out of reach. An unknown one may yet be named by its file. */
   const withSlots = (options, work) =>
     connected(options, (turn) => {
-      const { status, message } = profile().support.bluetooth;
-      if (profile().body && status === 'unavailable') throw new CameraError('unsupported', { reason: message });
+      const { route: slotRoute, message } = profile().support.bluetooth;
+      if (profile().body && !slotRoute) throw new CameraError('unsupported', { reason: message });
       return work(turn);
     });
 
