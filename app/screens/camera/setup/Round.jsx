@@ -57,12 +57,12 @@ export default function Round({ prompt, camera, frame }) {
         </Body>
       </Column>
       {slip && <Notice tone="warning" {...describeSlip(prompt)} />}
+      {camera.demo && <DemoMenu {...{ camera, slot, values }} />}
       <Display role="group" aria-label="Values to set">
         {Object.entries(values).map(([id, value]) => (
           <ValueLine key={id} {...{ id, value }} isSlip={Boolean(slip?.fields?.includes(id))} />
         ))}
       </Display>
-      {camera.demo && <DemoMenu {...{ camera, slot, values }} />}
     </Screen>
   );
 }
