@@ -123,7 +123,7 @@ test('a plan is blocked by a bad slot, a bad recipe, no recipe or a body out of 
     blockOf({ 1: LOOK }, { model: 'X-H2' }),
     /cannot be read or written over Bluetooth until wireless sending is set up\. Use USB/,
   );
-  assert.match(blockOf({ 1: LOOK }, { model: 'X-Pro3' }), /by hand/);
+  assert.match(blockOf({ 1: LOOK }, { model: 'X-Pro3' }), /No way over USB is known/);
 });
 
 test('what nobody has confirmed is said before sending', () => {
