@@ -101,3 +101,15 @@ onAndroid('Android asks for the precise location, and for Wi-Fi to be on, before
     'android.permission.ACCESS_COARSE_LOCATION',
   ]);
 });
+
+onAndroid('a network that appears after the app has given up does not keep the app bound to it', async () => {
+  jest.useFakeTimers();
+  const adopting = port.adoptNetwork().catch((error) => error);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(await adopting).toMatchObject({ kind: 'wifiNotJoined' });
+  await port.leave(network.ssid);
+  phone.onAnyWifi();
+  await jest.advanceTimersByTimeAsync(0);
+  jest.useRealTimers();
+  expect(phone.isBound).toBe(false);
+});

@@ -19,7 +19,11 @@ function failToJoin({ code }) {
   throw new CameraError(KINDS[code] ?? 'wifiNotJoined');
 }
 
+// A network with no internet carries only the sockets of an app that binds to it. The library binds as it joins.
+const bindToWifi = (isBound) => WifiManager.forceWifiUsageWithOptions(isBound, { noInternet: true });
+
 function createAndroidNetwork() {
+  let isInUse = false;
   return {
     async prepare() {
       if (!(await WifiManager.isEnabled())) throw new CameraError('wifiOff');
@@ -29,16 +33,23 @@ function createAndroidNetwork() {
       await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
     },
     async join({ ssid, password }) {
+      isInUse = true;
       const options = { ssid, password, isHidden: password !== '', timeout: JOIN_SECONDS };
       await WifiManager.connectToProtectedWifiSSID(options).catch(failToJoin);
     },
-    // A network with no internet carries only the sockets of an app that binds to it. With no Wi-Fi, this never settles.
-    adoptNetwork: () =>
-      realClock.within(BIND_MS, WifiManager.forceWifiUsageWithOptions(true, { noInternet: true }), {
-        kind: 'wifiNotJoined',
-      }),
+    // With no Wi-Fi at all the request stays open, and would bind the app to whichever network comes next.
+    async adoptNetwork() {
+      const binding = bindToWifi(true);
+      try {
+        await realClock.within(BIND_MS, binding, { kind: 'wifiNotJoined' });
+      } catch (error) {
+        binding.then(() => isInUse || bindToWifi(false)).catch(() => {});
+        throw error;
+      }
+    },
     async leave(ssid) {
-      await WifiManager.forceWifiUsageWithOptions(false, { noInternet: true });
+      isInUse = false;
+      await bindToWifi(false);
       await WifiManager.isRemoveWifiNetwork(ssid);
     },
   };

@@ -78,7 +78,7 @@ function createWifiManager(phone) {
       phone.isBound = true;
     },
     async forceWifiUsageWithOptions(useWifi) {
-      if (useWifi && !phone.ssid) await new Promise(() => {});
+      if (useWifi && !phone.ssid) await new Promise((resolve) => (phone.onAnyWifi = resolve));
       phone.isBound = useWifi;
     },
     isRemoveWifiNetwork: forget,

@@ -17,9 +17,9 @@ export default function ControlRow({ control: { label, format }, reading, isBusy
         <Grow>
           <Body>{label}</Body>
         </Grow>
-        <IconButton label={`${label} down`} icon="remove" disabled={isBusy} onPress={() => onStep(-1)} />
+        <IconButton label={`${label} down`} icon="remove" repeatable disabled={isBusy} onPress={() => onStep(-1)} />
         {shown}
-        <IconButton label={`${label} up`} icon="add" disabled={isBusy} onPress={() => onStep(1)} />
+        <IconButton label={`${label} up`} icon="add" repeatable disabled={isBusy} onPress={() => onStep(1)} />
       </Row>
     );
   }
