@@ -126,7 +126,7 @@ const MESSAGES = {
 
   // Backups
   changedOnCamera: ({ contents }) =>
-    `The camera now holds ${contents}, changed since the app last looked. If you go on, that is replaced and kept in Backups.`,
+    `The camera now holds ${contents}, changed since it was last read. If you go on, that is replaced and kept in Backups.`,
   noEffect:
     'The camera’s settings read back as they were before, so the restore may not have taken effect. Check a setting on the camera, and restore again if it is wrong.',
   otherModel: ({ from, to }) => `This backup is from a different model (${from}) and cannot go on the ${to}.`,

@@ -1,19 +1,18 @@
 // The one owner of cameras, links, the lookout and jobs. README.md has its methods and a walk from a tap to the bytes.
-import { NEW_CAMERA, bodyOf, chosenCamera, factsOf, isSameCamera, profileOf } from './cameras.js';
+import { isSameCamera, profileOf } from './cameras.js';
 import { describeConnection } from './capabilities.js';
 import { realClock } from './clock.js';
 import { CameraError } from './errors.js';
+import { tidyAfter } from './jobs/aftermath.js';
 import { listUndoCopies } from './jobs/backups.js';
 import { activeJobsOf, isActive, withJob, withoutJobs } from './jobs/board.js';
 import { changesSlots } from './jobs/kinds.js';
-import { pruneBackups } from './jobs/prune.js';
 import { createCameraQueue } from './jobs/queue.js';
-import { filledSlots, isSend, keepSend, settleKeptSends } from './jobs/sends.js';
+import { keepSend } from './jobs/sends.js';
 import { createLinkPool } from './links/pool.js';
 import { createTransferLog } from './log.js';
 import { createLookout } from './lookout.js';
-import { findExactRecipe } from './looks.js';
-import { withOrigins } from './slot-origins.js';
+import { createRoster } from './roster.js';
 
 /**
  * @typedef {object} CameraState What is not stored, and ends with the app
@@ -32,7 +31,7 @@ const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
  * `currentId: { get, set, subscribe }`. `ports` reach real cameras, and `demoPorts(model)` that model of the demo camera.
  */
 export function createCameraManager({ storage, ports, demoPorts, newId, clock = realClock, ...options }) {
-  const { log = createTransferLog(clock), whileAwake = (work) => work(), linkMakers } = options;
+  const { log = createTransferLog(clock), whileAwake = (work) => work() } = options;
   const listeners = new Set();
   const queues = new Map();
   const running = new Map();
@@ -44,11 +43,11 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
   let accessError = null;
   let bookkeeping = Promise.resolve();
 
-  const timestamp = () => new Date(clock.now()).toISOString();
-  const current = () => chosenCamera(storage.cameras.all(), storage.currentId.get());
+  const roster = createRoster({ storage, newId, clock });
+  const { current, adopt } = roster;
   const portsOf = (camera) => (camera?.demo ? demoPorts(camera.model) : ports);
   const onPlugged = (seen, port) => port === ports.usb && adopt(seen);
-  const pool = createLinkPool({ portsOf, clock, log, linkMakers, onChange: () => publish(), onPlugged });
+  const pool = createLinkPool({ portsOf, clock, log, onChange: () => publish(), onPlugged });
   const lookout = createLookout({ clock, connect: (id, signal) => connect(id, { signal }), check: readSlots });
 
   // State
@@ -64,7 +63,7 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
     const cables = [ports.usb, portsOf(current()).usb].map(pool.cables.get).filter(Boolean);
     const seen = cables.find(({ camera }) => camera)?.camera;
     const cable = {
-      cameraId: storage.cameras.all().find((camera) => isSameCamera(camera, seen))?.id ?? null,
+      cameraId: roster.find(seen)?.id ?? null,
       isConnecting: cables.some(({ isConnecting }) => isConnecting),
       error: seen ? null : (cables.find(({ error }) => error)?.error ?? accessError),
     };
@@ -94,34 +93,17 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
     // A browser shows its chooser to connect, so there only a tap may reach for a real camera.
     const connectsUnasked = camera.pairing && !portsOf(camera).bluetooth.chooser && !attached;
     lookout.seek(isAwaited && !isConnected && connectsUnasked ? camera.id : null);
-    if (unchecked && isConnected && !attached && connectionOf(camera).can.slots.isReady) lookout.checkOnce(unchecked);
+    if (!unchecked || !isConnected || attached) return;
+    const { can } = connectionOf(camera);
+    if ((unchecked.targets.length > 0 ? can.slots : can.backup).isReady) lookout.checkOnce(unchecked);
   }
 
   // Cameras
-
-  const updateCamera = (id, revise) => storage.cameras.update(id, (camera) => camera && revise(camera));
 
   /** Stored facts only save a wait, so failing to keep one must not stop a transfer. They are kept in order. */
   function record(work) {
     bookkeeping = bookkeeping.then(work).catch((error) => log.note('not stored', error));
     return bookkeeping;
-  }
-
-  const noteCamera = (id, seen, changes) =>
-    record(() => updateCamera(id, (camera) => ({ ...camera, ...factsOf(seen), lastSeen: timestamp(), ...changes })));
-
-  /** Makes a camera that was just paired or plugged in the current one. One that is already known keeps its history. */
-  async function adopt(seen) {
-    const id = storage.cameras.all().find((camera) => isSameCamera(camera, seen))?.id ?? newId();
-    await storage.cameras.update(id, (known) => ({
-      ...NEW_CAMERA,
-      ...known,
-      ...factsOf(seen),
-      id,
-      lastSeen: timestamp(),
-    }));
-    await storage.currentId.set(id);
-    return storage.cameras.get(id);
   }
 
   async function pairThrough(link, foundId, pairOptions) {
@@ -178,12 +160,12 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
   async function connect(cameraId, connectOptions) {
     const seen = await (await linkFor(cameraId, 'remote')).connect(connectOptions);
     publish();
-    if (seen.pairing) await noteCamera(cameraId, seen);
+    if (seen.pairing) await record(() => roster.noteSeen(cameraId, seen));
   }
 
   async function setOption(cameraId, name, isOn) {
     const link = await linkFor(cameraId, 'bluetooth');
-    await noteCamera(cameraId, await link.setOption(name, isOn));
+    await roster.noteSeen(cameraId, await link.setOption(name, isOn));
     publish();
   }
 
@@ -194,28 +176,8 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
 
   // Jobs
 
-  async function settleSend(job) {
-    await settleKeptSends(storage.keptSends, job);
-    const sources = filledSlots(job).map((slot) => [slot, job.request.sources?.[slot]]);
-    const known = Object.fromEntries(sources.filter(([, source]) => source));
-    await updateCamera(job.cameraId, (camera) => withOrigins(camera, known));
-  }
-
-  function prune(cameraId) {
-    const body = bodyOf(storage.cameras.get(cameraId));
-    const waiting = [...activeJobsOf(state.jobs, cameraId), ...storage.keptSends.all()].map(({ request }) => request);
-    return pruneBackups(storage, cameraId, {
-      isInLibrary: (held) => Boolean(findExactRecipe(body, held, storage.recipes.all())),
-      inUse: [
-        storage.journal.get(cameraId)?.backupId,
-        ...waiting.flatMap(({ backupId, continues }) => [backupId, continues]),
-      ],
-    });
-  }
-
   function onJob(job) {
-    if (!isActive(job) && isSend(job) && job.report) record(() => settleSend(job));
-    if (job.state === 'done' && changesSlots(job)) record(() => prune(job.cameraId));
+    if (!isActive(job)) record(() => tidyAfter(storage, job, activeJobsOf(state.jobs, job.cameraId)));
     publish(withJob(state.jobs, job));
   }
 
@@ -228,9 +190,9 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
         // A cable can be moved to another camera while a job waits its turn.
         if (link.transport === 'usb' && !isSameCamera(storage.cameras.get(cameraId), seen))
           throw new CameraError('otherCamera');
-        if (seen.pairing) noteCamera(cameraId, seen);
+        if (seen.pairing) record(() => roster.noteSeen(cameraId, seen));
       },
-      onRead: ({ camera, slots }) => noteCamera(cameraId, camera, { slots, readAt: slots && timestamp() }),
+      onRead: ({ camera, slots }) => record(() => roster.noteSlots(cameraId, camera, slots)),
     });
     return queues.set(cameraId, queue).get(cameraId);
   }
@@ -293,7 +255,7 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
 
     current,
     portsOf,
-    updateCamera,
+    updateCamera: roster.update,
     choose: (cameraId) => storage.currentId.set(cameraId),
     search(searchOptions) {
       searchLink = pool.newBluetoothLink({ demo: false });

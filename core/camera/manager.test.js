@@ -137,6 +137,19 @@ for (const model of ['X-H2', 'X-S20'])
     assert.deepEqual([studio.cameraOf(body).slots, body.getSlot(1).name], [null, 'Everyday']);
   });
 
+test('a whole restore of an unmapped body that the app’s death cut short is reported unasked', async (t) => {
+  const [studio, body] = await withCameras(t, 'X-H2');
+  const { backupId } = await studio.run(body, { kind: 'backup', slot: null });
+  studio.run(body, { kind: 'restore', backupId });
+  while (studio.storage.journal.all().length === 0) await studio.clock.sleep(50);
+  await studio.restart();
+  await studio.clock.sleep(10_000);
+  assert.deepEqual(
+    [news(studio).map(({ errorKind }) => errorKind), studio.storage.journal.all()],
+    [['interrupted'], []],
+  );
+});
+
 test('undo undoes a restore of one slot of the last backup, and is absent once its backup is deleted', async (t) => {
   const [studio, body] = await withCameras(t, 'X-T50');
   const { storage } = studio;

@@ -8,7 +8,10 @@ const slotNumbersOf = (backup) => Object.keys(backup.slots).map(Number);
 const newestFirst = (backups) =>
   [...backups].reverse().sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
-export const listedBackups = (backups) => newestFirst(backups.filter(({ purpose }) => purpose !== 'undo'));
+/** Kept only for undo, at the user's wish. Version 0.1.0 gave no `cause`, and also hid what a restore replaced. */
+export const isUnlisted = ({ purpose, cause }) => purpose === 'undo' && Boolean(cause);
+
+export const listedBackups = (backups) => newestFirst(backups.filter((backup) => !isUnlisted(backup)));
 
 export const describeScope = (backup) => (backup.scope === 'full' ? 'Whole camera' : listSlots(slotNumbersOf(backup)));
 
@@ -100,7 +103,7 @@ export async function deleteBackup(storage, backup) {
 
 /** For a camera that is forgotten: no later send will replace its unlisted copies, so the user must be able to delete them. */
 export async function listUndoCopies(storage, cameraId) {
-  const unlisted = storage.backups.all().filter((backup) => backup.cameraId === cameraId && backup.purpose === 'undo');
+  const unlisted = storage.backups.all().filter((backup) => backup.cameraId === cameraId && isUnlisted(backup));
   for (const backup of unlisted) await storage.backups.save({ ...backup, purpose: 'beforeWrite' });
 }
 

@@ -109,3 +109,12 @@ test('a forgotten camera leaves no settings file that the list does not show', a
   await listUndoCopies(storage, 'camera');
   assert.equal(listedBackups(storage.backups.all()).length, storage.files.contents.size);
 });
+
+test('a copy that version 0.1.0 hid is listed, and outlives the next send', async () => {
+  const { run, storage } = await pairedRig();
+  const { backupId } = await run(send(1, { keepBackup: false }));
+  const { cause, left, ...old } = storage.backups.get(backupId);
+  await storage.backups.save(old);
+  await run(send(2, { keepBackup: false }));
+  assert.deepEqual(listedBackups(storage.backups.all()), [old]);
+});

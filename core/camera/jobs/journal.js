@@ -1,6 +1,6 @@
 // What is stored around a write: a copy of what it replaces, and an entry that stays until its outcome is known.
 import { slotDifferences } from '../plan.js';
-import { deleteBackup, lastCopy, saveBackup } from './backups.js';
+import { deleteBackup, isUnlisted, lastCopy, saveBackup } from './backups.js';
 import { hasChanged, isSettled } from './report.js';
 
 /**
@@ -33,7 +33,7 @@ async function close(storage, { id: cameraId, backupId, whole, changedEarlier },
   // Undo goes back one change, so it passes over this copy when nothing changed, or when an undo is still to finish.
   if (backup && (!changed || (backup.beforeUndo && !complete))) await storage.backups.save({ ...backup, spare: true });
   if (changed && complete) {
-    const isStale = (other) => other.cameraId === cameraId && other.purpose === 'undo' && other.id !== backupId;
+    const isStale = (other) => other.cameraId === cameraId && isUnlisted(other) && other.id !== backupId;
     for (const stale of storage.backups.all().filter(isStale)) await deleteBackup(storage, stale);
   }
   await storage.journal.remove(cameraId);

@@ -19,8 +19,9 @@ async function runBackup({ link, camera, request, storage, watched, update, back
   update({ backupId: backup.id });
 }
 
-async function runRead({ link, watched, recoveredSnapshot }) {
-  if (!recoveredSnapshot) await watched(link.readSlots);
+async function runRead({ link, watched, recovered }) {
+  const hasNothingMore = recovered && (recovered.snapshot || !link.profile.support[link.transport].route);
+  if (!hasNothingMore) await watched(link.readSlots);
 }
 
 async function runRestore(context) {

@@ -98,7 +98,7 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
         ...found.job,
         ...outcomeOf(found.job, { error: found.error, report: found.job.report }),
       });
-    return run({ ...context, recoveredSnapshot: found?.snapshot });
+    return run({ ...context, recovered: found });
   }
 
   /** `ownKind` is for a request that is not one of JOB_KINDS. */

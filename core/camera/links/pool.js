@@ -5,17 +5,15 @@ import { createBluetoothLink } from './bluetooth/link.js';
 import { createCables } from './cables.js';
 import { createUsbLink } from './usb/link.js';
 
-const LINK_MAKERS = { bluetooth: createBluetoothLink, usb: createUsbLink };
-
 /** `portsOf(camera)` gives its `{ bluetooth, usb }`. `onChange()` follows any link that comes or goes. */
-export function createLinkPool({ portsOf, clock, log, onChange, onPlugged, linkMakers = LINK_MAKERS }) {
+export function createLinkPool({ portsOf, clock, log, onChange, onPlugged }) {
   const wireless = new Map();
   const attached = new Map();
   const detaching = new Map();
-  const cables = createCables({ createLink: (port) => linkMakers.usb({ port, clock, log }), onChange, onPlugged });
+  const cables = createCables({ createLink: (port) => createUsbLink({ port, clock, log }), onChange, onPlugged });
 
   const newBluetoothLink = (camera) =>
-    linkMakers.bluetooth({ port: portsOf(camera).bluetooth, pairing: camera.pairing, clock, log });
+    createBluetoothLink({ port: portsOf(camera).bluetooth, pairing: camera.pairing, clock, log });
 
   function keep(cameraId, link) {
     wireless.set(cameraId, link);

@@ -13,7 +13,9 @@ function questionOf({ part, replaced, warnings, request }) {
   const others = part.scope === 'full' ? '' : ', and leaves the other slots as they are';
   const sentences = [
     `It puts back ${describeContents(part)}${others}.`,
-    replaced.length > 0 && `It replaces ${describeHeld(replaced)}, which is kept in Backups.`,
+    replaced.length > 0
+      ? `It replaces ${describeHeld(replaced)}, which is kept in Backups.`
+      : 'What it replaces is kept in Backups.',
     ...warnings,
   ];
   const wording = request.undo

@@ -14,6 +14,7 @@ export default function TransferOutcome({ job, camera }) {
     ...(errorKind === 'notReachable' && camera?.connectWhileOff === false ? [STANDBY_TIP] : []),
   ];
   const untouched = job.kind === 'backup' || job.kind === 'readSlots' ? null : 'No slot changed.';
+  const isQuestion = errorKind === 'changedOnCamera';
   return (
     <Column>
       {state === 'done' && (
@@ -23,13 +24,8 @@ export default function TransferOutcome({ job, camera }) {
           text={recovered ? 'The transfer was cut short, but the camera had already taken it.' : null}
         />
       )}
-      {state === 'failed' && (
-        <Notice
-          tone={errorKind === 'changedOnCamera' ? 'warning' : 'danger'}
-          title={report?.summary ?? untouched}
-          text={error}
-        />
-      )}
+      {isQuestion && <Notice tone="warning" title={report?.summary ?? 'Nothing was sent.'} text={error} />}
+      {state === 'failed' && !isQuestion && <Notice tone="danger" title={report?.summary ?? untouched} text={error} />}
       {state === 'cancelled' && <Notice title={report?.summary ?? untouched} text="You cancelled this transfer." />}
       {report && <SetByHand slots={report.slots} />}
       {advice.length > 0 && <Notice text={advice.join(' ')} />}
