@@ -41,3 +41,13 @@ test('a stepper counts both taps', async ({ page }) => {
   await doubleTap(page, button(page, 'Increase Sharpness'));
   await expect(page.getByRole('textbox', { name: 'Sharpness' })).toHaveValue(/2$/);
 });
+
+test('a double tap on Read recipe opens the review and saves nothing', async ({ page }) => {
+  await page.goto('/scan/text');
+  await page
+    .getByRole('textbox', { name: 'Recipe text' })
+    .fill('Name: Quay\nFilm Simulation: Classic Chrome\nHighlight: -1\nShadow: +2');
+  await doubleTap(page, button(page, 'Read recipe'));
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toBeVisible();
+  expect(await readRecords(page, 'recipe')).toHaveLength(1);
+});

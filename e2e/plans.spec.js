@@ -1,5 +1,6 @@
 import { ALMANAC } from '../core/light/testing/almanac.js';
 import { storedPlan } from '../core/light/testing/plans.js';
+import { doubleTap } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 import { fakeNotifications } from './testing/notifications.js';
 import { unlock } from './testing/purchases.js';
@@ -33,7 +34,7 @@ test('acceptance check 10: sunrise at a searched place is within 2 minutes of th
   await page.getByRole('button', { name: /^Sunrise/ }).click();
   const shown = await page.getByTestId('morning-sun').textContent();
   await expect(field(page, 'Time')).toHaveValue(shown);
-  await button(page, 'Save').click();
+  await doubleTap(page, button(page, 'Save'));
   await expect(button(page, 'Edit plan')).toBeVisible();
 
   const [plan] = await readRecords(page, 'plan');

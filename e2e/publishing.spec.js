@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { doubleTap } from './testing/camera.js';
 import { expect, readRecords, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
 import { skipOnboarding } from './testing/records.js';
@@ -51,7 +52,7 @@ async function publish(page, name, { clarity, anonymous = false }) {
   await button(page, 'Publish').click();
   await page.getByRole('checkbox', { name: 'my own' }).click();
   if (anonymous) await page.getByRole('checkbox', { name: 'Publish anonymously' }).click();
-  await button(page, 'Submit for review').click();
+  await doubleTap(page, button(page, 'Submit for review'));
   await expect(button(page, `Withdraw ${name}`)).toBeVisible();
 }
 

@@ -86,7 +86,7 @@ test('over USB, exposure offers what the camera lists, and the live look needs t
   await button(page, 'Change it on the demo camera').click();
   await button(page, 'Switch recipe…').click();
   await button(page, /Harbour/).click();
-  await expect(page.getByText('The live look is Harbour.')).toBeVisible();
+  await expect(page.getByText('The camera is set to Harbour.')).toBeVisible();
   await expect(button(page, /^ISO/)).toBeDisabled();
   expect(await demoSlotNames(page)).toEqual(names);
 });

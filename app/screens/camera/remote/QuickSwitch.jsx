@@ -49,7 +49,7 @@ export default function QuickSwitch({ link, disabled }) {
     const job = { cameraId: camera.id };
     if (usesSlot) return setLast({ jobId: cameraManager.startJob(sendRequest(recipe, slot), job).id });
     const applied = await cameraManager.perform({ kind: 'setLook', title: recipe.name, page: 'Remote', recipe }, job);
-    setLast({ look: `The live look is ${recipe.name}. ${describeFit(applied)}`.trim() });
+    setLast({ look: `The camera is set to ${recipe.name}. ${describeFit(applied)}`.trim() });
   }
 
   function pick(recipe) {
@@ -63,7 +63,9 @@ export default function QuickSwitch({ link, disabled }) {
   }));
   return (
     <Section title="Recipe quick-switch">
-      {isOnCable && <UsbPrompt capability={can.liveLook} reason="The live look needs the RAW conversion mode." />}
+      {isOnCable && (
+        <UsbPrompt capability={can.liveLook} reason="Switching the recipe needs the RAW conversion mode." />
+      )}
       {usesSlot && !can.slots.isReady && <Caption>{can.slots.reason}</Caption>}
       {usesSlot && can.slots.isReady && (
         <>

@@ -54,7 +54,7 @@ export function createUsbLink({ port, layouts, clock = realClock, log = createTr
     const { absent } = await readLook(session, 'live');
     if (absent.includes('baseSim')) {
       throw new CameraError('unsupported', {
-        reason: `This ${camera.model} does not offer its live look over USB. Send the recipe to a slot.`,
+        reason: `This ${camera.model} does not offer its live settings over USB. Send the recipe to a slot.`,
       });
     }
     const fit = fitLook(profile(), recipe, absentFields(camera.model, absent));
