@@ -24,9 +24,7 @@ export const linksIn = (text) =>
 
 /** The link in a text that is known to be one, which may lack its "https://". */
 export function readLink(text) {
-  if (isWebAddress(text) && text.length <= FIELD.sourceUrl.maxLength && !/\p{Cc}/u.test(text)) {
-    return isPictureAddress(text) ? undefined : text;
-  }
+  if (isWebAddress(text) && text.length <= FIELD.sourceUrl.maxLength && !/\p{Cc}/u.test(text)) return text;
   return linksIn(BARE_ADDRESS.test(text) ? withScheme(text) : text)[0];
 }
 

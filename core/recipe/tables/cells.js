@@ -16,6 +16,7 @@ const LABEL_WORDS = {
   dynamicRange: 'Dynamic Range',
   dRangePriority: 'D-Range Priority',
   priority: 'D-Range Priority',
+  wbPriority: 'White Balance: Auto',
   tones: 'Tone Curve',
   highlight: 'Highlight',
   shadow: 'Shadow',

@@ -3,8 +3,8 @@ import { DOUBT } from '../text/doubts.js';
 import { fieldsOfLabel } from '../text/labels.js';
 import { getLexicon, headingOf, keyOf } from '../text/vocabulary/index.js';
 import { isUnstated, readCell } from './cells.js';
+import { settingsIn } from './entries.js';
 import { meaningOfKey, meaningOfPath } from './keys.js';
-import { settingsIn } from './record.js';
 
 const LONGEST_HEADER = 60;
 const SEARCHED_ROWS = 200;

@@ -14,6 +14,8 @@ const SAMPLE_LENGTH = 20000;
 const CODE_FENCE = /^\s*```\w*\n([^]*?)\n```\s*$/;
 // '{"name":', '[ {', "[[recipes]]"
 const OPENS_DATA = /^\s*(?:\{\s*["'“\w]|\[\s*[{["])/;
+// "const recipes = ["
+const ASSIGNS_DATA = /\w[\]>]* = [[{]\n/;
 // '"highlight": 1', "'highlight' => 1"
 const QUOTED_KEY = /["'”]\s?(?::|=>?)\s*["'“\d[{tfn-]/g;
 // "filmSimulation:", "film_simulation =", "WBShiftR:"
@@ -62,7 +64,8 @@ function parseYamlOrFrontMatter(text) {
 }
 
 /** `{ data, isCutOff? }` for nested data, or undefined for any other text. */
-function parseData(text) {
+function parseData(input) {
+  const text = input.replaceAll('\u00a0', ' ');
   const sample = text.slice(0, SAMPLE_LENGTH);
   const opensData = OPENS_DATA.test(sample);
   const json = opensData ? attempt(() => JSON.parse(text)) : undefined;
@@ -71,7 +74,8 @@ function parseData(text) {
   const linesOfCode = shareOfLines(sample, LINE_OF_CODE);
   const isCode = count(sample, QUOTED_KEY) >= 2 || codeKeys >= 2 || shareOfLines(sample, LOWER_CASE_KEY) > 0.5;
   const isOneLineOfCode = codeKeys >= 2 && /^[^\n]*[{(][^\n]*[})]\W*$/.test(sample);
-  if (opensData || (isCode && linesOfCode > 0.5) || isOneLineOfCode) return parseLiterals(text);
+  if (opensData || ASSIGNS_DATA.test(sample) || (isCode && linesOfCode > 0.5) || isOneLineOfCode)
+    return parseLiterals(text);
   const mayBeYaml = NESTED_KEY.test(sample) || (codeKeys >= 1 && isCode);
   const yaml = mayBeYaml ? parseYamlOrFrontMatter(text) : undefined;
   if (yaml) return { data: yaml };
@@ -96,10 +100,15 @@ function* readXml(text) {
 /** Returns `{ records, outside }`, or undefined for running text. It yields now and then, so that the work can be spread out. */
 export function* cutIntoRecords(input) {
   const text = CODE_FENCE.exec(input)?.[1] ?? input;
-  const parsed = isXml(text) ? undefined : parseData(text.replaceAll('\u00a0', ' '));
+  const isMarkedData = isXml(text) || OPENS_DATA.test(text);
+  // The cells of a table may hold anything, so it is looked for before the formats that show only in their keys.
+  const table = isMarkedData ? undefined : readDelimited(text);
+  if (table) return table;
+  yield;
+  const parsed = isXml(text) ? undefined : parseData(text);
   yield;
   const records = isXml(text) ? yield* readXml(text) : parsed ? yield* readNested(parsed, text) : [];
   if (records.length > 0) return { records, outside: [] };
   const lone = recordOfKeyedLines(text);
-  return lone ? { records: [lone], outside: [] } : readDelimited(text);
+  return lone && { records: [lone], outside: [] };
 }

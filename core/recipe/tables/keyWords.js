@@ -49,7 +49,7 @@ export const KEY_PARTS = {
   alias: 'id|key|slug|code|raw|enum|text|display|label',
   filler: [
     'values|option|options|axis|preset|type|selected|params|parameters|config|data|recipe|recipes|fields|attributes|properties|specs|details',
-    'camera (settings|setting)|image quality (setting|settings)|iq|jpeg|jpg|exif|maker notes|effects|adjustment|adjustments|adjust|adj|balance',
+    '(camera|image|picture|photo) (settings|setting|params|parameters|adjustments)|image quality (setting|settings)|iq|jpeg|jpg|exif|maker notes|effects|adjustment|adjustments|adjust|adj|balance',
     'recommended|suggested|typical|default|basic|advanced|main|base|stops|steps|in|percent|enabled|custom|original|roughness|meta|metadata',
   ].join('|'),
 };

@@ -33,7 +33,7 @@ const WHOLE_OF_PARTS = {
 
 /** What two labels in one key mean together, whichever comes first. */
 const COMBINED = {
-  wbMode: { wbShift: 'wbShift', wbShiftR: 'wbShiftR', wbShiftB: 'wbShiftB', color: 'wbMode' },
+  wbMode: { wbShift: 'wbShift', wbShiftR: 'wbShiftR', wbShiftB: 'wbShiftB', color: 'wbMode', priority: 'wbPriority' },
   wbShift: { wbShiftR: 'wbShiftR', wbShiftB: 'wbShiftB', color: 'wbShift' },
   tones: { highlight: 'highlight', shadow: 'shadow' },
   grain: { grainSize: 'grainSize', baseSim: 'grain' },
@@ -78,7 +78,7 @@ export const spaceWords = (text) =>
 function partOf(phrase, wordCount) {
   const means = getLexicon().terms.get(phrase)?.means;
   const heading = headingOf(phrase);
-  if (heading && heading !== 'furniture') return heading;
+  if (heading && heading !== 'furniture' && heading !== 'fact') return heading;
   const own = keyPartOf(phrase);
   // "Base" and "balance" are labels when they are the whole key, and say nothing beside another.
   if (means?.label && (own !== 'other' || wordCount === 1) && (own !== 'filler' || wordCount === 1)) return means.label;
@@ -112,6 +112,7 @@ function partsOf(words) {
 const NOT_SETTINGS = new Set([
   ...FREE_LABELS,
   'notes',
+  'topic',
   'sourceUrl',
   'tags',
   'ignored',
@@ -138,20 +139,22 @@ function meaningOfParts(parts) {
   const isExact = !has(undefined);
   const isPlain = parts.filter((part) => part !== 'filler').length === 1;
   if (has('ignored')) return meaning('ignored');
+  if (has('topic') && settings.length === 0 && !has('name')) return meaning('notes', { isSecondary: true });
   if (has('notes')) return meaning('notes', { isSecondary: !isPlain });
   if (has('sourceUrl')) return meaning(has('name') ? 'maker' : 'sourceUrl', { isSecondary: !isPlain });
-  if (has('other') || has('foreign')) return meaning('other');
+  const isOther = has('other') || has('foreign');
+  if (isOther && settings.length === 0) return meaning('other');
+  const bound = ['lowest', 'highest'].find(has);
   const advice = ['isoAdvice', 'exposureAdvice'].find(has);
-  if (advice && !has('highIsoNR') && settings.length === 0)
-    return meaning(advice, { bound: ['lowest', 'highest'].find(has), isSecondary: !isExact });
+  if (advice && !has('highIsoNR') && settings.length === 0) return meaning(advice, { bound, isSecondary: !isExact });
   if (settings.length > 0) {
-    const isQualified = !isExact || has('lowest') || has('highest') || has('tags');
-    return meaning(joinLabels(settings), { isExact: !isQualified, isSecondary: has('alias') || has('name') });
+    const isQualified = !isExact || isOther || bound || has('tags');
+    return meaning(joinLabels(settings), { isExact: !isQualified, isSecondary: has('alias') || has('name'), bound });
   }
   const caption = ['maker', 'tags', 'name'].find(has);
   if (caption) return meaning(caption, { isExact, isSecondary: !isExact || has('alias') });
   if (has('alias')) return meaning('ignored');
-  return meaning(undefined, { isExact, bound: ['lowest', 'highest'].find(has) });
+  return meaning(undefined, { isExact, bound });
 }
 
 /** @returns {KeyMeaning} */
@@ -165,10 +168,14 @@ export const meaningOfKey = memoise((key) => {
   return meaningOfParts(partsOf(words.flatMap((word, at) => mendWord(word, words[at - 1]))));
 });
 
+// Groups whose keys may name settings without stating them, as in "notes: { grain: like pushed film }"
+const TALKS_OF_SETTINGS = /note|comment|desc|tip|remark|photos|images|samples|gallery/i;
 const AXES_OF_GRID = { x: 'wbShiftR', y: 'wbShiftB' };
 
 /** What a key means inside a group, as "blue" does under "color_chrome". */
-function nest(group, inner, key) {
+function nest(group, inner, key, outerKeys) {
+  const holdsSetting = inner.isSetting && !group.isSetting && inner.label !== 'grainSize';
+  if (holdsSetting && !TALKS_OF_SETTINGS.test(outerKeys)) return inner;
   if (!group.label || !group.isExact || group.label === 'name') return inner;
   if (group.label === 'ignored' || inner.label === 'ignored')
     return group.isSetting && meaningOfKey(`sim ${key}`).isSetting
@@ -178,26 +185,24 @@ function nest(group, inner, key) {
     if (/^wb/.test(group.label) && AXES_OF_GRID[key.toLowerCase()]) return meaning(AXES_OF_GRID[key.toLowerCase()]);
     if (inner.isSetting) return { ...inner, label: combine(group.label, inner.label) ?? inner.label };
     if (inner.label && inner.label !== 'name') return { ...inner, isSecondary: true };
-    return { ...group, isExact: inner.isExact && !inner.bound };
+    return { ...group, isExact: inner.isExact && !inner.bound, bound: inner.bound };
   }
   if (group.label === 'maker' || group.label === 'sourceUrl') {
     if (inner.label === 'sourceUrl') return meaning('sourceUrl', { isSecondary: group.label === 'maker' });
     if (inner.label === 'name' || inner.label === 'maker')
       return meaning('maker', { isSecondary: group.label === 'sourceUrl' && inner.label === 'name' });
-    return inner.isSetting ? inner : meaning('other');
+    return meaning('other');
   }
   if (group.label.endsWith('Advice')) return inner.label ? inner : { ...group, bound: inner.bound };
-  if (group.label === 'notes') return { ...group, isSecondary: true };
-  // A group such as "camera" may hold the settings themselves.
-  return group.label === 'other' && inner.isSetting && inner.label !== 'grainSize' ? inner : group;
+  return group.label === 'notes' ? { ...group, isSecondary: true } : group;
 }
 
 const SEPARATOR = '\u0000';
-const meaningOfJoined = memoise((joined) =>
-  joined
-    .split(SEPARATOR)
-    .reduce((group, key) => (group ? nest(group, meaningOfKey(key), key) : meaningOfKey(key)), undefined),
-);
+const meaningOfJoined = memoise((joined) => {
+  const [first, ...others] = joined.split(SEPARATOR);
+  const nestNext = (group, key, at) => nest(group, meaningOfKey(key), key, [first, ...others.slice(0, at)].join(' '));
+  return others.reduce(nestNext, meaningOfKey(first));
+});
 
 /** @returns {KeyMeaning} for the keys that lead to a value, outermost first. */
 export const meaningOfPath = (path) =>

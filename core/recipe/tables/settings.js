@@ -7,32 +7,16 @@ import { pairPage } from '../text/index.js';
 import { couldFill, missingFields } from '../text/judging/unread.js';
 import { fieldsOfLabel } from '../text/labels.js';
 import { getLexicon, keyOf } from '../text/vocabulary/index.js';
-import { isUnstated, readCell, readLooseCell } from './cells.js';
+import { LONGEST_LONE_VALUE } from './entries.js';
 import { memoise } from './memoise.js';
 
-const FEWEST_IN_BLOCK = 3;
-const LONGEST_LONE_VALUE = 30;
 /** Where two cells disagree, the higher wins without a doubt. */
 const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, general: 5, exact: 6 };
 // "film_simulation", as against "film", which may name the stock that the recipe imitates
 const NAMES_SIMULATION = /sim|mode/i;
-// "5500K", "DR400"
-const NAMES_OWN_FIELD = /^(?:\d{4,5} ?k|dr.?\d00)$/i;
 // ExifTool's DynamicRange tag, which says nothing of the menu's setting
 const EXIF_RANGE = /^standard$/i;
 const YES_OR_NO = /^(?:true|false|yes|no)$/i;
-
-/** Labels with a second meaning, which holds when another key has taken the first and none has the second. */
-function secondMeaning({ label, key }, entries) {
-  const [first, second] =
-    (label === 'chromeFx' && ['colorChromeEffect', 'colorChromeBlue']) ||
-    (label === 'shadow' && /^sh?$/i.test(key) && ['shadow', 'sharpness']) ||
-    (label === 'color' && /^clr$/i.test(key) && ['color', 'clarity']) ||
-    [];
-  const isTaken = (wanted) =>
-    entries.some((other) => other.label === wanted && other.key !== key && other.key.toLowerCase() !== 'sh');
-  return first && isTaken(first) && !isTaken(second) ? second : label;
-}
 
 function worthOf(entry, field, reading) {
   if (entry.isInherited) return WORTH.inherited;
@@ -45,36 +29,13 @@ function worthOf(entry, field, reading) {
   return fields.length > 1 && field !== 'wbMode' ? WORTH.general : WORTH.exact;
 }
 
-/** The reading of a cell under a key that names no setting, if it is a block of settings or names its own field. */
-function readUnlabelled({ label, value }, hasOwnCells) {
-  const isShort = value.length <= LONGEST_LONE_VALUE;
-  if (label === 'ignored' || label === 'tags' || label?.endsWith('Advice') || value.length < 4) return undefined;
-  if (label ? hasOwnCells || isShort : hasOwnCells && !isShort) return undefined;
-  const reading = readLooseCell(value);
-  const found = settingsOf(reading);
-  const isWhollyValue = NAMES_OWN_FIELD.test(value) || (found.length > 0 && reading.uncertain.length === 0 && !label);
-  return found.length >= FEWEST_IN_BLOCK || isWhollyValue ? reading : undefined;
-}
-
-/** Each entry with the `reading` of its value, if it has one. */
-export function readEntries(entries) {
-  const stated = entries.filter(({ value }) => !isUnstated(value));
-  const hasGrain = entries.some(({ label }) => label === 'grain');
-  const read = stated.map((entry) => {
-    // Many things besides grain have a size.
-    if (entry.label === 'grainSize' && !hasGrain && !/gr/i.test(entry.key))
-      return { ...entry, label: 'other', isSetting: false };
-    const label = secondMeaning(entry, entries);
-    const isCell = entry.isSetting && label !== 'filter';
-    return { ...entry, label, reading: isCell ? readCell(label, entry.key, entry.value) : undefined };
-  });
-  const hasOwnCells = read.filter(({ reading }) => reading).length >= FEWEST_IN_BLOCK;
-  for (const entry of read) {
-    if (!entry.isSetting) entry.reading = readUnlabelled(entry, hasOwnCells);
-    entry.isBlock = !entry.isSetting && settingsOf(entry.reading).length >= FEWEST_IN_BLOCK;
-  }
-  return read.filter(({ reading }) => reading !== null);
-}
+/** "Acros+R" beside "Acros", or "Auto, white priority" beside "Auto": one cell only says more than the other. */
+const refines = ({ value, worth, doubt }, other) =>
+  typeof value === 'string' &&
+  value !== other.value &&
+  value.startsWith(other.value) &&
+  worth > WORTH.inherited &&
+  !doubt;
 
 function chooseCells(entries) {
   const chosen = new Map();
@@ -84,8 +45,8 @@ function chooseCells(entries) {
       const doubt = evidence[field].reason ?? (entry.isSetting && !entry.isExact ? DOUBT.qualified : undefined);
       const cell = { value: values[field], worth: worthOf(entry, field, entry.reading), doubt, entry };
       const rival = chosen.get(field);
-      const isFuller = field === 'baseSim' && rival?.worth === cell.worth && cell.value.startsWith(rival.value);
-      if (!rival || cell.worth > rival.worth || isFuller) chosen.set(field, cell);
+      if (rival && refines(rival, cell)) continue;
+      if (!rival || cell.worth > rival.worth || refines(cell, rival)) chosen.set(field, cell);
       else if (cell.worth === rival.worth && cell.value !== rival.value) {
         entry.isRival = entry.key !== rival.entry.key && typeof cell.value === 'number';
         Object.assign(rival, { doubt: DOUBT.conflict, alternatives: [cell.value] });
@@ -93,6 +54,17 @@ function chooseCells(entries) {
     }
   }
   return chosen;
+}
+
+/** A block of text may disagree with the record's own cells. */
+function doubtBlocks(chosen, entries) {
+  for (const { reading } of entries.filter(({ isBlock }) => isBlock)) {
+    for (const field of settingsOf(reading).filter((id) => !reading.uncertain.includes(id))) {
+      const [cell, value] = [chosen.get(field), reading.values[field]];
+      if (cell.value !== value && !refines(cell, { value }))
+        Object.assign(cell, { doubt: DOUBT.conflict, alternatives: [value] });
+    }
+  }
 }
 
 /** A filter in a cell of its own, beside Acros or Monochrome. */
@@ -124,7 +96,7 @@ function isUnread({ label, isSetting, isExact, isUsed, isInherited, isRival, rea
   if (isUsed || isInherited || (label && !isSetting)) return false;
   if (isSetting && isExact && label !== 'filter') {
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);
-    const isOpen = (id) => missing.includes(id) || (id === 'dRangePriority' && !(id in values));
+    const isOpen = (id) => missing.includes(id);
     return settingsOf(reading).length === 0
       ? fields.slice(0, 1).some(isOpen)
       : reading.unread.length > 0 && fields.some(isOpen);
@@ -148,11 +120,12 @@ function dropStale(chosen, staleFields) {
   return values;
 }
 
-/** `{ values, uncertain, clamped, evidence, unreadEntries }` from the result of `readEntries`. */
+/** `{ values, uncertain, clamped, evidence, unreadEntries }` from a record's entries. */
 export function judgeEntries(entries, { staleFields = [], doubt: recordDoubt }) {
   const chosen = chooseCells(entries);
   addFilter(chosen, entries);
   reconcileWhiteBalance(chosen, entries);
+  doubtBlocks(chosen, entries);
   const values = dropStale(chosen, staleFields);
   const result = { values, uncertain: [], clamped: [], evidence: {} };
   for (const [field, { entry, doubt = entry.doubt ?? recordDoubt, alternatives }] of chosen) {

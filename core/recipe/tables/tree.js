@@ -1,32 +1,22 @@
 // The records in nested data, wherever they lie: JSON, YAML, XML and source code all become such a tree.
 import { RecipeInputError } from '../errors.js';
 import { createLookUp, keyOf } from '../text/vocabulary/index.js';
+import { settingsIn } from './entries.js';
 import { recordsInGrid } from './grid.js';
 import { SCHEMA_KEYS } from './keyWords.js';
-import { meaningOfKey, spaceWords } from './keys.js';
-import { settingsIn } from './record.js';
+import { meaningOfKey, meaningOfPath } from './keys.js';
+import { memoise } from './memoise.js';
 
 const DEEPEST = 24;
 const FULL_RECIPE = 4;
-const PAIR_KEYS = [
-  'label',
-  'name',
-  'key',
-  'setting',
-  'title',
-  'field',
-  'param',
-  'parameter',
-  'property',
-  'type',
-  'id',
-  'k',
-];
+const MOST_VARIANTS = 4;
+const MOST_INHERITED = 60;
+const PAIR_KEYS = 'label name key setting title field param parameter property type id k'.split(' ');
 const PAIR_VALUES = ['value', 'val', 'values', 'displayvalue', 'display', 'text', 'content', 'v', ''];
 // "$schema", "_comment"
 const PRIVATE_KEY = /^[$_]/;
 
-const schemaKindOf = createLookUp(SCHEMA_KEYS);
+const schemaKindOf = memoise(createLookUp(SCHEMA_KEYS));
 const isList = Array.isArray;
 const isText = (node) => typeof node === 'string';
 const isGroup = (node) => node instanceof Map;
@@ -79,80 +69,91 @@ function cellsOf(node, path) {
 const cellsUnder = (entries) => entries.flatMap(([key, value]) => cellsOf(value, [key]));
 const isNameCell = ({ path }) => path.length === 1 && meaningOfKey(path[0]).label === 'name';
 const hasName = ({ cells }) => cells.some(isNameCell);
-const isSchema = (key) => PRIVATE_KEY.test(key) || schemaKindOf(spaceWords(key)) === 'schema';
-const isDefaults = (key) => schemaKindOf(spaceWords(key)) === 'defaults';
+const isSchema = (key) => PRIVATE_KEY.test(key) || schemaKindOf(key) === 'schema';
+const isDefaults = (key) => schemaKindOf(key) === 'defaults';
+const isIgnored = (key) => meaningOfKey(key).label === 'ignored';
+const statesSimulation = ({ fields }) => fields.includes('baseSim');
 
-/** One setting is a recipe only with a name, and only when it is the simulation. */
+/** The cells as a list of one record, or of none. One setting is a recipe only with a name, and only when it is the simulation. */
 function asRecord(cells) {
   const { fields, sure } = settingsIn(cells);
+  if (sure.includes('baseSim') && hasName({ cells })) return [{ cells, fields }];
   // Notes on a format give ranges and lists of choices, which read as doubts.
-  if (sure.length < fields.length / 2) return [];
-  const isRecipe = fields.length >= 2 || (fields[0] === 'baseSim' && hasName({ cells }));
-  return isRecipe ? [{ cells, fields }] : [];
+  return fields.length >= 2 && sure.length >= fields.length / 2 ? [{ cells, fields }] : [];
 }
 
-/** A key such as "white_balance" holds part of a recipe, and "images" none. Any other may be a recipe's name. */
+/** A key such as "white_balance" holds part of a recipe. Any other may hold a whole one, or be its name. */
 function mayHoldRecords(key, value) {
   if (isText(value) || isDefaults(key) || isSchema(key)) return false;
-  const { isSetting, isExact, label } = meaningOfKey(key);
-  const isPart = isExact && (isSetting || label === 'ignored');
-  return !isPart || isList(value) || [...value.keys()].some((inner) => meaningOfKey(inner).label === 'baseSim');
+  const { isSetting, isExact } = meaningOfKey(key);
+  return (
+    !(isSetting && isExact) ||
+    isList(value) ||
+    [...value.keys()].some((inner) => meaningOfKey(inner).label === 'baseSim')
+  );
 }
 
-/** What a group says beside its records is said of each of them. */
+/** What a group says beside its records is said of each. The variants of one recipe take its name and all else too. */
 function handDown(own, children) {
-  const shared = cellsUnder(own.filter(([key]) => !isSchema(key) || key.toLowerCase() === 'notes'));
-  const isForAll = ({ path }) => isDefaults(path[0]) || ['maker', 'sourceUrl'].includes(meaningOfKey(path[0]).label);
-  const inherit = (cells) => cells.map((cell) => ({ ...cell, isInherited: true }));
-  const [forNamed, forUnnamed] = [inherit(shared.filter(isForAll)), inherit(shared)];
-  return children.flatMap(({ key, records }) => {
-    const { label, isExact } = meaningOfKey(key);
-    const title = records.length === 1 && (label || !isExact) && label !== 'name' ? key : undefined;
-    return records.map((record) => ({
-      ...record,
-      title: record.title ?? title,
-      isListed: true,
-      cells: [
-        ...record.cells,
-        ...(hasName(record) || !shared.some(isNameCell) || records.length > FULL_RECIPE ? forNamed : forUnnamed),
-      ],
-    }));
+  const shared = cellsUnder(own.filter(([key]) => !isSchema(key))).map((cell) => ({ ...cell, isInherited: true }));
+  const isForAll = ({ path }) => isDefaults(path[0]) || ['maker', 'sourceUrl'].includes(meaningOfPath(path).label);
+  const forAll = shared.filter(isForAll).slice(0, MOST_INHERITED);
+  const areVariants = shared.some(isNameCell) && children.flatMap(({ records }) => records).length <= MOST_VARIANTS;
+  return children.flatMap(({ key, records, isGroup: isFiledAlone }) =>
+    records.map((record) => {
+      const title = record.title ?? (isFiledAlone && records.length === 1 ? key : undefined);
+      const isVariant = areVariants && !hasName(record) && !title;
+      return { ...record, title, cells: [...record.cells, ...(isVariant ? shared : forAll)] };
+    }),
+  );
+}
+
+/** The keys of a group that hold records, as `[{ key, records, isGroup }]`. */
+function* findChildren(group) {
+  const children = [];
+  for (const [key, value] of group) {
+    const records = mayHoldRecords(key, value) ? yield* findRecords(value) : [];
+    if (records.length > 0) children.push({ key, records, isGroup: isGroup(value) });
+    if (group.size > MOST_INHERITED) yield;
+  }
+  // Beside a list of recipes, a lone group with no simulation only describes them; and sample photos have settings too.
+  const hasList = children.some(({ key, records }) => records.length > 1 && !isIgnored(key));
+  const hasOthers =
+    children.some(({ key }) => !isIgnored(key)) || [...group.keys()].some((key) => meaningOfKey(key).isSetting);
+  return children.filter(({ key, records }) => {
+    if (isIgnored(key) && !isGroup(group.get(key))) return !hasOthers;
+    return !hasList || records.length > 1 || statesSimulation(records[0]);
   });
 }
 
-function* recordsInGroup(group) {
-  const entries = [...group];
-  let children = [];
-  for (const [key, value] of entries) {
-    const records = mayHoldRecords(key, value) ? yield* findRecords(value) : [];
-    if (records.length > 0) children.push({ key, records });
-  }
-  // Beside a list of recipes, a lone group with no simulation of its own only describes them.
-  if (children.some(({ records }) => records.length > 1)) {
-    children = children.filter(({ records: [first, second] }) => second || first.fields.includes('baseSim'));
-  }
-  const taken = new Set(children.map(({ key }) => key));
-  const own = entries.filter(([key]) => !taken.has(key));
+/** Whether the records under a group are the parts of one recipe, or its settings said twice, as under "settings" and "raw". */
+function areOneRecipe(children) {
   const inner = children.flatMap(({ records }) => records);
+  if (inner.some((record) => hasName(record) && statesSimulation(record))) return false;
   const fields = inner.flatMap((record) => record.fields);
-  const areParts =
-    new Set(fields).size === fields.length &&
-    !inner.some((record) => hasName(record) && record.fields.includes('baseSim'));
-  if (areParts) {
-    const [record] = asRecord(
-      cellsUnder(entries.filter(([key, value]) => isText(value) || !isSchema(key) || meaningOfKey(key).label)),
-    );
+  const isPlainGroup = ({ key, records }) => records.length === 1 && meaningOfKey(key).isExact;
+  return new Set(fields).size === fields.length || children.every(isPlainGroup);
+}
+
+function* recordsInGroup(group) {
+  const children = yield* findChildren(group);
+  const taken = new Set(children.map(({ key }) => key));
+  const entries = [...group].filter(
+    ([key, value]) => isText(value) || !isSchema(key) || meaningOfKey(key).label === 'notes',
+  );
+  const own = entries.filter(([key]) => !taken.has(key));
+  if (areOneRecipe(children)) {
     const isFiledUnderName = children.length === 1 && own.length === 0 && !meaningOfKey(children[0].key).isExact;
-    return record ? [{ ...record, title: inner[0]?.title ?? (isFiledUnderName ? children[0].key : undefined) }] : [];
+    const title = children[0]?.records[0].title ?? (isFiledUnderName ? children[0].key : undefined);
+    return asRecord(cellsUnder(entries)).map((record) => ({ ...record, title }));
   }
-  const [whole] = asRecord(cellsUnder(own.filter(([key]) => !isSchema(key) && !isDefaults(key))));
-  if (!(whole?.fields.length >= FULL_RECIPE && whole.fields.includes('baseSim'))) return handDown(own, children);
+  const [whole] = asRecord(cellsUnder(own.filter(([key]) => !isDefaults(key))));
+  if (!(whole?.fields.length >= FULL_RECIPE && statesSimulation(whole))) return handDown(own, children);
   // A whole recipe with variations: they are kept in its notes.
-  const variations = cellsUnder(entries.filter(([key]) => taken.has(key))).map((cell) => ({
-    ...cell,
-    path: ['notes', ...cell.path],
-  }));
-  return [{ ...whole, cells: [...whole.cells, ...variations] }];
+  const variations = cellsUnder(entries.filter(([key]) => taken.has(key)));
+  return [
+    { ...whole, cells: [...whole.cells, ...variations.map((cell) => ({ ...cell, path: ['notes', ...cell.path] }))] },
+  ];
 }
 
 function* findRecords(node) {
@@ -170,5 +171,5 @@ function* findRecords(node) {
 
 /** Returns the tree's records. It yields often, so that a long search can be spread out. */
 export function* recordsInTree(tree) {
-  return (yield* findRecords(tree)).map(({ fields, isListed, ...record }) => record);
+  return (yield* findRecords(tree)).map(({ fields, ...record }) => record);
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { ANNOTATIONS, FIELD, SETTINGS, applies, completeRecipe } from '../fields.js';
 import { formatValue } from '../format.js';
-import { STARTS_FORMULA } from './formats/formulas.js';
+import { escapeFormulas } from './formats/formulas.js';
 
 // Excel takes a file without it for the local code page.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -17,12 +17,14 @@ function cellOf({ id, kind }, recipe) {
 
 const tagsCell = (tags = []) => (tags.some((tag) => PARTS_TAGS.test(tag)) ? JSON.stringify(tags) : tags.join(', '));
 
+const asText = (cell) => (typeof cell === 'string' ? escapeFormulas(cell.trim()) : cell);
+
 /** A row for each recipe. A setting that the camera would ignore is left empty. */
 export function writeRecipesCsv(recipes) {
   const data = recipes.map((stored) => {
     const recipe = { ...stored, ...completeRecipe(stored) };
-    return [...COLUMNS.map((field) => cellOf(field, recipe)), tagsCell(recipe.tags)];
+    return [...COLUMNS.map((field) => cellOf(field, recipe)), tagsCell(recipe.tags)].map(asText);
   });
   const fields = [...COLUMNS.map(({ label }) => label), 'Tags'];
-  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields, data }, { escapeFormulae: STARTS_FORMULA })}\r\n`;
+  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields, data })}\r\n`;
 }

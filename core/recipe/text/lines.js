@@ -23,12 +23,16 @@ const ANNOTATIONS = ['notes', 'sourceUrl', 'tags'];
 export const isBlank = (line) => line.text.trim() === '';
 const indentOf = (line) => line.text.search(/\S/);
 
-function findAnnotation({ text, start }) {
-  const headings = [...text.matchAll(HEADING), HEADING_ALONE.exec(text)];
-  const heading = headings.find((match) => match && ANNOTATIONS.includes(headingOf(match[1])));
-  if (!heading) return undefined;
-  const end = heading.index + heading[0].length;
-  return { kind: headingOf(heading[1]), words: text.slice(end).trim(), from: start + heading.index };
+function findAnnotation({ text, start, tokens }) {
+  for (const heading of [...text.matchAll(HEADING), HEADING_ALONE.exec(text)].filter(Boolean)) {
+    const kind = headingOf(heading[1]);
+    const from = start + heading.index;
+    const words = text.slice(heading.index + heading[0].length).trim();
+    if (ANNOTATIONS.includes(kind)) return { kind, words, from };
+    const isTopic = kind === 'topic' && /^\p{L}/u.test(words) && !tokens.at(-1)?.means.sim;
+    if (isTopic) return { kind: 'notes', words: `${heading[1]}: ${words}`, from };
+  }
+  return undefined;
 }
 
 /** Notes run on when their heading stands alone, and through lines that plainly continue a sentence. */

@@ -2,7 +2,7 @@
 import Papa from 'papaparse';
 import { RecipeInputError } from '../../errors.js';
 import { isEmptyTable, recordsInGrid } from '../grid.js';
-import { unescapeFormula } from './formulas.js';
+import { unescapeFormulas } from './formulas.js';
 import { rowsOfHtml } from './xml.js';
 
 const SAMPLE_LENGTH = 40000;
@@ -19,7 +19,7 @@ const WIDE_SPACE = / {2,}/;
 function splitWith(delimiter) {
   return (text) => {
     const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
-    const rows = data.map((row) => row.map((cell) => unescapeFormula(cell.trim())));
+    const rows = data.map((row) => row.map((cell) => unescapeFormulas(cell.trim())));
     return { rows, brokenRow: errors.find(({ type }) => type === 'Quotes')?.row };
   };
 }

@@ -4,6 +4,7 @@ import { runsOf } from '../pairing/pairs.js';
 import { headingOf } from '../vocabulary/index.js';
 
 const LONGEST_TITLE = 70;
+const FURNITURE = ['furniture', 'notes', 'sourceUrl'];
 const MOST_TITLE_WORDS = 10;
 
 /** Lines that pages and apps put around what people write, each with an example. */
@@ -30,7 +31,7 @@ const MARKED_HEADING = /^\s*#{1,6} /;
 // "C1 Soft" of "C1 Soft: Classic Chrome, DR400"
 const LEAD_IN = /^(.{2,50}?)(?::| - | \| |\t|[,;] *$| \($)/;
 
-const isFurniture = (text) => headingOf(text) !== undefined || NO_TITLE.some((pattern) => pattern.test(text));
+const isFurniture = (text) => FURNITURE.includes(headingOf(text)) || NO_TITLE.some((pattern) => pattern.test(text));
 
 /** No word stands before the token, not even a small one such as the "Down" of "Down by the River". */
 export const opensCell = ({ cell, start }) => !/\p{L}/u.test(cell.text.slice(0, Math.min(40, start - cell.start)));

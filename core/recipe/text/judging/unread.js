@@ -15,6 +15,9 @@ const LABEL_AND_WORDS = /^[^\p{L}]{0,4}(\p{L}[^:\t=]{0,30})[:\t=] *(\S+(?: \S+){
 const EXPOSURE_AFTER = /^(?:\/\d| ?\d\/\d| ?ev\b| stops?\b|[^,;|]{0,12}expos)/i;
 // The ", " and "| " that part a stretch from its neighbours
 const SEPARATORS_AT_ENDS = /^(?:[\s,;|•·*]|[-/] )+|[\s,;|•·/]+$/g;
+// What parts one entry from the next, and a label from its value
+const ENTRY_BREAK = /[\n\t,;|•·]| {2}/;
+const AFTER_LABEL = /[:=\t]/;
 // Each Chinese or Japanese character is a token, and about two make a word.
 const UNSPACED = /^[\u3041-\ud7a3]/;
 
@@ -22,11 +25,16 @@ const countWords = (tokens) =>
   tokens.reduce((sum, { kind, text }) => sum + (kind !== 'word' ? 0 : UNSPACED.test(text) ? 0.4 : 1), 0);
 const hasColonAfter = ({ after }) => /^[^\n]{0,4}[:=]/.test(after.gap);
 
-/** The settings that the recipe could still state. D-Range Priority is left out: most recipes never name it. */
+const isEffect = (id) => FIELD[id].default === 'off';
+const isUsuallyStated = (id) => id !== 'dRangePriority';
+
+// The +2 of "S +1, zing +2" may be another value for the shadows, or a setting of its own. That of "+1 or +2" is not.
+const mayBeOwnEntry = ({ pair, before, gap, clause }) =>
+  !pair && !clause.row.hasSensor && (before?.kind === 'word' || gap.includes('\t'));
+
+/** The settings that the recipe could still state. */
 export const missingFields = (values) =>
-  SETTINGS.map(({ id }) => id).filter(
-    (id) => !(id in values) && id !== 'dRangePriority' && applies(id, { baseSim: 'provia', ...values }),
-  );
+  SETTINGS.map(({ id }) => id).filter((id) => !(id in values) && applies(id, { baseSim: 'provia', ...values }));
 
 /** Whether one of the `missing` fields could hold a value token. */
 export function couldFill(missing, { means }) {
@@ -34,7 +42,7 @@ export function couldFill(missing, { means }) {
   if (means.wb || means.kelvin || means.number >= 2500) return missing.includes('wbMode');
   if (means.range || [100, 200, 400].includes(means.number)) return missing.includes('dynamicRange');
   if (means.auto) return missing.includes('wbMode') || missing.includes('dynamicRange');
-  if (means.strength) return missing.some((id) => FIELD[id].options?.[0].value === 'off');
+  if (means.strength) return missing.some((id) => isEffect(id) && (isUsuallyStated(id) || means.strength !== 'off'));
   if (means.size) return missing.includes('grainSize');
   return (Boolean(means.level) || Math.abs(means.number) <= 9) && missing.some((id) => FIELD[id].min < 0);
 }
@@ -55,36 +63,55 @@ function looseStretches(line, used) {
   return stretches.filter((stretch) => stretch.length > 0);
 }
 
-function isLooseNumber(token, stretch, { missing, place, isWholeLine }) {
+/** Nothing follows the value but punctuation, or the next entry. */
+const endsEntry = ({ after, cell }) =>
+  after.cell !== cell ||
+  (after.kind !== 'word' && !after.doubt) ||
+  ENTRY_BREAK.test(after.gap) ||
+  after.gap.includes('(');
+
+/** "Zorp 2", or "2 Zorp" in a list that puts its values first: a value at one end of a few words that stand by themselves. */
+function isEntry(token, stretch, { place, isValueFirst }) {
+  const [first, last] = [stretch[0], stretch.at(-1)];
+  if (place === 'above' || !ENTRY_BREAK.test(first.gap) || token.gap === '-') return false;
+  if (isValueFirst && token === first)
+    return countWords(stretch) <= MOST_LABEL_WORDS && ENTRY_BREAK.test(last.after.gap);
+  if (token === first)
+    return (
+      (place === 'inside' || token.means.strength) &&
+      stretch.length === 1 &&
+      (!token.cell.recognised || token.text === '0' || !/\d/.test(token.text))
+    );
+  return first.kind !== 'value' && endsEntry(token) && (place === 'inside' || token.means.number === undefined);
+}
+
+function isLooseNumber(token, stretch, context) {
   const { means, signed, cell, after, gap } = token;
+  const { missing, place, isWholeLine } = context;
   if (means.spelt || means.percent || EXPOSURE_AFTER.test(cell.text.slice(token.end - cell.start))) return false;
   // The 4 of "1/4" or of "4K"
-  if ((gap === '/' && !signed) || (after.gap === '' && after.cell === cell && !signed)) return false;
-  const endsEntry = after.cell !== cell || after.kind !== 'word' || /[,;|(]/.test(after.gap);
-  const isAfterColon = /[:=]/.test(gap);
-  if (Math.abs(means.number) > 9) return isAfterColon && endsEntry && couldFill(missing, token);
+  if (!signed && (gap === '/' || (after.cell === cell && /^\/?$/.test(after.gap)))) return false;
+  const isAnswer = AFTER_LABEL.test(gap) && token !== stretch[0] && endsEntry(token);
   // A dash that touches a word on its left is a hyphen, as in "Cine-2".
-  if (signed && (gap !== '-' || place === 'inside')) {
-    const isPlainEntry = isWholeLine && endsEntry && isAfterColon;
-    return isPlainEntry || (couldFill(missing, token) && (endsEntry || (place !== 'above' && token === stretch[0])));
-  }
-  const hasLabel = stretch[0] !== token && stretch[0].kind !== 'value';
-  const isListed = isAfterColon || (place === 'inside' && isWholeLine);
-  return hasLabel && endsEntry && isListed && couldFill(missing, token);
+  const hasSign = signed && Math.abs(means.number) <= 9 && (gap !== '-' || place === 'inside');
+  if (hasSign && isAnswer && isWholeLine) return true;
+  const isListed = hasSign
+    ? endsEntry(token) || (place !== 'above' && token === stretch[0])
+    : isAnswer || isEntry(token, stretch, context);
+  return isListed && couldFill(missing, token);
 }
 
 function isLooseValue(token, stretch, context) {
-  const isRemark = token.aside && (!token.signed || stretch[0].before?.means.number < 100);
-  if (token.kind !== 'value' || token.means.unstated || isRemark) return false;
-  if (token.means.number !== undefined) return isLooseNumber(token, stretch, context);
-  const { after, cell, gap, text, doubt } = token;
-  const isAfterColon = /[:=\t]/.test(gap);
-  const endsEntry = after.cell !== cell || (after.kind !== 'word' && !after.doubt);
-  if (!isAfterColon && !context.isWholeLine && countWords(stretch) > 1) return false;
-  if (doubt || !endsEntry || (/^[a-z]{1,2}$/.test(text) && !isAfterColon)) return false;
-  if (context.isWholeLine && isAfterColon && token.means.strength) return true;
-  const isListed = isAfterColon || (context.place !== 'above' && !token.means.level);
-  return isListed && couldFill(context.missing, token);
+  const { kind, means, aside, signed, gap, text, doubt } = token;
+  const isRemark = aside && (!signed || stretch[0].before?.means.number < 100);
+  if (kind !== 'value' || means.unstated || isRemark) return false;
+  if (means.number !== undefined) return isLooseNumber(token, stretch, context);
+  if (doubt || token.clause.row.hasSensor) return false;
+  const isAnswer = AFTER_LABEL.test(gap) && token !== stretch[0] && endsEntry(token);
+  if (isAnswer && context.isWholeLine && means.strength) return true;
+  // Initials and words such as "normal" turn up by chance.
+  const isTelling = !/^[a-z]{1,2}$/.test(text) && !(means.level && !means.strength);
+  return (isAnswer || (isTelling && isEntry(token, stretch, context))) && couldFill(context.missing, token);
 }
 
 /** A label of a setting that is still missing, with something after it that could not be read. */
@@ -99,7 +126,7 @@ function isLooseLabel(token, stretch, { values, place }) {
   if (rest.length === 0) return /^[^\p{L}]*[:=] *[\p{L}?]/u.test(token.cell.text.slice(token.end - token.cell.start));
   if (hasColonAfter(token)) return rest[0].kind !== 'label' || !rest[0].after.gap.includes(':');
   const isListed = place === 'inside' || rest.some(({ kind }) => kind === 'value');
-  return token.text.length > 2 && token === stretch[0] && isListed && countWords(rest) <= 2;
+  return (token.text.length > 2 || token.text === 'dr') && token === stretch[0] && isListed && countWords(rest) <= 2;
 }
 
 /** "Grain: Weak, grob": a word just where the size would stand. */
@@ -112,7 +139,10 @@ function isLooseSize([first, ...rest], { missing }) {
 function isUnknownEntry(line, { missing, isInList, isWholeLine }) {
   const [, label, words] = LABEL_AND_WORDS.exec(line.text) ?? [];
   if (!label || !isWholeLine || !isInList || headingOf(label) || /\d\d/.test(words)) return false;
-  return line.tokens.every(({ kind }) => kind === 'word') && missing.some((id) => FIELD[id].kind === 'choice');
+  return (
+    line.tokens.every(({ kind }) => kind === 'word') &&
+    missing.some((id) => FIELD[id].kind === 'choice' && isUsuallyStated(id))
+  );
 }
 
 /** A sentence that gives a signed number for a setting that the list leaves out. */
@@ -167,13 +197,16 @@ function isLooseUnder(above, stretch, context) {
 
 /** `[{ text, frame?, row }]` for one recipe, whose `statements` gave these `values`. */
 export function findUnread(allLines, statements, values) {
-  const used = new Set(statements.flatMap(({ tokens }) => tokens));
+  const used = new Set(
+    statements.flatMap(({ tokens, source }) => tokens.filter((token) => token === source || !mayBeOwnEntry(token))),
+  );
   const lines = allLines.filter((line) => !isBlank(line));
   const listed = statements.some(isFirm) ? statements.filter(isFirm) : statements;
   const listedRows = new Set(listed.flatMap(({ tokens }) => tokens.map(({ cell }) => cell.row)));
   const first = lines.findIndex(({ row }) => listedRows.has(row));
   const last = lines.findLastIndex(({ row }) => listedRows.has(row));
   const missing = missingFields(values);
+  const isValueFirst = listed.filter(({ tokens, source }) => source.start < tokens[0].start).length > listed.length / 2;
   const unread = [];
 
   /** Whether the line is part of the list: it has advice, or something unread. */
@@ -182,7 +215,7 @@ export function findUnread(allLines, statements, values) {
     const stretches = looseStretches(line, used);
     const isWholeLine = stretches[0]?.length === line.tokens.length;
     const isInList = place === 'inside' || (place === 'below' && unread.at(-1)?.row >= line.row - 2);
-    const context = { values, missing, place, isInList, isWholeLine };
+    const context = { values, missing, place, isInList, isWholeLine, isValueFirst };
     const above = isWholeLine && isLoneLabel(lines[index - 1], used) ? lines[index - 1] : undefined;
     const isUnder = above && isLooseUnder(above, stretches[0], context);
     const loose = isUnder ? stretches : stretches.filter((stretch) => looksLikeSetting(stretch, line, context));
