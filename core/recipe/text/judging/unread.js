@@ -89,8 +89,8 @@ function isLooseNumber(token, stretch, context) {
   const { means, signed, cell, after, gap } = token;
   const { missing, place, isWholeLine } = context;
   if (means.spelt || means.percent || EXPOSURE_AFTER.test(cell.text.slice(token.end - cell.start))) return false;
-  // The 4 of "1/4" or of "4K"
-  if (!signed && (gap === '/' || (after.cell === cell && /^\/?$/.test(after.gap)))) return false;
+  // The 4 of "1/4", of "C4" or of "4K"
+  if (!signed && (gap === '/' || gap === '' || (after.cell === cell && /^\/?$/.test(after.gap)))) return false;
   const isAnswer = AFTER_LABEL.test(gap) && token !== stretch[0] && endsEntry(token);
   // A dash that touches a word on its left is a hyphen, as in "Cine-2".
   const hasSign = signed && Math.abs(means.number) <= 9 && (gap !== '-' || place === 'inside');
