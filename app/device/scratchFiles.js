@@ -3,6 +3,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { UIImagePickerPreferredAssetRepresentationMode, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const scratch = () => new Directory(Paths.cache, 'scratch');
 
@@ -47,16 +48,27 @@ export async function copyToScratch(id, uri) {
   return describe(copy, lent.name);
 }
 
-/** A copy of one photo from the photo library, or null. With any other options the picker encodes the photo anew and loses its maker note. */
-export async function pickOriginalPhoto() {
+/** The files that the user chose, left where they are on Android: a card of photos would not fit in the cache. */
+export async function pickLargeFiles() {
+  const isCopy = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: isCopy, multiple: true });
+  return (assets ?? []).map(({ uri, name }) => ({ ...describe(new File(uri), name), ...(!isCopy && { discard() {} }) }));
+}
+
+/** Copies of photos from the photo library. With any other options the picker encodes them anew and loses their maker notes. */
+export async function pickOriginalPhotos(limit) {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsEditing: false,
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
     quality: 1,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
   });
-  return assets ? describe(new File(assets[0].uri), assets[0].fileName) : null;
+  return (assets ?? []).map(({ uri, fileName }) => describe(new File(uri), fileName ?? 'Photo'));
 }
+
+export const pickOriginalPhoto = async () => (await pickOriginalPhotos(1))[0] ?? null;
 
 /** Deletes what an earlier run of the app left behind. */
 export function clearScratch() {

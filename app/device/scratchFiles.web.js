@@ -25,7 +25,9 @@ async function pick(options) {
 
 export const pickFile = async () => (await pick())[0] ?? null;
 export const pickFiles = () => pick({ multiple: true });
-export const pickOriginalPhoto = async () => (await pick({ type: 'image/*' }))[0] ?? null;
+export const pickLargeFiles = pickFiles;
+export const pickOriginalPhotos = (limit) => pick({ type: 'image/*', multiple: limit > 1 });
+export const pickOriginalPhoto = async () => (await pickOriginalPhotos(1))[0] ?? null;
 
 /** Blobs end with the page. */
 export const clearScratch = () => {};

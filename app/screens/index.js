@@ -3,6 +3,7 @@ export * from './account';
 export * from './camera';
 export * from './editor';
 export * from './exchange';
+export * from './fromJpeg';
 export * from './library';
 export * from './palettes';
 export * from './plans';

@@ -5,7 +5,10 @@ import { createCollection } from './collection';
 
 export { photoPath } from '../../core/records';
 
-/** `{ id, recipeId, localUri, remoteUrl, width, height, illustration?, credit? }`; both addresses are relative. */
+/**
+ * `{ id, recipeId, localUri, remoteUrl, width, height, illustration?, credit?, shotWith?, fingerprint? }`. Both addresses are
+ * relative. A photo from a camera has the settings that it was `shotWith`, and a `fingerprint` of its original file.
+ */
 export const usePhotos = createCollection('photo');
 
 /** Copies each photo that is only on the server into the app's storage. One that fails waits for the next call. */

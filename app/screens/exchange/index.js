@@ -1,4 +1,3 @@
 export { default as ArchiveScreen } from './ArchiveScreen';
-export { default as FromJpegScreen } from './FromJpegScreen';
 export { default as PasteCodeScreen } from './PasteCodeScreen';
 export { default as ShareScreen } from './ShareScreen';

@@ -1,13 +1,16 @@
 import { useRef, useState } from 'react';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { isShotWith } from '../../../core/recipe';
 import { Caption, Grow, IconButton, RecipePicture, Row, ZoomViewer } from '../../components';
 import usePhotoUri from '../../hooks/usePhotoUri';
 import { View } from 'tamagui';
 import { Stage, slides } from './Recipe.styles';
 
-function captionOf({ illustration, credit }) {
+function captionOf(photo, recipe) {
+  const { illustration, credit } = photo;
   const parts = [
     illustration && 'Illustration, not shot with this recipe',
+    isShotWith(photo, recipe) && 'Shot with this recipe',
     credit && `Photo: ${credit.photographer}, ${credit.licence}`,
   ];
   return parts.filter(Boolean).join('\n');
@@ -51,7 +54,7 @@ export default function PhotoCarousel({ recipe, photos }) {
       {photos.length > 0 && (
         <Row gap={0} marginTop={4}>
           <Grow>
-            <Caption fontSize={12}>{captionOf(photos[index])}</Caption>
+            <Caption fontSize={12}>{captionOf(photos[index], recipe)}</Caption>
           </Grow>
           {several && (
             <>

@@ -1,10 +1,13 @@
 import { FIELD, SETTINGS, applies, clampToField } from '../fields.js';
-import { openMakerNote } from './maker-note.js';
+import { heifItemsOf, tiffInExifItem } from './heif.js';
+import { rafPreviewOf } from './jpeg.js';
+import { findTiff, openMakerNote } from './maker-note.js';
 import { TAG_READERS } from './tags.js';
 
-export { rafPreviewOf, stripMetadata } from './jpeg.js';
+export { MAX_MATCHED_PHOTOS, groupPhotos, isShotWith, shotWithOf } from './groups.js';
+export { stripMetadata } from './jpeg.js';
 
-/** The settings sit at the start of a file, so nothing after this many bytes is looked at. */
+/** The settings, or in a HEIF their address, sit within this many bytes of a file's start. */
 export const PHOTO_HEAD_BYTES = 256 * 1024;
 
 const unknownReason = (code) =>
@@ -31,9 +34,8 @@ function addNumber(result, id, stated) {
   }
 }
 
-/** `{ values, uncertain, clamped, evidence }` from a Fujifilm JPEG or RAF, or null when it states no film simulation. */
-export function readRecipeFromPhoto(bytes) {
-  const tagValue = openMakerNote(bytes.subarray(0, PHOTO_HEAD_BYTES));
+function readExif(tiff) {
+  const tagValue = openMakerNote(tiff);
   if (!tagValue || !TAG_READERS.baseSim(tagValue)) return null;
 
   const result = { values: {}, uncertain: [], clamped: [], evidence: {} };
@@ -47,4 +49,35 @@ export function readRecipeFromPhoto(bytes) {
     else result.values[id] = reading.value;
   }
   return result;
+}
+
+function exifItemOf(head) {
+  const item = heifItemsOf(head).find(({ type }) => type === 'Exif');
+  return item && { offset: item.offset, length: Math.min(item.length, PHOTO_HEAD_BYTES) };
+}
+
+/** The largest JPEG inside a RAF or a HEIF, which most browsers cannot draw themselves. */
+function previewOf(head) {
+  const [largest] = heifItemsOf(head)
+    .filter(({ type }) => type === 'jpeg')
+    .sort((a, b) => b.length - a.length);
+  return largest ? { offset: largest.offset, length: largest.length } : rafPreviewOf(head);
+}
+
+/** `{ values, uncertain, clamped, evidence }` from a Fujifilm JPEG, HEIF or RAF, or null when it states no film simulation. */
+export function readRecipeFromPhoto(bytes) {
+  const head = bytes.subarray(0, PHOTO_HEAD_BYTES);
+  const item = exifItemOf(head);
+  return readExif(item ? tiffInExifItem(bytes.subarray(item.offset, item.offset + item.length)) : findTiff(head));
+}
+
+/**
+ * The same from a file `{ size, read(offset, length) }`, of which only the head and the Exif data are read.
+ * Resolves to `{ result, preview }`. `preview` is the `{ offset, length }` of a JPEG inside the file, or null.
+ */
+export async function readPhotoFile({ size, read }) {
+  const readRange = ({ offset, length }) => (offset < size ? read(offset, Math.min(length, size - offset)) : new Uint8Array());
+  const head = await readRange({ offset: 0, length: PHOTO_HEAD_BYTES });
+  const item = exifItemOf(head);
+  return { result: readExif(item ? tiffInExifItem(await readRange(item)) : findTiff(head)), preview: previewOf(head) };
 }

@@ -23,8 +23,9 @@ function readDirectory(view, start, little) {
   return new Map(positions.map((position) => [view.getUint16(position, little), position]));
 }
 
-function findTiff(jpeg) {
-  for (const { marker, body } of segmentsOf(jpeg)) {
+/** The Exif data in the head of a JPEG or RAF, or null. */
+export function findTiff(head) {
+  for (const { marker, body } of segmentsOf(head.subarray(rafPreviewOf(head)?.offset ?? 0))) {
     if (marker === APP1 && startsWith(body, 'Exif\0\0')) return body.subarray(6);
   }
   return null;
@@ -41,11 +42,10 @@ function findNote(tiff) {
 }
 
 /**
- * `tagValue(tag, index)` for the Fujifilm maker note in the head of a JPEG or RAF, or null when there is none.
+ * `tagValue(tag, index)` for the Fujifilm maker note in some Exif data, or null when there is none.
  * It gives undefined for an absent tag and NaN for one that cannot be read.
  */
-export function openMakerNote(head) {
-  const tiff = findTiff(head.subarray(rafPreviewOf(head)?.offset ?? 0));
+export function openMakerNote(tiff) {
   const note = tiff && findNote(tiff);
   if (!note || note.length < 12 || !startsWith(note, 'FUJIFILM')) return null;
 

@@ -7,7 +7,8 @@ import { SEEDED } from '../../testing/arbitraries.js';
 import { anyDamage } from '../../testing/damage.js';
 import { needsReference, referencePath } from '../../testing/reference.js';
 import { SETTINGS, completeRecipe, validateRecipe } from '../index.js';
-import { PHOTO_HEAD_BYTES, rafPreviewOf, readRecipeFromPhoto, stripMetadata } from './index.js';
+import { PHOTO_HEAD_BYTES, readRecipeFromPhoto, stripMetadata } from './index.js';
+import { rafPreviewOf } from './jpeg.js';
 import { TAG_READERS } from './tags.js';
 import * as build from './testing/camera-jpeg.js';
 

@@ -1,0 +1,4 @@
+import { tappable } from '../../components';
+import { radius } from '../../theme';
+
+export const Print = tappable({ width: 112, height: 96, borderRadius: radius.control, overflow: 'hidden' });
