@@ -102,10 +102,10 @@ test('acceptance check 5: a camera JPEG fills the editor, and a screenshot has n
   await page.goto('/?shelf=mine');
   await page.getByRole('button', { name: /From JPEG/ }).click();
   const screenshot = { name: 'screenshot.png', mimeType: 'image/png', buffer: await page.screenshot() };
-  await pickFiles(page, button(page, 'Choose a photo'), [screenshot]);
+  await pickFiles(page, button(page, 'Choose photos'), [screenshot]);
   await expect(page.getByText('No recipe data in this file.')).toBeVisible();
 
-  await pickFiles(page, button(page, 'Choose a photo'), [await jpegOf()]);
+  await pickFiles(page, button(page, 'Choose photos'), [await jpegOf()]);
   const chosen = (id) => page.getByTestId(`field-${id}`).getByRole('radio', { checked: true });
   await expect(button(page, 'Film simulation: Classic Neg.')).toBeVisible();
   await expect(chosen('grainStrength')).toHaveText('Strong');
@@ -126,7 +126,7 @@ test('acceptance check 5: a camera JPEG fills the editor, and a screenshot has n
 test('a RAF attaches its preview, and an unknown simulation holds Save back', async ({ page }) => {
   const buffer = rafAround(await cameraJpeg({ ...CLASSIC_NEG_TAGS, 0x1401: u16(0xc00) }));
   await page.goto('/from-jpeg');
-  await pickFiles(page, button(page, 'Choose a JPEG or RAF file'), [
+  await pickFiles(page, button(page, 'Choose photos'), [
     { name: 'a.RAF', mimeType: 'application/octet-stream', buffer },
   ]);
   await expect(page.getByText(/does not know \(0xC00\)/)).toBeVisible();

@@ -52,7 +52,10 @@ export async function copyToScratch(id, uri) {
 export async function pickLargeFiles() {
   const isCopy = Platform.OS !== 'android';
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: isCopy, multiple: true });
-  return (assets ?? []).map(({ uri, name }) => ({ ...describe(new File(uri), name), ...(!isCopy && { discard() {} }) }));
+  return (assets ?? []).map(({ uri, name }) => ({
+    ...describe(new File(uri), name),
+    ...(!isCopy && { discard() {} }),
+  }));
 }
 
 /** Copies of photos from the photo library. With any other options the picker encodes them anew and loses their maker notes. */

@@ -37,6 +37,7 @@ export const PAGES = [
   // Recipes in and out
   { name: 'FromJpeg', path: 'from-jpeg', title: 'From JPEG' },
   { name: 'PasteCode', path: 'paste-code', title: 'Paste code' },
+  { name: 'OpenLink', path: 'open', title: 'Shared link' },
   { name: 'Share', path: 'share', title: 'Share' },
   { name: 'Archive', path: 'archive', title: 'Export and import' },
 

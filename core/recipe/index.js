@@ -7,6 +7,7 @@ export { prepareSearch, searchRecipes } from './find.js';
 export { describeChanges, describeSettings, formatSigned, formatValue } from './format.js';
 export { LIGHTS, lightsOf } from './lights.js';
 export { describeTuning, originalOf } from './original.js';
+export { writeRecipeText } from './plainText.js';
 export { foldText, searchTextOf, searchWords } from './search.js';
 export { SIMULATIONS, isColour, isMono } from './simulations.js';
 export { MAX_FILE_BYTES, MAX_RECIPES, MAX_TEXT_LENGTH } from './limits.js';

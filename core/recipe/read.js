@@ -2,6 +2,7 @@
 import { fitCaptions } from './captions.js';
 import { RecipeInputError } from './errors.js';
 import { MAX_FILE_BYTES, MAX_RECIPES, MAX_TEXT_LENGTH } from './limits.js';
+import { readWrittenText } from './plainText.js';
 import { makeReading, settingsOf } from './reading.js';
 import { decodeFile } from './tables/decode.js';
 import { cutIntoRecords } from './tables/index.js';
@@ -58,6 +59,8 @@ function* readText(input) {
   if (input.length > MAX_TEXT_LENGTH)
     throw new RecipeInputError('This text is larger than 5 MB. Copy only the part with the recipes.');
   const text = input.replace(BYTE_ORDER_MARK, '').replace(LINE_END, '\n');
+  const written = readWrittenText(text);
+  if (written) return [written];
   const table = yield* cutIntoRecords(text);
   if (table?.records.length === 0) return [];
   const fromTable = table ? yield* readTable(table) : [];

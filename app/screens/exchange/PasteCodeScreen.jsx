@@ -1,27 +1,24 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Button, Caption, Column, Notice, Screen, TextField, confirmSameLook, notify } from '../../components';
-import useTask from '../../hooks/useTask';
+import { Button, Caption, Column, Notice, Screen, TextField } from '../../components';
 import useTextScan from '../../hooks/useTextScan';
-import { saveReceivedPalette, saveReceivedRecipe } from '../../stores/received';
-import { findSameLook } from '../../stores/recipes';
 import CodePreview from './CodePreview';
 import { readPasted } from './readPasted';
+import SaveReceived from './SaveReceived';
 
 const BOX = { minHeight: 96 };
 
 // More than this many characters at once were pasted, not typed or dictated.
 const PASTED_LENGTH = 20;
 
-export default function PasteCodeScreen({ route, navigation }) {
+export default function PasteCodeScreen({ route }) {
   const code = String(route.params?.code ?? '');
-  return <PasteCode key={code} code={code} navigation={navigation} />;
+  return <PasteCode key={code} code={code} />;
 }
 
-function PasteCode({ code, navigation }) {
+function PasteCode({ code }) {
   const scanText = useTextScan();
-  const saving = useTask();
   const [text, setText] = useState(code);
   const [remark, setRemark] = useState(null);
   const pasted = readPasted(text);
@@ -42,32 +39,8 @@ function PasteCode({ code, navigation }) {
     else setRemark('Nothing could be pasted. Copy the code first, or paste it into the box.');
   }
 
-  async function save() {
-    if (palette) {
-      await saveReceivedPalette(palette);
-      notify('Saved to Palettes');
-      navigation.navigate('Tabs', { screen: 'Palettes' }, { pop: true });
-    } else if (await confirmSameLook(findSameLook(recipe))) {
-      const { id } = await saveReceivedRecipe(recipe);
-      notify('Saved to Mine');
-      navigation.replace('Recipe', { id });
-    }
-  }
-
-  const footer = (
-    <>
-      {saving.error && <Notice tone="danger" text={saving.error.message} />}
-      <Button
-        kind="primary"
-        label="Save"
-        disabled={!recipe && !palette}
-        busy={saving.busy}
-        onPress={() => saving.run(save)}
-      />
-    </>
-  );
   return (
-    <Screen title="Paste code" footer={footer}>
+    <Screen title="Paste code" footer={<SaveReceived {...pasted} />}>
       <Column>
         <TextField
           label="Code"

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { completeRecipe, encodeShareCode, searchWords } from '../../../core/recipe';
+import { completeRecipe, encodeShareCode, searchWords, writeRecipeText } from '../../../core/recipe';
 import { Body, Button, ChoicePills, Heading, Notice, RecipeCard, RecipeUnavailable, Screen } from '../../components';
 import ShareCard from '../../components/ShareCard';
 import { HAS_SHARE_SHEET, shareFile } from '../../device/sharing';
@@ -7,17 +7,21 @@ import { snapshot } from '../../device/snapshot';
 import useRecipe from '../../hooks/useRecipe';
 import useTask from '../../hooks/useTask';
 import { exportRecipe } from '../../stores/archive';
-import CodeSheet from './CodeSheet';
+import { noteOnLink, shareLinkOf } from './shareLink';
+import TextSheet from './TextSheet';
 import { describeLost } from './wording';
 
 const FORMS = [
   { value: 'card', label: 'Card' },
+  { value: 'text', label: 'Text' },
+  { value: 'link', label: 'Link' },
   { value: 'code', label: 'Code' },
   { value: 'file', label: 'File' },
 ];
 
 const NOTES = {
   card: 'Scanning the card rebuilds the recipe exactly. Other photos and tags stay behind.',
+  text: 'For anyone to dial in. Pasted into Scan, it rebuilds the recipe exactly.',
   code: 'The code carries every setting, the name, the maker and the advice. Photos and tags stay behind.',
   file: 'One file with the recipe, its tags and all its photos, without their location or serial number. It opens in Account, Export and import.',
 };
@@ -40,14 +44,16 @@ export default function ShareRecipe({ id }) {
   }
 
   const code = encodeShareCode(completeRecipe(recipe));
-  const options = FORMS.filter(({ value }) => isMine || value !== 'file');
+  const texts = { code, link: shareLinkOf(code), text: writeRecipeText(recipe) };
+  const isOffered = { file: isMine, link: texts.link !== null };
+  const options = FORMS.filter(({ value }) => isOffered[value] ?? true);
   const choice = <ChoicePills label="Share as" options={options} value={form} onChange={setForm} />;
-  if (form === 'code') {
+  if (form in texts) {
     return (
-      <CodeSheet code={code} note={NOTES.code}>
+      <TextSheet form={form} text={texts[form]} note={form === 'link' ? noteOnLink(texts.link) : NOTES[form]}>
         {choice}
         <Heading>{recipe.name}</Heading>
-      </CodeSheet>
+      </TextSheet>
     );
   }
 

@@ -10,7 +10,9 @@ export default function SkippedFiles({ batch: { photos, withoutRecipe, unreadabl
   const navigation = useNavigation();
   return (
     <>
-      {unreadable.length > 0 && <Notice tone="danger" text={`${listNames(unreadable)} could not be read. Choose again.`} />}
+      {unreadable.length > 0 && (
+        <Notice tone="danger" text={`${listNames(unreadable)} could not be read. Choose again.`} />
+      )}
       {withoutRecipe.length > 0 && photos.length > 0 && (
         <Notice text={`No recipe data in ${countOf(withoutRecipe.length, 'file')}: ${listNames(withoutRecipe)}`} />
       )}

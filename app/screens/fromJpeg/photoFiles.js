@@ -66,6 +66,7 @@ export async function sampleOf(photo) {
 /** A small picture, or null. It is not made if `isWanted()` no longer holds when its turn comes. */
 export const thumbnailOf = (photo, isWanted) =>
   withDecoder(async () => {
-    if (!thumbnails.has(photo) && isWanted()) thumbnails.set(photo, await decode(photo, THUMBNAIL_EDGE).catch(() => null));
+    if (!thumbnails.has(photo) && isWanted())
+      thumbnails.set(photo, await decode(photo, THUMBNAIL_EDGE).catch(() => null));
     return thumbnails.get(photo) ?? null;
   });

@@ -15,7 +15,8 @@ async function addEach(plans, onProgress, added) {
     undrawn += photos.length - pictures.length;
     added.push(...(await addSamples(recipe.id, pictures)));
   }
-  if (undrawn > 0) throw new Error(`${countOf(undrawn, 'photo')} could not be opened on this device. Use JPEGs for samples.`);
+  if (undrawn > 0)
+    throw new Error(`${countOf(undrawn, 'photo')} could not be opened on this device. Use JPEGs for samples.`);
 }
 
 /** Adding the photos of groups to their recipes. */

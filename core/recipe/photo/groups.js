@@ -57,7 +57,9 @@ function findClose(result, recipes) {
   const sameSimulation = recipes.filter(({ baseSim }) => baseSim === result.values.baseSim);
   const [closest] = closestRecipes(result.values, sameSimulation, { limit: 1 });
   const differences = closest && [...new Set([...closest.differences, ...doubtsOf(result)])];
-  return differences?.length <= MOST_DIFFERENCES ? { kind: 'close', recipe: closest.recipe, differences } : { kind: 'new' };
+  return differences?.length <= MOST_DIFFERENCES
+    ? { kind: 'close', recipe: closest.recipe, differences }
+    : { kind: 'new' };
 }
 
 /**

@@ -76,7 +76,8 @@ export function readRecipeFromPhoto(bytes) {
  * Resolves to `{ result, preview }`. `preview` is the `{ offset, length }` of a JPEG inside the file, or null.
  */
 export async function readPhotoFile({ size, read }) {
-  const readRange = ({ offset, length }) => (offset < size ? read(offset, Math.min(length, size - offset)) : new Uint8Array());
+  const readRange = ({ offset, length }) =>
+    offset < size ? read(offset, Math.min(length, size - offset)) : new Uint8Array();
   const head = await readRange({ offset: 0, length: PHOTO_HEAD_BYTES });
   const item = exifItemOf(head);
   return { result: readExif(item ? tiffInExifItem(await readRange(item)) : findTiff(head)), preview: previewOf(head) };

@@ -77,3 +77,41 @@ export function rafAround(jpeg) {
   header.writeUInt32BE(jpeg.length, 88);
   return Buffer.concat([header, jpeg, Buffer.alloc(1000)]);
 }
+
+const bigEndian = (size, value) => Buffer.from(value.toString(16).padStart(2 * size, '0'), 'hex');
+const box = (type, ...parts) => {
+  const body = Buffer.concat(parts);
+  return Buffer.concat([bigEndian(4, body.length + 8), Buffer.from(type), body]);
+};
+const versioned = (type, version, ...parts) => box(type, Buffer.of(version, 0, 0, 0), ...parts);
+
+/** The Exif item of a HEIF: the distance to the TIFF block, and then what a JPEG's segment holds. */
+export const exifItem = (tags) => Buffer.concat([bigEndian(4, 6), exifSegment(tags).subarray(4)]);
+
+/** A HEIF of the cameras' brand, with `items` of `[type, bytes]`. `version` is that of its `iloc` box. */
+export function heifOf(items, { version = 1, offsetSize = 4 } = {}) {
+  const idSize = version < 2 ? 2 : 4;
+  const ftyp = box('ftyp', Buffer.from('heix\0\0\0\0mif1heix'));
+  const entries = items.map(([type], at) =>
+    versioned('infe', version < 2 ? 2 : 3, bigEndian(idSize, at + 1), bigEndian(2, 0), Buffer.from(`${type}\0`)),
+  );
+  function metaFor(start) {
+    let offset = start;
+    const places = items.flatMap(([, { length }], at) => {
+      offset += length;
+      const methodAndReference = Buffer.alloc(version > 0 ? 4 : 2);
+      const extent = [bigEndian(2, 1), bigEndian(offsetSize, offset - length), bigEndian(4, length)];
+      return [bigEndian(idSize, at + 1), methodAndReference, ...extent];
+    });
+    const iloc = versioned(
+      'iloc',
+      version,
+      Buffer.of((offsetSize << 4) | 4, 0),
+      bigEndian(idSize, items.length),
+      ...places,
+    );
+    return versioned('meta', 0, versioned('iinf', 0, bigEndian(2, items.length), ...entries), iloc);
+  }
+  const meta = metaFor(ftyp.length + metaFor(0).length + 8);
+  return Buffer.concat([ftyp, meta, box('mdat', ...items.map(([, bytes]) => bytes))]);
+}
