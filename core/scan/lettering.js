@@ -25,11 +25,13 @@ const isSquare = ({ left, right, size, letters }) =>
 function belongsTo(word, phrase) {
   const drop = Math.abs(phrase.baseline - word.baseline);
   const beside = drop < 0.5 * word.size;
+  // A value is centred beside a label of two lines.
+  const isCentredBeside = drop < 1.3 * word.size && phrase.left > word.right;
   const stacked = drop < 5 * word.size && phrase.right > word.left - 4 * word.size && phrase.left < word.right;
   // A large square is an icon, and a round one would be read as a zero.
   const largest = isSquare(phrase) ? 1.3 : 2.6;
   return (
-    (beside || (stacked && phrase.layer === word.layer)) &&
+    (beside || ((stacked || isCentredBeside) && phrase.layer === word.layer)) &&
     phrase.size > 0.7 * word.size &&
     phrase.size < largest * word.size &&
     phrase.contrast > 0.6 * word.contrast

@@ -125,6 +125,33 @@ function join(first, second) {
   return { ...describe([...first.letters, ...second.letters]), ...boxAround(marks), marks };
 }
 
+// In heights of a capital.
+const NARROWEST_GUTTER = 0.65;
+const COLUMN_REACH = 9;
+
+/** Two columns may stand closer than two words. A space is a gutter where the lines around it start and none runs through. */
+function cutAtGutter(phrase, phrases) {
+  const { marks, letters, size } = phrase;
+  const near = phrases.filter(
+    (other) => other !== phrase && Math.abs(other.baseline - phrase.baseline) < COLUMN_REACH * size,
+  );
+  const isGutterBefore = ({ left }) =>
+    near.filter((other) => Math.abs(other.left - left) < 0.25 * size).length >= 2 &&
+    !near.some((other) =>
+      other.marks.some((mark) => mark.left < left - 0.3 * size && mark.right > left - NARROWEST_GUTTER * size),
+    );
+  const at = marks.findIndex(
+    (mark, index) => index > 0 && mark.left - marks[index - 1].right > NARROWEST_GUTTER * size && isGutterBefore(mark),
+  );
+  if (at < 0) return phrase;
+  const parts = [marks.slice(0, at), marks.slice(at)].map((own) => ({
+    own,
+    lettering: own.filter((mark) => letters.includes(mark)),
+  }));
+  if (parts.some(({ lettering }) => lettering.length < 2)) return phrase;
+  return parts.map(({ own, lettering }) => ({ ...describe(lettering), ...boxAround(own), marks: own }));
+}
+
 /** Gives each phrase all of its `marks`, from left to right, and joins phrases across word spaces. */
 export function completePhrases(phrases, marks) {
   const between = indexByRow(marks);
@@ -136,5 +163,5 @@ export function completePhrases(phrases, marks) {
     if (at < 0) joined.push(phrase);
     else joined[at] = join(joined[at], phrase);
   }
-  return joined.map(withoutIcon);
+  return joined.flatMap((phrase) => cutAtGutter(phrase, joined)).map(withoutIcon);
 }

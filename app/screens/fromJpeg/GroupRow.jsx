@@ -31,7 +31,7 @@ export default function GroupRow({ group, samples, onSaveAsNew }) {
   const { kind, recipe, photos } = group;
   const thumbnail = useThumbnail(photos[0]);
   const { title, lines } = describeGroup(group);
-  const open = (route) => () => navigation.navigate(route, { id: recipe.id });
+  const open = (route) => () => navigation.navigate(route, { id: recipe?.id });
   return (
     <Row testID="photo-group" alignItems="flex-start" gap={12} paddingVertical={8}>
       <Print

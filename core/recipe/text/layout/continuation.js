@@ -41,7 +41,7 @@ function endsWithShift({ tokens }, lower) {
   if (!isNumber(tokens.at(-1)) || !isAxis(lower.tokens[0])) return false;
   const axes = [...tokens, ...lower.tokens].filter(isAxis);
   const numbersFirst = isNumber(axes[0].before) && axes[0].cell === tokens[0].cell;
-  return axes.length > 1 && (numbersFirst || (lower.hasValue && !tokens.some(isAxis)));
+  return axes.length > 1 && (numbersFirst || !lower.hasValue || !tokens.some(isAxis));
 }
 
 /** Two values that often share a label, though each may have its own: "Daylight" and "R +2", "Weak" and "Small". */

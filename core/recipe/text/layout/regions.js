@@ -3,6 +3,8 @@ import { middleOf, rightOf } from './frames.js';
 
 const FEWEST_ENTRIES = 2;
 const FEWEST_REPEATS = 3;
+// In heights of the label.
+const VALUE_ABOVE_LABEL = 4;
 // These two bound the work on a page of scattered labels.
 const MOST_GUTTERS = 40;
 const MOST_CUTS = 5;
@@ -51,6 +53,14 @@ function statesSameSettings({ left, right }) {
   return repeats >= Math.min(FEWEST_REPEATS, onLeft.size) && 2 * repeats >= onRight.length && repeats > 1;
 }
 
+/** The lines above a band's first entry, whose value may stand above its label. */
+function countHeadings(band) {
+  const label = band.find(({ content }) => content.setting).frame;
+  const isNear = ({ frame }) => frame.top > label.top - VALUE_ABOVE_LABEL * label.height;
+  const first = band.find((line) => line.content.setting || (line.content.hasValue && isNear(line)));
+  return band.findIndex(({ frame }) => middleOf(frame) >= first.frame.top);
+}
+
 /**
  * Lines, sorted from top to bottom, as the regions to read in turn: `[{ lines, startsRecipe }]`.
  * A column that states the same settings as the one before it is another recipe.
@@ -62,8 +72,7 @@ export function cutIntoRegions(lines, startsRecipe = false, cuts = 0) {
   const band = lines.slice(gutter.from, gutter.to);
   const areRecipes = statesSameSettings(sidesOf(band, gutter.x));
   // Each of two recipes has its own title, but the title of one belongs to neither column.
-  const firstLabel = band.find(({ content }) => content.setting).frame;
-  const headings = areRecipes ? 0 : band.findIndex(({ frame }) => middleOf(frame) >= firstLabel.top);
+  const headings = areRecipes ? 0 : countHeadings(band);
   const above = lines.slice(0, gutter.from + headings);
   const { left, right } = sidesOf(band.slice(headings), gutter.x);
   return [

@@ -6,18 +6,23 @@ import { contentOf } from './lineContent.js';
 const REACH = 16;
 const WIDEST_LEADING = 1.5;
 const MOST_SIZE_RATIO = 1.45;
+// A tile's label is often in smaller capitals than its value.
+const MOST_RATIO_TO_CAPITALS = 1.3;
+const CAPITALS_ONLY = /^[\p{Lu} ]{4,}$/u;
 const MOST_LINES = 8;
 
 const around = (lines, index) => lines.slice(Math.max(0, index - REACH), index + REACH);
 
 function lineAbove(lines, index) {
-  const { frame } = lines[index];
+  const { frame, text } = lines[index];
   const above = lines
     .slice(Math.max(0, index - REACH), index)
     .findLast((other) => sharedWidth(other.frame, frame) > 0.2 && sharedHeight(other.frame, frame) < 0.5);
   if (!above || linesBetween(above.frame, frame) > WIDEST_LEADING) return undefined;
   const heights = [above.frame.height, frame.height];
-  return Math.max(...heights) < MOST_SIZE_RATIO * Math.min(...heights) ? above : undefined;
+  const mostRatio =
+    CAPITALS_ONLY.test(text) === CAPITALS_ONLY.test(above.text) ? MOST_SIZE_RATIO : MOST_RATIO_TO_CAPITALS;
+  return Math.max(...heights) < mostRatio * Math.min(...heights) ? above : undefined;
 }
 
 /** In a table, the value to the right of a label, or the label to the left of a value. */
