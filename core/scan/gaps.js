@@ -1,4 +1,5 @@
 // The places in a picture's list where a setting may have gone unread. Frames here are level.
+import { FIELD } from '../recipe/index.js';
 import { missingFields } from '../recipe/text/judging/unread.js';
 import {
   bottomOf,
@@ -19,9 +20,22 @@ const SMALLEST_HOLE = 1.75;
 const LARGEST_HOLE = 4.5;
 const REGULAR_SHARE = 0.7;
 const FEWEST_ROWS = 4;
+const LABEL_LIKENESS = 0.5;
 
 /** "wb" for wbMode and wbShiftR, which often share a line. */
 const topicOf = (id) => /^(wb|grain|mono)|.*/.exec(id)[0];
+
+const letterPairsOf = (text) => {
+  const letters = text.toLowerCase().replace(/\P{L}/gu, '');
+  return [...letters.slice(1)].map((letter, at) => letters[at] + letter);
+};
+
+/** Whether a line starts much like a setting's label, as "Clanty U" does: the engine can be sure of a misreading. */
+function resemblesLabel(text, id) {
+  const wanted = letterPairsOf(FIELD[id].label);
+  const found = letterPairsOf(text).slice(0, wanted.length + 2);
+  return wanted.filter((pair) => found.includes(pair)).length >= LABEL_LIKENESS * wanted.length;
+}
 
 function rowsOf(frames) {
   const rows = [];
@@ -83,8 +97,11 @@ export function findGaps({ lines, unreadInk }, sources, values) {
   const isSpoilt = (line) => line.isGarbled || unreadInk?.some((ink) => isBesideLine(ink, line));
 
   const inList = lines.filter(({ frame }) => isInList(frame));
-  const garbled = inList.filter(
-    (line) => isSpoilt(line) && (sourcesOn(line).length === 0 ? linesUpWith(listed, line.frame) : lacksItsRest(line)),
+  const mayBeEntry = (line) => isSpoilt(line) || missing.some((id) => resemblesLabel(line.text, id));
+  const garbled = inList.filter((line) =>
+    sourcesOn(line).length === 0
+      ? mayBeEntry(line) && linesUpWith(listed, line.frame)
+      : isSpoilt(line) && lacksItsRest(line),
   );
   const isAlone = (ink) => !inList.some((line) => isBesideLine(ink, line));
   const allRows = rowsOf(inList.map(({ frame }) => frame));

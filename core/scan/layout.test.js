@@ -142,6 +142,11 @@ test('a row missing from an even list is unread, with its place', () => {
   assert.deepEqual(read(column(DAY))[0].unread, []);
 });
 
+test('a last line whose label and value were both misread is unread, and a closing remark is not', () => {
+  assert.deepEqual(read(column(DAY.with(6, 'Clanty U')))[0].unread, ['Clanty U']);
+  assert.deepEqual(read(column(DAY.with(6, 'Enjoy the weekend')))[0].unread, []);
+});
+
 test('an empty row is no gap when the engine saw no ink there, or when every setting was read', () => {
   const page = pageOf(column(DAY).toSpliced(3, 1));
   assert.deepEqual(recipesOnPages([{ ...page, unreadInk: [] }])[0].unread, []);

@@ -3,7 +3,7 @@ import { PHONE, launchOptions } from '../../../e2e/testing/browser.js';
 import { FONTS, PHOTOS } from './cards.js';
 import { wordCard } from './cardText.js';
 import { seededChoices, seededRecipe } from './seeded.js';
-import { LAYOUTS, SHADOWS, THEMES, heading, phonePage, sideBySide } from './webPages.js';
+import { LAYOUTS, SHADOWS, THEMES, heading, phonePage, prose, sideBySide } from './webPages.js';
 
 /** A browser that turns HTML into a phone's JPEG screenshot, 1170 pixels wide. */
 export async function startScreenshots() {
@@ -70,6 +70,14 @@ export const PAGE_KINDS = {
     const columns = recipes.map(({ title, rows }) => heading(title) + LAYOUTS[layout](rows, design));
     const html = phonePage(sideBySide(columns, design.gap + 6), design);
     return { html, expect: recipes.map(({ expect }) => expect), design: { layout, ...design } };
+  },
+
+  amongProse(seed, fonts = FONTS) {
+    const choices = seededChoices(seed);
+    const { title, rows, expect } = wordRecipe(seed, choices);
+    const design = { font: choices.pick(fonts), size: 14, leading: 1.3, top: 0 };
+    const html = phonePage(heading(title) + prose(7) + LAYOUTS.list(rows, {}) + prose(8), design);
+    return { html, expect: [expect], design };
   },
 
   overPhoto(seed, fonts = FONTS) {

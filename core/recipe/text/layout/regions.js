@@ -40,7 +40,8 @@ function findGutter(lines) {
     for (const { from, to } of bandsAt(lines, x)) {
       const { left, right } = sidesOf(lines.slice(from, to), x);
       const entries = Math.min(countEntries(left), countEntries(right));
-      if (entries > best.entries) best = { entries, x, from, to };
+      const isLonger = entries === best.entries && to - from > best.to - best.from;
+      if (entries > best.entries || isLonger) best = { entries, x, from, to };
     }
   }
   return best.x === undefined ? undefined : best;
