@@ -75,7 +75,7 @@ function linesUpWith(listed, frame) {
  * What `page` shows among a result's settings that gave none, as `[{ text, frame }]`.
  * `sources` are the settings read from that page, as `[{ id, frame }]`. With every setting read, nothing can be lost.
  */
-export function findGaps({ lines, unreadInk }, sources, values) {
+export function findGaps({ lines, unreadInk }, sources, { values, uncertain }) {
   const missing = missingFields(values);
   const sourcesOn = ({ frame }) => sources.filter((source) => overlaps(source.frame, frame));
   const listed = lines.filter((line) => sourcesOn(line).length > 0).map(({ frame }) => frame);
@@ -97,7 +97,8 @@ export function findGaps({ lines, unreadInk }, sources, values) {
   const isSpoilt = (line) => line.isGarbled || unreadInk?.some((ink) => isBesideLine(ink, line));
 
   const inList = lines.filter(({ frame }) => isInList(frame));
-  const mayBeEntry = (line) => isSpoilt(line) || missing.some((id) => resemblesLabel(line.text, id));
+  const mayBeEntry = (line) =>
+    isSpoilt(line) || missing.some((id) => !uncertain.includes(id) && resemblesLabel(line.text, id));
   const garbled = inList.filter((line) =>
     sourcesOn(line).length === 0
       ? mayBeEntry(line) && linesUpWith(listed, line.frame)

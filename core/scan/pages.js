@@ -71,7 +71,7 @@ function withGaps(result, pages) {
   const gaps = numbers.flatMap((page) => {
     const own = sources.filter(({ frame }) => frame.page === page);
     const isKnown = (gap) => result.unreadLines.some(({ frame }) => frame?.page === page && overlaps(frame, gap.frame));
-    return findGaps(pages[page], own, result.values)
+    return findGaps(pages[page], own, result)
       .filter((gap) => !isKnown(gap))
       .map(({ text, frame }) => ({ text, frame: { ...frame, page } }));
   });
