@@ -8,4 +8,4 @@ export function shareLinkOf(code) {
 }
 
 export const noteOnLink = (link) =>
-  `Opens in any browser that can reach ${new URL(link).host}. The settings are in the link itself, and no server sees them.`;
+  `Opens in any browser that can reach ${new URL(link).host}. The settings are in the link itself.`;

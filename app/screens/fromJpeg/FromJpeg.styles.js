@@ -1,4 +1,12 @@
 import { tappable } from '../../components';
-import { radius } from '../../theme';
+import { colors, radius } from '../../theme';
 
-export const Print = tappable({ width: 112, height: 96, borderRadius: radius.control, overflow: 'hidden' });
+export const Print = tappable({
+  width: 112,
+  height: 96,
+  borderRadius: radius.control,
+  overflow: 'hidden',
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor: colors.surface,
+});

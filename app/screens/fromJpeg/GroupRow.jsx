@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { MAX_PHOTOS } from '../../../core/recipe';
-import { Caption, Column, Grow, Pill, RecipePicture, Row, Strong, Wrap } from '../../components';
+import { Caption, Column, Grow, Icon, Pill, RecipePicture, Row, Strong, Wrap } from '../../components';
+import { colors } from '../../theme';
 import { Print } from './FromJpeg.styles';
 import { thumbnailOf } from './photoFiles';
 import { describeGroup } from './wording';
@@ -38,7 +39,7 @@ export default function GroupRow({ group, samples, onSaveAsNew }) {
         aria-label={recipe ? `Open ${recipe.name}` : `Review ${photos[0].file.name}`}
         onPress={recipe ? open('Recipe') : onSaveAsNew}
       >
-        <RecipePicture baseSim={photos[0].result.values.baseSim} photo={thumbnail} />
+        <RecipePicture photo={thumbnail} fallback={<Icon name="image-outline" color={colors.caption} />} />
       </Print>
       <Grow>
         <Column gap={2}>
