@@ -14,7 +14,7 @@ import { createSink } from '../../device/scratchFiles';
 
 const LARGEST_PREVIEW = 32 * 2 ** 20;
 const THUMBNAIL_EDGE = 720;
-const READ_AT_ONCE = 20;
+const READ_AT_ONCE = 50;
 
 // A camera's 40 megapixels take 160 MB to decode.
 const withDecoder = createLock();

@@ -9,6 +9,8 @@ export { stripMetadata } from './jpeg.js';
 
 /** The settings, or in a HEIF their address, sit within this many bytes of a file's start. */
 export const PHOTO_HEAD_BYTES = 256 * 1024;
+// A camera puts its Exif segment first, and a segment holds at most 64 KB.
+const USUAL_HEAD_BYTES = 66 * 1024;
 
 const unknownReason = (code) =>
   Number.isNaN(code)
@@ -78,7 +80,8 @@ export function readRecipeFromPhoto(bytes) {
 export async function readPhotoFile({ size, read }) {
   const readRange = ({ offset, length }) =>
     offset < size ? read(offset, Math.min(length, size - offset)) : new Uint8Array();
-  const head = await readRange({ offset: 0, length: PHOTO_HEAD_BYTES });
+  const start = await readRange({ offset: 0, length: USUAL_HEAD_BYTES });
+  const head = findTiff(start) || exifItemOf(start) ? start : await readRange({ offset: 0, length: PHOTO_HEAD_BYTES });
   const item = exifItemOf(head);
   return { result: readExif(item ? tiffInExifItem(await readRange(item)) : findTiff(head)), preview: previewOf(head) };
 }
