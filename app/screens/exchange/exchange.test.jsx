@@ -1,11 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { completeRecipe } from '../../../core/recipe';
+import { shareFile } from '../../device/sharing';
 import { deleteRecipe, saveRecipe, useRecipes } from '../../stores/recipes';
 import { renderApp, resetApp } from '../../testing/renderApp';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../../device/sharing', () => ({ ...jest.requireActual('../../device/sharing'), shareFile: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.jpg' }));
 
 const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
@@ -17,7 +17,10 @@ test('a card and a code go to the system’s sheet, and the code saves as the or
   const recipe = await saveRecipe({ name: 'Café 港', baseSim: 'acros', monoWC: -4 });
   await renderApp(`share?id=${recipe.id}`);
   await press('button', 'Share card');
-  expect(shareAsync).toHaveBeenCalledWith('file:///tmp/card.jpg', { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
+  expect(shareFile).toHaveBeenCalledWith({ uri: 'file:///tmp/card.jpg', name: expect.stringMatching(/^cafe.*\.jpg$/) });
+  await press('radio', 'Link');
+  await press('button', 'Share link');
+  expect(share).toHaveBeenLastCalledWith({ message: expect.stringMatching(/^https:\/\/server\.test\/open#CFR1/) });
   await press('radio', 'Code');
   await press('button', 'Share code');
   const [{ message }] = share.mock.lastCall;
