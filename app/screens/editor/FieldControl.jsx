@@ -1,4 +1,4 @@
-import { missingFields } from '../../../core/camera';
+import { lackedFields, missingFields } from '../../../core/camera';
 import { FIELD, formatSigned } from '../../../core/recipe';
 import { NumberField } from '../../components';
 import usePairedBody from '../../hooks/usePairedBody';
@@ -14,7 +14,7 @@ export default function FieldControl({ id, editor, stored, source }) {
   const field = FIELD[id];
   const lack = body ? missingFields(body)[id] : undefined;
   // A doubtful value can be put right even where this body would not use it.
-  const disabled = Boolean(lack) && !editor.doubts.includes(id);
+  const disabled = id in lackedFields(body) && !editor.doubts.includes(id);
   const props = { value: editor.form[id], error: editor.errors[id], onChange: (value) => editor.set(id, value) };
 
   if (!field || field.kind === 'text') return <TextControl id={id} {...props} stored={stored} source={source} />;
