@@ -17,7 +17,7 @@ import { LAYOUTS, WORDINGS, entriesOf, settingsIn, statedBy } from './text/testi
 const bytesOf = (text) => new TextEncoder().encode(text);
 
 for (const { kind, text, expect } of HARD_CASES) {
-  test(`avoids the misreading: ${kind}`, async () => {
+  test(`reads pasted and opened alike: ${kind}`, async () => {
     const readings = parseRecipeTexts(text);
     assert.deepEqual(
       readings.map(settingsIn),

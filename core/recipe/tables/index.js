@@ -19,7 +19,8 @@ const ASSIGNS_DATA = /\w[\]>]* = [[{]\n/;
 // '"highlight": 1', "'highlight' => 1"
 const QUOTED_KEY = /["'”]\s?(?::|=>?)\s*["'“\d[{tfn-]/g;
 // "filmSimulation:", "film_simulation =", "WBShiftR:"
-const CODE_KEY = /(?:^|[\s{(,])(?:[A-Za-z][a-z\d]*(?:[A-Z]+[a-z]|[a-z][A-Z]|_[A-Za-z])\w*|[a-z]+(?:-[a-z]+)+) ?[:=]/g;
+const CODE_KEY =
+  /(?:^|[\s{(,])(?:[A-Za-z][a-z\d]*(?:[A-Z]+[a-z]|[a-z][A-Z]|_[A-Za-z])\w*|[a-z]+(?:-[a-z]+)+|[A-Z]+_[A-Z_]+) ?[:=]/g;
 // "  color: 2", "- name: Harbour"
 const LOWER_CASE_KEY = /^[ -]*[a-z]\w*:(?: |$)/;
 // "White balance:" or "- Name: Harbour", and under it "  Red: 2"
@@ -63,8 +64,8 @@ function parseYamlOrFrontMatter(text) {
   return matter && { ...matter, '': body };
 }
 
-/** `{ data, isCutOff? }` for nested data, or undefined for any other text. */
-function parseData(input) {
+/** Returns `{ data, isCutOff? }` for nested data, or undefined for any other text. */
+function* parseData(input) {
   const text = input.replaceAll('\u00a0', ' ');
   const sample = text.slice(0, SAMPLE_LENGTH);
   const opensData = OPENS_DATA.test(sample);
@@ -75,22 +76,22 @@ function parseData(input) {
   const isCode = count(sample, QUOTED_KEY) >= 2 || codeKeys >= 2 || shareOfLines(sample, LOWER_CASE_KEY) > 0.5;
   const isOneLineOfCode = codeKeys >= 2 && /^[^\n]*[{(][^\n]*[})]\W*$/.test(sample);
   if (opensData || ASSIGNS_DATA.test(sample) || (isCode && linesOfCode > 0.5) || isOneLineOfCode)
-    return parseLiterals(text);
+    return yield* parseLiterals(text);
   const mayBeYaml = NESTED_KEY.test(sample) || (codeKeys >= 1 && isCode);
   const yaml = mayBeYaml ? parseYamlOrFrontMatter(text) : undefined;
   if (yaml) return { data: yaml };
-  return codeKeys >= 3 || count(sample, QUOTED_KEY) >= 3 ? parseLiterals(text) : undefined;
+  return codeKeys >= 3 || count(sample, QUOTED_KEY) >= 3 ? yield* parseLiterals(text) : undefined;
 }
 
 function* readNested({ data, isCutOff }, text) {
-  const records = yield* recordsInTree(toTree(data, 4 * text.length));
+  const records = yield* recordsInTree(yield* toTree(data, 4 * text.length));
   if (isCutOff && records.length > 1)
     throw new RecipeInputError('This data ends in the middle of a recipe. Copy or save all of it, and try again.');
   return records.map((record) => ({ ...record, isCutGuessed: Boolean(isCutOff) }));
 }
 
 function* readXml(text) {
-  const { root, isCutOff } = parseXml(text);
+  const { root, isCutOff } = yield* parseXml(text);
   const profiles = recordsInProfiles(root);
   if (profiles.length > 0 && isCutOff)
     throw new RecipeInputError('This profile ends before its last setting. Save it again from X RAW Studio.');
@@ -105,7 +106,7 @@ export function* cutIntoRecords(input) {
   const table = isMarkedData ? undefined : readDelimited(text);
   if (table) return table;
   yield;
-  const parsed = isXml(text) ? undefined : parseData(text);
+  const parsed = isXml(text) ? undefined : yield* parseData(text);
   yield;
   const records = isXml(text) ? yield* readXml(text) : parsed ? yield* readNested(parsed, text) : [];
   if (records.length > 0) return { records, outside: [] };

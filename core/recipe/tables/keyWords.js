@@ -9,6 +9,8 @@ export const WHOLE_KEYS = {
   monoWC: 'black image tone|bw adjustment',
   monoMG: 'monochromatic color rg',
   highIsoNR: 'nois reduction',
+  highlight: '(tone curve|tone|curve|) high|high tone',
+  shadow: '(tone curve|tone|curve|) low|low tone',
   color: 'co',
   sharpness: 'sp|sharpen amount',
   name: 'n|label|recipe|preset|display name|look name|slot name|custom name|profile name',

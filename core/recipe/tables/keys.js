@@ -95,13 +95,16 @@ function mendWord(word, previous) {
   return parts ?? [nearWords(word).find((near) => near[0] === word[0] && terms.get(near)?.means.label) ?? word];
 }
 
+/** "toneS" is the shadow tone, and not "tones". */
+const isFalsePlural = (words) => words.length === 2 && words[1] === 's' && getLexicon().words.has(words.join(''));
+
 /** The meanings of a key's terms, longest first; `undefined` for each word that has none. */
 function partsOf(words) {
   const parts = [];
   for (let first = 0; first < words.length;) {
     let end = Math.min(words.length, first + MOST_TERM_WORDS);
     const meaningTo = (last) => partOf(words.slice(first, last).join(''), words.length - (last - first) + 1);
-    while (end > first + 1 && !meaningTo(end)) end--;
+    while (end > first + 1 && (!meaningTo(end) || isFalsePlural(words.slice(first, end)))) end--;
     // A stray letter, as in "q_color", is a program's prefix.
     parts.push(meaningTo(end) ?? (words.length > 1 && /^[a-z]$/.test(words[first]) ? 'filler' : undefined));
     first = end;
@@ -176,7 +179,9 @@ const AXES_OF_GRID = { x: 'wbShiftR', y: 'wbShiftB' };
 function nest(group, inner, key, outerKeys) {
   const holdsSetting = inner.isSetting && !group.isSetting && inner.label !== 'grainSize';
   if (holdsSetting && !TALKS_OF_SETTINGS.test(outerKeys)) return inner;
-  if (!group.label || !group.isExact || group.label === 'name') return inner;
+  // A name further in may be a section's.
+  if (!group.label || !group.isExact || group.label === 'name')
+    return inner.label === 'name' ? { ...inner, isSecondary: true } : inner;
   if (group.label === 'ignored' || inner.label === 'ignored')
     return group.isSetting && meaningOfKey(`sim ${key}`).isSetting
       ? { ...group, isSecondary: true }

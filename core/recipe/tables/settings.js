@@ -4,7 +4,7 @@ import { settingsOf } from '../reading.js';
 import { isMono } from '../simulations.js';
 import { DOUBT } from '../text/doubts.js';
 import { pairPage } from '../text/index.js';
-import { couldFill, missingFields } from '../text/judging/unread.js';
+import { couldFill, missingFields, usedFields } from '../text/judging/unread.js';
 import { fieldsOfLabel } from '../text/labels.js';
 import { getLexicon, keyOf } from '../text/vocabulary/index.js';
 import { LONGEST_LONE_VALUE } from './entries.js';
@@ -16,6 +16,7 @@ const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, ge
 const NAMES_SIMULATION = /sim|mode/i;
 // ExifTool's DynamicRange tag, which says nothing of the menu's setting
 const EXIF_RANGE = /^standard$/i;
+const MAIN_FIELD_FIRST = ['wbMode', 'grain'];
 const YES_OR_NO = /^(?:true|false|yes|no)$/i;
 
 function worthOf(entry, field, reading) {
@@ -98,7 +99,7 @@ function isUnread({ label, isSetting, isExact, isUsed, isInherited, isRival, rea
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);
     const isOpen = (id) => missing.includes(id);
     return settingsOf(reading).length === 0
-      ? fields.slice(0, 1).some(isOpen)
+      ? (MAIN_FIELD_FIRST.includes(label) ? fields.slice(0, 1) : fields).some(isOpen)
       : reading.unread.length > 0 && fields.some(isOpen);
   }
   if (label === 'filter') return isMono(`${values.baseSim}R`) && !/^(?:none|no|off|std|standard)/i.test(value);
@@ -127,16 +128,18 @@ export function judgeEntries(entries, { staleFields = [], doubt: recordDoubt }) 
   reconcileWhiteBalance(chosen, entries);
   doubtBlocks(chosen, entries);
   const values = dropStale(chosen, staleFields);
+  const used = usedFields(values);
   const result = { values, uncertain: [], clamped: [], evidence: {} };
   for (const [field, { entry, doubt = entry.doubt ?? recordDoubt, alternatives }] of chosen) {
     const own = entry.reading.evidence[field];
     entry.isUsed ||= !entry.isSetting;
-    result.evidence[field] = {
-      ...own,
-      ...(!entry.isBlock && { text: entry.line }),
-      ...(alternatives && { alternatives }),
-    };
-    if (!applies(field, { baseSim: 'provia', ...values }) && !field.startsWith('mono')) continue;
+    result.evidence[field] = Object.assign(
+      {},
+      own,
+      !entry.isBlock && { text: entry.line },
+      alternatives && { alternatives },
+    );
+    if (!used.includes(field) && !field.startsWith('mono')) continue;
     if (entry.reading.clamped.includes(field)) result.clamped.push(field);
     if (!doubt) continue;
     result.uncertain.push(field);

@@ -2,12 +2,14 @@
 import { RecipeInputError } from '../errors.js';
 import { createLookUp, keyOf } from '../text/vocabulary/index.js';
 import { settingsIn } from './entries.js';
-import { recordsInGrid } from './grid.js';
+import { recordsInGrid } from './grid/index.js';
 import { SCHEMA_KEYS } from './keyWords.js';
 import { meaningOfKey, meaningOfPath } from './keys.js';
 import { memoise } from './memoise.js';
 
 const DEEPEST = 24;
+const TOO_DEEP = 'This data is nested or repeated too deeply to be read.';
+const NODES_PER_STEP = 1000;
 const FULL_RECIPE = 4;
 const MOST_VARIANTS = 4;
 const MOST_INHERITED = 60;
@@ -17,6 +19,7 @@ const PAIR_VALUES = ['value', 'val', 'values', 'displayvalue', 'display', 'text'
 const PRIVATE_KEY = /^[$_]/;
 
 const schemaKindOf = memoise(createLookUp(SCHEMA_KEYS));
+const nameOf = memoise(keyOf);
 const isList = Array.isArray;
 const isText = (node) => typeof node === 'string';
 const isGroup = (node) => node instanceof Map;
@@ -27,7 +30,8 @@ function asPair(item) {
   if (!isGroup(item) || item.size > 6) return undefined;
   const entries = [...item];
   if (item.size === 1) return entries[0];
-  const find = (names) => names.map((name) => entries.find(([key]) => keyOf(key) === name)).find(Boolean)?.[1];
+  const byName = new Map(entries.map(([key, value]) => [nameOf(key), value]));
+  const find = (names) => byName.get(names.find((name) => byName.has(name)));
   const [key, value] = [find(PAIR_KEYS), find(PAIR_VALUES)];
   return isText(key) && value !== undefined && !entries.some(([other]) => meaningOfKey(other).isSetting)
     ? [key, value]
@@ -44,18 +48,20 @@ function foldPairs(items) {
 }
 
 /** Parsed data with a Map for each group and a string for each value. YAML's aliases can repeat a part without end. */
-export function toTree(data, mostNodes) {
+export function* toTree(data, mostNodes) {
   let nodes = 0;
-  function convert(node, depth) {
-    if (++nodes > mostNodes || depth > DEEPEST)
-      throw new RecipeInputError('This data is nested or repeated too deeply to be read.');
-    if (isList(node)) return foldPairs(node.map((item) => convert(item, depth + 1)));
-    if (node === null || typeof node !== 'object') return String(node ?? '').trim();
-    return new Map(
-      (isGroup(node) ? [...node] : Object.entries(node)).map(([key, value]) => [key, convert(value, depth + 1)]),
-    );
+  function* convert(node, depth) {
+    if (depth > DEEPEST) throw new RecipeInputError(TOO_DEEP);
+    const entries = [];
+    for (const [key, value] of isList(node) || isGroup(node) ? node.entries() : Object.entries(node)) {
+      if (++nodes > mostNodes) throw new RecipeInputError(TOO_DEEP);
+      if (nodes % NODES_PER_STEP === 0) yield;
+      const isLeaf = value === null || typeof value !== 'object';
+      entries.push([key, isLeaf ? String(value ?? '').trim() : yield* convert(value, depth + 1)]);
+    }
+    return isList(node) ? foldPairs(entries.map(([, item]) => item)) : new Map(entries);
   }
-  return convert(data, 0);
+  return typeof data === 'string' ? data : yield* convert(data, 0);
 }
 
 function cellsOf(node, path) {
@@ -129,10 +135,11 @@ function* findChildren(group) {
 /** Whether the records under a group are the parts of one recipe, or its settings said twice, as under "settings" and "raw". */
 function areOneRecipe(children) {
   const inner = children.flatMap(({ records }) => records);
-  if (inner.some((record) => hasName(record) && statesSimulation(record))) return false;
   const fields = inner.flatMap((record) => record.fields);
+  const areDisjoint = new Set(fields).size === fields.length;
+  if (inner.some((record) => hasName(record) && statesSimulation(record))) return areDisjoint && inner.length > 1;
   const isPlainGroup = ({ key, records }) => records.length === 1 && meaningOfKey(key).isExact;
-  return new Set(fields).size === fields.length || children.every(isPlainGroup);
+  return areDisjoint || children.every(isPlainGroup);
 }
 
 function* recordsInGroup(group) {

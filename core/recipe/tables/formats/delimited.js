@@ -1,11 +1,12 @@
 // Tables in text: CSV, TSV, Markdown, HTML, and columns that are lined up with spaces.
 import Papa from 'papaparse';
 import { RecipeInputError } from '../../errors.js';
-import { isEmptyTable, recordsInGrid } from '../grid.js';
+import { isEmptyTable, recordsInGrid } from '../grid/index.js';
 import { unescapeFormulas } from './formulas.js';
 import { rowsOfHtml } from './xml.js';
 
-const SAMPLE_LENGTH = 40000;
+const SAMPLE_LENGTH = 20000;
+const SAMPLE_LINES = 40;
 // Excel's "sep=;"
 const SEPARATOR_LINE = /^"?sep=.+\n/i;
 // "|---|:--:|", "+----+----+"
@@ -18,7 +19,12 @@ const WIDE_SPACE = / {2,}/;
 
 function splitWith(delimiter) {
   return (text) => {
-    const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+    // A typed table has a space after each comma, which would hide a quotation mark from the parser.
+    const isSpaced = text.split('\n', 1)[0].split(`${delimiter} `).length > 2 && !text.includes('""');
+    const { data, errors } = Papa.parse(isSpaced ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text, {
+      delimiter,
+      newline: '\n',
+    });
     const rows = data.map((row) => row.map((cell) => unescapeFormulas(cell.trim())));
     return { rows, brokenRow: errors.find(({ type }) => type === 'Quotes')?.row };
   };
@@ -61,12 +67,15 @@ function tableIn(text, { split, isTyped, countsCells }) {
   return table?.records.length > 0 && !(isTyped && table.isOneColumn) ? { ...table, brokenRow } : undefined;
 }
 
+/** Enough of a text to tell its dialect. With a column for each recipe, a few lines are long. */
+const sampleOf = (text) => text.slice(0, Math.max(SAMPLE_LENGTH, text.split('\n', SAMPLE_LINES).join('\n').length));
+
 const sizeOf = (table) => table?.records.reduce((sum, { cells }) => sum + cells.length, 0) ?? -1;
 
 /** `{ records, outside }` for a text that is a table of recipes, or holds one; else undefined. */
 export function readDelimited(input) {
   const text = input.replace(SEPARATOR_LINE, '');
-  const sample = text.slice(0, SAMPLE_LENGTH);
+  const sample = sampleOf(text);
   const trials = DIALECTS.filter(({ mark }) => sample.includes(mark)).map((dialect) => ({
     dialect,
     table: tableIn(sample, dialect),

@@ -8,6 +8,7 @@ const TOKEN = new RegExp(
   `(${STRING.source})|${COMMENT.source}|([{[(])|([}\\])])|([,;\\n])|(=>|=|:(?![:/]))|((?:::|:/|[^\\s{}[\\](),;:="])+|\\S)`,
   'gu',
 );
+const TOKENS_PER_STEP = 2000;
 const DEEPEST = 24;
 // ".kelvin" and "WhiteBalance.Kelvin" name a value; "listOf" and "Shift" only wrap one.
 const ENUM_CASE = /[.:](\w+)$/;
@@ -69,9 +70,10 @@ function gather(items) {
   return groups.length === 1 ? groups[0] : groups;
 }
 
-/** `{ data, isCutOff }`. A closing bracket with no opening one is passed over, since a copied piece may start anywhere. */
-export function parseLiterals(text) {
+/** Returns `{ data, isCutOff }`. A closing bracket with no opening one is passed over, since a copied piece may start anywhere. */
+export function* parseLiterals(text) {
   const open = [{ items: [], item: makeItem() }];
+  let tokens = 0;
   const endItem = (level, separator) => {
     if (!isEmpty(level.item)) level.items.push(level.item);
     level.item = { ...makeItem(), followsComma: separator === ',' };
@@ -82,6 +84,7 @@ export function parseLiterals(text) {
     Object.assign(open.at(-1).item, { inner: gather(level.items), bracket: level.bracket });
   };
   for (const [, string, opening, closing, separator, assignment, word] of text.matchAll(TOKEN)) {
+    if (++tokens % TOKENS_PER_STEP === 0) yield;
     const level = open.at(-1);
     const { item } = level;
     if (opening && open.length <= DEEPEST) {
@@ -94,8 +97,8 @@ export function parseLiterals(text) {
         key: item.words.join(' ').replace(/^(?:(?:export|const|let|var|val|static|final) )+/, ''),
         words: [],
       });
-    else if (assignment === '=')
-      Object.assign(item, { words: item.inner === undefined ? [...item.words, '='] : [], inner: undefined });
+    // The brackets of "recipes: Recipe[] = […]" were a type.
+    else if (assignment === '=' && item.inner !== undefined) Object.assign(item, { words: [], inner: undefined });
     else if (string || word || assignment) item.words.push(string ? unquote(string) : (word ?? assignment));
   }
   const isCutOff = open.length > 1;

@@ -4,7 +4,7 @@ import { Parser } from 'htmlparser2';
 const OPENS_TAG = /^\s*<[?!\p{L}]/u;
 // A web page's source is running text with tags in it.
 const HTML = /<(?:html|body|div|p|span|table|tr|td|ul|li|br|b|strong|h\d)[\s>/]/i;
-const LIST_VALUES = { true: 'true', false: 'false' };
+const CHUNK_LENGTH = 30000;
 
 // "FujiFilm:Sharpness"
 const withoutPrefix = (name) => name.slice(name.lastIndexOf(':') + 1);
@@ -32,8 +32,8 @@ export function rowsOfHtml(text) {
 
 export const isXml = (text) => OPENS_TAG.test(text) && (/^\s*<\?xml/.test(text) || !HTML.test(text.slice(0, 2000)));
 
-/** `{ root, isCutOff }`, where an element is `{ name, attributes, children, text }`. Several top elements are allowed. */
-export function parseXml(text) {
+/** Returns `{ root, isCutOff }`, where an element is `{ name, attributes, children, text }`. Several top elements are allowed. */
+export function* parseXml(text) {
   const root = { name: '', attributes: {}, children: [], text: '' };
   const open = [root];
   const parser = new Parser(
@@ -48,7 +48,10 @@ export function parseXml(text) {
     },
     { xmlMode: true },
   );
-  parser.write(text);
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    parser.write(text.slice(start, start + CHUNK_LENGTH));
+    yield;
+  }
   const isCutOff = open.length > 1;
   parser.end();
   return { root, isCutOff };
@@ -66,7 +69,7 @@ export function dataOf({ name, attributes, children, text }, depth = 0) {
     );
   if (name === 'array') return children.map(inner);
   const own = Object.entries(attributes).filter(([key]) => !key.startsWith('xml'));
-  if (children.length === 0 && own.length === 0) return Object.hasOwn(LIST_VALUES, name) ? name : text;
+  if (children.length === 0 && own.length === 0) return name === 'true' || name === 'false' ? name : text;
   const group = new Map(own.map(([key, value]) => [withoutPrefix(key), [value]]));
   for (const child of children) {
     if (!group.has(child.name)) group.set(child.name, []);

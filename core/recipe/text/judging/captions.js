@@ -9,8 +9,8 @@ const ADVICE = ['isoAdvice', 'exposureAdvice'];
 const REST_OF_LABEL = /^(?:[ a-z()]{1,20}:|\))/i;
 // What follows "Name" in "Name: ", "**Name** | " or a row of a table
 const OPENS_VALUE = /^["*_ ]{0,3}[:=|\t]/;
-// "2. ", "‹ "
-const NUMBERING = /^[\s#*]*(?:\d{1,4}[.)]|[<‹]) /;
+// "2. ", "C1 - ", "‹ "
+const NUMBERING = /^[\s#*]*(?:\d{1,4}[.)]|C[1-7] ?[:.-]|[<‹]) /;
 // " by Jo Lee", but neither " by the River" nor " by Night"
 const BYLINE = / (?:[-|] )?\(?[Bb][Yy] (?!(?:the|a|an|my|night|day|moonlight|candlelight|hand|train)\b)([^)]+)\)?$/i;
 // " - Fujifilm X100V Film Simulation Recipe", " | Some Blog"

@@ -19,6 +19,7 @@ const LIKE_A_SETTING = /^[^:]{1,30}: *\S.{0,30}$| [+-]\d(?:\.5)?\s*$/;
 const startOf = ({ tokens }) => tokens.reduce((a, b) => (b.start < a.start ? b : a));
 const firstRowOf = (statement) => startOf(statement).cell.row;
 const lastRowOf = ({ tokens }) => Math.max(...tokens.map(({ cell }) => cell.row));
+const isName = (line) => line?.tokens[0]?.label === 'name';
 const isSimulation = ({ field }) => field === 'baseSim';
 
 /** A line that belongs to the settings above it: advice, notes, a link or tags. */
@@ -31,7 +32,7 @@ function breakBefore(statements, index, lines) {
   const [from, to] = [lastRowOf(previous), firstRowOf(statement)];
   if (from >= to) return BREAK.none;
   const between = lines.slice(from + 1, to);
-  const isHeading = (line) => !isBlank(line) && !isTrailer(line) && !LIKE_A_SETTING.test(line.text);
+  const isHeading = (line) => isName(line) || (!isBlank(line) && !isTrailer(line) && !LIKE_A_SETTING.test(line.text));
   const hasHeading = between.some(isHeading) || (isSimulation(statement) && !isFirm(statement));
   const hasBlank = between.some(isBlank) || previous.source.cell.page !== statement.source.cell.page;
   if (hasHeading) return hasBlank ? BREAK.both : BREAK.heading;
@@ -47,10 +48,14 @@ function isHeadingSimulation(statements, index) {
   return opensRow && isShort && firstRowOf(next) - firstRowOf(statement) <= FURTHEST_HEADING_ROWS;
 }
 
-/** The firm statements from `index` on, as far as they state each field once. */
-function runAhead(statements, index) {
+/** The firm statements from `index` on, as far as they state each field once and no heading parts them. */
+function runAhead(statements, index, lines) {
   const ahead = new Map([[statements[index].field, statements[index]]]);
-  for (const statement of statements.slice(index + 1, index + SETTINGS.length).filter(isFirm)) {
+  const isAtBreak = breakBefore(statements, index, lines) > BREAK.row;
+  for (let at = index + 1; at < Math.min(statements.length, index + SETTINGS.length); at++) {
+    const statement = statements[at];
+    if (!isAtBreak && breakBefore(statements, at, lines) === BREAK.both && !isSimulation(statements[index])) break;
+    if (!isFirm(statement)) continue;
     if (ahead.has(statement.field)) break;
     ahead.set(statement.field, statement);
   }
@@ -60,7 +65,7 @@ function runAhead(statements, index) {
 /** 'sure' or 'guess' when the settings from `index` on are another recipe, not an afterthought or a screenshot's overlap. */
 function startsAnother(statements, index, stated, lines) {
   const statement = statements[index];
-  const ahead = runAhead(statements, index);
+  const ahead = runAhead(statements, index, lines);
   const repeats = [...ahead.values()].filter(({ field }) => stated.has(field));
   const changed = repeats.filter((each) => stated.get(each.field).value !== each.value);
   const changes = countTopics(changed.filter((each) => !each.doubt || (each === statement && isSimulation(each))));
@@ -75,7 +80,7 @@ function startsAnother(statements, index, stated, lines) {
     return isOverlap ? undefined : eachHasSimulation ? 'sure' : 'guess';
   }
   if (changes === 0) {
-    const isNamedAnew = lines[firstRowOf(statement) - 1]?.tokens[0]?.label === 'name';
+    const isNamedAnew = isName(lines[firstRowOf(statement) - 1]);
     return isNamedAnew && topics >= FEWEST_REPEATS ? 'sure' : undefined;
   }
   if (topics < FEWEST_REPEATS) {
@@ -108,7 +113,7 @@ function findCuts(statements, lines) {
     const verdict = earlier && stated.size > 1 && startsAnother(statements, index, stated, lines);
     if (!verdict) continue;
     // The previous recipe keeps all that the next one states again.
-    const ahead = runAhead(statements, index);
+    const ahead = runAhead(statements, index, lines);
     const earliest = Math.max(...[...stated.values()].map((each) => (ahead.has(each.field) ? each.index : 0)));
     const at = boundaryNear(statements, index, earliest, lines);
     cuts.push({ at, isGuess: verdict === 'guess' });
@@ -125,7 +130,7 @@ function firstRowBetween(between, settingsRow) {
   const firstBlank = between.find(isBlank);
   const opening = between.find((line) => {
     if (isBlank(line) || isTrailer(line)) return false;
-    if (line.tokens[0]?.label === 'name') return true;
+    if (isName(line)) return true;
     // What hangs on to the earlier list is its own, as long as something else is left to head the later one.
     const hangsOn = line.row < firstBlank?.row && (lastBlank.row < settingsRow || firstBlank !== lastBlank);
     return !hangsOn && !(!firstBlank && LIKE_A_SETTING.test(line.text));

@@ -32,9 +32,17 @@ const isUsuallyStated = (id) => id !== 'dRangePriority';
 const mayBeOwnEntry = ({ pair, before, gap, clause }) =>
   !pair && !clause.row.hasSensor && (before?.kind === 'word' || gap.includes('\t'));
 
+/** The settings that the camera would use. With no simulation stated, they are those of a colour one. */
+export function usedFields({ baseSim = 'provia', wbMode, grainStrength, dRangePriority }) {
+  const deciding = { baseSim, wbMode, grainStrength, dRangePriority };
+  return SETTINGS.filter(({ id }) => applies(id, deciding)).map(({ id }) => id);
+}
+
 /** The settings that the recipe could still state. */
-export const missingFields = (values) =>
-  SETTINGS.map(({ id }) => id).filter((id) => !(id in values) && applies(id, { baseSim: 'provia', ...values }));
+export function missingFields(values) {
+  const used = usedFields(values);
+  return used.filter((id) => !(id in values));
+}
 
 /** Whether one of the `missing` fields could hold a value token. */
 export function couldFill(missing, { means }) {
@@ -115,12 +123,11 @@ function isLooseValue(token, stretch, context) {
 }
 
 /** A label of a setting that is still missing, with something after it that could not be read. */
-function isLooseLabel(token, stretch, { values, place }) {
+function isLooseLabel(token, stretch, { values, missing, place }) {
   if (!token.label || FREE_LABELS.has(token.label) || token.aside || token.doubt) return false;
   const fields = fieldsOfLabel(token.label);
   const isOpen = token.label === 'wbMode' ? !values.wbMode : fields.every((id) => !(id in values));
-  if (!isOpen || !fields.some((id) => applies(id, { baseSim: 'provia', ...values }) || id.startsWith('mono')))
-    return false;
+  if (!isOpen || !fields.some((id) => missing.includes(id) || id.startsWith('mono'))) return false;
   const rest = stretch.slice(stretch.indexOf(token) + 1);
   if (rest.some(({ means }) => means.unstated)) return false;
   if (rest.length === 0) return /^[^\p{L}]*[:=] *[\p{L}?]/u.test(token.cell.text.slice(token.end - token.cell.start));
