@@ -61,8 +61,9 @@ function hasTwin(at, originals) {
 }
 
 /** The fit that the setting's block gives it, with no movement to show. One that was never asked needs a candidate's word too. */
-function assumedFit(id, { explanations, expected, fits, observations, originals, candidate, context }) {
-  if (explanations[id].length > 0 || expected[id]?.length !== 1) return undefined;
+function assumedFit(id, { explanations, expected, fits, sole, observations, originals, candidate, context }) {
+  const keepsSpacing = Object.entries(sole).every(([other, { at }]) => expected[other]?.includes(at) ?? true);
+  if (!keepsSpacing || explanations[id].length > 0 || expected[id]?.length !== 1) return undefined;
   const [at] = expected[id];
   if (observations[id].length > 0) {
     const fit = fits[id].find((one) => one.at === at && isExpectedCoding(one.coding, context));
@@ -79,7 +80,7 @@ const isVouchedFor = (observations) =>
 function isBeyondAsking(id, { steps, observations, explanations, contested }) {
   if (id === 'baseSim') return false;
   if (steps.filter(({ asked }) => id in asked).length >= MOST_REQUESTS_FOR_A_SETTING) return true;
-  if (explanations[id].length > 1) return observations[id].length >= (contested.includes(id) ? 4 : 2);
+  if (explanations[id].length > 1) return observations[id].length >= (contested.includes(id) ? 4 : 3);
   // Having no explanation says something of the camera only once the menu has ruled out a slip.
   return isVouchedFor(observations[id]);
 }
@@ -138,9 +139,8 @@ function findSuspects(findings) {
     (id) => isQuestionable(id) && (isUnexplained(id) || surprises.includes(id)),
   );
   // Color cannot be set while the film is still a black-and-white one, and then the film is the slip.
-  const governors = suspects
-    .map(governorOf)
-    .filter((id) => id in asked && isQuestionable(id) && explanations[id].length === 0);
+  const isUnseen = (id) => explanations[id].length === 0 && !fits[id].some(({ at }) => expected[id]?.includes(at));
+  const governors = suspects.map(governorOf).filter((id) => id in asked && isQuestionable(id) && isUnseen(id));
   return [...new Set([...(names.length === 0 ? ['name'] : []), ...governors, ...suspects])];
 }
 

@@ -3,8 +3,8 @@ import { paddedText } from '../bytes.js';
 import { changedOffsets, likeliestGeometry, recordOf, slotNumbers } from './geometry.js';
 import { SHIFT_FIELDS, applyChanges } from './rounds.js';
 
-// A count of saves, or of changes, rises by little at a time.
-const LARGEST_COUNT_STEP = 32;
+// A count of saves or of changes rises by little more than the changes asked for. A check byte seldom keeps that up.
+const UNASKED_CHANGES = 8;
 
 /**
  * @typedef {object} Step One request to the owner, and the file that followed it
@@ -46,16 +46,19 @@ function observe(steps, valuesByStep, id) {
 }
 
 /** The offsets that rose with every save, and the bytes that they carried into. */
-function findRising(records) {
-  const saves = records
-    .slice(1)
-    .map((after, index) => ({ before: records[index], after }))
+function findRising(records, steps) {
+  const saves = steps
+    .map(({ asked }, index) => ({
+      before: records[index],
+      after: records[index + 1],
+      count: Object.keys(asked).length,
+    }))
     .filter(({ before, after }) => changedOffsets(before, after).length > 0);
   if (saves.length === 0) return [];
   const rises = (at) =>
-    saves.every(({ before, after }) => {
+    saves.every(({ before, after, count }) => {
       const rise = (after[at] - before[at] + 256) % 256;
-      return rise > 0 && rise <= LARGEST_COUNT_STEP;
+      return rise > 0 && rise <= count + UNASKED_CHANGES;
     });
   const hasCarried = (at) => saves.some(({ before, after }) => after[at] < before[at]);
   return changedOffsets(saves[0].before, saves[0].after)
@@ -92,7 +95,7 @@ export function gatherEvidence(session, geometry, fieldIds) {
     values: valuesByStep.at(-1),
     observations: Object.fromEntries(['name', ...fieldIds].map((id) => [id, observe(steps, valuesByStep, id)])),
     drifting: driftOf(session, geometry),
-    rising: findRising(records),
+    rising: findRising(records, steps),
   };
 }
 

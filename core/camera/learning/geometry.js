@@ -10,6 +10,7 @@ const LONGEST_SLOT_AREA = 7 * 1024;
  * @typedef {object} Geometry
  * @property {number} stride
  * @property {number} slotCount
+ * @property {number} rank Higher when the file is marked for it, and then when the body is listed with its count
  * @property {import('./checksum.js').Checksum[]} checksums The words that have fitted every file so far
  */
 
@@ -21,16 +22,6 @@ function isMarked(file, geometry) {
   return file[at - 2] === 0xaa && file[at - 1] === 0;
 }
 
-/** The `{ stride, slotCount }` that this file may have, on a body that is listed with `listedCount` slots. */
-export function possibleGeometries(file, listedCount) {
-  const listed = STRIDES.map((stride) => ({ stride, slotCount: listedCount }));
-  const marked = (geometries) => geometries.filter((geometry) => isMarked(file, geometry));
-  if (marked(listed).length > 0) return marked(listed);
-  const otherCounts = marked(STRIDES.flatMap((stride) => SLOT_COUNTS.map((slotCount) => ({ stride, slotCount }))));
-  const otherStrides = marked(OTHER_STRIDES.map((stride) => ({ stride, slotCount: listedCount })));
-  return otherStrides.length > 0 ? [] : [...otherCounts, ...listed];
-}
-
 /** The geometries under which a checksum fits this file too. */
 export const narrowGeometries = (geometries, file) =>
   geometries
@@ -39,6 +30,24 @@ export const narrowGeometries = (geometries, file) =>
       checksums: findChecksums(file, firstSlotAt(file, geometry), geometry.checksums),
     }))
     .filter(({ checksums }) => checksums.length > 0);
+
+/** The geometries under which a checksum fits. Its gap ends at C1, so each further file rules out those that fit by chance. */
+export function findGeometries(file, listedCount) {
+  const rankOf = (geometry) => (isMarked(file, geometry) ? 2 : 0) + (geometry.slotCount === listedCount ? 1 : 0);
+  const all = SLOT_COUNTS.flatMap((slotCount) => STRIDES.map((stride) => ({ stride, slotCount })));
+  return narrowGeometries(
+    all.map((geometry) => ({ ...geometry, rank: rankOf(geometry) })),
+    file,
+  );
+}
+
+export function bestRanked(geometries) {
+  const best = Math.max(...geometries.map(({ rank }) => rank));
+  return geometries.filter(({ rank }) => rank === best);
+}
+
+export const hasOtherStride = (file, slotCount) =>
+  OTHER_STRIDES.some((stride) => isMarked(file, { stride, slotCount }));
 
 /** The end of a file, with every record in it. */
 export const tailOf = (file) => file.slice(-LONGEST_SLOT_AREA);
@@ -75,7 +84,7 @@ export function likeliestGeometry(geometries, { slot, before, after, nameBytes }
     return changeCount + (offsetsOf(record, nameBytes).length > 0 ? LONGEST_SLOT_AREA : 0);
   }
   // The last long record holds the last short one, and ties with it only when the rest of it lay still.
-  return geometries
+  return bestRanked(geometries)
     .map((geometry) => ({ geometry, score: scoreOf(geometry) }))
     .sort((a, b) => b.score - a.score || a.geometry.stride - b.geometry.stride)[0].geometry;
 }

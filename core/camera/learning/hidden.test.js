@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FIELD } from '../../recipe/index.js';
 import { mappedFields } from '../profiles/layout.js';
-import { fieldOf } from '../testing/hidden-bodies.js';
+import { createRandom, fieldOf, hiddenShape } from '../testing/hidden-bodies.js';
 import { createLesson, forSeeds, runLesson, seeds } from '../testing/learning.js';
-import { setInMenu } from '../testing/owner.js';
+import { createFileLink, createMenuOwner, setInMenu } from '../testing/owner.js';
+import { createVirtualBody } from '../virtual/body.js';
+import { shapeOf } from '../virtual/tables.js';
+import { learnLayout } from './learn.js';
 import { MOST_CHANGES, ROUNDS } from './rounds.js';
 
 // LEARNING_SEEDS=20 tries twenty times as many bodies, none of them among those of the usual run.
@@ -57,7 +60,7 @@ function canHold({ body }, id, value) {
   return values ? values.includes(value) : id.startsWith('wbShift') && Math.abs(value) <= 9;
 }
 
-// Each gives what is set in place of a request, and the settings that are then wrong.
+// Each gives what is set in place of a request.
 const SLIPS = {
   'a wrong value'(context, { values }) {
     const id = context.random.pick(Object.keys(values));
@@ -163,12 +166,23 @@ const ODD_BODIES = {
     },
     assertRefused('unknownRecord'),
   ],
-  'a flag that follows a setting is refused, or leaves that setting unwritten': [
+  'a flag that follows a setting is refused': [
     (shape, random) => {
       const at = freeOffset(shape, random);
       return alsoOnSave(shape, (record) => (record[at] = 100 + (record[fieldOf(shape, 'grainStrength').at] === 1)));
     },
     assertRefused('unknownRecord'),
+  ],
+  'another number of slots than the body is listed with is found': [
+    (shape) => ({ ...shape, size: shape.first + shape.stride * (shape.size - shape.first > 4 * shape.stride ? 4 : 7) }),
+    assertWhollyLearned,
+  ],
+  'settings that the menu turns out to lack are left unwritten': [
+    (shape, random) => {
+      const oddField = random.pick(['clarity', 'colorChromeBlue', 'monoMG', 'dRangePriority', 'dynamicRange']);
+      return { ...shape, oddField, fields: shape.fields.filter(({ id }) => id !== oddField) };
+    },
+    assertLeftOut,
   ],
   'a counter in each record is no setting': [
     (shape, random) => {
@@ -216,3 +230,22 @@ for (const [index, [name, [alter, check]]] of Object.entries(ODD_BODIES).entries
     }),
   );
 }
+
+test('a later body with the X-T3’s short records is learned, less the settings that those lack', () =>
+  forSeeds(bodies(12, 7000), async (seed) => {
+    const like = { model: seed % 2 ? 'X-Pro3' : 'X100V', shape: hiddenShape(createRandom(seed), 'X-T30').shape };
+    const lesson = createLesson(seed, { like });
+    assertWhollyLearned(lesson, await runLesson(lesson));
+  }));
+
+test('a tag that the menu clears with each new name is cleared too', async () => {
+  const published = shapeOf('X-S20');
+  const tagAt = published.name + published.nameLength;
+  const body = createVirtualBody({
+    model: 'X-S20',
+    shape: { ...published, onSave: (file, record) => record.fill(0, tagAt, tagAt + 4) },
+  });
+  body.editFile((file) => file.set([65, 66], published.first + tagAt));
+  const layout = await learnLayout({ link: createFileLink(body), slot: 1, owner: createMenuOwner(body) });
+  assert.deepEqual(layout.names, [{ at: published.name, length: 26, tag: 4 }]);
+});

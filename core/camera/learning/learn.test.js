@@ -10,19 +10,20 @@ import { createFileLink, createMenuOwner } from '../testing/owner.js';
 import { LOOK, PALETTE, countWrites, pairedRig } from '../testing/rig.js';
 import { shapeOf } from '../virtual/tables.js';
 import { findChecksums } from './checksum.js';
-import { possibleGeometries } from './geometry.js';
+import { bestRanked, findGeometries } from './geometry.js';
 
 const realFile = (name) => new Uint8Array(readFileSync(referencePath('camera/data', name)));
 
 test('in the real files, the search finds the GFX100S checksum and none in the X-H1', needsReference, () => {
   const [gfx, xH1] = [realFile('gfx100s-backup-blanked.dat'), realFile('x-h1-backup-blanked.dat')];
-  assert.deepEqual(possibleGeometries(gfx, 6), [{ stride: 1024, slotCount: 6 }]);
-  assert.deepEqual(possibleGeometries(gfx, 7)[0], { stride: 1024, slotCount: 6 });
-  assert.deepEqual(possibleGeometries(xH1, 7), [{ stride: 256, slotCount: 7 }]);
-  assert.deepEqual(
-    findChecksums(gfx, 7804).map(({ at }) => at),
-    [0xd4],
-  );
+  // Listed with seven slots here, so that the file itself has to say six.
+  const found = bestRanked(findGeometries(gfx, 7)).map(({ stride, slotCount, checksums }) => [
+    stride,
+    slotCount,
+    checksums.map(({ at }) => at),
+  ]);
+  assert.deepEqual(found, [[1024, 6, [0xd4]]]);
+  assert.deepEqual(findGeometries(xH1, 7), []);
   assert.deepEqual(findChecksums(xH1, 3836), []);
 });
 

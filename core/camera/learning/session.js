@@ -8,7 +8,15 @@ import { isSameFirmware } from '../profiles/profile.js';
 import { compress, expand } from '../routes/settings-file/compression.js';
 import { readHeader } from '../routes/settings-file/file.js';
 import { geometryOf, nameBytesOf } from './evidence.js';
-import { narrowGeometries, offsetsOf, possibleGeometries, recordOf, tailOf } from './geometry.js';
+import {
+  bestRanked,
+  findGeometries,
+  hasOtherStride,
+  narrowGeometries,
+  offsetsOf,
+  recordOf,
+  tailOf,
+} from './geometry.js';
 import { unknownRecord } from './proof.js';
 import { TRIAL_VALUES } from './rounds.js';
 
@@ -42,15 +50,17 @@ async function startSession(camera, first, { slot, firmware, candidate, backUp }
   const body = findBody(model);
   const unknownBody = `The ${model} is not a body that the app knows. USB may work.`;
   if (!body) throw new CameraError('unsupported', { reason: unknownBody });
-  const possible = possibleGeometries(first, body.slotCount);
-  if (possible.length === 0) throw unknownRecord('slots of an unknown length');
-  const reason = slotProblem(slot, Math.max(...possible.map(({ slotCount }) => slotCount)));
-  if (reason) throw new CameraError('blocked', { reason });
+  const geometries = findGeometries(first, body.slotCount);
+  if (geometries.length === 0 && hasOtherStride(first, body.slotCount))
+    throw unknownRecord('slots of an unknown length');
+  if (geometries.length === 0) throw new CameraError('unknownChecksum');
 
-  const geometries = possible.filter(({ slotCount }) => slot <= slotCount);
-  const started = withFile({ model, firmware, size: first.length, slot, geometries }, first);
   const second = await camera.download('reading');
-  const session = withFile(started, second);
+  const session = withFile({ model, firmware, size: first.length, slot, geometries }, second);
+  const reason = slotProblem(slot, Math.max(...bestRanked(session.geometries).map(({ slotCount }) => slotCount)));
+  if (reason) throw new CameraError('blocked', { reason });
+  session.geometries = session.geometries.filter(({ slotCount }) => slot <= slotCount);
+
   await backUp?.(second, { isOriginal: true });
   const usable = candidate?.slotCount >= slot ? candidate : null;
   return { ...session, original: tailOf(second), unchanged: tailOf(first), steps: [], candidate: usable };
@@ -80,7 +90,7 @@ export async function openSession(camera, options) {
 
   const lastSeen = session.steps.at(-1)?.tail ?? session.original;
   const hasChanged = (geometry) => !sameBytes(recordOf(file, geometry, slot), recordOf(lastSeen, geometry, slot));
-  if (!session.isProved && session.geometries.some(hasChanged)) await backUp?.(file, { isOriginal: false });
+  if (!session.isProved && bestRanked(session.geometries).some(hasChanged)) await backUp?.(file, { isOriginal: false });
   // The owner has come back to try again, so earlier slips no longer count against them.
   const steps = session.steps.map((step) => ({ ...step, repeated: [] }));
   return { ...withFile(session, file), steps, sweepsFilms: sweepsFilms && !session.isProved };

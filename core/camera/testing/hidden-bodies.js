@@ -99,8 +99,7 @@ function decoyRecord(random, stride) {
 }
 
 /** `{ model, shape }` for one seed. */
-export function hiddenShape(random) {
-  const model = random.chance(0.2) ? 'X-T30' : random.pick(LONG_RECORD_BODIES);
+export function hiddenShape(random, model = random.chance(0.2) ? 'X-T30' : random.pick(LONG_RECORD_BODIES)) {
   const body = findBody(model);
   const record = body.firstGeneration ? shortRecord(random) : longRecord(random);
   const first = 4 * random.between(1500, 2500);
