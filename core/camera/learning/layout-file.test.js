@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { SEEDED } from '../../testing/arbitraries.js';
@@ -16,6 +17,14 @@ test('a layout file reads the same with a byte order mark, other line ends or ke
   assert.deepEqual(layout.fields, builtInLayout('X-T50').fields);
   assert.deepEqual(read(`\uFEFF${TEXT.replaceAll('\n', '\r\n')}`), layout);
   assert.deepEqual(read(JSON.stringify({ ...layout, model: 'x-t50', serial: '123' })), layout);
+});
+
+test('the sample of format 1 opens, and is written again as it was', () => {
+  const sample = readFileSync(new URL('../../../samples/layout-v1.json', import.meta.url));
+  const layout = readLayoutFile(sample, { model: 'X-H2', demo: true });
+  assert.deepEqual([layout.fields.baseSim.at, layout.names.length], [262, 2]);
+  const written = new TextDecoder().decode(writeLayoutFile({ layout, demo: true }).bytes);
+  assert.deepEqual(JSON.parse(written), JSON.parse(sample));
 });
 
 test('what is no layout is refused with the cause', () => {

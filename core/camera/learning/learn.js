@@ -4,7 +4,7 @@ import { CameraError } from '../errors.js';
 import { findBody } from '../profiles/bodies.js';
 import { assess } from './assess.js';
 import { driftOf, geometryOf, nameBytesOf } from './evidence.js';
-import { changedOffsets, offsetsOf, recordOf, slotNumbers, tailOf } from './geometry.js';
+import { changedOffsets, narrowGeometries, offsetsOf, recordOf, slotNumbers, tailOf } from './geometry.js';
 import { provedLayout, unknownRecord } from './proof.js';
 import { nextRound, repeatedValues, roundsOf } from './requests.js';
 import { governorOf, labelsOf } from './rounds.js';
@@ -161,10 +161,9 @@ export async function learnLayout(options) {
   const layout = provedLayout(session, findings);
   await onSession?.({ ...session, isProved: true });
   // The rule has to hold for each file that is patched, too.
-  const proved = { ...session, geometries: [findings.geometry] };
   async function freshFile(stage) {
     const file = await camera.freshFile(stage);
-    withFile(proved, file);
+    if (narrowGeometries([findings.geometry], file).length === 0) throw new CameraError('scrambled');
     return file;
   }
   return runTrial({ layout, session, restless: findings.restless, camera: { ...camera, freshFile } });

@@ -8,7 +8,7 @@ import { builtInLayout } from '../profiles/layouts/index.js';
 import { assertUploadsRight, createLesson, forSeeds, recordIn, runLesson, seeds } from '../testing/learning.js';
 import { createFileLink, createMenuOwner } from '../testing/owner.js';
 import { LOOK, PALETTE, countWrites, pairedRig } from '../testing/rig.js';
-import { shapeOf } from '../virtual/tables.js';
+import { borrowedShape, shapeOf } from '../virtual/tables.js';
 import { findChecksums } from './checksum.js';
 import { bestRanked, findGeometries } from './geometry.js';
 
@@ -164,6 +164,14 @@ test('what the owner changes elsewhere on the camera meanwhile is kept', async (
   }
   await teach(body, { owner: { ...owner, read } });
   assert.deepEqual([body.getSlot(3).name, body.getFile()[0x900]], ['Newer', 77]);
+});
+
+test('a demo X-S20 that was saved with the borrowed records keeps its slots, and can be set up too', async () => {
+  const earlier = createVirtualBody({ model: 'X-S20', shape: borrowedShape(4) });
+  earlier.setSlot(1, LOOK);
+  const body = createVirtualBody({ saved: earlier.save() });
+  assert.deepEqual(body.getSlots(), earlier.getSlots());
+  assert.equal((await teach(body)).size, borrowedShape(4).size);
 });
 
 test('a slot that the body lacks is refused before anything is asked', async () => {
