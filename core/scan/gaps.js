@@ -76,7 +76,8 @@ function linesUpWith(listed, frame) {
  * `sources` are the settings read from that page, as `[{ id, frame }]`. With every setting read, nothing can be lost.
  */
 export function findGaps({ lines, unreadInk }, sources, { values, uncertain }) {
-  const missing = missingFields(values);
+  // Most recipes never name D-Range Priority, and one that does has no dynamic range or tones.
+  const missing = missingFields(values).filter((id) => id !== 'dRangePriority');
   const sourcesOn = ({ frame }) => sources.filter((source) => overlaps(source.frame, frame));
   const listed = lines.filter((line) => sourcesOn(line).length > 0).map(({ frame }) => frame);
   const rows = rowsOf(listed);

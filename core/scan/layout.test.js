@@ -121,6 +121,33 @@ test('scrolled screenshots give the same recipes wherever they were cut', () => 
   }
 });
 
+test('tiles whose labels take three lines are one recipe', () => {
+  const tiles = [
+    ['FILM SIM', 'Astia', 'COLOR', 'CHROME', 'BLUE', 'Weak', 'WHITE', 'BALANCE', 'Shade'],
+    ['COLOR', 'CHROME', 'EFFECT', 'Off', 'WHITE', 'BALANCE', 'SHIFT', 'R -1 B -2'],
+  ];
+  assert.deepEqual(read(tiles.flatMap((texts, at) => column(texts, 40 + 400 * at))).map(settingsRead), [
+    {
+      baseSim: 'astia',
+      colorChromeBlue: 'weak',
+      wbMode: 'shade',
+      colorChromeEffect: 'off',
+      wbShiftR: -1,
+      wbShiftB: -2,
+    },
+  ]);
+});
+
+test('a paragraph keeps its order where a wide space has cut a line in two', () => {
+  const lines = [
+    line('Highlight: 0; Color: +1; Shadow:', 40, 0),
+    line('+3; Sharpness:', 40, 1),
+    line('-4; Clarity:', 264, 1),
+    line('+2', 40, 2),
+  ];
+  assert.deepEqual(read(lines).map(settingsRead), [{ highlight: 0, color: 1, shadow: 3, sharpness: -4, clarity: 2 }]);
+});
+
 test('a line that ML Kit ran across a gutter is cut again', () => {
   const lines = DAY.map((text, row) => {
     const elements = [line(text, 40, row), line(DUSK[row], 400, row)];

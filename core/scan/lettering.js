@@ -38,6 +38,14 @@ function belongsTo(word, phrase) {
   );
 }
 
+const follows = (phrase, before) =>
+  phrase.layer === before.layer &&
+  phrase.left >= before.right &&
+  phrase.left - before.right < 2.2 * before.size &&
+  Math.abs(phrase.baseline - before.baseline) < 0.2 * before.size &&
+  Math.abs(phrase.size - before.size) < 0.25 * before.size &&
+  phrase.contrast > 0.6 * before.contrast;
+
 /** The phrases that are lettering, without the grain of a photograph, icons, or the gaps between letters. */
 export function keepLettering(phrases) {
   const distinct = phrases.filter(({ contrast, peak }) => contrast > FAINTEST && contrast > 0.4 * peak);
@@ -48,5 +56,11 @@ export function keepLettering(phrases) {
   const wordsBetween = indexByRow(visible.filter(isWord));
   const isByWord = (phrase) =>
     wordsBetween(phrase.top - 7 * phrase.size, phrase.bottom + 7 * phrase.size).some((word) => belongsTo(word, phrase));
-  return visible.filter((phrase) => isWord(phrase) || isByWord(phrase));
+  const kept = new Set(visible.filter((phrase) => isWord(phrase) || isByWord(phrase)));
+  // A row of short values, such as "+6, B -8", may reach well past the nearest word.
+  for (const phrase of [...visible].sort((a, b) => a.left - b.left)) {
+    if (between(phrase.top, phrase.bottom).some((before) => kept.has(before) && follows(phrase, before)))
+      kept.add(phrase);
+  }
+  return visible.filter((phrase) => kept.has(phrase));
 }

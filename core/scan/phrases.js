@@ -127,7 +127,7 @@ function join(first, second) {
 
 // In heights of a capital.
 const NARROWEST_GUTTER = 0.65;
-const COLUMN_REACH = 9;
+const COLUMN_REACH = 5.5;
 
 /** Two columns may stand closer than two words. A space is a gutter where the lines around it start and none runs through. */
 function cutAtGutter(phrase, phrases) {

@@ -1,3 +1,4 @@
+import { getLexicon } from '../recipe/text/vocabulary/index.js';
 import { middleX, quantile } from './geometry.js';
 import { CAPITAL } from './sheet.js';
 
@@ -9,7 +10,11 @@ const SURE_OF_MIXED = 80;
 const ZERO_LIKE = /[0OoQ©®@Øe]/;
 const SIGN_READ_TWICE = /^[-+4t=~_—*]{2}$/;
 // "+1.", whose half was lost
-const CUT_NUMBER = /^[-+]?\d\.$/;
+const CUT_NUMBER = /(?:^|[-+])\d\.$/;
+// "DR460": a slashed zero passes for a 6, an 8 or a 9
+const RANGE_WITH_SLASHED_ZERO = /\b(DR ?[124])(?!00)[0689]{2}\b/;
+// "Ri+1" and "Rr +1": the colon after a shift's letter read as an i, or the letter read twice
+const SPOILT_SHIFT_LETTER = /\b(?:(R)[ir]|(B)[ib])=?(?= ?[-+]\d)/g;
 const ONE_LIKE = /[Il|\]!]/;
 const isLetter = (character) => /\p{L}/u.test(character?.text ?? '');
 const isSign = (glyph) => glyph?.shape === '+' || glyph?.shape === '-';
@@ -76,6 +81,7 @@ const gapBetween = (first, second) => second.left - first.right - slackOf(first)
 
 // The engine joins words in tightly set type.
 function splitAtGaps(word, usualGap) {
+  if (getLexicon().words.has(textOf(word).toLowerCase())) return [word];
   const words = [[]];
   word.forEach((character, at) => {
     const before = word[at - 1];
@@ -128,7 +134,8 @@ const isDoubtful = (word) =>
  */
 export function proofread(recognised, glyphs, mayHideSign) {
   const words = wordsWithGlyphs(recognised, glyphs);
-  const text = words.map(textOf).join(' ');
+  const read = words.map(textOf).join(' ');
+  const text = read.replace(RANGE_WITH_SLASHED_ZERO, (_, start) => `${start}00`).replace(SPOILT_SHIFT_LETTER, '$1$2:');
   const doubtful = words.some(isDoubtful) || CUT_NUMBER.test(text);
   const isNumber = /^[-+]?\d[\d.,]*$/.test(text) && words[0].every(({ glyph }) => glyph);
   const isLegible =

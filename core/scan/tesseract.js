@@ -8,7 +8,7 @@ import { isWord } from './lettering.js';
 import { readingSize, zoomedSize } from './limits.js';
 import { proofread } from './proofread.js';
 import { findPlainProse } from './prose.js';
-import { toPgm, typeset } from './sheet.js';
+import { CAPITAL, toPgm, typeset } from './sheet.js';
 import { slanting } from './slant.js';
 import { findUnreadInk } from './unreadInk.js';
 
@@ -34,6 +34,24 @@ const wordsOf = ({ blocks }) =>
 
 const distance = (word, { left, right, top, bottom }) =>
   middleY(word) < top || middleY(word) >= bottom ? Infinity : Math.max(0, left - middleX(word), middleX(word) - right);
+
+const nearestPlace = (box, places) => places.reduce((a, b) => (distance(box, b) < distance(box, a) ? b : a));
+
+/** The engine may run the last figure of one phrase into the first of the next, as "2-3". */
+function cutBetweenPlaces(word, places) {
+  const covered = places.filter(
+    (place) =>
+      distance(word, place) < Infinity &&
+      Math.min(place.right, word.right) - Math.max(place.left, word.left) > CAPITAL / 3,
+  );
+  if (covered.length < 2) return word;
+  const placeOf = ({ bbox }) => nearestPlace({ ...word, left: bbox.x0, right: bbox.x1 }, covered);
+  return covered.flatMap((place) => {
+    const symbols = word.symbols.filter((symbol) => placeOf(symbol) === place);
+    const [left, right] = [Math.max(word.left, place.left), Math.min(word.right, place.right)];
+    return symbols.length > 0 ? { ...word, symbols, text: symbols.map(({ text }) => text).join(''), left, right } : [];
+  });
+}
 
 // From the baseline, so that "Grain" and "Strong" on one row get the same frame.
 const frameOf = ({ left, right, baseline, size }) =>
@@ -66,8 +84,8 @@ async function readPhrases(phrases, slant, worker) {
   const { sheet, places } = typeset(phrases, onPicture);
   const { data } = await worker.recognize(toPgm(sheet), {}, { text: false, blocks: true });
   const wordsAt = new Map(places.map((place) => [place, []]));
-  for (const word of wordsOf(data)) {
-    wordsAt.get(places.reduce((a, b) => (distance(word, b) < distance(word, a) ? b : a))).push(word);
+  for (const word of wordsOf(data).flatMap((each) => cutBetweenPlaces(each, places))) {
+    wordsAt.get(nearestPlace(word, places)).push(word);
   }
   return places.map((place) => {
     const [{ phrase }, words] = [place, wordsAt.get(place)];

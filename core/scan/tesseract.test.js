@@ -35,6 +35,12 @@ test('a table seen at a slant comes back level, each value on the row of its lab
   }
 });
 
+test('slashed zeros in a dynamic range are read as zeros', async () => {
+  const ranges = [['Dynamic Range', 'DR400'], ...rows];
+  const page = await engine.read(await wearCard(await card({ rows: ranges, font: 'DejaVu Sans Mono' }), { blur: 1.2 }));
+  assert.equal(recipesOnPages([page])[0].values.dynamicRange, 'DR400');
+});
+
 test('a screenshot is never taken for a slanted page', async () => {
   for (const layout of ['table', 'columns', 'tiles3']) {
     const { slant } = await engine.read(await card({ layout, size: 27 }));

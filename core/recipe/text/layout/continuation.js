@@ -55,8 +55,10 @@ function sharesTopic(upper, lower) {
 /** 'sure' when the upper line is unfinished, 'likely' when the lower only suits it, and else undefined. */
 export function continuationOf(upperLine, lowerText) {
   const [upper, lower] = [upperLine.content, contentOf(lowerText.slice(0, CONTEXT))];
-  if (upper.tokens.length === 0 || lower.tokens.length === 0) return undefined;
+  // "Monochrome" is a simulation, though with the "WC" under it, it would spell a label.
+  if (upper.tokens.at(-1)?.means.sim && isAxis(lower.tokens[0]) && !lower.tokens[0].means.filter) return undefined;
   if (cutsTerm(upperLine.text, lowerText)) return 'sure';
+  if (upper.tokens.length === 0 || lower.tokens.length === 0) return undefined;
   if (!upper.hasValue && !upper.isLabel) return undefined;
   const isOpen = OPEN_ENDING.test(upper.ending) || OPEN_BRACKET.test(upperLine.text) || OPEN_START.test(lowerText);
   const [first] = lower.tokens;

@@ -3,7 +3,7 @@ import { bottomOf, middleOf, sharedHeight } from './frames.js';
 import { contentOf } from './lineContent.js';
 import { withoutOverlap } from './overlap.js';
 import { cutIntoRegions } from './regions.js';
-import { joinWrapped } from './wrapped.js';
+import { joinAfterColons, joinWrapped } from './wrapped.js';
 
 function sharesRow(row, { anchor }) {
   return sharedHeight(row.at(-1).anchor, anchor) > 0.5 && middleOf(anchor) < bottomOf(row[0].anchor);
@@ -24,7 +24,7 @@ function rowsOfPage(lines) {
   const described = lines
     .map((line) => ({ ...line, startsRecipe: false, content: contentOf(line.text) }))
     .sort((a, b) => middleOf(a.frame) - middleOf(b.frame));
-  return cutIntoRegions(described).flatMap((region) =>
+  return cutIntoRegions(joinAfterColons(described)).flatMap((region) =>
     splitComparison(groupIntoRows(joinWrapped(region.lines))).flatMap((rows, index) =>
       region.startsRecipe || index > 0 ? markStart(rows) : rows,
     ),

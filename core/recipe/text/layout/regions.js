@@ -1,12 +1,13 @@
 // Cuts a picture's lines at the gutters between columns that each have their own labels and values.
 import { middleOf, rightOf } from './frames.js';
+import { joinWrapped } from './wrapped.js';
 
 const FEWEST_ENTRIES = 2;
 const FEWEST_REPEATS = 3;
 // In heights of the label.
 const VALUE_ABOVE_LABEL = 4;
 // These two bound the work on a page of scattered labels.
-const MOST_GUTTERS = 40;
+const MOST_GUTTERS = 60;
 const MOST_CUTS = 5;
 
 const settingsIn = (lines) => lines.flatMap(({ content }) => content.setting ?? []);
@@ -34,9 +35,11 @@ function sidesOf(lines, x) {
 }
 
 function findGutter(lines) {
-  const labelEdges = lines.filter(({ content }) => content.setting).map(({ frame }) => frame.left - frame.height / 3);
+  const edges = lines
+    .filter(({ content }) => content.setting || content.hasValue)
+    .map(({ frame }) => frame.left - frame.height / 3);
   let best = { entries: FEWEST_ENTRIES - 1 };
-  for (const x of [...new Set(labelEdges.map(Math.floor))].slice(0, MOST_GUTTERS)) {
+  for (const x of [...new Set(edges.map(Math.floor))].slice(0, MOST_GUTTERS)) {
     for (const { from, to } of bandsAt(lines, x)) {
       const { left, right } = sidesOf(lines.slice(from, to), x);
       const entries = Math.min(countEntries(left), countEntries(right));
@@ -48,8 +51,9 @@ function findGutter(lines) {
 }
 
 function statesSameSettings({ left, right }) {
-  const onLeft = new Set(settingsIn(left));
-  const onRight = [...new Set(settingsIn(right))];
+  // Joined, or the "White Balance" above "Shift" would pass for a second white balance.
+  const onLeft = new Set(settingsIn(joinWrapped(left)));
+  const onRight = [...new Set(settingsIn(joinWrapped(right)))];
   const repeats = onRight.filter((setting) => onLeft.has(setting)).length;
   return repeats >= Math.min(FEWEST_REPEATS, onLeft.size) && 2 * repeats >= onRight.length && repeats > 1;
 }

@@ -9,6 +9,7 @@ const MOST_SIZE_RATIO = 1.45;
 // A tile's label is often in smaller capitals than its value.
 const MOST_RATIO_TO_CAPITALS = 1.3;
 const CAPITALS_ONLY = /^[\p{Lu} ]{4,}$/u;
+const WIDEST_SPACE = 1.3;
 const MOST_LINES = 8;
 
 const around = (lines, index) => lines.slice(Math.max(0, index - REACH), index + REACH);
@@ -48,9 +49,11 @@ function continues(upper, lower, lowerText, neighbours) {
   return continuation === 'sure' && continuationOf(first, second.text) === 'sure';
 }
 
+const textOf = (parts) => parts.map(({ text }) => text).reduce(joinTexts);
+
 function merge(parts) {
   if (parts.length === 1) return { ...parts[0], lineHeight: parts[0].frame.height };
-  const text = parts.map((part) => part.text).reduce(joinTexts);
+  const text = textOf(parts);
   return {
     ...parts[0],
     text,
@@ -72,17 +75,42 @@ function anchorOf(cell, neighbours) {
 
 /** The lines of one column, from top to bottom, with each entry that wraps made one cell. Cells gain an `anchor`. */
 export function joinWrapped(lines) {
-  const partsFrom = new Map(lines.map((line) => [line, [line]]));
-  // From the bottom, so that "White" has met "Balance" before "Auto" can take it.
-  for (let index = lines.length - 1; index > 0; index--) {
+  const partsOf = new Map(lines.map((line) => [line, [line]]));
+  function joinToLineAbove(index, { isWholeAbove }) {
     const [upper, lower] = [lineAbove(lines, index), lines[index]];
-    const parts = partsFrom.get(lower);
-    if (!upper || partsFrom.get(upper).length > 1 || parts.length >= MOST_LINES) continue;
-    const lowerText = parts.map(({ text }) => text).reduce(joinTexts);
-    if (!continues(upper, lower, lowerText, around(lines, index))) continue;
-    partsFrom.get(upper).push(...parts);
-    partsFrom.delete(lower);
+    const [above, below] = [partsOf.get(upper), partsOf.get(lower)];
+    const areEnds = above?.at(-1) === upper && below[0] === lower;
+    if (!upper || !areEnds || above.length > 1 !== isWholeAbove || above.length + below.length > MOST_LINES) return;
+    const entry = { ...merge(above), frame: upper.frame };
+    if (!continues(entry, lower, textOf(below), around(lines, index))) return;
+    above.push(...below);
+    for (const part of below) partsOf.set(part, above);
   }
-  const cells = [...partsFrom.values()].map(merge);
+  // From the bottom, so that "White" has met "Balance" before "Auto" can take it.
+  for (let index = lines.length - 1; index > 0; index--) joinToLineAbove(index, { isWholeAbove: false });
+  // Only "White Balance", once whole, can take "Shift".
+  for (let index = 1; index < lines.length; index++) joinToLineAbove(index, { isWholeAbove: true });
+  const cells = [...new Set(partsOf.values())].map(merge);
   return cells.map((cell, index) => ({ ...cell, anchor: anchorOf(cell, around(cells, index)) }));
+}
+
+/** Lines from top to bottom, with the value that follows closely on a label's colon made part of the label's line. */
+export function joinAfterColons(lines) {
+  const taken = new Set();
+  const isRest = (line, { frame, content }) =>
+    !content.setting &&
+    frame.left > line.frame.left &&
+    sharedHeight(frame, line.frame) > 0.7 &&
+    spaceBetween(frame, line.frame) < WIDEST_SPACE * line.frame.height;
+  const joined = [...lines];
+  // From the right, so that a piece has its own rest before it is taken.
+  for (const index of [...lines.keys()].sort((a, b) => lines[b].frame.left - lines[a].frame.left)) {
+    const line = lines[index];
+    const rest =
+      line.text.endsWith(':') && around(joined, index).find((other) => !taken.has(other) && isRest(line, other));
+    if (!rest) continue;
+    taken.add(rest);
+    joined[index] = merge([line, rest]);
+  }
+  return joined.filter((line) => !taken.has(line));
 }
