@@ -1,5 +1,5 @@
 import { createLock } from '../../core/lock';
-import { lookKey, originalOf } from '../../core/recipe';
+import { hasSameSettings, originalOf } from '../../core/recipe';
 import * as records from '../../core/records';
 import { database } from '../data/records';
 import { requestPersistence } from '../data/storage';
@@ -16,10 +16,8 @@ export const useHistories = createCollection('history');
 export const useDeletedRecipes = createCollection('deletedRecipe');
 
 /** A recipe in Mine with the same settings, other than the one with `exceptId`. */
-export function findSameLook(recipe, exceptId) {
-  const key = lookKey(recipe);
-  return useRecipes.all().find((other) => other.id !== exceptId && lookKey(other) === key);
-}
+export const findSameLook = (recipe, exceptId) =>
+  useRecipes.all().find((other) => other.id !== exceptId && hasSameSettings(other, recipe));
 
 /** Saves each `{ values, ...options }` as `saveRecipe` would, all or none. Resolves to the recipes. */
 export async function saveRecipes(list) {
@@ -33,7 +31,7 @@ export const saveRecipe = async (values, options) => (await saveRecipes([{ ...op
 
 /** The copy of a Discover recipe among `recipes`, unless its settings were changed since. */
 export const copyAmong = (recipes, recipe) =>
-  recipes.find((copy) => copy.libraryId === recipe.id && lookKey(copy) === lookKey(recipe));
+  recipes.find((copy) => copy.libraryId === recipe.id && hasSameSettings(copy, recipe));
 
 // Two quick taps must make one copy.
 const withCopyLock = createLock();

@@ -4,41 +4,30 @@ import { SETTINGS, applies } from './fields.js';
 // Among recipes with equally many differences, another film simulation is further off than any other one change.
 const SIMULATION_DISTANCE = 3;
 
-// Records are replaced, never changed, so each one's values are worked out once.
-const valueRows = new WeakMap();
-
-function valueRowOf(recipe) {
-  let row = valueRows.get(recipe);
-  if (!row) {
-    row = SETTINGS.map((field) => effectiveValue(field, recipe));
-    valueRows.set(recipe, row);
-  }
-  return row;
-}
-
 const isStated = (value) => value !== undefined && value !== null;
 
 /** Whether `values` itself rules the field out, as Acros does Color. A setting that it leaves open rules out nothing. */
 const isRuledOut = ({ id, dependsOn }, values) => isStated(values[dependsOn]) && !applies(id, values);
 
 function statedSettings(values) {
-  return SETTINGS.flatMap((field, column) => {
+  return SETTINGS.flatMap((field) => {
     if (!isStated(values[field.id]) || isRuledOut(field, values)) return [];
     const span = field.kind === 'number' ? field.max - field.min : 0;
     const weight = field.id === 'baseSim' ? SIMULATION_DISTANCE : 1;
-    return { id: field.id, column, value: values[field.id], span, weight };
+    return { field, value: values[field.id], span, weight };
   });
 }
 
-function measure(stated, recipe) {
-  const row = valueRowOf(recipe);
+/** Null as soon as there are more than `mostDifferences`. */
+function measure(stated, recipe, mostDifferences = Infinity) {
   const differences = [];
   let distance = 0;
   for (let index = 0; index < stated.length; index++) {
-    const { id, column, value, span, weight } = stated[index];
-    const other = row[column];
+    const { field, value, span, weight } = stated[index];
+    const other = effectiveValue(field, recipe);
     if (other === value) continue;
-    differences.push(id);
+    if (differences.length === mostDifferences) return null;
+    differences.push(field.id);
     distance += span > 0 && other !== null ? Math.abs(other - value) / span : weight;
   }
   return { recipe, differences, distance };
@@ -49,7 +38,8 @@ const nearestFirst = (a, b) => a.differences.length - b.differences.length || a.
 function nearestFew(stated, recipes, limit) {
   const nearest = [];
   for (const recipe of recipes) {
-    const match = measure(stated, recipe);
+    const match = measure(stated, recipe, nearest[limit - 1]?.differences.length);
+    if (!match) continue;
     let place = nearest.length;
     while (place > 0 && nearestFirst(match, nearest[place - 1]) < 0) place--;
     if (place >= limit) continue;

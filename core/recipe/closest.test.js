@@ -49,6 +49,20 @@ test('the differences are those of diff, and a limit gives the start of the whol
   fc.assert(fc.property(anyRecipe, fc.array(anyRecipe), fc.nat(4), check), SEEDED);
 });
 
+test('a recipe that its caller changed in place is ranked as it is now', () => {
+  const changing = recipe('Changing');
+  assert.deepEqual(closestRecipes({ shadow: 2 }, [changing])[0].differences, ['shadow']);
+  changing.shadow = 2;
+  assert.deepEqual(closestRecipes({ shadow: 2 }, [changing])[0].differences, []);
+});
+
+test('a comparison leaves out a zero against a setting that does not apply', () => {
+  const fields = compareRecipes([recipe('Colour'), recipe('Mono', { baseSim: 'acros', monoWC: 2 })]).map(
+    ({ field }) => field,
+  );
+  assert.deepEqual(fields, ['baseSim', 'monoWC']);
+});
+
 test('a comparison lists only what differs, with a value for each recipe', () => {
   const recipes = [recipe('A'), recipe('B', { wbMode: 'kelvin', wbKelvin: 3200 }), recipe('C', { shadow: 1 })];
   assert.deepEqual(compareRecipes(recipes), [

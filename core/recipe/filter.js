@@ -37,4 +37,10 @@ export const SORTS = [
   { value: 'name', label: 'By name', sort: sortByName },
 ];
 
-export const sortRecipes = (recipes, sort) => SORTS.find(({ value }) => value === sort).sort(recipes);
+// A store's list is replaced, never changed, so the library and every picker share one sorted copy.
+const sortedLists = new WeakMap();
+
+export function sortRecipes(recipes, sort) {
+  if (!sortedLists.has(recipes)) sortedLists.set(recipes, {});
+  return (sortedLists.get(recipes)[sort] ??= SORTS.find(({ value }) => value === sort).sort(recipes));
+}

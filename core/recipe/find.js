@@ -1,28 +1,9 @@
-import { formatValue } from './format.js';
-import { LIGHTS, lightsOf } from './lights.js';
-import { settingWordsOf } from './settingWords.js';
-import { searchWords } from './search.js';
+import { LIGHTS } from './lights.js';
+import { queryWords } from './search.js';
+import { entryOf, scoreEntries } from './searchIndex.js';
 
-const spaced = (text) => ` ${searchWords(text).join(' ')} `;
-
-// Records are replaced, never changed, so each one's words are worked out once.
-const entries = new WeakMap();
-
-function entryOf(recipe) {
-  let entry = entries.get(recipe);
-  if (!entry) {
-    const name = spaced(recipe.name);
-    const labels = spaced([recipe.maker ?? '', formatValue('baseSim', recipe.baseSim), ...recipe.tags].join(' '));
-    const noteWords = new Set(searchWords(recipe.notes ?? ''));
-    const everything = [name, labels, settingWordsOf(recipe), ...noteWords].join(' ');
-    entry = { name, labels, everything, lights: lightsOf(recipe) };
-    entries.set(recipe, entry);
-  }
-  return entry;
-}
-
-/** Works out the words of these recipes ahead of a search, so that its first key is as quick as the rest. */
-export const prepareSearch = (recipes) => recipes.forEach(entryOf);
+/** Indexes these recipes ahead of a search, so that its first key is as quick as the rest. */
+export const prepareSearch = (recipes) => recipes.forEach((recipe) => entryOf(recipe));
 
 // Chinese and Japanese put no spaces between words, so theirs may start anywhere: "夜景"
 const UNSPACED = /[\u3040-\u30ff\u3400-\u9fff]/;
@@ -31,52 +12,63 @@ const STEM = /^([a-z]{2,}?([a-z]))(?:\2?(?:y|ing|ed)|e?s)$/;
 const FILLER_WORDS = new Set(['and', 'the', 'for', 'with', 'from']);
 const SHORTEST_TELLING_WORD = 3;
 
-function termOf(word) {
-  const isUnspaced = UNSPACED.test(word);
-  const stem = word.match(STEM)?.[1];
+// In the order of the index's places: a name, a label, a setting or note.
+const WHOLE_WORD_SCORES = [6, 4, 3];
+const WORD_START_SCORES = [5, 4, 3];
+const STEM_SCORES = [2, 2, 2];
+const LIGHT_SCORE = 1;
+
+function termOf(typed) {
+  const isUnspaced = UNSPACED.test(typed);
+  const stem = typed.match(STEM)?.[1];
+  function scoresOf(word) {
+    if (isUnspaced ? word.includes(typed) : word.startsWith(typed))
+      return word === typed ? WHOLE_WORD_SCORES : WORD_START_SCORES;
+    return stem && word.startsWith(stem) ? STEM_SCORES : null;
+  }
   return {
-    start: isUnspaced ? word : ` ${word}`,
-    whole: ` ${word} `,
-    stem: stem && ` ${stem}`,
-    light: LIGHTS.find(({ words }) => words.includes(word))?.value,
+    scores: scoreEntries(scoresOf),
+    light: LIGHTS.find(({ words }) => words.includes(typed))?.value,
     // A match on "in" or "the" alone would list nearly everything.
-    isTelling: isUnspaced || (word.length >= SHORTEST_TELLING_WORD && !FILLER_WORDS.has(word)),
+    isTelling: isUnspaced || (typed.length >= SHORTEST_TELLING_WORD && !FILLER_WORDS.has(typed)),
   };
 }
 
-const SCORES = { wholeNameWord: 6, name: 5, label: 4, settingOrNote: 3, stem: 2, light: 1 };
+// While someone types, one list is searched again and again.
+const entryLists = new WeakMap();
 
-function scoreOf({ start, whole, stem, light }, { name, labels, everything, lights }) {
-  if (everything.includes(start)) {
-    if (name.includes(start)) return name.includes(whole) ? SCORES.wholeNameWord : SCORES.name;
-    return labels.includes(start) ? SCORES.label : SCORES.settingOrNote;
-  }
-  if (stem && everything.includes(stem)) return SCORES.stem;
-  return light && lights.includes(light) ? SCORES.light : 0;
+function entriesOf(recipes) {
+  if (!entryLists.has(recipes))
+    entryLists.set(
+      recipes,
+      recipes.map((recipe) => entryOf(recipe)),
+    );
+  return entryLists.get(recipes);
 }
 
-function rankRecipes(recipes, terms) {
+function rankRecipes(recipes, words) {
+  const entries = entriesOf(recipes);
+  const terms = words.map(termOf);
   // One more word outranks any scores. Ranks are small whole numbers, so buckets do the sorting, and keep ties in order.
-  const wordRank = SCORES.wholeNameWord * terms.length + 1;
+  const wordRank = WHOLE_WORD_SCORES[0] * terms.length + 1;
   const buckets = [];
   let partialCount = 0;
-  for (const recipe of recipes) {
-    const entry = entryOf(recipe);
+  entries.forEach(({ number, lights }, index) => {
     let rank = 0;
     let stated = 0;
     let isTelling = false;
     for (const term of terms) {
-      const score = scoreOf(term, entry);
+      const score = term.scores[number] || (term.light && lights.includes(term.light) ? LIGHT_SCORE : 0);
       if (score === 0) continue;
       rank += score;
-      if (score > SCORES.light) stated++;
+      if (score > LIGHT_SCORE) stated++;
       isTelling ||= term.isTelling;
     }
     const isPartial = stated < terms.length;
-    if (isPartial && !isTelling) continue;
+    if (isPartial && !isTelling) return;
     if (isPartial) partialCount++;
-    (buckets[rank + stated * wordRank] ??= []).push(recipe);
-  }
+    (buckets[rank + stated * wordRank] ??= []).push(recipes[index]);
+  });
   return { recipes: [].concat(...Object.values(buckets).reverse()), partialCount };
 }
 
@@ -90,6 +82,6 @@ export function searchRecipes(recipes, { query = '', baseSims = [], tags = [], l
   if (baseSims.length > 0) found = found.filter((recipe) => baseSims.includes(recipe.baseSim));
   if (tags.length > 0) found = found.filter((recipe) => tags.every((tag) => recipe.tags.includes(tag)));
   if (light) found = found.filter((recipe) => entryOf(recipe).lights.includes(light));
-  const terms = [...new Set(searchWords(query))].map(termOf);
-  return terms.length > 0 ? rankRecipes(found, terms) : { recipes: found, partialCount: 0 };
+  const words = [...new Set(queryWords(query))];
+  return words.length > 0 ? rankRecipes(found, words) : { recipes: found, partialCount: 0 };
 }

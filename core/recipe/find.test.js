@@ -33,6 +33,36 @@ test('settings and notes are searched, under the names that photographers use', 
   assert.equal(namesFor('tungsten')[0], 'Lamp');
 });
 
+test('a film’s name is found however it is spaced, and a simulation is not mistaken for an effect', () => {
+  const recipes = [
+    recipe('Tri-X', { baseSim: 'classicNeg', colorChromeEffect: 'strong', isoAdvice: 'Up to 12800' }),
+    recipe('Portra 400', { baseSim: 'classicChrome' }),
+    recipe('Gold200'),
+  ];
+  const cases = {
+    trix: ['Tri-X'],
+    portra400: ['Portra 400'],
+    'gold 200': ['Gold200'],
+    'classic chrome': ['Portra 400'],
+    'Colour Chrome': ['Tri-X'],
+    12800: ['Tri-X'],
+  };
+  for (const [query, names] of Object.entries(cases)) {
+    const { recipes: found, partialCount } = searchRecipes(recipes, { query });
+    assert.deepEqual(
+      found.slice(0, found.length - partialCount).map(({ name }) => name),
+      names,
+      query,
+    );
+  }
+});
+
+test('a recipe that was replaced is found by its new words only', () => {
+  const renamed = { ...RECIPES[0], name: 'Candle' };
+  const foundBy = (query) => searchRecipes([renamed], { query }).recipes;
+  assert.deepEqual([namesFor('lamp'), foundBy('lamp'), foundBy('candle')], [['Lamp'], [], [renamed]]);
+});
+
 test('more words rank first, then a name over a tag over a note, and partial matches are counted', () => {
   assert.deepEqual(namesFor('rainy night'), ['Night Rain', 'Ferry', 'Pier', 'Lamp']);
   assert.equal(search('rainy night').partialCount, 3);

@@ -1,6 +1,6 @@
 export { closestRecipes } from './closest.js';
 export { RecipeInputError } from './errors.js';
-export { MAX_COMPARED, compareRecipes, diff, lookKey } from './diff.js';
+export { MAX_COMPARED, compareRecipes, diff, hasSameSettings, lookKey } from './diff.js';
 export * from './fields.js';
 export { NOT_NARROWED, NO_FILTER, SORTS, isNarrowed, sortRecipes } from './filter.js';
 export { prepareSearch, searchRecipes } from './find.js';

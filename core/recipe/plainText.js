@@ -35,10 +35,15 @@ function readValue({ kind, options }, words) {
  */
 export function readWrittenText(text) {
   if (text.length > LONGEST_TEXT) return undefined;
-  const source = text.trim();
+  // Mail and chat apps indent, pad and double-space what is pasted into them.
+  const lines = text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+  const source = lines.join('\n');
   const values = {};
   const evidence = {};
-  for (const line of source.split('\n')) {
+  for (const line of lines) {
     const [, label, words] = LINE.exec(line) ?? [];
     const field = FIELD_OF_LABEL.get(label);
     if (!field) return undefined;

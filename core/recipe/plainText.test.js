@@ -35,10 +35,15 @@ test('a recipe is written as one plain line for each setting that applies', () =
 });
 
 test('any recipe scans back exactly, whatever its words, and however its lines end', () => {
-  const property = fc.property(anyRecipe, anyWords, fc.constantFrom('\n', '\r\n'), (settings, words, lineEnd) => {
-    const recipe = { ...settings, ...words };
-    assertReadBack(`${writeRecipeText(recipe)}\n`.replaceAll('\n', lineEnd), recipe);
-  });
+  const property = fc.property(
+    anyRecipe,
+    anyWords,
+    fc.constantFrom('\n', '\r\n', '\n\n', ' \n\t'),
+    (settings, words, lineEnd) => {
+      const recipe = { ...settings, ...words };
+      assertReadBack(`${writeRecipeText(recipe)}\n`.replaceAll('\n', lineEnd), recipe);
+    },
+  );
   fc.assert(property, SEEDED);
 });
 

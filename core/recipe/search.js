@@ -18,6 +18,12 @@ export const foldText = (text) =>
 
 export const searchWords = (text) => foldText(text).match(WORD) ?? [];
 
+// One word, so that a search for Classic Chrome does not find every Classic Neg. that has this effect on.
+const COLOR_CHROME = /colou?r +chrome/g;
+
+/** The words of a query on this device, or of what it is matched against. */
+export const queryWords = (text) => foldText(text).replace(COLOR_CHROME, 'colorchrome').match(WORD) ?? [];
+
 /** The words that the server finds a published recipe by. */
 export const searchTextOf = ({ name, maker, baseSim, tags }) =>
   searchWords([name, maker ?? '', formatValue('baseSim', baseSim), ...(tags ?? [])].join(' ')).join(' ');

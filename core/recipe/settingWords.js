@@ -1,7 +1,8 @@
-import { SETTINGS, applies } from './fields.js';
+import { effectiveValue } from './diff.js';
+import { SETTINGS } from './fields.js';
 import { formatValue } from './format.js';
 import { isMono } from './simulations.js';
-import { searchWords } from './search.js';
+import { queryWords } from './search.js';
 
 // What photographers call a value, besides the camera's own name for it.
 const OTHER_NAMES = {
@@ -30,13 +31,15 @@ function textOf(field, value) {
 
 const wordsByValue = new Map(SETTINGS.map(({ id }) => [id, new Map()]));
 
-/** The words that find a recipe by its settings, each after a space: " daylight dr400 grain strong". */
+/** The words that find a recipe by its settings, such as daylight, dr400, grain and strong. */
 export function settingWordsOf(recipe) {
-  return SETTINGS.map((field) => {
-    if (!applies(field.id, recipe)) return '';
+  const words = [];
+  for (const field of SETTINGS) {
+    const value = effectiveValue(field, recipe);
+    if (value === null) continue;
     const known = wordsByValue.get(field.id);
-    const value = recipe[field.id] ?? field.default;
-    if (!known.has(value)) known.set(value, ['', ...searchWords(textOf(field, value))].join(' '));
-    return known.get(value);
-  }).join('');
+    if (!known.has(value)) known.set(value, queryWords(textOf(field, value)));
+    words.push(...known.get(value));
+  }
+  return words;
 }

@@ -1,4 +1,4 @@
-import { lookKey } from './diff.js';
+import { hasSameSettings, lookKey } from './diff.js';
 import { SETTINGS, completeRecipe } from './fields.js';
 import { validateRecipe } from './validate.js';
 
@@ -52,7 +52,7 @@ export function versionsOf(recipe, history) {
   const versions = [];
   let next = settingsOf(recipe);
   for (const version of [...(history?.versions ?? [])].reverse()) {
-    if (lookKey(version.settings) === lookKey(next)) continue;
+    if (hasSameSettings(version.settings, next)) continue;
     versions.push({ ...version, next });
     next = version.settings;
   }

@@ -1,6 +1,6 @@
 // Which recipe made each of many photos.
 import { closestRecipes } from '../closest.js';
-import { diff, effectiveValue } from '../diff.js';
+import { effectiveValue, hasSameSettings } from '../diff.js';
 import { SETTINGS, applies } from '../fields.js';
 import { settingsOf } from '../versions.js';
 
@@ -22,7 +22,7 @@ const KINDS = ['same', 'earlier', 'close', 'new'];
 
 /** Whether a stored photo was made with the settings that the recipe has now. */
 export const isShotWith = ({ shotWith, illustration }, recipe) =>
-  Boolean(shotWith?.baseSim) && !illustration && diff(shotWith, recipe).length === 0;
+  Boolean(shotWith?.baseSim) && !illustration && hasSameSettings(shotWith, recipe);
 
 // A value that was cut to its range, or not understood, is not the one that made the photo.
 const doubtsOf = ({ uncertain, clamped }) => [...uncertain, ...clamped];

@@ -2,22 +2,33 @@
 import { startsWith, viewOf } from './jpeg.js';
 
 const BOX_HEADER = 8;
+const LARGE_BOX_HEADER = 16;
+const SIZE_FOLLOWS = 1;
 const VERSION_AND_FLAGS = 4;
 // How `iloc` places an item: by its offset in the file, or in the `idat` box.
 const IN_FILE = 0;
 const IN_IDAT = 1;
+// Far above what any camera writes. They keep a damaged file from being read whole.
+const MOST_TOP_BOXES = 32;
+const MOST_EXTENTS = 16;
+const LARGEST_META = 2 ** 20;
 
 const textAt = (bytes, at) => String.fromCharCode(...bytes.subarray(at, at + 4));
 
-/** The whole boxes from `start` to `end`, as `{ type, start, end }` of their bodies. */
+/** The box at `at`, as `{ type, start, end }` of its body, or null. One of size 0 runs to `limit`. */
+function boxAt(bytes, at, limit) {
+  const next = cursorIn(bytes, { start: at, end: bytes.length });
+  const shortSize = next(4);
+  next(4);
+  const isLarge = shortSize === SIZE_FOLLOWS;
+  const start = at + (isLarge ? LARGE_BOX_HEADER : BOX_HEADER);
+  const end = shortSize === 0 ? limit : at + (isLarge ? next(8) : shortSize);
+  return start <= end && end <= limit ? { type: textAt(bytes, at + 4), start, end } : null;
+}
+
 function boxesIn(bytes, start, end) {
   const boxes = [];
-  for (let at = start; at + BOX_HEADER <= end;) {
-    const size = viewOf(bytes).getUint32(at);
-    if (size < BOX_HEADER || at + size > end) break;
-    boxes.push({ type: textAt(bytes, at + 4), start: at + BOX_HEADER, end: at + size });
-    at += size;
-  }
+  for (let box = boxAt(bytes, start, end); box; box = boxAt(bytes, box.end, end)) boxes.push(box);
   return boxes;
 }
 
@@ -43,7 +54,7 @@ function readTypes(bytes, iinf) {
   );
 }
 
-function readPlaces(bytes, iloc, idat) {
+function readPlaces(bytes, iloc, idatOffset, fileSize) {
   const next = cursorIn(bytes, iloc);
   const version = next(VERSION_AND_FLAGS) >>> 24;
   const sizes = next(2);
@@ -55,29 +66,50 @@ function readPlaces(bytes, iloc, idat) {
     const id = next(idSize);
     const method = version > 0 ? next(2) & 0xf : IN_FILE;
     const isInThisFile = next(2) === 0;
-    const base = next(baseSize) + { [IN_FILE]: 0, [IN_IDAT]: idat?.start }[method];
-    const extents = next(2);
-    if (Number.isNaN(extents)) break;
-    if (extents !== 1) {
-      next(extents * (indexSize + offsetSize + lengthSize));
+    const base = next(baseSize) + { [IN_FILE]: 0, [IN_IDAT]: idatOffset }[method];
+    const count = next(2);
+    if (Number.isNaN(count)) break;
+    if (count > MOST_EXTENTS) {
+      next(count * (indexSize + offsetSize + lengthSize));
       continue;
     }
-    next(indexSize);
-    const place = { id, offset: base + next(offsetSize), length: next(lengthSize) };
-    if (isInThisFile && place.offset >= 0 && place.length > 0) places.push(place);
+    const extents = Array.from({ length: count }, () => {
+      next(indexSize);
+      const offset = base + next(offsetSize);
+      const length = next(lengthSize);
+      // A length of 0 means the rest of the file.
+      return { offset, length: length === 0 ? fileSize - offset : length };
+    });
+    const isSound = count > 0 && extents.every(({ offset, length }) => offset >= 0 && length > 0);
+    if (isInThisFile && isSound) places.push({ id, extents });
   }
   return places;
 }
 
-/** The items that lie in one piece, as `{ type, offset, length }`. None for a file that is no HEIF. */
-export function heifItemsOf(head) {
-  if (!startsWith(head.subarray(4), 'ftyp')) return [];
-  const meta = boxesIn(head, 0, head.length).find(({ type }) => type === 'meta');
-  const boxes = meta ? boxesIn(head, meta.start + VERSION_AND_FLAGS, meta.end) : [];
+export const isHeif = (head) => startsWith(head.subarray(4), 'ftyp');
+
+/** The `meta` box usually comes second, but may follow the picture data. */
+function* findMeta(fileSize) {
+  for (let offset = 0, count = 0; count < MOST_TOP_BOXES; count++) {
+    const box = boxAt(yield { offset, length: LARGE_BOX_HEADER }, 0, fileSize - offset);
+    if (!box) break;
+    if (box.type === 'meta') return { offset: offset + box.start, length: Math.min(box.end - box.start, LARGEST_META) };
+    offset += box.end;
+  }
+  return null;
+}
+
+/** Returns a HEIF's items, as `{ type, extents }`. It yields each `{ offset, length }` that it needs, and is given the bytes. */
+export function* readHeifItems(fileSize) {
+  const range = yield* findMeta(fileSize);
+  if (!range) return [];
+  const meta = yield range;
+  const boxes = boxesIn(meta, VERSION_AND_FLAGS, meta.length);
   const [iinf, iloc, idat] = ['iinf', 'iloc', 'idat'].map((name) => boxes.find(({ type }) => type === name));
   if (!iinf || !iloc) return [];
-  const types = readTypes(head, iinf);
-  return readPlaces(head, iloc, idat).map(({ id, ...range }) => ({ type: types.get(id), ...range }));
+  const types = readTypes(meta, iinf);
+  const places = readPlaces(meta, iloc, range.offset + idat?.start, fileSize);
+  return places.map(({ id, extents }) => ({ type: types.get(id), extents }));
 }
 
 /** An Exif item starts with the distance to its TIFF block. */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { SEEDED } from '../../testing/arbitraries.js';
-import { heifItemsOf, tiffInExifItem } from './heif.js';
+import { readHeifItems, tiffInExifItem } from './heif.js';
 import { PHOTO_HEAD_BYTES, readPhotoFile, readRecipeFromPhoto } from './index.js';
 import {
   CLASSIC_NEG_TAGS,
@@ -29,9 +29,15 @@ function fileOf(bytes) {
   return file;
 }
 
-test('a HEIF gives the same recipe as a JPEG, in every version of its item table', () => {
-  const sizes = fc.array(fc.integer({ min: 1, max: 400 }), { maxLength: 6 });
-  const table = fc.record({ version: fc.constantFrom(0, 1, 2), offsetSize: fc.constantFrom(4, 8) });
+test('a HEIF gives the same recipe as a JPEG, however its boxes and its item table are laid out', () => {
+  const sizes = fc.array(fc.integer({ min: 3, max: 90_000 }), { maxLength: 6 });
+  const table = fc.record({
+    version: fc.constantFrom(0, 1, 2),
+    offsetSize: fc.constantFrom(4, 8),
+    extents: fc.constantFrom(1, 3),
+    isLarge: fc.boolean(),
+    isMetaLast: fc.boolean(),
+  });
   const property = fc.property(sizes, sizes, table, (before, after, options) => {
     const tiles = (lengths) => lengths.map((length) => ['hvc1', Buffer.alloc(length, 7)]);
     assert.deepEqual(readRecipeFromPhoto(heifOf([...tiles(before), EXIF, ...tiles(after)], options)), EXPECTED);
@@ -44,7 +50,10 @@ test('the Exif item is found in a file that libheif wrote', async () => {
     .withExif({ IFD0: { Make: 'FUJIFILM' } })
     .heif({ compression: 'av1', effort: 0 })
     .toBuffer();
-  const { offset, length } = heifItemsOf(file).find(({ type }) => type === 'Exif');
+  const reader = readHeifItems(file.length);
+  let step = reader.next();
+  while (!step.done) step = reader.next(file.subarray(step.value.offset).subarray(0, step.value.length));
+  const [{ offset, length }] = step.value.find(({ type }) => type === 'Exif').extents;
   assert.match(tiffInExifItem(file.subarray(offset, offset + length)).toString('latin1'), /^(II\*|MM\0\*)[^]*FUJIFILM/);
   assert.equal(readRecipeFromPhoto(file), null);
 });

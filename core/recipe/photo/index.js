@@ -1,5 +1,5 @@
 import { FIELD, SETTINGS, applies, clampToField } from '../fields.js';
-import { heifItemsOf, tiffInExifItem } from './heif.js';
+import { isHeif, readHeifItems, tiffInExifItem } from './heif.js';
 import { rafPreviewOf } from './jpeg.js';
 import { findTiff, openMakerNote } from './maker-note.js';
 import { TAG_READERS } from './tags.js';
@@ -7,7 +7,7 @@ import { TAG_READERS } from './tags.js';
 export { MAX_MATCHED_PHOTOS, groupPhotos, isShotWith, shotWithOf } from './groups.js';
 export { stripMetadata } from './jpeg.js';
 
-/** The settings, or in a HEIF their address, sit within this many bytes of a file's start. */
+/** The settings of a JPEG or a RAF sit within this many bytes of its start. */
 export const PHOTO_HEAD_BYTES = 256 * 1024;
 // A camera puts its Exif segment first, and a segment holds at most 64 KB.
 const USUAL_HEAD_BYTES = 66 * 1024;
@@ -53,35 +53,54 @@ function readExif(tiff) {
   return result;
 }
 
-function exifItemOf(head) {
-  const item = heifItemsOf(head).find(({ type }) => type === 'Exif');
-  return item && { offset: item.offset, length: Math.min(item.length, PHOTO_HEAD_BYTES) };
+function* readHeif(size) {
+  const items = yield* readHeifItems(size);
+  let exif = new Uint8Array();
+  for (const { offset, length } of items.find(({ type }) => type === 'Exif')?.extents ?? []) {
+    const piece = yield { offset, length: Math.min(length, PHOTO_HEAD_BYTES - exif.length) };
+    const joined = new Uint8Array(exif.length + piece.length);
+    joined.set(exif);
+    joined.set(piece, exif.length);
+    exif = joined;
+  }
+  const [preview = null] = items
+    .flatMap(({ type, extents }) => (type === 'jpeg' && extents.length === 1 ? extents : []))
+    .sort((a, b) => b.length - a.length);
+  return { result: readExif(tiffInExifItem(exif)), preview };
 }
 
-/** The largest JPEG inside a RAF or a HEIF, which most browsers cannot draw themselves. */
-function previewOf(head) {
-  const [largest] = heifItemsOf(head)
-    .filter(({ type }) => type === 'jpeg')
-    .sort((a, b) => b.length - a.length);
-  return largest ? { offset: largest.offset, length: largest.length } : rafPreviewOf(head);
+/** Yields each `{ offset, length }` of the file that it needs, so that bytes in memory and a file on a card read alike. */
+function* readPhoto(size) {
+  const head = yield { offset: 0, length: USUAL_HEAD_BYTES };
+  if (isHeif(head)) return yield* readHeif(size);
+  const tiff = findTiff(head) ?? findTiff(yield { offset: 0, length: PHOTO_HEAD_BYTES });
+  return { result: readExif(tiff), preview: rafPreviewOf(head) };
 }
 
 /** `{ values, uncertain, clamped, evidence }` from a Fujifilm JPEG, HEIF or RAF, or null when it states no film simulation. */
 export function readRecipeFromPhoto(bytes) {
-  const head = bytes.subarray(0, PHOTO_HEAD_BYTES);
-  const item = exifItemOf(head);
-  return readExif(item ? tiffInExifItem(bytes.subarray(item.offset, item.offset + item.length)) : findTiff(head));
+  const reader = readPhoto(bytes.length);
+  let step = reader.next();
+  while (!step.done) step = reader.next(bytes.subarray(step.value.offset, step.value.offset + step.value.length));
+  return step.value.result;
 }
 
 /**
- * The same from a file `{ size, read(offset, length) }`, of which only the head and the Exif data are read.
- * Resolves to `{ result, preview }`. `preview` is the `{ offset, length }` of a JPEG inside the file, or null.
+ * The same from a file `{ size, read(offset, length) }`, of which only the head and the Exif data are read. Resolves to
+ * `{ result, preview }`. `preview` is the range of the largest JPEG inside a RAF or a HEIF, which few browsers draw, or null.
  */
 export async function readPhotoFile({ size, read }) {
-  const readRange = ({ offset, length }) =>
-    offset < size ? read(offset, Math.min(length, size - offset)) : new Uint8Array();
-  const start = await readRange({ offset: 0, length: USUAL_HEAD_BYTES });
-  const head = findTiff(start) || exifItemOf(start) ? start : await readRange({ offset: 0, length: PHOTO_HEAD_BYTES });
-  const item = exifItemOf(head);
-  return { result: readExif(item ? tiffInExifItem(await readRange(item)) : findTiff(head)), preview: previewOf(head) };
+  let head = null;
+  async function readRange({ offset, length }) {
+    const end = Math.min(offset + length, size);
+    if (offset >= end) return new Uint8Array();
+    if (head && end <= head.length) return head.subarray(offset, end);
+    const bytes = await read(offset, end - offset);
+    head ??= bytes;
+    return bytes;
+  }
+  const reader = readPhoto(size);
+  let step = reader.next();
+  while (!step.done) step = reader.next(await readRange(step.value));
+  return step.value;
 }

@@ -88,8 +88,14 @@ const versioned = (type, version, ...parts) => box(type, Buffer.of(version, 0, 0
 /** The Exif item of a HEIF: the distance to the TIFF block, and then what a JPEG's segment holds. */
 export const exifItem = (tags) => Buffer.concat([bigEndian(4, 6), exifSegment(tags).subarray(4)]);
 
-/** A HEIF of the cameras' brand, with `items` of `[type, bytes]`. `version` is that of its `iloc` box. */
-export function heifOf(items, { version = 1, offsetSize = 4 } = {}) {
+const largeBox = (type, body) =>
+  Buffer.concat([bigEndian(4, 1), Buffer.from(type), bigEndian(8, body.length + 16), body]);
+
+/**
+ * A HEIF of the cameras' brand, with `items` of `[type, bytes]`. `version` is that of its `iloc` box. Each item lies in
+ * `extents` pieces, in an `mdat` box that may have a 64-bit size, and may come before the `meta` box.
+ */
+export function heifOf(items, { version = 1, offsetSize = 4, extents = 1, isLarge = false, isMetaLast = false } = {}) {
   const idSize = version < 2 ? 2 : 4;
   const ftyp = box('ftyp', Buffer.from('heix\0\0\0\0mif1heix'));
   const entries = items.map(([type], at) =>
@@ -98,10 +104,14 @@ export function heifOf(items, { version = 1, offsetSize = 4 } = {}) {
   function metaFor(start) {
     let offset = start;
     const places = items.flatMap(([, { length }], at) => {
+      const cutAt = (piece) => Math.floor((length * piece) / extents);
+      const pieces = Array.from({ length: extents }, (_, piece) => [
+        bigEndian(offsetSize, offset + cutAt(piece)),
+        bigEndian(4, cutAt(piece + 1) - cutAt(piece)),
+      ]);
       offset += length;
       const methodAndReference = Buffer.alloc(version > 0 ? 4 : 2);
-      const extent = [bigEndian(2, 1), bigEndian(offsetSize, offset - length), bigEndian(4, length)];
-      return [bigEndian(idSize, at + 1), methodAndReference, ...extent];
+      return [bigEndian(idSize, at + 1), methodAndReference, bigEndian(2, extents), ...pieces.flat()];
     });
     const iloc = versioned(
       'iloc',
@@ -112,6 +122,10 @@ export function heifOf(items, { version = 1, offsetSize = 4 } = {}) {
     );
     return versioned('meta', 0, versioned('iinf', 0, bigEndian(2, items.length), ...entries), iloc);
   }
-  const meta = metaFor(ftyp.length + metaFor(0).length + 8);
-  return Buffer.concat([ftyp, meta, box('mdat', ...items.map(([, bytes]) => bytes))]);
+  const data = Buffer.concat(items.map(([, bytes]) => bytes));
+  const mdat = (isLarge ? largeBox : box)('mdat', data);
+  const dataStart = ftyp.length + mdat.length - data.length;
+  return Buffer.concat(
+    isMetaLast ? [ftyp, mdat, metaFor(dataStart)] : [ftyp, metaFor(dataStart + metaFor(0).length), mdat],
+  );
 }
