@@ -10,6 +10,7 @@ const TRANSFORMED = [
   '@shopify/flash-list',
   '@likashefqet',
   '@scure',
+  '@tanstack',
   'suncalc',
   '@exodus',
   'htmlparser2',

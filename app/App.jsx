@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -6,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { TamaguiProvider } from 'tamagui';
 import { ConfirmHost, EmptyState, ToastHost } from './components';
+import { queryClient } from './data/queries';
 import { doubleTapGuard } from './device/doubleTap';
 import Navigator from './navigation/Navigator';
 import { startUp } from './stores/startup';
@@ -36,7 +38,9 @@ export default function App() {
         <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
           <StatusBar style="light" />
           <ToastHost>
-            {canDraw && (IS_INSECURE ? <EmptyState {...NEEDS_HTTPS} /> : <Navigator />)}
+            <QueryClientProvider client={queryClient}>
+              {canDraw && (IS_INSECURE ? <EmptyState {...NEEDS_HTTPS} /> : <Navigator />)}
+            </QueryClientProvider>
             <ConfirmHost />
           </ToastHost>
         </TamaguiProvider>

@@ -1,30 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
-/** What `load(key)` resolves to, asked again whenever the screen comes into view. `load` must be a stable function. */
-export default function useFetched(load, key) {
-  const isFocused = useIsFocused();
-  const [round, setRound] = useState(0);
-  const [answer, setAnswer] = useState(null);
-
-  useEffect(() => {
-    let wanted = isFocused;
-    const settle = (change) =>
-      wanted && setAnswer((old) => ({ data: old?.key === key ? old?.data : undefined, key, round, ...change }));
-    if (wanted)
-      load(key).then(
-        (data) => settle({ data }),
-        (error) => settle({ error }),
-      );
-    return () => {
-      wanted = false;
-    };
-  }, [load, key, round, isFocused]);
-
-  const current = answer?.key === key ? answer : null;
-  return {
-    data: current?.data,
-    error: current?.round === round ? current.error : undefined,
-    reload: () => setRound(round + 1),
-  };
+/** The answer to a store's query, asked again whenever the screen comes into view. */
+export default function useFetched(query) {
+  const { data, error, refetch } = useQuery({ ...query, enabled: useIsFocused() });
+  return { data, error, reload: () => refetch() };
 }

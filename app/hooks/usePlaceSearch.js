@@ -1,32 +1,21 @@
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { request } from '../data/api';
-
-const PAUSE_MS = 250;
+import { typingPause } from '../data/queries';
 
 /** Places whose name matches, once typing pauses. `status` is idle, loading, ready or failed (with `error`). */
 export default function usePlaceSearch(text) {
   const query = text.trim();
   const isAsked = query.length >= 2;
-  const [answer, setAnswer] = useState(null);
-  const [attempt, setAttempt] = useState(0);
-
-  useEffect(() => {
-    if (!isAsked) return;
-    let wanted = true;
-    const settle = (result) => wanted && setAnswer({ query, attempt, ...result });
-    const timer = setTimeout(() => {
-      request('/places', { query: { query } }).then(
-        ({ items }) => settle({ status: 'ready', places: items }),
-        (error) => settle({ status: 'failed', places: [], error }),
-      );
-    }, PAUSE_MS);
-    return () => {
-      wanted = false;
-      clearTimeout(timer);
-    };
-  }, [query, isAsked, attempt]);
-
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['places', query],
+    async queryFn({ signal }) {
+      await typingPause(signal);
+      return (await request('/places', { query: { query } })).items;
+    },
+    enabled: isAsked,
+    placeholderData: keepPreviousData,
+  });
   if (!isAsked) return { status: 'idle', places: [] };
-  if (answer?.query !== query || answer.attempt !== attempt) return { status: 'loading', places: answer?.places ?? [] };
-  return { ...answer, retry: () => setAttempt(attempt + 1) };
+  if (isFetching) return { status: 'loading', places: data ?? [] };
+  return { status: error ? 'failed' : 'ready', places: data ?? [], error, retry: () => refetch() };
 }

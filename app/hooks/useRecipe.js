@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
-import { fetchLibraryRecipe, useCachedRecipes, useSeen } from '../stores/discover';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { libraryRecipeQuery, useCachedRecipes, useSeen } from '../stores/discover';
 import { usePhotos } from '../stores/photos';
 import { useRecipes } from '../stores/recipes';
 
@@ -9,23 +10,19 @@ export default function useRecipe(id) {
   const storedPhotos = usePhotos((state) => state.byId);
   const seen = useSeen((state) => state[id]);
   const cached = useCachedRecipes().find((recipe) => recipe.id === id);
-  const [failedId, setFailedId] = useState(null);
   // A recipe that is deleted while it is open is not the server's to answer for.
   const [localId] = useState(mine?.id);
   const isRemote = Boolean(id) && !mine && id !== localId;
-
-  useEffect(() => {
-    if (isRemote && failedId !== id) fetchLibraryRecipe(id).catch(() => setFailedId(id));
-  }, [id, isRemote, failedId]);
+  const { isError, refetch } = useQuery({ ...libraryRecipeQuery(id), enabled: isRemote });
 
   const recipe = mine ?? (seen === undefined ? cached : seen) ?? null;
-  const waiting = failedId === id ? 'failed' : 'loading';
+  const waiting = isError ? 'failed' : 'loading';
   const absent = isRemote && seen !== null ? waiting : 'missing';
   return {
     recipe,
     photos: mine?.photoIds.map((photoId) => storedPhotos.get(photoId)).filter(Boolean) ?? recipe?.photos ?? [],
     isMine: Boolean(mine),
     status: recipe ? 'ready' : absent,
-    retry: () => setFailedId(null),
+    retry: () => refetch(),
   };
 }

@@ -1,5 +1,6 @@
 import { request } from '../data/api';
-import { forgetLibraryRecipe, noteLibraryAddition, recipeOfEntry } from './discover';
+import { refreshAccountQueries } from '../data/queries';
+import { forgetLibraryRecipe, recipeOfEntry, reloadListing } from './discover';
 import { useSession } from './session';
 
 const post = (path, body) => request(path, { method: 'POST', body });
@@ -11,26 +12,38 @@ function unlistedRecipe(entry) {
   return { ...recipe, photos: recipe.photos.map((photo) => ({ ...photo, headers })) };
 }
 
-export const fetchOwnEntries = async () => (await request('/creators/me/recipes')).items.map(unlistedRecipe);
+/** `queuedCount` is in the key so that a submission that has just left the device is never in neither list. */
+export const ownEntriesQuery = (accountId, queuedCount) => ({
+  queryKey: ['account', accountId, 'entries', queuedCount],
+  queryFn: async () => (await request('/creators/me/recipes')).items.map(unlistedRecipe),
+});
 
-export const fetchCreator = (id) => request(`/creators/${encodeURIComponent(id)}`);
+export const creatorQuery = (id) => ({
+  queryKey: ['creator', id],
+  queryFn: () => request(`/creators/${encodeURIComponent(id)}`),
+});
 
 /** The oldest page of the queue. Deciding those brings the next. */
-export async function fetchQueue() {
-  const { items, cursor } = await request('/curator/queue');
-  return { recipes: items.map(unlistedRecipe), hasMore: Boolean(cursor) };
-}
+export const queueQuery = {
+  queryKey: ['account', 'queue'],
+  async queryFn() {
+    const { items, cursor } = await request('/curator/queue');
+    return { recipes: items.map(unlistedRecipe), hasMore: Boolean(cursor) };
+  },
+};
 
 /** `decision` is approve, reject, takedown or dismiss. */
 export async function decide(id, decision, reason) {
   await post(`/curator/${encodeURIComponent(id)}/${decision}`, reason ? { reason } : undefined);
-  if (decision === 'approve') noteLibraryAddition();
+  if (decision === 'approve') reloadListing();
   if (decision === 'takedown') await forgetLibraryRecipe(id);
+  await refreshAccountQueries();
 }
 
 export async function withdraw(id) {
   await request(`/recipes/${id}`, { method: 'DELETE' });
   await forgetLibraryRecipe(id);
+  await refreshAccountQueries();
 }
 
 export const askForRemoval = (id, details) => post(`/recipes/${encodeURIComponent(id)}/removal-requests`, details);

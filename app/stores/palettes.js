@@ -46,7 +46,10 @@ export async function savePalette({ id = newId(), name, slots, opened }) {
 }
 
 /** `[{ name, slots }]`, whose slots are Discover recipes or null. */
-export async function fetchStarterPalettes() {
-  const { items } = await request('/starter-palettes');
-  return items.map(({ name, slots }) => ({ name, slots: slots.map((entry) => entry && recipeOfEntry(entry)) }));
-}
+export const starterPalettesQuery = {
+  queryKey: ['starterPalettes'],
+  async queryFn() {
+    const { items } = await request('/starter-palettes');
+    return items.map(({ name, slots }) => ({ name, slots: slots.map((entry) => entry && recipeOfEntry(entry)) }));
+  },
+};

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createLock } from '../../core/lock';
 import { SYNCED_KINDS, releaseRecords, sendSubmissions, synchronise } from '../../core/sync';
 import { request } from '../data/api';
+import { refreshAccountQueries } from '../data/queries';
 import { database } from '../data/records';
 import { endSession, useSession } from './session';
 
@@ -38,6 +39,7 @@ function showOutcome(waiting) {
 async function exchange(accountId) {
   const isThorough = Date.now() - thoroughAt > THOROUGH_EVERY_MS;
   await sendSubmissions(database, accountId, requestAs(accountId));
+  refreshAccountQueries();
   const waiting = await synchronise({
     database,
     accountId,

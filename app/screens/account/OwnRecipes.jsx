@@ -12,7 +12,7 @@ import {
   confirm,
 } from '../../components';
 import useFetched from '../../hooks/useFetched';
-import { fetchOwnEntries, withdraw } from '../../stores/curation';
+import { ownEntriesQuery, withdraw } from '../../stores/curation';
 import { photoPath } from '../../stores/photos';
 import { cancelSubmission, useSubmissions } from '../../stores/submissions';
 import { radius, space } from '../../theme';
@@ -44,14 +44,15 @@ const statusOf = ({ status, anonymous, rejectReason }) =>
 
 export default function OwnRecipes({ accountId }) {
   const all = useSubmissions((state) => state.list).filter((submission) => submission.accountId === accountId);
-  const queued = all.filter(({ cancelled }) => !cancelled);
-  const fetched = useFetched(fetchOwnEntries, all.length);
+  const fetched = useFetched(ownEntriesQuery(accountId, all.length));
+  // One whose answer was lost is in both lists until the next sync.
+  const hasArrived = (id) => fetched.data?.some(({ listing }) => listing.requestId === id);
+  const queued = all.filter(({ id, cancelled }) => !cancelled && !hasArrived(id));
 
   async function confirmWithdrawal({ id, name }) {
     const message = 'It leaves the library and the review queue. Copies that people saved stay with them.';
     if (!(await confirm({ title: `Withdraw “${name}”?`, message, action: 'Withdraw', destructive: true }))) return;
     await withdraw(id);
-    fetched.reload();
   }
 
   return (

@@ -1,13 +1,13 @@
-import { useEffect, useState } from 'react';
 import { simulationsOf } from '../../../core/camera';
 import { isNarrowed, searchRecipes, tagsOf } from '../../../core/recipe';
 import { Button, EmptyState, FilterBar, NoMatches, Notice, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
+import useFetched from '../../hooks/useFetched';
 import useFoundRecipes, { recipesThatWorkOn } from '../../hooks/useFoundRecipes';
 import useListing from '../../hooks/useListing';
 import usePairedBody from '../../hooks/usePairedBody';
 import usePlaceOf from '../../hooks/usePlaceOf';
-import { fetchTags, useCachedRecipes } from '../../stores/discover';
+import { tagsQuery, useCachedRecipes } from '../../stores/discover';
 import { useLibraryLayout } from '../../stores/shelves';
 import { Inset } from './Library.styles';
 import ShelfHeader from './ShelfHeader';
@@ -35,12 +35,9 @@ export default function DiscoverShelf({ filter, onFilter, openId, onOpen }) {
   const cached = useCachedRecipes();
   const coverOf = useCoverOf();
   const placeOf = usePlaceOf();
-  const [serverTags, setServerTags] = useState(null);
+  const { data: serverTags, reload: reloadTags } = useFetched(tagsQuery);
   const isOnline = !listing.error;
-  useEffect(() => {
-    // Without the server's tags, those of the cached recipes are offered.
-    if (isOnline) fetchTags().then(setServerTags, () => {});
-  }, [isOnline]);
+  const reload = () => Promise.all([listing.reload(), reloadTags()]);
 
   const layout = useLibraryLayout();
   const found = joinResults(listing, useFoundRecipes(cached, filter, body), filter, body);
@@ -71,7 +68,7 @@ export default function DiscoverShelf({ filter, onFilter, openId, onOpen }) {
             title={recipes.length > 0 ? 'Showing saved results' : 'Discover is unavailable'}
             text={listing.error.message}
           >
-            <Button label="Try again" busy={listing.isLoading} onPress={listing.reload} />
+            <Button label="Try again" busy={listing.isLoading} onPress={reload} />
           </Notice>
         </Inset>
       )}
@@ -86,7 +83,7 @@ export default function DiscoverShelf({ filter, onFilter, openId, onOpen }) {
         resetKey={filter}
         onEndReached={() => isOnline && listing.loadMore()}
         onEndReachedThreshold={2}
-        onRefresh={listing.reload}
+        onRefresh={reload}
         refreshing={false}
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'tamagui';
 import { Button, Caption, Column, FetchState, Heading, Sheet, SlotGrid, Wrap, attempt, notify } from '../../components';
 import useFetched from '../../hooks/useFetched';
-import { fetchStarterPalettes, savePalette } from '../../stores/palettes';
+import { savePalette, starterPalettesQuery } from '../../stores/palettes';
 import { space } from '../../theme';
 import PaletteCard from './PaletteCard';
 import usePositionTiles from './usePositionTiles';
@@ -11,7 +11,7 @@ const SOURCE = 'Not camera-verified. Adding one saves its recipes to Mine.';
 
 /** The ready-made palettes, less those already added. */
 export default function StarterPalettes({ addedNames, columns }) {
-  const fetched = useFetched(fetchStarterPalettes);
+  const fetched = useFetched(starterPalettesQuery);
   const tilesOf = usePositionTiles();
   const [adding, setAdding] = useState(null);
   const [opened, setOpened] = useState(null);

@@ -2,12 +2,12 @@ import { Avatar, Body, Column, EmptyState, FetchState, Grow, RecipeList, Row, Sc
 import useCoverOf from '../../hooks/useCoverOf';
 import useFetched from '../../hooks/useFetched';
 import useListing from '../../hooks/useListing';
-import { fetchCreator } from '../../stores/curation';
+import { creatorQuery } from '../../stores/curation';
 import { space } from '../../theme';
 
 export default function CreatorScreen({ route }) {
   const { id } = route.params;
-  const fetched = useFetched(fetchCreator, id);
+  const fetched = useFetched(creatorQuery(id));
   const listing = useListing({ creator: id });
   const coverOf = useCoverOf();
   const creator = fetched.data;

@@ -23,7 +23,7 @@ import { radius } from '../../theme';
 const SUBMISSION = { yes: { decision: 'approve', label: 'Approve' }, no: { decision: 'reject', label: 'Reject' } };
 const REMOVAL = { yes: { decision: 'dismiss', label: 'Keep it' }, no: { decision: 'takedown', label: 'Take down' } };
 
-export default function QueueEntry({ recipe, onDecided }) {
+export default function QueueEntry({ recipe }) {
   const { status, removalRequests } = recipe.listing;
   const { yes, no } = status === 'pending' ? SUBMISSION : REMOVAL;
   const [isAsking, setIsAsking] = useState(false);
@@ -33,7 +33,6 @@ export default function QueueEntry({ recipe, onDecided }) {
   async function settle({ decision }, reason) {
     await decide(recipe.id, decision, reason);
     setIsAsking(false);
-    onDecided();
   }
 
   return (

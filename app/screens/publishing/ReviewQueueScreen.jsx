@@ -1,6 +1,6 @@
 import { Caption, EmptyState, FetchState, Screen, SignInPrompt } from '../../components';
 import useFetched from '../../hooks/useFetched';
-import { fetchQueue } from '../../stores/curation';
+import { queueQuery } from '../../stores/curation';
 import { useAccount } from '../../stores/session';
 import QueueEntry from './QueueEntry';
 
@@ -17,7 +17,7 @@ export default function ReviewQueueScreen() {
 }
 
 function Queue() {
-  const fetched = useFetched(fetchQueue);
+  const fetched = useFetched(queueQuery);
   const { recipes, hasMore } = fetched.data ?? {};
   return (
     <>
@@ -30,7 +30,7 @@ function Queue() {
         />
       )}
       {recipes?.map((recipe) => (
-        <QueueEntry key={recipe.id} recipe={recipe} onDecided={fetched.reload} />
+        <QueueEntry key={recipe.id} recipe={recipe} />
       ))}
       {hasMore && <Caption>More are waiting, and appear as these are decided.</Caption>}
     </>
