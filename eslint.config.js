@@ -68,6 +68,11 @@ export default defineConfig([
     files: ['app/**/*.{js,jsx}'],
     ignores: ['app/theme/**', ...TESTS],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'tamagui', message: 'Import @tamagui/core: the whole kit would add 100 kB to the first script.' },
+        { name: 'date-fns', message: 'Import one function by its path, such as date-fns/format.' },
+      ],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours belong in app/theme.' },

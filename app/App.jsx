@@ -3,12 +3,12 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { TamaguiProvider } from 'tamagui';
+import { TamaguiProvider } from '@tamagui/core';
 import { ConfirmHost, EmptyState, ToastHost } from './components';
 import { queryClient } from './data/queries';
 import { doubleTapGuard } from './device/doubleTap';
+import GestureRoot from './device/GestureRoot';
 import Navigator from './navigation/Navigator';
 import { startUp } from './stores/startup';
 import { FONT_FILES, colors } from './theme';
@@ -33,7 +33,7 @@ export default function App() {
 
   const canDraw = recordsRead && (fontsLoaded || Boolean(fontError) || Platform.OS === 'web');
   return (
-    <GestureHandlerRootView style={ROOT} {...doubleTapGuard}>
+    <GestureRoot style={ROOT} {...doubleTapGuard}>
       <SafeAreaProvider>
         <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
           <StatusBar style="light" />
@@ -45,6 +45,6 @@ export default function App() {
           </ToastHost>
         </TamaguiProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import usePhotoUri from '../hooks/usePhotoUri';
 import { colors, radius } from '../theme';
 import { Strong } from './Type.styles';

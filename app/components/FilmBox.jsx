@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatValue } from '../../core/recipe';
+import { formatValue } from '../../core/recipe/model';
 import { FILM_BOXES, fitFontSize } from '../theme';
 import { Band, Bands, Box, Tint } from './FilmBox.styles';
 import { Strong } from './Type.styles';

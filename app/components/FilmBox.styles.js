@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { colors } from '../theme';
 
 export const Box = styled(View, {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { View } from 'tamagui';
-import { LIGHTS, SIMULATIONS, SORTS } from '../../core/recipe';
+import { View } from '@tamagui/core';
+import { LIGHTS, SIMULATIONS, SORTS } from '../../core/recipe/model';
 import { PAGE_WIDTH, space } from '../theme';
 import FilterSheet from './FilterSheet';
 import Pill from './Pill';

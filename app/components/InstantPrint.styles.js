@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { colors, radius } from '../theme';
 
 export const Edge = styled(View, {

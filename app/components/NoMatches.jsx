@@ -1,4 +1,4 @@
-import { NOT_NARROWED } from '../../core/recipe';
+import { NOT_NARROWED } from '../../core/recipe/model';
 import Button from './Button';
 import EmptyState from './EmptyState';
 

@@ -1,4 +1,4 @@
-import { styled } from 'tamagui';
+import { styled } from '@tamagui/core';
 import { colors, radius, space } from '../theme';
 import { Row } from './Layout.styles';
 

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { colors, radius } from '../theme';
 import { Column } from './Layout.styles';
 import { Caption } from './Type.styles';

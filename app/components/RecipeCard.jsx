@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { describeTuning, formatValue } from '../../core/recipe';
+import { describeTuning, formatValue } from '../../core/recipe/model';
 import { colors, fitFontSize, radius, space } from '../theme';
 import FilmBox from './FilmBox';
 import { Corner, Frame, Ring, SHADE, SHADE_STOPS, caption } from './RecipeCard.styles';

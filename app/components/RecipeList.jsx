@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { space } from '../theme';
 import { Grow } from './Layout.styles';
 import RecipeCard from './RecipeCard';

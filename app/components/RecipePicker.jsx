@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'tamagui';
-import { NO_FILTER, isNarrowed, tagsOf } from '../../core/recipe';
+import { View } from '@tamagui/core';
+import { NO_FILTER, isNarrowed, tagsOf } from '../../core/recipe/model';
 import useFoundRecipes from '../hooks/useFoundRecipes';
 import { space } from '../theme';
 import EmptyState from './EmptyState';

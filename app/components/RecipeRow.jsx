@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { colors, radius, space } from '../theme';
 import FilmBox from './FilmBox';
 import { Grow } from './Layout.styles';

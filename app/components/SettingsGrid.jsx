@@ -1,4 +1,4 @@
-import { FIELD, describeSettings } from '../../core/recipe';
+import { FIELD, describeSettings } from '../../core/recipe/model';
 import { colors, space } from '../theme';
 import Icon from './Icon';
 import { Grow, Wrap } from './Layout.styles';

@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { TARGET, space } from '../theme';
 import { tappable } from './Tap';
 

@@ -1,6 +1,6 @@
 import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { TEXTS, describeSettings } from '../../core/recipe';
+import { TEXTS, describeSettings } from '../../core/recipe/model';
 import { colors, space } from '../theme';
 import { Column, Row, Wrap } from './Layout.styles';
 import RecipePicture from './RecipePicture';

@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { colors, radius, space } from '../theme';
 import { Body, Strong } from './Type.styles';
 

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import IconButton from './IconButton';
 import { Grow } from './Layout.styles';
 import Scroller from './Scroller';

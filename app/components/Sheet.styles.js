@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { PAGE_WIDTH, colors, radius, space } from '../theme';
 import { Row } from './Layout.styles';
 

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import Icon from './Icon';
 import InstantPrint from './InstantPrint';
 import { Badge, Prints, Veil } from './SlotGrid.styles';

@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { styled } from 'tamagui';
+import { styled } from '@tamagui/core';
 import { guardAfterPress } from '../device/doubleTap';
 import { tick } from '../device/haptics';
 

@@ -1,7 +1,7 @@
 import { Toast, toast, useToasts } from '@tamagui/toast';
 import { useEffect, useId, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { create } from 'zustand';
 import Button from './Button';
 import { Grow } from './Layout.styles';

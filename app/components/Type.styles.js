@@ -1,4 +1,4 @@
-import { Text, styled } from 'tamagui';
+import { Text, styled } from '@tamagui/core';
 import { colors } from '../theme';
 
 // A line height without a unit is a ratio in Tamagui.

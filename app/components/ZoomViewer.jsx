@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { colors, radius, space } from '../theme';
 import IconButton from './IconButton';
 

@@ -42,4 +42,3 @@ export { default as SignInPrompt } from './SignInPrompt';
 export { default as SlotGrid } from './SlotGrid';
 export { default as Tap, tappable } from './Tap';
 export { default as TextField } from './TextField';
-export { default as ZoomViewer } from './ZoomViewer';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { fitRecipe } from '../../core/camera';
-import { prepareSearch, searchRecipes, sortRecipes } from '../../core/recipe';
+import { prepareSearch, searchRecipes, sortRecipes } from '../../core/recipe/model';
 
 // Records are replaced, never changed, so each is fitted to a body once. Bodies are compared by what they say.
 let fitted = { bodyText: null, verdicts: null };

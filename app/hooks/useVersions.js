@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { versionsOf } from '../../core/recipe';
+import { versionsOf } from '../../core/recipe/model';
 import { useHistories } from '../stores/recipes';
 
 // The React Compiler takes any other use of a hook's name for a mistake.

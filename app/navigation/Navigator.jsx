@@ -5,7 +5,10 @@ import { createURL } from 'expo-linking';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Grow, Icon } from '../components';
 import useIsWide from '../hooks/useIsWide';
-import * as screens from '../screens';
+import OnboardingScreen from '../screens/camera/OnboardingScreen';
+import TransferBar from '../screens/camera/send/TransferBar';
+import { deferred, preloadScreens } from '../screens/deferred';
+import { LibraryScreen } from '../screens/library';
 import { getPreference, usePreference } from '../stores/preferences';
 import { colors, fontFamilies } from '../theme';
 import { PAGES, TABS } from './routes';
@@ -14,8 +17,10 @@ import useSignInOnRefusal from './useSignInOnRefusal';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const SCREENS = new Map(Object.entries(screens));
-const screenOf = (name) => SCREENS.get(`${name}Screen`);
+const FIRST_SCREENS = { Library: LibraryScreen, Onboarding: OnboardingScreen };
+const SCREENS = Object.fromEntries(
+  [...TABS, ...PAGES].map(({ name }) => [name, FIRST_SCREENS[name] ?? deferred(`${name}Screen`)]),
+);
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 const linking = {
@@ -63,7 +68,7 @@ function Tabs() {
   const isWide = useIsWide();
   const options = isWide ? RAIL_OPTIONS : { ...TAB_OPTIONS, tabBarStyle: { height: 58 + insets.bottom } };
   const page = useNavigationState(({ routes }) => routes.at(-1).name);
-  const transferBar = <screens.TransferBar page={page} />;
+  const transferBar = <TransferBar page={page} />;
   const tabBar = (props) => (
     <>
       {!isWide && transferBar}
@@ -77,7 +82,7 @@ function Tabs() {
           <Tab.Screen
             key={name}
             name={name}
-            component={screenOf(name)}
+            component={SCREENS[name]}
             options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> }}
           />
         ))}
@@ -90,11 +95,11 @@ function Tabs() {
 export default function Navigator() {
   const onboarded = usePreference('onboarded', false);
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle} onReady={preloadScreens}>
       <Stack.Navigator initialRouteName={onboarded ? 'Tabs' : 'Onboarding'} screenOptions={PAGE_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {PAGES.map(({ name, title }) => (
-          <Stack.Screen key={name} name={name} component={screenOf(name)} options={{ title }} />
+          <Stack.Screen key={name} name={name} component={SCREENS[name]} options={{ title }} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

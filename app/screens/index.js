@@ -1,10 +1,10 @@
+// What a browser loads after its first screen. Reach these through `deferred`.
 export * from './about';
 export * from './account';
 export * from './camera';
 export * from './editor';
 export * from './exchange';
 export * from './fromJpeg';
-export * from './library';
 export * from './palettes';
 export * from './plans';
 export * from './publishing';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { importArchive, openArchive, planImport, writeArchive } from '../../core/archive';
 import { listedBackups } from '../../core/camera';
 import { isValidRecord } from '../../core/records';

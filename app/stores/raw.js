@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { isActive } from '../../core/camera';
 import { checkRaw } from '../../core/camera/links/usb';
 import { createDemoRaw } from '../../core/camera/virtual/usb';
-import { foldText } from '../../core/recipe';
+import { foldText } from '../../core/recipe/model';
 import { newId } from '../data/ids';
 import { createSink, pickFile } from '../device/scratchFiles';
 import { cameraManager, useLastJob } from './cameraManager';

@@ -1,5 +1,5 @@
 // Recipes and palettes that arrive as a share code.
-import { SETTINGS, clampToField, completeRecipe, formatValue } from '../../core/recipe';
+import { SETTINGS, clampToField, completeRecipe, formatValue } from '../../core/recipe/model';
 import { recipeKey } from '../../core/records';
 import { paletteNameProblem, savePalette } from './palettes';
 import { saveRecipe, useRecipes } from './recipes';

@@ -1,4 +1,4 @@
-import { FIELD, validateRecipe } from '../../core/recipe';
+import { FIELD, validateRecipe } from '../../core/recipe/model';
 import { database } from '../data/records';
 import { usePhotos } from './photos';
 import { saveRecipe, useRecipes } from './recipes';

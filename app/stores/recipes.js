@@ -1,5 +1,5 @@
 import { createLock } from '../../core/lock';
-import { hasSameSettings, originalOf } from '../../core/recipe';
+import { hasSameSettings, originalOf } from '../../core/recipe/model';
 import * as records from '../../core/records';
 import { database } from '../data/records';
 import { requestPersistence } from '../data/storage';

@@ -1,5 +1,5 @@
 // What becomes of a render: kept in the app, exported, or made one of its recipe's photos.
-import { MAX_PHOTOS, diff } from '../../core/recipe';
+import { MAX_PHOTOS, diff } from '../../core/recipe/model';
 import { sweepFile } from '../../core/records';
 import { database, storing } from '../data/records';
 import { fileUri } from '../device/files';

@@ -1,5 +1,5 @@
 import { createLock } from '../../core/lock';
-import { MAX_PHOTOS } from '../../core/recipe';
+import { MAX_PHOTOS } from '../../core/recipe/model';
 import { usePhotos } from './photos';
 import { saveRecipe, useRecipes } from './recipes';
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { NO_FILTER } from '../../core/recipe';
+import { NO_FILTER } from '../../core/recipe/model';
 import { getPreference, setPreference, usePreference } from './preferences';
 
 /** The RecipeFilter of each shelf of the library. It lasts until the app closes, so no launch hides recipes. */

@@ -1,4 +1,4 @@
-import { completeRecipe } from '../../core/recipe';
+import { completeRecipe } from '../../core/recipe/model';
 import * as sync from '../../core/sync';
 import { newId } from '../data/ids';
 import { database } from '../data/records';

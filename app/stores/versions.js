@@ -1,4 +1,4 @@
-import { settingsOf, versionsOf } from '../../core/recipe';
+import { settingsOf, versionsOf } from '../../core/recipe/model';
 import { database } from '../data/records';
 import { useHistories, useRecipes } from './recipes';
 

@@ -1,12 +1,10 @@
-import { animations } from '@tamagui/config/animations-reanimated';
-import { createFont, createTamagui } from 'tamagui';
+import { createFont, createTamagui } from '@tamagui/core';
 import { fontFamilies } from './fonts';
 import { colors, radius, space } from './tokens';
 
 const font = (family) => createFont({ family, size: { true: 15 } });
 
 export const tamaguiConfig = createTamagui({
-  animations,
   tokens: { space, radius, size: {}, color: {}, zIndex: {} },
   themes: { dark: { background: colors.ground, color: colors.text } },
   fonts: { body: font(fontFamilies.body), strong: font(fontFamilies.strong) },

@@ -1,5 +1,5 @@
 // From what a slot holds back to recipes.
-import { SETTINGS, clampToField, completeRecipe, lookKey } from '../recipe/index.js';
+import { SETTINGS, clampToField, completeRecipe, lookKey } from '../recipe/model.js';
 import { fitRecipe } from './profiles/fit.js';
 import { slotName } from './profiles/slot-name.js';
 

@@ -1,4 +1,4 @@
-import { FIELD, SETTINGS, applies, completeRecipe, diff, formatValue, validateRecipe } from '../recipe/index.js';
+import { FIELD, SETTINGS, applies, completeRecipe, diff, formatValue, validateRecipe } from '../recipe/model.js';
 import { CameraError } from './errors.js';
 import { lackedFields, missingFields } from './profiles/bodies.js';
 import { fitRecipe } from './profiles/fit.js';

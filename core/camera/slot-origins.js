@@ -1,5 +1,5 @@
 // Which recipe each slot came from, so that the library can say what is on the camera and offer an update.
-import { lookKey } from '../recipe/index.js';
+import { lookKey } from '../recipe/model.js';
 import { bodyOf } from './cameras.js';
 import { slotDifferences } from './plan.js';
 import { fitRecipe } from './profiles/fit.js';

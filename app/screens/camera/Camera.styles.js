@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { Row } from '../../components';
 import { colors, radius, space } from '../../theme';
 

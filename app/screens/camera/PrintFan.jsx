@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { CameraDrawing, InstantPrint } from '../../components';
 import useListing from '../../hooks/useListing';
 

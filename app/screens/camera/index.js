@@ -1,7 +1,6 @@
 export { default as BodiesScreen } from './BodiesScreen';
 export { default as CameraScreen } from './CameraScreen';
 export { default as DemoScreen } from './DemoScreen';
-export { default as OnboardingScreen } from './OnboardingScreen';
 export { default as PairScreen } from './PairScreen';
 export * from './backups';
 export * from './raw';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { bodyOf, findExactRecipe, recipeOfSlot, sourceOf, withOrigins } from '../../../core/camera';
 import { confirm } from '../../components';
 import { cameraManager } from '../../stores/cameraManager';

@@ -1,6 +1,6 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { listSlots } from '../../../core/camera';
-import { FIELD, formatValue } from '../../../core/recipe';
+import { FIELD, formatValue } from '../../../core/recipe/model';
 
 export const formatMoment = (date) => format(new Date(date), 'd MMM yyyy, HH:mm');
 

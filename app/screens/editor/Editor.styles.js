@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { Column, tappable } from '../../components';
 import { colors, radius, space } from '../../theme';
 

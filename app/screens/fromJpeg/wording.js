@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { FIELD, diff, formatValue } from '../../../core/recipe';
 
 const NAMES_SHOWN = 3;

@@ -1,5 +1,5 @@
 import { simulationsOf } from '../../../core/camera';
-import { isNarrowed, searchRecipes, tagsOf } from '../../../core/recipe';
+import { isNarrowed, searchRecipes, tagsOf } from '../../../core/recipe/model';
 import { Button, EmptyState, FilterBar, NoMatches, Notice, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import useFetched from '../../hooks/useFetched';

@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { Column, Row, tappable } from '../../components';
 import { TARGET, colors, radius, space } from '../../theme';
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Button, Grow, Row, Screen } from '../../components';
 import useIsWide from '../../hooks/useIsWide';
 import { changeFilter, getLastShelf, rememberShelf, useShelfFilters } from '../../stores/shelves';
-import { RecipePage } from '../recipe';
+import { deferred } from '../deferred';
 import DiscoverShelf from './DiscoverShelf';
 import { DetailPane } from './Library.styles';
 import MineShelf from './MineShelf';
@@ -11,6 +11,8 @@ import SelectionBar from './SelectionBar';
 import ShelfTabs from './ShelfTabs';
 import StorageFaults from './StorageFaults';
 import useSelection from './useSelection';
+
+const RecipePage = deferred('RecipePage');
 
 /** The route's `shelf` is mine or discover. In a wide window, its `recipe` is the id of the one open beside the list. */
 export default function LibraryScreen({ navigation, route }) {

@@ -1,4 +1,4 @@
-import { tagsOf } from '../../../core/recipe';
+import { tagsOf } from '../../../core/recipe/model';
 import { Body, FilterBar, NoMatches, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import useFoundRecipes from '../../hooks/useFoundRecipes';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { MAX_COMPARED } from '../../../core/recipe';
+import { MAX_COMPARED } from '../../../core/recipe/model';
 import { Caption, Icon, Row, attempt } from '../../components';
 import { POSITIONS } from '../../stores/palettes';
 import { colors } from '../../theme';
-import { deleteWithUndo } from '../recipe';
+import deleteWithUndo from '../deleteWithUndo';
 import { BarAction } from './Library.styles';
 import TagSheet from './TagSheet';
 

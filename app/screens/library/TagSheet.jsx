@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { readTags, tagsOf } from '../../../core/recipe';
+import { readTags, tagsOf } from '../../../core/recipe/model';
 import { Button, Notice, Pill, Sheet, TextField, Wrap, notify } from '../../components';
 import useTask from '../../hooks/useTask';
 import { retagRecipes } from '../../stores/recipeActions';

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Caption, FilmBox, Grow, Heading, RecipePicture, Row, Tap } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import { colors } from '../../theme';

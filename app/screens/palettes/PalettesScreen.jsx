@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Body, Button, Card, Heading, IconButton, Screen } from '../../components';
 import { newestFirst, usePalettes } from '../../stores/palettes';
 import { useRecipes } from '../../stores/recipes';

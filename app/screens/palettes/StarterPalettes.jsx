@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Button, Caption, Column, FetchState, Heading, Sheet, SlotGrid, Wrap, attempt, notify } from '../../components';
 import useFetched from '../../hooks/useFetched';
 import { savePalette, starterPalettesQuery } from '../../stores/palettes';

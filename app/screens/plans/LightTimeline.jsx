@@ -1,5 +1,5 @@
 import Svg, { Circle, G, Line, Polyline, Rect } from 'react-native-svg';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { instantAt, lightAcrossDay } from '../../../core/light';
 import { Caption } from '../../components';
 import { SKY, colors } from '../../theme';

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Body, InstantPrint, Notice, Wrap } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { describePoint } from '../../../core/light';
 import { Button, Caption, EmptyState, ListRow, SearchBox, Sheet } from '../../components';
 import usePlaceSearch from '../../hooks/usePlaceSearch';

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { draftOf } from '../../../core/light';
 import { Body, Button, CheckRow, IconButton, Screen, Section, Title, attempt, notify } from '../../components';
 import useLookSet from '../../hooks/useLookSet';

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { draftOf, shownZone } from '../../../core/light';
 import { Body, Button, Caption, EmptyState, Screen } from '../../components';
 import useEntitled from '../../hooks/useEntitled';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { validateDecision } from '../../../core/account';
 import {
   Button,

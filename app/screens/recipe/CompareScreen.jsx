@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { FIELD, MAX_COMPARED, compareRecipes, formatValue } from '../../../core/recipe';
 import { Body, Caption, EmptyState, Grow, RecipeCard, RecipeUnavailable, Row, Screen } from '../../components';
 import useRecipe from '../../hooks/useRecipe';

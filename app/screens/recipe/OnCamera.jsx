@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Body, Caption, Icon, Row } from '../../components';
 import { colors } from '../../theme';
 

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { isShotWith } from '../../../core/recipe';
-import { Caption, Grow, IconButton, RecipePicture, Row, ZoomViewer } from '../../components';
+import { Caption, Grow, IconButton, RecipePicture, Row } from '../../components';
+import ZoomViewer from '../../components/ZoomViewer';
 import usePhotoUri from '../../hooks/usePhotoUri';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Stage, slides } from './Recipe.styles';
 
 function captionOf(photo, recipe) {

@@ -1,4 +1,4 @@
-import { View, styled } from 'tamagui';
+import { View, styled } from '@tamagui/core';
 import { tappable } from '../../components';
 import { TARGET, colors, radius, space } from '../../theme';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Menu, attempt, notify } from '../../components';
 import { duplicateRecipe } from '../../stores/recipeActions';
-import deleteWithUndo from './deleteWithUndo';
+import deleteWithUndo from '../deleteWithUndo';
 
 export default function RecipeMenu({ recipe, onOpen, onDeleted }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { describeChanges, diff, formatValue } from '../../../core/recipe';
 import {

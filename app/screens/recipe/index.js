@@ -2,4 +2,3 @@ export { default as CompareScreen } from './CompareScreen';
 export { default as RecipeScreen } from './RecipeScreen';
 export { default as VersionsScreen } from './VersionsScreen';
 export { default as RecipePage } from './RecipePage';
-export { default as deleteWithUndo } from './deleteWithUndo';

@@ -1,6 +1,6 @@
 // The job that sets up wireless sending. It backs the camera up, puts the rounds to the owner or the cable, and keeps a
 // journal on the camera's record, so that a closed app or a lost link costs neither the work nor the lent slot.
-import { completeRecipe } from '../../recipe/index.js';
+import { completeRecipe } from '../../recipe/model.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { learnLayout } from '../learning/learn.js';
 import { cableProblem, storedLayout } from '../learning/offer.js';

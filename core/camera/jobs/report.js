@@ -1,5 +1,5 @@
 // What became of each slot, worked out from readings of the camera and never from how far a transfer got.
-import { formatValue } from '../../recipe/index.js';
+import { formatValue } from '../../recipe/model.js';
 import { adviceAfterWrite, slotDifferences } from '../plan.js';
 
 export const SLOT_STATUS = {

@@ -1,5 +1,5 @@
 // Requests to send recipes, and the sends that are kept until their camera is back.
-import { completeRecipe } from '../../recipe/index.js';
+import { completeRecipe } from '../../recipe/model.js';
 import { sourceOf } from '../slot-origins.js';
 import { isSettled } from './report.js';
 

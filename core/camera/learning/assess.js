@@ -1,5 +1,5 @@
 // What the steps so far have settled, setting by setting, and which values look like slips.
-import { SETTINGS } from '../../recipe/index.js';
+import { SETTINGS } from '../../recipe/model.js';
 import { missingFields } from '../profiles/bodies.js';
 import { distinctValues, gatherEvidence, geometryOf } from './evidence.js';
 import { changedOffsets, offsetsOf } from './geometry.js';

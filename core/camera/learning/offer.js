@@ -1,5 +1,5 @@
 // What a set-up can do for a camera, and by which ways.
-import { formatValue } from '../../recipe/index.js';
+import { formatValue } from '../../recipe/model.js';
 import { profileOf } from '../cameras.js';
 import { simulationsOf } from '../profiles/bodies.js';
 import { codeOf } from '../profiles/codes.js';

@@ -1,5 +1,5 @@
 // From settled findings to a layout, and the checks that it has to pass before anything is uploaded.
-import { FIELD } from '../../recipe/index.js';
+import { FIELD } from '../../recipe/model.js';
 import { CameraError } from '../errors.js';
 import { simulationsOf } from '../profiles/bodies.js';
 import { layoutProblem } from '../profiles/layout.js';

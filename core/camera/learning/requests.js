@@ -1,5 +1,5 @@
 // What to ask of the owner next.
-import { applies } from '../../recipe/index.js';
+import { applies } from '../../recipe/model.js';
 import { u16 } from '../bytes.js';
 import { simulationsOf } from '../profiles/bodies.js';
 import { CODE_TABLES } from '../profiles/codes.js';

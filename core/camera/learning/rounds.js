@@ -1,6 +1,6 @@
 // What the owner is asked to set. Within a round, no two settings that are set only once store the same byte under any
 // known table, and no two of the others store the same bytes in turn.
-import { FIELD, SETTINGS, applies } from '../../recipe/index.js';
+import { FIELD, SETTINGS, applies } from '../../recipe/model.js';
 
 /** A set-up by hand asks for no more changes than this, unless something has to be asked again. */
 export const MOST_CHANGES = 35;

@@ -1,5 +1,5 @@
 // What each body has, from bodies.json. docs/cameras.md names the sources.
-import { SIMULATIONS } from '../../recipe/index.js';
+import { SIMULATIONS } from '../../recipe/model.js';
 import data from './bodies.json' with { type: 'json' };
 import { builtInLayout } from './layouts/index.js';
 

@@ -1,6 +1,6 @@
 // How each setting is stored in a slot record, from codes.json. These are not the USB codes.
 // They are tables and not scales: for colour, 7 - value is wrong for 0 and below -1. Measured on an X-T50 1.32.
-import { FIELD } from '../../recipe/index.js';
+import { FIELD } from '../../recipe/model.js';
 import tables from './codes.json' with { type: 'json' };
 
 /** `{ [tableName]: { [value]: byte } }` */

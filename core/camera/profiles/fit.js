@@ -1,4 +1,4 @@
-import { FIELD, SETTINGS, applies, completeRecipe, formatValue } from '../../recipe/index.js';
+import { FIELD, SETTINGS, applies, completeRecipe, formatValue } from '../../recipe/model.js';
 import { missingFields, simulationsOf } from './bodies.js';
 import { slotName } from './slot-name.js';
 import { KELVIN_PRESETS } from './codes.js';

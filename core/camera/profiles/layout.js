@@ -1,5 +1,5 @@
 // Where a body keeps its slots in its settings file. A layout is plain JSON, built in or learned.
-import { FIELD, SETTINGS, applies } from '../../recipe/index.js';
+import { FIELD, SETTINGS, applies } from '../../recipe/model.js';
 import { CODE_TABLES, SHIFT_ENTRIES, codeOf } from './codes.js';
 
 /**

@@ -1,4 +1,3 @@
-import jsQR from 'jsqr';
 import { MAX_MESSAGE_LENGTH, seal, unseal } from './envelope.js';
 import { ShareCodeError } from './errors.js';
 import { createUnpacker, packPalette, packRecipe } from './payload.js';
@@ -61,10 +60,4 @@ export function classifyPastedText(text) {
   const start = text.slice(0, MAX_MESSAGE_LENGTH);
   const symbols = PREFIX_AND_SYMBOLS.exec(start) ?? NEAR_PREFIX.exec(start) ?? SYMBOLS_ALONE.exec(start);
   return { kind: symbols && mixesDigitsAndLetters(symbols[0]) ? 'damaged' : 'text' };
-}
-
-/** The code in a card's QR, from RGBA pixels, or null. */
-export function findShareCodeInPixels({ data, width, height }) {
-  const qr = jsQR(data, width, height, { inversionAttempts: 'dontInvert' });
-  return qr && findShareCode(qr.data);
 }

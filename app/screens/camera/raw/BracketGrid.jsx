@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Button, Caption, Screen, ZoomViewer, confirm } from '../../../components';
+import { Button, Caption, Screen, confirm } from '../../../components';
+import ZoomViewer from '../../../components/ZoomViewer';
 import { cancelRendering, clearRenders, isRendering } from '../../../stores/raw';
 import { space } from '../../../theme';
 import BracketTile from './BracketTile';

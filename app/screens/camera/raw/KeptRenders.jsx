@@ -1,17 +1,6 @@
 import { useState } from 'react';
-import {
-  Button,
-  Caption,
-  Grow,
-  IconButton,
-  Row,
-  Section,
-  Strong,
-  Tap,
-  ZoomViewer,
-  attempt,
-  confirm,
-} from '../../../components';
+import { Button, Caption, Grow, IconButton, Row, Section, Strong, Tap, attempt, confirm } from '../../../components';
+import ZoomViewer from '../../../components/ZoomViewer';
 import usePhotoUri from '../../../hooks/usePhotoUri';
 import { deleteKeptRender, exportKeptRender, renderPath, useKeptRenders } from '../../../stores/renders';
 import Picture from './Picture';

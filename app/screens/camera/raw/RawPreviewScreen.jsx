@@ -1,17 +1,7 @@
 import { useRef, useState } from 'react';
 import { formatValue } from '../../../../core/recipe';
-import {
-  Button,
-  Caption,
-  Column,
-  ListRow,
-  Notice,
-  RecipePicker,
-  Screen,
-  Section,
-  Tap,
-  ZoomViewer,
-} from '../../../components';
+import { Button, Caption, Column, ListRow, Notice, RecipePicker, Screen, Section, Tap } from '../../../components';
+import ZoomViewer from '../../../components/ZoomViewer';
 import useCoverOf from '../../../hooks/useCoverOf';
 import useRecipe from '../../../hooks/useRecipe';
 import { cancelRendering, isRendering, startRendering, useRenderJob } from '../../../stores/raw';

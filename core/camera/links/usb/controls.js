@@ -1,5 +1,5 @@
 // Exposure and the shutter, which the camera offers only in its tether mode.
-import { formatSigned } from '../../../recipe/index.js';
+import { formatSigned } from '../../../recipe/model.js';
 import { CameraError } from '../../errors.js';
 import { OPERATION, RESPONSE } from '../../ptp/codes.js';
 import { decodeDescriptor } from '../../ptp/datasets.js';

@@ -1,5 +1,5 @@
 // The conversion profile: the settings with which the camera develops the RAW file that it holds.
-import { FIELD, applies, formatValue } from '../../../recipe/index.js';
+import { FIELD, applies, formatValue } from '../../../recipe/model.js';
 import { CameraError } from '../../errors.js';
 import { LOOK_PROPERTIES, decodeLook } from '../../routes/properties/properties.js';
 import { decode, encode } from '../../ptp/wire.js';

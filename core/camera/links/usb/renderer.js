@@ -1,5 +1,5 @@
 import { fitRecipe } from '../../profiles/fit.js';
-import { completeRecipe, validateRecipe } from '../../../recipe/index.js';
+import { completeRecipe, validateRecipe } from '../../../recipe/model.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { collectRender, prepareRender, render, uploadRaw } from './conversion.js';

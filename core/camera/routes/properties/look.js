@@ -1,5 +1,5 @@
 // Reads and changes one look, the selected slot's or the live one, a property at a time.
-import { FIELD, SETTINGS, applies, completeRecipe, formatValue } from '../../../recipe/index.js';
+import { FIELD, SETTINGS, applies, completeRecipe, formatValue } from '../../../recipe/model.js';
 import { slotDifferences } from '../../plan.js';
 import { LOOK_PROPERTIES, PROPERTY, decodeLook } from './properties.js';
 

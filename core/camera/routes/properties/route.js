@@ -1,5 +1,5 @@
 // Slots by way of their PTP properties, one slot after another.
-import { FIELD } from '../../../recipe/index.js';
+import { FIELD } from '../../../recipe/model.js';
 import { throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { plannedRecipes, slotDifferences, slotProblem } from '../../plan.js';

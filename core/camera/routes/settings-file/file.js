@@ -1,6 +1,6 @@
 // The camera's settings file: every menu setting, with the slot records last. It holds the serial number and the Wi-Fi
 // password, so no message or log may quote it.
-import { FIELD } from '../../../recipe/index.js';
+import { FIELD } from '../../../recipe/model.js';
 import { findBody } from '../../profiles/bodies.js';
 import { HEADER_SIZE } from '../../profiles/layout.js';
 import { readText, readU32, sumOf, u32 } from '../../bytes.js';

@@ -1,5 +1,5 @@
 // One slot's record inside the settings file.
-import { FIELD, applies, formatValue } from '../../../recipe/index.js';
+import { FIELD, applies, formatValue } from '../../../recipe/model.js';
 import { paddedText, readText, readU16, u16 } from '../../bytes.js';
 import { CameraError } from '../../errors.js';
 import { SHIFT, SHIFT_ENTRIES, codeOf } from '../../profiles/codes.js';

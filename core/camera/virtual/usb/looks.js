@@ -1,5 +1,5 @@
 // The virtual camera's look properties. Its tables are its own, so that a slip in the link's cannot hide in both.
-import { isColour, isMono } from '../../../recipe/index.js';
+import { isColour, isMono } from '../../../recipe/model.js';
 import { simulationsOf } from '../../profiles/bodies.js';
 
 const listed = (field, codes) => ({

@@ -1,5 +1,5 @@
 // The virtual camera's one photograph: a drawing marked DEMO. Its tints only tell renders apart, and imitate no film.
-import { SIMULATIONS, isColour } from '../../../recipe/index.js';
+import { SIMULATIONS, isColour } from '../../../recipe/model.js';
 import { encodeFlatJpeg } from './flat-jpeg.js';
 
 const WORD = [

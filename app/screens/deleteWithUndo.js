@@ -1,6 +1,6 @@
-import { attempt, confirm, notify } from '../../components';
-import { usePalettes } from '../../stores/palettes';
-import { deleteRecipes } from '../../stores/recipes';
+import { attempt, confirm, notify } from '../components';
+import { usePalettes } from '../stores/palettes';
+import { deleteRecipes } from '../stores/recipes';
 
 const MOST_NAMED = 3;
 
