@@ -1,11 +1,10 @@
 // Exports the web app to dist/, unless dist/ was built from these same sources.
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { copyRecogniser } from './copy-recogniser.js';
+import { runExpo } from './expo.js';
 
 const SOURCES = [
   'app',
@@ -32,12 +31,8 @@ for (const file of SOURCES.filter(existsSync).flatMap(filesIn)) {
 const stamp = hash.digest('hex');
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== stamp) {
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web'], {
-    // Standard output stays clear for `npm pack`, which prints the file's name there.
-    stdio: ['ignore', process.stderr, process.stderr],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  // Standard output stays clear for `npm pack`, which prints the file's name there.
+  runExpo(['export', '--platform', 'web'], { stdio: ['ignore', process.stderr, process.stderr] });
   for (const file of filesIn('dist').filter((name) => /\.(js|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }

@@ -2,10 +2,11 @@
 // projects ask for only what the app uses, and their bytecode builds. `--projects-only` leaves out that slow last part.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import semver from 'semver';
+import { runExpo } from './expo.js';
 
 const ANDROID = {
   ACCESS_COARSE_LOCATION: 'the place of a shoot plan',
@@ -47,11 +48,9 @@ const PLIST_KEY = /(?<=<key>)[^<]+/g;
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 const { dependencies, devDependencies } = readJson('package.json');
 const PACKAGES = Object.keys({ ...dependencies, ...devDependencies });
+const NATIVE_PACKAGES = PACKAGES.filter((name) => existsSync(`node_modules/${name}/android/src`));
 
-function expo(args, cwd) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-  return execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], { cwd, env });
-}
+const expo = (args, cwd) => runExpo(args, { cwd, env: { CI: '1' } });
 
 const filesIn = (folder, ending) =>
   readdirSync(folder, { recursive: true })
@@ -68,12 +67,28 @@ function checkVersions() {
   console.log('Every package has the version that the Expo SDK asks for.');
 }
 
+/** The phone's libraries are development dependencies, so that installing the server leaves them out. */
+function checkAutolinking() {
+  const autolink = (...args) =>
+    JSON.parse(execFileSync(process.execPath, ['node_modules/expo/bin/autolinking', ...args, '--json']));
+  for (const platform of ['android', 'ios']) {
+    const linked = [
+      ...autolink('resolve', '-p', platform).modules.map(({ packageName }) => packageName),
+      ...Object.keys(autolink('react-native-config', '-p', platform).dependencies),
+    ];
+    const native = NATIVE_PACKAGES.filter((name) => existsSync(`node_modules/${name}/${platform}`));
+    const unlinked = [...native, 'camera-cable'].filter((name) => !linked.includes(name));
+    assert.deepEqual(unlinked, [], platform);
+  }
+  console.log('Every package with a native half is linked.');
+}
+
 /** Gradle merges each library's manifest into the app's, less what the app's removes. Those on Maven are out of sight. */
 function androidPermissions(project) {
-  const libraries = PACKAGES.filter((name) => readdirSync(`node_modules/${name}`).includes('android'));
-  const manifests = [join(project, 'android/app'), ...libraries.map((name) => `node_modules/${name}/android`)].flatMap(
-    (folder) => filesIn(folder, join('src', 'main', 'AndroidManifest.xml')),
-  );
+  const manifests = [
+    join(project, 'android/app'),
+    ...NATIVE_PACKAGES.map((name) => `node_modules/${name}/android`),
+  ].flatMap((folder) => filesIn(folder, join('src', 'main', 'AndroidManifest.xml')));
   const tags = manifests.flatMap((file) => readFileSync(file, 'utf8').match(/<uses-permission[^>]+>/g) ?? []);
   const nameOf = (tag) => tag.match(/android:name="(?:android\.permission\.)?([^"]+)"/)[1];
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
@@ -131,5 +146,6 @@ function checkBundles() {
 }
 
 checkVersions();
+checkAutolinking();
 checkProjects();
 if (!process.argv.includes('--projects-only')) checkBundles();
