@@ -3,7 +3,15 @@ import { SETTINGS } from '../../recipe/model.js';
 import { missingFields } from '../profiles/bodies.js';
 import { distinctValues, gatherEvidence, geometryOf } from './evidence.js';
 import { changedOffsets, offsetsOf } from './geometry.js';
-import { BLUE_AFTER_RED, CODINGS, FIELD_ORDERS, NAME_LENGTHS, SHIFT_TABLE_SIZE, isExpectedCoding } from './known.js';
+import {
+  BLUE_AFTER_RED,
+  CODINGS,
+  FIELD_ORDERS,
+  NAME_LENGTHS,
+  SHIFT_TABLE_SIZE,
+  isExpectedCoding,
+  tableOf,
+} from './known.js';
 import { FAMILY_FILMS, SHIFT_FIELDS, governorOf } from './rounds.js';
 import { findNames, findVariants, offsetsOfFit, placeInLayout, searchFields } from './search.js';
 
@@ -85,9 +93,19 @@ function isBeyondAsking(id, { steps, observations, explanations, contested }) {
   return isVouchedFor(observations[id]);
 }
 
+/** Highlight and shadow share their codes, as do the tonings. If one's are unknown, one value of the other may fit by chance. */
+function needsSecondValue(id, { observations, explanations }) {
+  const hasUnknownCodes = (other) => explanations[other].length === 0 && isVouchedFor(observations[other]);
+  const siblings = Object.keys(explanations).filter((other) => other !== id && CODINGS[other] === CODINGS[id]);
+  return siblings.some(hasUnknownCodes) && distinctValues(observations[id]).length < 2;
+}
+
+export const isMissingFromMenu = ({ steps }, id) => steps.some(({ shown }) => shown[id] === null);
+
 function judge(id, findings) {
-  const { steps, sole, surprises, observations } = findings;
-  if (steps.some(({ shown }) => shown[id] === null)) return { status: 'abandoned' };
+  const { sole, surprises, observations } = findings;
+  if (isMissingFromMenu(findings, id)) return { status: 'abandoned' };
+  if (needsSecondValue(id, findings)) return { status: 'open' };
   if (sole[id] && (!surprises.includes(id) || isVouchedFor(observations[id])))
     return { status: 'located', fit: sole[id] };
   const fit = assumedFit(id, findings);
@@ -99,9 +117,15 @@ function findFamilies(findings) {
   const { observations, explanations, sole } = findings;
   const filmOffsets = new Set(explanations.baseSim.map(({ at }) => at));
   const taken = Object.entries(sole).flatMap(([id, fit]) => offsetsOfFit(id, fit, observations));
+  const table = sole.baseSim ? tableOf(sole.baseSim.coding) : {};
   const family = (name) => {
     const films = observations.baseSim.filter(({ value }) => value.startsWith(name));
-    const { moved, unmoved } = findVariants(findings, filmOffsets.size === 1 ? films : [], [...filmOffsets][0]);
+    const codes = Object.entries(table).flatMap(([film, code]) => (film.startsWith(name) ? [code] : []));
+    const { moved, unmoved } = findVariants(findings, {
+      films: filmOffsets.size === 1 ? films : [],
+      filmAt: [...filmOffsets][0],
+      codes,
+    });
     return [name, { films, moved: moved.filter((at) => !taken.includes(at)), unmoved }];
   };
   return Object.fromEntries(Object.keys(FAMILY_FILMS).map(family));

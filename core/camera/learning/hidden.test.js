@@ -83,6 +83,11 @@ const SLIPS = {
     const id = context.random.pick(context.body.shape.fields).id;
     return { values: { ...values, [id]: otherValue(context, id, values[id]) } };
   },
+  'another filter picked on the way'({ body, random }, { slot, values }) {
+    const { baseSim } = body.getSlot(slot);
+    body.setSlot(slot, { baseSim: random.pick(['acrosG', 'monochromeR']) });
+    return { values: { baseSim, ...values } };
+  },
   'the slot not saved': () => ({ values: null }),
   'the wrong slot': ({ body }, { slot }) => ({ slot: (slot % body.slotCount) + 1 }),
 };
@@ -211,6 +216,25 @@ const ODD_BODIES = {
     (shape, random) => replaceField(shape, random.pick(SOME_FIELDS), () => ({ at: freeOffset(shape, random) })),
     assertWhollyLearned,
   ],
+  'half-step tones that run the other way are left unwritten': [
+    (shape) =>
+      ['highlight', 'shadow'].reduce(
+        (odd, id) => replaceField(odd, id, ({ values }) => ({ values: values.toReversed() })),
+        shape,
+      ),
+    ({ body }, { layout, error }) => {
+      assert.ifError(error);
+      if (body.shape.stride === 1024)
+        assert.deepEqual([layout.fields.highlight, layout.fields.shadow], [undefined, undefined]);
+    },
+  ],
+  'a copy of the last saved slot in the state ahead of C1 is no slot': [
+    (shape, random) => {
+      const at = shape.first - random.between(shape.stride + 2, shape.stride + 200);
+      return alsoOnSave({ ...shape, gap: 3436 }, (record, file) => file.set(record.slice(), at));
+    },
+    assertWhollyLearned,
+  ],
   'with an unknown film table, only the films that were seen are written': [
     (shape, random) =>
       replaceField(shape, 'baseSim', () => ({ values: random.shuffle([...ALL_FILMS, ...new Array(9)]) })),
@@ -236,7 +260,28 @@ test('a later body with the X-T3’s short records is learned, less the settings
     const like = { model: seed % 2 ? 'X-Pro3' : 'X100V', shape: hiddenShape(createRandom(seed), 'X-T30').shape };
     const lesson = createLesson(seed, { like });
     assertWhollyLearned(lesson, await runLesson(lesson));
+    assert.ok(
+      lesson.owner.requests.every(({ slip }) => !slip),
+      'the owner is not blamed for what the menu lacks',
+    );
   }));
+
+test('a remembered filter far from the film is found, though it already holds the one that is asked for', () =>
+  forSeeds(bodies(12, 8000), async (seed) => {
+    const alter = (shape, random) => {
+      const acros = freeOffset(shape, random);
+      return { ...shape, variants: { acros, monochrome: acros + 1 } };
+    };
+    const prepare = ({ body, slot }) => ['acrosR', 'monochromeG'].forEach((baseSim) => body.setSlot(slot, { baseSim }));
+    const lesson = createLesson(seed, { alter, prepare });
+    assertWhollyLearned(lesson, await runLesson(lesson));
+  }));
+
+test('the test recipe takes no film that the body lacks, though its table has a code for it', async () => {
+  const like = { model: 'X-S10', shape: shapeOf('X-S20') };
+  const lesson = createLesson(1, { like, prepare: ({ body, slot }) => body.setSlot(slot, { baseSim: 'eterna' }) });
+  assert.ifError((await runLesson(lesson)).error);
+});
 
 test('a tag that the menu clears with each new name is cleared too', async () => {
   const published = shapeOf('X-S20');

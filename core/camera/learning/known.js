@@ -4,7 +4,8 @@ import { SHIFT_ENTRY_SIZE } from '../profiles/layout.js';
 import { u16 } from '../bytes.js';
 import { SHIFT_FIELDS } from './rounds.js';
 
-export const STRIDES = [256, 1024];
+export const SHORT_STRIDE = 256;
+export const STRIDES = [SHORT_STRIDE, 1024];
 export const NAME_LENGTHS = { 256: 16, 1024: 26 };
 export const FILM_TABLES = ['filmXT50', 'filmXT5', 'filmXT3'];
 
@@ -66,7 +67,7 @@ export const BLUE_AFTER_RED = 2;
 
 /** Whether a body like this one is expected to store a setting in this way. */
 export function isExpectedCoding({ era }, { stride, body }) {
-  if (era === 'older') return stride === 256;
+  if (era === 'older') return stride === SHORT_STRIDE;
   if (era === 'newer') return stride === 1024 || !body.firstGeneration;
   return era !== 'disputed';
 }
@@ -86,6 +87,17 @@ export const BLOCKS = {
     { dynamicRange: -5, color: 0, sharpness: 2, highlight: 3, shadow: 4, colorChromeEffect: 5, grainStrength: 6 },
   ],
 };
+
+/** No known short record has these. */
+export const LONG_RECORD_FIELDS = [
+  ...SHIFT_FIELDS,
+  'monoWC',
+  'monoMG',
+  'grainSize',
+  'colorChromeBlue',
+  'dRangePriority',
+  'clarity',
+];
 
 /** From the film simulation to the last filter of each family, in 1024-byte records. */
 export const VARIANT_DISTANCES = { acros: 3, monochrome: 6 };

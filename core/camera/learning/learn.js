@@ -5,6 +5,7 @@ import { findBody } from '../profiles/bodies.js';
 import { assess } from './assess.js';
 import { driftOf, geometryOf, nameBytesOf } from './evidence.js';
 import { changedOffsets, narrowGeometries, offsetsOf, recordOf, slotNumbers, tailOf } from './geometry.js';
+import { LONG_RECORD_FIELDS, SHORT_STRIDE } from './known.js';
 import { provedLayout, unknownRecord } from './proof.js';
 import { nextRound, repeatedValues, roundsOf } from './requests.js';
 import { governorOf, labelsOf } from './rounds.js';
@@ -90,11 +91,17 @@ async function takeStep(camera, session, body, { values, round, repeated = [] })
 
 const countRepeats = ({ steps }, id) => steps.filter(({ repeated }) => repeated.includes(id)).length;
 
-/** Suspects that were asked for again before. Either the owner keeps slipping or the camera is unusual: the menu can say which. */
-function fieldsToLookUp(session, { suspects }) {
-  const { shown } = session.steps.at(-1);
-  const isOffered = (id) => id !== 'name' && !suspects.includes(governorOf(id));
-  return suspects.filter((id) => countRepeats(session, id) > 0 && isOffered(id) && !(id in shown));
+/**
+ * Suspects that were asked for again before, and settings that a short record may well lack. Either the owner has slipped or
+ * the camera is unusual: the menu can say which.
+ */
+function fieldsToLookUp(session, { suspects, verdicts, geometry }) {
+  const { asked, shown } = session.steps.at(-1);
+  const repeated = suspects.filter((id) => id !== 'name' && countRepeats(session, id) > 0);
+  const isUnseen = (id) => id in asked && verdicts[id].status === 'open';
+  const mayBeLacked = geometry.stride === SHORT_STRIDE ? LONG_RECORD_FIELDS.filter(isUnseen) : [];
+  const isOffered = (id) => !suspects.includes(governorOf(id));
+  return [...new Set([...repeated, ...mayBeLacked])].filter((id) => isOffered(id) && !(id in shown));
 }
 
 async function lookUp(camera, session, ids) {
@@ -166,5 +173,5 @@ export async function learnLayout(options) {
     if (narrowGeometries([findings.geometry], file).length === 0) throw new CameraError('scrambled');
     return file;
   }
-  return runTrial({ layout, session, restless: findings.restless, camera: { ...camera, freshFile } });
+  return runTrial({ layout, body, session, restless: findings.restless, camera: { ...camera, freshFile } });
 }

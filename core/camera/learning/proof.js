@@ -152,7 +152,7 @@ function requireAllAccountedFor(session, layout, excused) {
 /** Our patcher has to make the camera's own last record from the one before it. */
 function requirePrediction(layout, { records, values }, excused) {
   const predicted = writeRecord(layout, records.at(-2), values);
-  // Nothing was asked of settings that are not in use, nor of the other shifts.
+  // Nothing was asked of settings that are not in use, nor of the other shifts and filters.
   const idle = Object.keys(layout.fields).filter((id) => !(id in values));
   const shiftsInUse = SHIFT_FIELDS.flatMap((id, index) =>
     id in values ? [layout.shifts + entryOffset(id, values.wbMode) + index * BLUE_AFTER_RED] : [],
@@ -160,7 +160,11 @@ function requirePrediction(layout, { records, values }, excused) {
   const idleShifts = layout.shifts
     ? range(layout.shifts, SHIFT_TABLE_SIZE).filter((at) => !shiftsInUse.includes(at))
     : [];
-  const ignored = new Set([...excused, ...idleShifts, ...idle.flatMap((id) => offsetsOfField(layout.fields[id]))]);
+  const idleFilters = Object.entries(layout.variants).flatMap(([family, at]) =>
+    values.baseSim.startsWith(family) ? [] : [at],
+  );
+  const idleFields = idle.flatMap((id) => offsetsOfField(layout.fields[id]));
+  const ignored = new Set([...excused, ...idleShifts, ...idleFilters, ...idleFields]);
   if (changedOffsets(predicted, records.at(-1)).some((at) => !ignored.has(at)))
     throw unknownRecord('the app could not predict its last slot');
 }

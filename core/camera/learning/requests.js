@@ -3,7 +3,7 @@ import { applies } from '../../recipe/model.js';
 import { u16 } from '../bytes.js';
 import { simulationsOf } from '../profiles/bodies.js';
 import { CODE_TABLES } from '../profiles/codes.js';
-import { learnableFields } from './assess.js';
+import { isMissingFromMenu, learnableFields } from './assess.js';
 import { distinctValues, nameBytesOf } from './evidence.js';
 import { offsetsOf, recordOf } from './geometry.js';
 import { VARIANT_DISTANCES, VARIANT_REACH, bytesOf, entryOffset } from './known.js';
@@ -25,7 +25,8 @@ const FIRST_ROUND_WITH_ROOM = 3;
 const SHIFT_TABLE_AFTER_MODE = 2;
 
 // Nobody knows which firmware gave the X-H2S Reala Ace, so its owner may not find it in the menu.
-const certainFilms = (body) => simulationsOf(body).filter((film) => film !== 'realaAce' || body.model !== 'X-H2S');
+export const certainFilms = (body) =>
+  simulationsOf(body).filter((film) => film !== 'realaAce' || body.model !== 'X-H2S');
 
 /** ROUNDS for this body, with values that the `original` tail does not hold and films that its table, if found, has. */
 export function plannedRounds(body, original, findings) {
@@ -37,7 +38,7 @@ export function plannedRounds(body, original, findings) {
     baseSim: (film) => certainFilms(body).includes(film) && (!filmTable || film in filmTable),
   };
   const choose = ([id, value]) => [id, Array.isArray(value) ? (value.find(isUsable[id]) ?? value[0]) : value];
-  const ids = ['name', ...learnableFields(body)];
+  const ids = ['name', ...learnableFields(body)].filter((id) => !findings || !isMissingFromMenu(findings, id));
   return ROUNDS.map((round) =>
     Object.fromEntries(
       Object.entries(round)

@@ -158,18 +158,21 @@ export function searchFields(evidence, { fieldIds, body, stride, candidate, name
 
 /**
  * The bytes that remember the last filter of a family: they hold the film's code whenever one of `films` is chosen, and
- * move to nothing else. `unmoved` ones near the film match as well, but may only happen to.
+ * move to nothing but that and the family's `codes`, which an owner may pick on the way. `unmoved` ones match as well, but
+ * may only happen to. Where a candidate says what to expect, only those near the film are worth another round.
  */
-export function findVariants({ records }, films, filmAt) {
+export function findVariants({ records, originals, candidate }, { films, filmAt, codes }) {
   const chosen = films.map(({ first }) => records[first]);
   if (chosen.length === 0) return { moved: [], unmoved: [] };
   const matching = offsetsOf(chosen[0], [chosen[0][filmAt]]).filter(
     (at) => at !== filmAt && chosen.every((record) => record[at] === record[filmAt]),
   );
   const movesOf = (at) => records.filter((record, index) => index > 0 && record[at] !== records[index - 1][at]);
-  const followsFilm = (at) => movesOf(at).every((record) => record[at] === record[filmAt]);
+  const followsFilm = (at) => movesOf(at).every((record) => [record[filmAt], ...codes].includes(record[at]));
+  const isFamilyInEverySlot = (at) => originals.every((record) => [0, ...codes].includes(record[at]));
+  const isWorthAsking = (at) => Math.abs(at - filmAt) <= VARIANT_REACH || (!candidate && isFamilyInEverySlot(at));
   return {
     moved: matching.filter((at) => movesOf(at).length > 0 && followsFilm(at)),
-    unmoved: matching.filter((at) => movesOf(at).length === 0 && Math.abs(at - filmAt) <= VARIANT_REACH),
+    unmoved: matching.filter((at) => movesOf(at).length === 0 && isWorthAsking(at)),
   };
 }

@@ -5,17 +5,20 @@ import { mappedFields } from '../profiles/layout.js';
 import { openSettingsFile } from '../routes/settings-file/file.js';
 import { readRecord } from '../routes/settings-file/record.js';
 import { changedOffsets, recordOf } from './geometry.js';
+import { certainFilms } from './requests.js';
 import { TRIAL_VALUES, labelsOf } from './rounds.js';
 
 const READINGS = 2;
 
 /** Differs from `held` in every setting that it can, so that a camera which ignored it cannot pass. */
-function trialRecipe(layout, held) {
+function trialRecipe(layout, body, held) {
   const isCoded = (id, value) => !layout.fields[id] || codeOf(layout, id).encode(value) !== undefined;
+  // A borrowed table has codes for films that this body lacks.
+  const isInMenu = (id, value) => id !== 'baseSim' || certainFilms(body).includes(value);
   const chosen = ['name', ...mappedFields(layout)]
     .filter((id) => TRIAL_VALUES[id])
     .map((id) => {
-      const options = TRIAL_VALUES[id].filter((value) => isCoded(id, value));
+      const options = TRIAL_VALUES[id].filter((value) => isCoded(id, value) && isInMenu(id, value));
       return [id, options.find((value) => value !== held[id]) ?? options[0]];
     });
   return Object.fromEntries(chosen);
@@ -33,7 +36,7 @@ function withConfirmed(layout, values) {
  * Resolves to the layout once the owner has seen the trial recipe in the menu and the slot is back as it was.
  * `camera` is `{ freshFile(stage), upload(file, stage), readMenu(ids, details), stopCancelling() }`.
  */
-export async function runTrial({ layout, session, restless, camera }) {
+export async function runTrial({ layout, body, session, restless, camera }) {
   const { slot } = session;
   const original = recordOf(session.original, layout, slot);
   const isSame = (a, b) => changedOffsets(a, b).every((at) => restless.includes(at));
@@ -48,7 +51,7 @@ export async function runTrial({ layout, session, restless, camera }) {
       throw new CameraError('mismatch');
   }
 
-  const recipe = trialRecipe(layout, readRecord(layout, original));
+  const recipe = trialRecipe(layout, body, readRecord(layout, original));
   // Off is what a slot that missed the upload would most likely show too.
   const { name, dRangePriority, ...checked } = recipe;
 

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { applies } from '../../recipe/index.js';
 import { sameBytes } from '../bytes.js';
 import { learnLayout } from '../learning/learn.js';
+import { findBody, simulationsOf } from '../profiles/bodies.js';
 import { mappedFields, uncodedField } from '../profiles/layout.js';
 import { openSettingsFile } from '../routes/settings-file/file.js';
 import { createVirtualBody } from '../virtual/body.js';
@@ -39,6 +40,7 @@ export function assertUploadsRight({ body, slot, original }, uploads) {
     if (index === 0 || sameBytes(sent, lent)) return assert.deepEqual(sent, lent, 'the slot’s own bytes go first');
     const twin = twinOf(body, file);
     const values = twin.getSlot(slot);
+    assert.ok(simulationsOf(findBody(body.model, body.firmware)).includes(values.baseSim), 'the body has that film');
     twin.editFile((bytes) => bytes.set(lent, shape.first + (slot - 1) * shape.stride));
     const changed = Object.entries(values).filter(
       ([id, value]) => value !== twin.getSlot(slot)[id] || id.startsWith('wbShift'),
