@@ -233,3 +233,15 @@ test('the allow-list has no firmware operation, no firmware mode and no other pr
   assert.deepEqual([write(0xdf01, 19), write(0xd001, 1), write(0x5007, 280)], [false, false, false]);
   assert.deepEqual([write(0xdf01, 22), write(0xdf01, 5)], [true, true]);
 });
+
+test('a status that holds only what has changed does not keep the phone waiting for OK', () => {
+  function intercept(request, answer) {
+    const [property] = request.params;
+    if (property === 0xdf00 && !request.data) return { code: 0x2001, data: u16(6) };
+    const isBeforeRemote = property === 0xd212 && request.id === 2;
+    return isBeforeRemote ? { code: 0x2001, data: u16(0) } : answer(request);
+  }
+  return withWifi({ intercept }, ({ requests }) =>
+    assert.deepEqual(transcriptOf(requests).slice(1, 4), [POLL, '1015 DF00', '1015 DF2A']),
+  );
+});

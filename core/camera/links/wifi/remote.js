@@ -67,9 +67,17 @@ export function createRemote(context, onLost) {
     await Promise.all([session.hangUp(), feeds.close()]);
   }
 
+  // A status that holds only what has changed lacks this in every session but the first.
+  async function hasAccess() {
+    const reported = (await poll()).get(PROPERTY.access);
+    if (reported !== undefined) return reported !== 0;
+    const { code, data } = await ask(OPERATION.getProperty, { params: [PROPERTY.access] });
+    return code === RESPONSE.ok && data.some(Boolean);
+  }
+
   async function awaitAccess({ signal, onProgress }) {
     const deadline = clock.now() + CONFIRM_MS;
-    while (!(await poll()).get(PROPERTY.access)) {
+    while (!(await hasAccess())) {
       if (clock.now() > deadline) throw new CameraError('wifiUnconfirmed');
       onProgress?.({ step: 'confirming' });
       await clock.sleep(ACCESS_POLL_MS, signal);
