@@ -1,26 +1,14 @@
 import { format } from 'date-fns/format';
-import { importArchive, openArchive, planImport, writeArchive } from '../../core/archive';
+import { exportLibrary, exportSharedRecipe, prepareImport } from '../../core/archive';
 import { listedBackups } from '../../core/camera';
-import { isValidRecord } from '../../core/records';
 import { newId } from '../data/ids';
 import { database } from '../data/records';
-import { readFile } from '../device/files';
+import { requestPersistence } from '../data/storage';
 import { createSink } from '../device/scratchFiles';
 import { shareFile } from '../device/sharing';
-import { jobStorage, useBackups } from './backups';
-import { usePhotos } from './photos';
+import { downloadPhotos } from './photos';
 
 const PAINT_EVERY_MS = 100;
-
-const personalShelves = () => ['recipe', 'palette', 'plan', 'photo'].map((kind) => database.collections[kind]);
-const byKind = (shelves, valueOf) => Object.fromEntries(shelves.map((shelf) => [shelf.kind, valueOf(shelf)]));
-const importTarget = () => ({
-  shelves: byKind([...personalShelves(), useBackups], (shelf) => ({
-    ...shelf,
-    isWhole: (record) => isValidRecord(shelf.kind, record),
-  })),
-  newId,
-});
 
 /** Storage can answer without ever giving the screen a turn, so progress makes room for one now and then. */
 function painting(onProgress) {
@@ -33,37 +21,39 @@ function painting(onProgress) {
   };
 }
 
-function requireReadable(shelves) {
-  if (shelves.some((shelf) => shelf.getState().status !== 'ready')) {
-    throw new Error('This device’s storage could not be read. Reopen the app and try again.');
-  }
-}
-
-async function shareArchive(name, records, onProgress) {
+/** Fetches the photos of `recipes` that are only on the server, then shares what `writeArchive(write)` writes. */
+async function shareArchive(name, recipes, writeArchive) {
+  await downloadPhotos({ ids: new Set(recipes.flatMap(({ photoIds }) => photoIds)) });
   const sink = createSink(newId(), `${name}.zip`);
-  const { lost } = await writeArchive({ records, readFile, write: sink.write, onProgress: painting(onProgress) });
+  const leftOut = await writeArchive(sink.write);
   await shareFile(sink.finish());
-  return { lost };
+  return leftOut;
 }
 
-/** Resolves to `lost`, the number of photos and backups whose files could not be read. */
+/** Resolves to what was left out: the `LeftOut` list of core/archive/write.js. */
 export async function exportEverything({ withBackups, onProgress }) {
-  requireReadable([...personalShelves(), ...(withBackups ? [useBackups] : [])]);
-  const records = byKind(personalShelves(), (shelf) => shelf.all());
-  if (withBackups) records.backup = listedBackups(useBackups.all());
-  return shareArchive(`camera-film-recipe-${format(new Date(), 'yyyy-MM-dd')}`, records, onProgress);
+  if (withBackups) await database.requireLoaded(['backup']);
+  const { recipe, backup } = database.collections;
+  const backups = withBackups ? listedBackups(backup.all()) : undefined;
+  return shareArchive(`camera-film-recipe-${format(new Date(), 'yyyy-MM-dd')}`, recipe.all(), (write) =>
+    exportLibrary(database, { backups, write, onProgress: painting(onProgress) }),
+  );
 }
 
+/** The same for one recipe, to give to someone else. */
 export const exportRecipe = (recipe, fileName) =>
-  shareArchive(fileName, { recipe: [recipe], photo: recipe.photoIds.flatMap((id) => usePhotos.get(id) ?? []) });
+  shareArchive(fileName, [recipe], (write) => exportSharedRecipe(database, recipe, { write }));
 
-/** Changes nothing. Resolves to the `plan` to show, and to `run(onProgress)`, which carries it out. */
+/** Changes nothing. Resolves to the `summary` to show, and to `run(onProgress)`, which imports and resolves to another. */
 export async function previewImport(file) {
-  const target = importTarget();
-  requireReadable(Object.values(target.shelves));
-  const archive = await openArchive(file);
+  const { summary, run } = await prepareImport(database, file);
   return {
-    plan: planImport(archive, target),
-    run: (onProgress) => importArchive(archive, { ...target, ...jobStorage.files, onProgress: painting(onProgress) }),
+    summary,
+    async run(onProgress) {
+      const outcome = await run(painting(onProgress));
+      requestPersistence();
+      downloadPhotos();
+      return outcome;
+    },
   };
 }

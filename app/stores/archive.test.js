@@ -24,8 +24,8 @@ test('every version 1 record opens', async () => {
 });
 
 test('the version 1 archive imports whole, with its files', async () => {
-  const { plan, run } = await previewImport(fileOf(sample('archive-v1.zip')));
-  expect([plan.duplicates, plan.unreadable, files.size]).toEqual([0, 0, 0]);
+  const { summary, run } = await previewImport(fileOf(sample('archive-v1.zip')));
+  expect([summary.duplicates, summary.leftOut, files.size]).toEqual([0, [], 0]);
   await run();
   const exported = STORED.filter(([key]) => key.includes(':sample-'));
   for (const [key, { data }] of exported) expect(recordAt(key)).toMatchObject(data);

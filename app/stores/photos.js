@@ -11,8 +11,8 @@ export { photoPath } from '../../core/records';
  */
 export const usePhotos = createCollection('photo');
 
-/** Copies each photo that is only on the server into the app's storage. One that fails waits for the next call. */
-export const downloadPhotos = () => sync.downloadPhotos(database, request);
+/** Copies each photo that is only on the server into the app's storage, or those among `ids`. One that fails waits for the next call. */
+export const downloadPhotos = (options) => sync.downloadPhotos(database, request, options);
 
 /** Takes a photo that is lost for good off the recipes that list it. */
 export const dropPhoto = (photoId) =>

@@ -1,6 +1,6 @@
 // Recipes and palettes that arrive as a share code.
 import { SETTINGS, clampToField, completeRecipe, formatValue } from '../../core/recipe/model';
-import { recipeKey } from '../../core/records';
+import { createTwinFinder } from '../../core/records';
 import { paletteNameProblem, savePalette } from './palettes';
 import { saveRecipe, useRecipes } from './recipes';
 
@@ -19,16 +19,13 @@ export function fitReceived(fields) {
 
 export const saveReceivedRecipe = (recipe) => saveRecipe(recipe, { source: 'code' });
 
-function findIdentical(recipe) {
-  const key = recipeKey(recipe);
-  return useRecipes.all().find((mine) => mine.name === recipe.name && recipeKey(mine) === key);
-}
+const keepReceivedRecipe = (recipe) => createTwinFinder(useRecipes)(recipe) ?? saveReceivedRecipe(recipe);
 
 /** Adds the recipes that Mine lacks, then the palette. */
 export async function saveReceivedPalette({ name, slots }) {
   const problem = paletteNameProblem(name);
   if (problem) throw new Error(problem);
   const ids = [];
-  for (const recipe of slots) ids.push(recipe && (findIdentical(recipe) ?? (await saveReceivedRecipe(recipe))).id);
+  for (const recipe of slots) ids.push(recipe && (await keepReceivedRecipe(recipe)).id);
   return savePalette({ name, slots: ids });
 }

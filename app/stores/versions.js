@@ -14,8 +14,7 @@ export async function restoreVersion(recipeId, { settings }) {
 
 /** The earlier versions of every recipe in Mine, as `{ recipe, savedAt, settings }`. */
 export async function loadEarlierVersions() {
-  await useHistories.ensureLoaded();
-  if (useHistories.getState().status !== 'ready') throw new Error('The earlier versions could not be read. Try again.');
+  await database.requireLoaded(['history']);
   return useHistories.all().flatMap((history) => {
     const recipe = useRecipes.get(history.id);
     return recipe ? versionsOf(recipe, history).map(({ savedAt, settings }) => ({ recipe, savedAt, settings })) : [];

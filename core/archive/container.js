@@ -1,57 +1,50 @@
+// The ZIP file and its manifest.
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { ArchiveError, MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, MAX_RECORDS } from './errors.js';
-import { countRecords, filesOf, withoutLost } from './kinds.js';
+import { stripMetadata } from '../recipe/photo/jpeg.js';
+import {
+  ArchiveError,
+  MAX_ARCHIVE_BYTES,
+  MAX_FILES,
+  MAX_FILE_BYTES,
+  MAX_MANIFEST_BYTES,
+  MAX_RECORDS,
+} from './errors.js';
 import { listEntries, readEntry } from './zip.js';
 
 const FORMAT = 'camera-film-recipe';
 const VERSION = 1;
 const MANIFEST = 'library.json';
 
-// The address of an upload belongs to the exporter's account. With the file at hand it is not needed.
-const portablePhoto = (photo) => (photo.localUri ? { ...photo, remoteUrl: null } : photo);
+const countRecords = (records) => Object.values(records).reduce((sum, list) => sum + list.length, 0);
 
-function createZipWriter(write) {
+/** A file as it goes into or out of an archive: a photo has no metadata, and is null when it is no JPEG. */
+export const cleanFile = (path, bytes) => (path.endsWith('.jpg') ? stripMetadata(bytes) : bytes);
+
+/** Writes an archive through `write(bytes)`: each file as it comes, and at the `end` the records, as `{ kind: [record] }`. */
+export function createArchiveWriter(write) {
   let size = 0;
+  let count = 0;
   const zip = new Zip((error, piece) => {
     if (error) throw error;
     size += piece.length;
     if (size > MAX_ARCHIVE_BYTES) throw new ArchiveError('tooLarge');
     write(piece);
   });
-  function add(entry, bytes) {
-    if (bytes.length > MAX_FILE_BYTES) throw new ArchiveError('tooLarge');
+  function add(entry, bytes, maxBytes) {
+    if (bytes.length > maxBytes || count++ > MAX_FILES) throw new ArchiveError('tooLarge');
     zip.add(entry);
     entry.push(bytes, true);
   }
-  return { add, end: () => zip.end() };
-}
-
-/**
- * Writes `records` (`{ kind: [record] }`) and their files through `write(bytes)`, one file at a time.
- * Resolves to `lost`, the number of records that were left out because their file could not be read.
- */
-export async function writeArchive({ records, readFile, write, onProgress }) {
-  if (countRecords(records) > MAX_RECORDS) throw new ArchiveError('tooLarge');
-  const zip = createZipWriter(write);
-  const files = filesOf(records);
-  const lost = [];
-  for (const [index, file] of files.entries()) {
-    const bytes = await readFile(file.path).then(file.clean, () => null);
-    if (bytes) zip.add(new ZipPassThrough(file.path), bytes);
-    else lost.push(file);
-    await onProgress?.((index + 1) / (files.length + 1));
-  }
-
-  const kept = withoutLost(records, lost);
-  const manifest = {
-    format: FORMAT,
-    version: VERSION,
-    exportedAt: new Date().toISOString(),
-    records: { ...kept, photo: kept.photo?.map(portablePhoto) },
+  return {
+    addFile: (path, bytes) => add(new ZipPassThrough(path), bytes, MAX_FILE_BYTES),
+    end(records) {
+      if (countRecords(records) > MAX_RECORDS) throw new ArchiveError('tooLarge');
+      const manifest = { format: FORMAT, version: VERSION, exportedAt: new Date().toISOString(), records };
+      const bytes = new TextEncoder().encode(JSON.stringify(manifest, null, 1));
+      add(new ZipDeflate(MANIFEST, { level: 1 }), bytes, MAX_MANIFEST_BYTES);
+      zip.end();
+    },
   };
-  zip.add(new ZipDeflate(MANIFEST, { level: 1 }), new TextEncoder().encode(JSON.stringify(manifest, null, 1)));
-  zip.end();
-  return { lost: lost.length };
 }
 
 function parseManifest(bytes) {
@@ -62,7 +55,10 @@ function parseManifest(bytes) {
   }
 }
 
-/** `{ records, readFile(path) }` from a `file` of `{ size, read(offset, length) }`. Rejects with an ArchiveError. */
+/**
+ * `{ records, hasFile(path), readFile(path) }` from a `file` of `{ size, read(offset, length) }`. Rejects with an ArchiveError.
+ * `readFile` resolves to null for a file that is damaged.
+ */
 export async function openArchive(file) {
   const entries = await listEntries(file);
   // An export that was unpacked and zipped again has everything inside one folder.
@@ -70,7 +66,7 @@ export async function openArchive(file) {
   if (!name) throw new ArchiveError('notArchive');
   const folder = name.slice(0, -MANIFEST.length);
 
-  const { format, version, records } = parseManifest(await readEntry(file, entries.get(name)));
+  const { format, version, records } = parseManifest(await readEntry(file, entries.get(name), MAX_MANIFEST_BYTES));
   if (format !== FORMAT) throw new ArchiveError('notArchive');
   if (version > VERSION) throw new ArchiveError('newer');
   if (version !== VERSION || !records || !Object.values(records).every(Array.isArray))
@@ -78,8 +74,12 @@ export async function openArchive(file) {
   if (countRecords(records) > MAX_RECORDS) throw new ArchiveError('tooLarge');
 
   async function readFile(path) {
-    if (!entries.has(folder + path)) throw new ArchiveError('damaged');
-    return readEntry(file, entries.get(folder + path));
+    try {
+      return cleanFile(path, await readEntry(file, entries.get(folder + path), MAX_FILE_BYTES));
+    } catch (error) {
+      if (error instanceof ArchiveError) return null;
+      throw error;
+    }
   }
-  return { records, readFile };
+  return { records, readFile, hasFile: (path) => entries.has(folder + path) };
 }

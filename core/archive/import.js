@@ -1,106 +1,124 @@
-// `shelves` maps each kind to its collection: `{ all, get, isWhole, isReadable, swap }`.
-import { ArchiveError } from './errors.js';
-import { countRecords, filesOf, inLinkOrder, rulesOf, withoutLost } from './kinds.js';
+import { sameBytes } from '../camera/bytes.js';
+import {
+  KINDS,
+  createTwinFinder,
+  kindsThatAre,
+  openWithFormat,
+  photoPath,
+  storing,
+  withFilesHeld,
+} from '../records/index.js';
+import { cleanFile, openArchive } from './container.js';
+import { planImport } from './plan.js';
+import { asShared, isSharedRecipe } from './shared.js';
 
+// "0b9c6f1e-52aa-4f0c-9d55-1c1f3f6d2a10"
 const ID = /^[\w-]{1,80}$/;
-const BATCH = 250;
+const LONGEST_NAME_SHOWN = 80;
 
-function isSound(kind, shelf, record) {
-  try {
-    return (
-      typeof record.id === 'string' && ID.test(record.id) && shelf.isWhole(record) && rulesOf(kind).accepts(record)
-    );
-  } catch {
-    return false;
-  }
+const EXPORTED_KINDS = kindsThatAre('exported');
+
+function openRecord(kind, given) {
+  const { record } = EXPORTED_KINDS.includes(kind) ? openWithFormat(kind, given) : {};
+  if (!record || !ID.test(record.id) || !KINDS[kind].isImportable(record)) return null;
+  return { ...record, ...('ownerId' in record && { ownerId: null }), ...KINDS[kind].importedWith };
 }
 
-/** Splits one kind's records into `additions` and `duplicates`, and notes in `ids` what each is called in this library. */
-function sortOut({ kind, shelf, records, idOf, newId }) {
-  const { contentOf, relink, file } = rulesOf(kind);
-  const printOf = (record) => JSON.stringify(contentOf(record));
-  const twins = new Map(shelf.all().map((record) => [printOf(record), record.id]));
-  const ids = new Map();
-  const additions = [];
-  for (const given of records) {
-    const record = relink(given, idOf);
-    const print = printOf(record);
-    const holder = shelf.get(record.id);
-    const isTaken = Boolean(holder) || !shelf.isReadable(record.id);
-    // A record with a file is named after its id, so a taken id is the same record.
-    const twinId = (file ? isTaken : holder && printOf(holder) === print) ? record.id : twins.get(print);
-    const id = twinId ?? (isTaken ? newId() : record.id);
-    ids.set(record.id, id);
-    if (!twinId) additions.push({ ...record, id });
+function describeRefused(kind, given) {
+  if (!EXPORTED_KINDS.includes(kind)) return { kind: 'record', reason: 'unreadable' };
+  const name = given?.[KINDS[kind].nameField];
+  return { kind, ...(typeof name === 'string' && { name: name.slice(0, LONGEST_NAME_SHOWN) }), reason: 'unreadable' };
+}
+
+/** The manifest's sound records, as a map by id for each kind, and the `refused` ones. */
+function openRecords(listed, now) {
+  const isShared = isSharedRecipe(listed);
+  const records = Object.fromEntries(EXPORTED_KINDS.map((kind) => [kind, new Map()]));
+  const refused = [];
+  for (const [kind, list] of Object.entries(listed)) {
+    for (const given of list) {
+      const record = openRecord(kind, given);
+      if (record && !records[kind].has(record.id)) records[kind].set(record.id, record);
+      // A photo is named later, by the recipe that lists it.
+      else if (kind !== 'photo') refused.push(describeRefused(kind, given));
+    }
   }
-  return { ids, additions };
+  for (const [id, recipe] of isShared ? records.recipe : [])
+    records.recipe.set(id, { ...asShared(recipe), createdAt: now });
+  return { records, refused, isShared };
+}
+
+async function listDeviceFiles({ files }) {
+  const folders = EXPORTED_KINDS.flatMap((kind) => KINDS[kind].files?.folder ?? []);
+  return new Set((await Promise.all(folders.map((folder) => files.listFiles(folder)))).flat());
+}
+
+async function isAmong({ files }, archive, photo, others) {
+  if (photo.fingerprint && others.some(({ fingerprint }) => fingerprint === photo.fingerprint)) return true;
+  const alike = others.filter(({ width, height }) => width === photo.width && height === photo.height);
+  const bytes =
+    alike.length > 0 && archive.hasFile(photoPath(photo.id)) && (await archive.readFile(photoPath(photo.id)));
+  for (const path of bytes ? alike.map(({ id }) => photoPath(id)) : []) {
+    const stored = await files.readFile(path).catch(() => null);
+    if (stored && sameBytes(bytes, cleanFile(path, stored) ?? [])) return true;
+  }
+  return false;
+}
+
+/** The `recipeId/photoId` of each picture that a recipe in Mine has already, under another id. */
+async function findRepeatedPhotos(database, archive, records) {
+  const { recipe: recipes, photo: photos } = database.collections;
+  const findTwin = createTwinFinder(recipes);
+  const repeated = new Set();
+  for (const recipe of records.recipe.values()) {
+    const twin = findTwin(recipe);
+    const heldIds = twin?.photoIds.filter((id) => !recipe.photoIds.includes(id)) ?? [];
+    const held = heldIds.flatMap((id) => photos.get(id) ?? []);
+    for (const id of held.length > 0 ? recipe.photoIds : []) {
+      const photo = !twin.photoIds.includes(id) && records.photo.get(id);
+      if (photo && (await isAmong(database, archive, photo, held))) repeated.add(`${twin.id}/${id}`);
+    }
+  }
+  return repeated;
+}
+
+/** Resolves to the paths that were copied. A damaged file is passed over. */
+async function copyFiles({ files }, archive, paths, onProgress) {
+  const copied = new Set();
+  for (const [index, path] of paths.entries()) {
+    const bytes = await archive.readFile(path);
+    if (bytes) await storing(() => files.writeFile(path, bytes));
+    if (bytes) copied.add(path);
+    await onProgress?.((index + 1) / (paths.length + 1));
+  }
+  return copied;
 }
 
 /**
- * What importing would do, with nothing changed yet: `{ additions: { kind: [record] }, duplicates, unreadable }`.
- * A record that differs from the one with its id is added beside it, under a new id.
+ * Opens a `file` of `{ size, read(offset, length) }` and changes nothing. Resolves to the `summary` of what it would add, and
+ * to `run(onProgress)`, which adds all of that or none, and resolves to the summary of what it did.
  */
-export function planImport({ records }, { shelves, newId }) {
-  const idsByKind = new Map();
-  const idOf = (kind, id) => idsByKind.get(kind)?.get(id) ?? id;
-  const additions = {};
-  let sound = 0;
-  for (const kind of inLinkOrder(Object.keys(shelves))) {
-    const shelf = shelves[kind];
-    const byId = new Map(
-      (records[kind] ?? []).filter((record) => isSound(kind, shelf, record)).map((record) => [record.id, record]),
-    );
-    const sorted = sortOut({ kind, shelf, records: byId.values(), idOf, newId });
-    idsByKind.set(kind, sorted.ids);
-    additions[kind] = sorted.additions;
-    sound += byId.size;
-  }
-  const duplicates = sound - countRecords(additions);
-  // The photos of a skipped recipe would belong to nothing.
-  const wanted = new Set(additions.recipe.flatMap(({ photoIds }) => photoIds));
-  additions.photo = additions.photo.filter(({ id }) => wanted.has(id));
-  return { additions, duplicates, unreadable: countRecords(records) - sound };
-}
+export async function prepareImport(database, file) {
+  const archive = await openArchive(file);
+  const incoming = openRecords(archive.records, database.now());
 
-async function copyFiles(archive, files, { writeFile, deleteFile }, advance) {
-  const skipDamaged = (error) => (error instanceof ArchiveError ? null : Promise.reject(error));
-  const copied = [];
-  const lost = [];
-  try {
-    for (const file of files) {
-      const bytes = await archive.readFile(file.path).then(file.clean, skipDamaged);
-      (bytes ? copied : lost).push(file);
-      if (bytes) await writeFile(file.path, bytes);
-      await advance();
-    }
-  } catch (error) {
-    await Promise.allSettled(copied.map(({ path }) => deleteFile(path)));
-    throw error;
+  async function survey() {
+    await database.requireLoaded([...EXPORTED_KINDS, 'deletedRecipe']);
+    const repeatedPhotos = await findRepeatedPhotos(database, archive, incoming.records);
+    const given = { ...incoming, repeatedPhotos, deviceFiles: await listDeviceFiles(database) };
+    return (canCopy) => planImport(database, { ...given, canCopy });
   }
-  return lost;
-}
 
-/**
- * Adds what is new, files first, so that no record lacks its file. A damaged file costs only its own record.
- * After a failure, importing again adds the rest. Resolves to the plan as it was carried out.
- */
-export async function importArchive(archive, { shelves, newId, onProgress, ...storage }) {
-  // Planned afresh, since a sync may have changed the library while the preview was open.
-  const plan = planImport(archive, { shelves, newId });
-  const files = filesOf(plan.additions);
-  const steps =
-    files.length + Object.values(plan.additions).reduce((sum, list) => sum + Math.ceil(list.length / BATCH), 0);
-  let step = 0;
-  const advance = () => onProgress?.(++step / steps);
-
-  const lost = await copyFiles(archive, files, storage, advance);
-  const additions = withoutLost(plan.additions, lost);
-  for (const kind of new Set(['photo', ...Object.keys(additions)])) {
-    for (let at = 0; at < additions[kind].length; at += BATCH) {
-      const batch = additions[kind].slice(at, at + BATCH);
-      await shelves[kind].swap(batch.map((next) => ({ id: next.id, expected: undefined, next })));
-      await advance();
-    }
-  }
-  return { ...plan, additions, unreadable: plan.unreadable + lost.length };
+  // Planned afresh, and once more under the lock, since a sync or another tab may change the library at any time.
+  const run = (onProgress) =>
+    withFilesHeld(database, async () => {
+      const plan = await survey();
+      const copied = await copyFiles(database, archive, plan(archive.hasFile).paths, onProgress);
+      return database.transact((transaction) => {
+        const { changes, summary } = plan((path) => copied.has(path));
+        for (const [kind, record] of changes) transaction.put(kind, record);
+        return summary;
+      });
+    });
+  return { summary: (await survey())(archive.hasFile).summary, run };
 }

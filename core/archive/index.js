@@ -1,3 +1,2 @@
-export { openArchive, writeArchive } from './container.js';
-export { importArchive, planImport } from './import.js';
-export { countRecords } from './kinds.js';
+export { exportLibrary, exportSharedRecipe } from './write.js';
+export { prepareImport } from './import.js';

@@ -135,6 +135,13 @@ export function createDatabase({ storage, tabs, files, newId, now = () => new Da
     ),
     /** Reads what start-up needs. */
     load: () => withLock(() => eachTable((table) => table.reset())),
+    /** Reads each of these kinds whole, unless that has been done, and rejects when one cannot be read. */
+    async requireLoaded(kinds) {
+      for (const table of kinds.map((kind) => tables[kind])) {
+        if (!table.isReady()) await withLock(() => table.isReady() || table.readAll());
+        if (!table.isReady()) throw new Error('This device’s storage could not be read. Reopen the app and try again.');
+      }
+    },
     /** Stores the `[key, text or null]` that `work` resolves to, as they are. */
     rewrite: (work) =>
       withLock(async () => {

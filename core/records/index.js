@@ -2,8 +2,9 @@ export { markId } from './consequences.js';
 export { createDatabase } from './database.js';
 export { storing } from './errors.js';
 export { openStoredText, openWithFormat, recordKey, splitKey, toStoredText, withFormat } from './formats.js';
-export { KINDS, isValidRecord, kindsThatAre, referencesOf } from './kinds.js';
-export { conflictCopy, mergeRecords, recipeKey, saveEdit } from './merge.js';
+export { recipeKey } from './identity.js';
+export { KINDS, describeRecord, isValidRecord, kindsThatAre, referencesOf } from './kinds.js';
+export { conflictCopy, createTwinFinder, mergeRecords, saveEdit } from './merge.js';
 export { deleteRecipes, eraseRecipes, restoreRecipes, saveRecipes } from './recipes.js';
 export {
   DAYS_IN_RECENTLY_DELETED,

@@ -2,6 +2,8 @@
 import { isWholePlan } from '../light/plan.js';
 import { isValidHistory, mergeHistories } from '../recipe/versions.js';
 import { clockOfRevision } from '../sync/clocks.js';
+import { contentKey, recipeKey } from './identity.js';
+import { isImportableBackup, isImportablePalette, isImportablePhoto, isImportableRecipe } from './importable.js';
 import { mergeLines, mergePositions, mergeSets } from './mergeLists.js';
 import { hasFileNameId, isValidBackup, isValidPalette, isValidPhoto, isValidRecipe } from './validity.js';
 
@@ -13,6 +15,9 @@ import { hasFileNameId, isValidBackup, isValidPalette, isValidPhoto, isValidReci
  * @property {boolean} lazy Not read at start-up: `loadOne(id)` or `load()` reads it.
  * @property {boolean} synced
  * @property {boolean} exported
+ * @property {(record: object) => boolean} isImportable What a valid record must also meet when it comes in anyone's file.
+ * @property {object} [importedWith] Fields that an import overwrites.
+ * @property {(record: object) => string} identityOf Equal for two records when one is a duplicate of the other.
  * @property {boolean} personal It belongs to an account, and is put away while another is signed in.
  * @property {(record: object) => string} [recipeIdOf] The recipe that it is a part of. Its account is that recipe's.
  * @property {boolean} attached It exists only for the records that refer to it: the sweep removes it, and nothing else does.
@@ -29,6 +34,8 @@ const DEFAULTS = {
   lazy: false,
   synced: false,
   exported: false,
+  isImportable: () => true,
+  identityOf: ({ id }) => id,
   personal: false,
   attached: false,
   references: {},
@@ -42,6 +49,8 @@ const TABLE = {
   recipe: {
     ...SHARED,
     isValid: isValidRecipe,
+    isImportable: isImportableRecipe,
+    identityOf: recipeKey,
     nameField: 'name',
     references: { photoIds: 'photo', id: 'history' },
     mergeFields: {
@@ -53,13 +62,17 @@ const TABLE = {
   palette: {
     ...SHARED,
     isValid: isValidPalette,
+    isImportable: isImportablePalette,
+    identityOf: contentKey,
     nameField: 'name',
     references: { slots: 'recipe' },
     mergeFields: { slots: mergePositions },
   },
   plan: {
     ...SHARED,
+    noun: 'shoot plan',
     isValid: isWholePlan,
+    identityOf: contentKey,
     nameField: 'title',
     references: { paletteId: 'palette', recipeIds: 'recipe' },
     mergeFields: { shots: mergeLines, gear: mergeLines, recipeIds: mergeSets },
@@ -76,6 +89,7 @@ const TABLE = {
   photo: {
     ...SHARED,
     isValid: isValidPhoto,
+    isImportable: isImportablePhoto,
     attached: true,
     recipeIdOf: ({ recipeId }) => recipeId,
     files: { folder: 'photos', pathsOf: ({ id }) => [`photos/${id}.jpg`] },
@@ -89,7 +103,15 @@ const TABLE = {
   },
 
   // Never synced: a settings file holds the serial number and the Wi-Fi password.
-  backup: { exported: true, isValid: isValidBackup, files: { folder: 'backups', pathsOf: ({ path }) => [path] } },
+  backup: {
+    noun: 'camera backup',
+    exported: true,
+    isValid: isValidBackup,
+    isImportable: isImportableBackup,
+    // One that was saved before a send on another phone must not become this phone's "undo".
+    importedWith: { purpose: 'manual' },
+    files: { folder: 'backups', pathsOf: ({ path }) => [path] },
+  },
   camera: { isValid: ({ model, slots }) => typeof model === 'string' && (slots === null || Array.isArray(slots)) },
   journal: { noun: 'transfer', isValid: ({ request, targets }) => Boolean(request) && Array.isArray(targets) },
   keptSend: {
@@ -149,3 +171,10 @@ export const referencesOf = (kind, record, targetKind) =>
   Object.entries(KINDS[kind].references).flatMap(([field, target]) =>
     target === targetKind ? [record[field]].flat().filter(Boolean) : [],
   );
+
+/** "“Quay”", "A photo of “Quay”" or "A palette". An attached record, or a part such as a tag, has its recipe's name. */
+export function describeRecord({ kind, name }) {
+  const { noun, attached } = KINDS[kind] ?? { noun: kind, attached: true };
+  if (!name) return `A ${noun}`;
+  return attached ? `A ${noun} of “${name}”` : `“${name}”`;
+}

@@ -1,6 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { lookKey } from '../recipe/diff.js';
-import { FIELD, TEXTS } from '../recipe/fields.js';
+import { FIELD } from '../recipe/fields.js';
 import { validateRecipe } from '../recipe/validate.js';
 import { KINDS, isValidRecord } from './kinds.js';
 import { CLASH, mergeObjects } from './mergeLists.js';
@@ -50,5 +49,13 @@ export function saveEdit(transaction, kind, opened, edited) {
   return transaction.put(kind, merged ?? edited);
 }
 
-/** Equal for two recipes that are the same one: in name, maker, advice and every setting that applies. */
-export const recipeKey = (recipe) => JSON.stringify([...TEXTS.map(({ id }) => recipe[id] ?? ''), lookKey(recipe)]);
+/** Returns `findTwin(record)`: the one of a collection's present records that it duplicates, if any. */
+export function createTwinFinder(collection) {
+  const { identityOf } = KINDS[collection.kind];
+  const twins = new Map(collection.all().map((record) => [identityOf(record), record]));
+  return function findTwin(record) {
+    const identity = identityOf(record);
+    const namesake = collection.get(record.id);
+    return namesake && identityOf(namesake) === identity ? namesake : twins.get(identity);
+  };
+}

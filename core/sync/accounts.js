@@ -31,12 +31,7 @@ function ownedAs(kind, record) {
   return recipeIdOf ? ['recipe', recipeIdOf(record)] : [kind, record.id];
 }
 
-async function loadPersonal({ collections }) {
-  for (const kind of [...kindsThatAre('personal'), 'mark']) {
-    await collections[kind].ensureLoaded();
-    if (collections[kind].getState().status !== 'ready') throw new Error('Storage could not be read. Reopen the app.');
-  }
-}
+const loadPersonal = (database) => database.requireLoaded([...kindsThatAre('personal'), 'mark']);
 
 /** Gives the account every record that is nobody's. Call it before that account leaves, so that its work stays its own. */
 export async function claimRecords(database, accountId) {

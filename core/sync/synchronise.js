@@ -12,11 +12,8 @@ import { findWaiting } from './survey.js';
 const MAX_ROUNDS = 4;
 const ATTACHED_KINDS = SYNCED_KINDS.filter((kind) => KINDS[kind].attached);
 
-async function loadAll({ collections }) {
-  for (const kind of [...SYNCED_KINDS, 'mark', 'syncPlace']) {
-    await collections[kind].ensureLoaded();
-    if (collections[kind].getState().status !== 'ready') throw new Error('Storage could not be read. Reopen the app.');
-  }
+async function loadAll({ collections, requireLoaded }) {
+  await requireLoaded([...SYNCED_KINDS, 'mark', 'syncPlace']);
   if (collections.mark.getState().problems.some(({ fault }) => fault !== 'aside'))
     throw new Error('The sync history could not be read. Reopen the app.');
 }

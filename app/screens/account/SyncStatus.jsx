@@ -1,4 +1,4 @@
-import { KINDS } from '../../../core/records';
+import { describeRecord } from '../../../core/records';
 import { Button, Caption, Column, Grow, ListRow, Row, attempt, confirm } from '../../components';
 import { dropPhoto } from '../../stores/photos';
 import { syncNow, useSync } from '../../stores/sync';
@@ -22,12 +22,6 @@ function summarise({ state, error, waiting, photosLeft }) {
   return `${counted(waiting.length, noun)} not synced`;
 }
 
-function subjectOf({ kind, name }) {
-  const { noun, attached } = KINDS[kind];
-  if (!name) return `A ${noun}`;
-  return attached ? `A ${noun} of “${name}”` : `“${name}”`;
-}
-
 async function confirmDrop({ id, name }) {
   const message = 'It is removed on every device, also on one that still has it.';
   if (!(await confirm({ title: `Remove the photo from “${name}”?`, message, action: 'Remove', destructive: true })))
@@ -39,7 +33,7 @@ function WaitingRow({ item }) {
   return (
     <Row>
       <Grow>
-        <Caption>{`${subjectOf(item)}: ${item.message ?? REASONS[item.reason]}`}</Caption>
+        <Caption>{`${describeRecord(item)}: ${item.message ?? REASONS[item.reason]}`}</Caption>
       </Grow>
       {item.reason === 'absent' && (
         <Button

@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { countRecords } from '../../../core/archive';
 import { Button, Notice, ProgressBar, Screen } from '../../components';
 import ExportSection from './ExportSection';
 import ImportSection from './ImportSection';
@@ -15,15 +14,9 @@ export default function ArchiveScreen() {
     if (preview || outcome || error) scroll.current?.scrollToEnd();
   }, [preview, outcome, error]);
 
-  const footer = preview && countRecords(preview.plan.additions) > 0 && (
+  const footer = preview && Object.keys(preview.summary.counts).length > 0 && (
     <>
-      {error && (
-        <Notice
-          tone="danger"
-          title="The import stopped"
-          text={`${error.message} What was already added stays, and importing again adds the rest.`}
-        />
-      )}
+      {error && <Notice tone="danger" title="Nothing was imported" text={error.message} />}
       {progress !== null && <ProgressBar label="Importing" value={progress} />}
       <Button kind="primary" label="Import" busy={progress !== null} disabled={busy} onPress={confirm} />
     </>

@@ -5,26 +5,28 @@ import useStorageFaults from '../../hooks/useStorageFaults';
 import useTask from '../../hooks/useTask';
 import { exportEverything } from '../../stores/archive';
 import { useBackups } from '../../stores/backups';
-import { counted, describeLost } from './wording';
+import LeftOutNotice from './LeftOutNotice';
+import { counted } from './wording';
 
 export default function ExportSection() {
   const backupCount = useBackups((state) => listedBackups(state.list).length);
   const faults = useStorageFaults();
   const [withBackups, setWithBackups] = useState(false);
   const [progress, setProgress] = useState(0);
-  const [outcome, setOutcome] = useState(null);
+  const [leftOut, setLeftOut] = useState([]);
   const { busy, error, run } = useTask();
 
   async function start() {
     setProgress(0);
-    setOutcome(null);
-    setOutcome(await run(() => exportEverything({ withBackups, onProgress: setProgress })));
+    setLeftOut([]);
+    setLeftOut(await run(() => exportEverything({ withBackups, onProgress: setProgress })));
   }
 
   return (
     <Section title="Export">
       <Body>
-        One ZIP file with all your recipes, photos, palettes and shoot plans. Photos carry no location or serial number.
+        One ZIP file with all your recipes, with their photos, notes and earlier versions, and your palettes and shoot
+        plans. Photos carry no location or serial number.
       </Body>
       {backupCount > 0 && (
         <CheckRow
@@ -39,7 +41,7 @@ export default function ExportSection() {
       <Button icon="share-outline" label="Export everything" busy={busy} onPress={start} />
       {busy && <ProgressBar label="Exporting" value={progress} />}
       {error && <Notice tone="danger" title="Not exported" text={error.message} />}
-      {outcome?.lost > 0 && <Notice tone="warning" text={describeLost(outcome.lost)} />}
+      <LeftOutNotice leftOut={leftOut} />
     </Section>
   );
 }

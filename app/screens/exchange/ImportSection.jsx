@@ -1,22 +1,18 @@
 import { Body, Button, Caption, Card, Column, Notice, Section, Strong } from '../../components';
-import { counted, describeRecords, describeSkipped } from './wording';
+import LeftOutNotice from './LeftOutNotice';
+import { describeCounts, describeDuplicates, listNames } from './wording';
 
-const NAMES_SHOWN = 8;
-
-function ImportPreview({ name, plan }) {
-  const added = describeRecords(plan.additions);
-  const skipped = describeSkipped(plan);
-  const recipes = plan.additions.recipe;
-  const names = recipes.slice(0, NAMES_SHOWN).map((recipe) => recipe.name);
-  if (recipes.length > NAMES_SHOWN) names.push(`and ${counted(recipes.length - NAMES_SHOWN, 'other')}`);
+function ImportPreview({ name, summary: { counts, addedNames, completedNames, duplicates } }) {
+  const added = describeCounts(counts);
   return (
     <Card testID="import-preview" role="status">
       <Column gap={2}>
         <Caption numberOfLines={1}>{name}</Caption>
         <Strong>{added ? `New: ${added}` : 'Nothing new in this file'}</Strong>
       </Column>
-      {names.length > 0 && <Body>{names.join(', ')}</Body>}
-      {skipped ? <Caption>{skipped}</Caption> : null}
+      {addedNames.length > 0 && <Body>{listNames(addedNames)}</Body>}
+      {completedNames.length > 0 && <Body>{`Adds what is missing to ${listNames(completedNames)}`}</Body>}
+      {duplicates > 0 && <Caption>{describeDuplicates(duplicates)}</Caption>}
     </Card>
   );
 }
@@ -25,7 +21,10 @@ export default function ImportSection({ importing }) {
   const { busy, error, preview, progress, outcome, choose } = importing;
   return (
     <Section title="Import">
-      <Body>You see what is new first. Duplicates are skipped, and nothing that you have is replaced.</Body>
+      <Body>
+        You see what is new first. Nothing that you have is replaced, and a recipe that you have gains only what it
+        lacks.
+      </Body>
       <Button
         icon="folder-open-outline"
         label="Choose an export"
@@ -37,11 +36,12 @@ export default function ImportSection({ importing }) {
       {preview && <ImportPreview {...preview} />}
       {outcome && (
         <Notice
-          tone={outcome.unreadable > 0 ? 'warning' : 'success'}
-          title={`Imported ${describeRecords(outcome.additions) || 'nothing'}`}
-          text={describeSkipped(outcome)}
+          tone="success"
+          title={`Imported ${describeCounts(outcome.counts) || 'nothing'}`}
+          text={describeDuplicates(outcome.duplicates)}
         />
       )}
+      <LeftOutNotice leftOut={(outcome ?? preview?.summary)?.leftOut} />
     </Section>
   );
 }

@@ -7,9 +7,9 @@ import { snapshot } from '../../device/snapshot';
 import useRecipe from '../../hooks/useRecipe';
 import useTask from '../../hooks/useTask';
 import { exportRecipe } from '../../stores/archive';
+import LeftOutNotice from './LeftOutNotice';
 import { noteOnLink, shareLinkOf } from './shareLink';
 import TextSheet from './TextSheet';
-import { describeLost } from './wording';
 
 const FORMS = [
   { value: 'card', label: 'Card' },
@@ -23,7 +23,7 @@ const NOTES = {
   card: 'Scanning the card rebuilds the recipe exactly. Other photos and tags stay behind.',
   text: 'For anyone to dial in. Pasted into Scan, it rebuilds the recipe exactly.',
   code: 'The code carries every setting, the name, the maker and the advice. Photos and tags stay behind.',
-  file: 'One file with the recipe, its tags and all its photos, without their location or serial number. It opens in Account, Export and import.',
+  file: 'One file with the recipe, its tags, its source link and all its photos, without their location or serial number. Notes and earlier versions stay behind. It opens in Account, Export and import.',
 };
 
 // Only letters and digits of the user's text reach a file name.
@@ -32,7 +32,7 @@ const fileNameOf = ({ name }) => searchWords(name).join('-').normalize().slice(0
 export default function ShareRecipe({ id }) {
   const { recipe, photos, isMine, status, retry } = useRecipe(id);
   const [form, setForm] = useState('card');
-  const [lost, setLost] = useState(0);
+  const [leftOut, setLeftOut] = useState([]);
   const card = useRef(null);
   const { busy, error, run } = useTask();
   if (!recipe) {
@@ -58,7 +58,7 @@ export default function ShareRecipe({ id }) {
   }
 
   async function share() {
-    if (form === 'file') setLost((await exportRecipe(recipe, fileNameOf(recipe))).lost);
+    if (form === 'file') setLeftOut(await exportRecipe(recipe, fileNameOf(recipe)));
     else await shareFile({ uri: await snapshot(card.current), name: `${fileNameOf(recipe)}.jpg` });
   }
 
@@ -82,7 +82,7 @@ export default function ShareRecipe({ id }) {
         <RecipeCard recipe={recipe} photo={photos[0]} onPress={() => run(share)} />
       )}
       <Body tone="quiet">{NOTES[form]}</Body>
-      {form === 'file' && lost > 0 && <Notice tone="warning" text={describeLost(lost)} />}
+      {form === 'file' && <LeftOutNotice leftOut={leftOut} />}
     </Screen>
   );
 }

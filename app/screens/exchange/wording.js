@@ -1,20 +1,41 @@
-const NOUNS = { backup: 'camera backup', plan: 'shoot plan' };
+import { KINDS, describeRecord } from '../../../core/records';
+
+const NAMES_SHOWN = 8;
+
+// In the order that they are listed.
+const NOUNS = {
+  ...Object.fromEntries(['recipe', 'photo', 'palette', 'plan', 'backup'].map((kind) => [kind, KINDS[kind].noun])),
+  version: 'earlier version',
+  tag: 'tag',
+  note: 'note',
+  link: 'source link',
+};
+
+const REASONS = {
+  unreadable: 'could not be read',
+  notDownloaded: 'is not on this device yet. Connect, and export again',
+  noRoom: 'does not fit, as the recipe is full',
+};
 
 export const counted = (count, noun) => `${count.toLocaleString('en')}\u00a0${noun}${count === 1 ? '' : 's'}`;
 
-/** "2 recipes, 1 photo" for `{ kind: [record] }`; empty when there are none. */
-export const describeRecords = (records) =>
-  Object.entries(records)
-    .filter(([, list]) => list.length > 0)
-    .map(([kind, list]) => counted(list.length, NOUNS[kind] ?? kind))
+/** "2 recipes, 1 photo" for an import's `counts`; empty when there are none. */
+export const describeCounts = (counts) =>
+  Object.entries(NOUNS)
+    .flatMap(([key, noun]) => (counts[key] ? counted(counts[key], noun) : []))
     .join(', ');
 
-export const describeLost = (count) => `Left out: ${counted(count, 'file')} that this device could not read.`;
+export function listNames(names) {
+  const rest = names.length > NAMES_SHOWN ? [`and ${counted(names.length - NAMES_SHOWN, 'other')}`] : [];
+  return [...names.slice(0, NAMES_SHOWN), ...rest].join(', ');
+}
 
-export const describeSkipped = ({ duplicates, unreadable }) =>
-  [
-    duplicates > 0 && `Skipped: ${counted(duplicates, 'item')} that you already have.`,
-    unreadable > 0 && `Left out: ${counted(unreadable, 'item')} that could not be read.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** A line for each of the first things that an export or an import left out. */
+export function describeLeftOut(leftOut) {
+  const lines = leftOut.slice(0, NAMES_SHOWN).map((item) => `${describeRecord(item)} ${REASONS[item.reason]}.`);
+  const rest = leftOut.length > NAMES_SHOWN ? [`And ${counted(leftOut.length - NAMES_SHOWN, 'other')}.`] : [];
+  return [...lines, ...rest].join('\n');
+}
+
+export const describeDuplicates = (count) =>
+  count > 0 ? `Skipped: ${counted(count, 'item')} that you already have.` : '';

@@ -1,57 +1,36 @@
-import { randomUUID } from 'node:crypto';
-import { validateRecipe } from '../../recipe/index.js';
-import { importArchive, openArchive, writeArchive } from '../index.js';
-
-const CHECKS = {
-  recipe: (recipe) => Array.isArray(recipe.photoIds) && Object.keys(validateRecipe(recipe)).length === 0,
-  photo: ({ id, localUri }) => !localUri || localUri === `photos/${id}.jpg`,
-  palette: ({ slots }) => slots.length === 7,
-  plan: ({ recipeIds }) => Array.isArray(recipeIds),
-  backup: ({ id, path }) => path === `backups/${id}.zlib`,
-};
-
-function createShelf(records, isWhole) {
-  const byId = new Map(records.map((record) => [record.id, record]));
-  return {
-    isWhole,
-    isReadable: () => true,
-    all: () => [...byId.values()],
-    get: (id) => byId.get(id),
-    swap: async (swaps) => swaps.forEach(({ id, expected, next }) => byId.get(id) === expected && byId.set(id, next)),
-  };
-}
+import { kindsThatAre, recordKey, toStoredText } from '../../records/index.js';
+import { createDevice } from '../../records/testing/device.js';
+import { exportLibrary, exportSharedRecipe, prepareImport } from '../index.js';
 
 export const fileOf = (bytes) => ({
   size: bytes.length,
   read: (at, length) => Uint8Array.from(bytes.subarray(at, at + length)),
 });
 
-/** A library in memory that can export and import. `storedFiles` maps paths to bytes. */
-export function createLibrary(stored = {}, storedFiles = {}) {
-  const shelves = Object.fromEntries(
-    Object.entries(CHECKS).map(([kind, check]) => [kind, createShelf(stored[kind] ?? [], check)]),
-  );
-  const files = new Map(Object.entries(storedFiles));
-  const records = () => Object.fromEntries(Object.entries(shelves).map(([kind, shelf]) => [kind, shelf.all()]));
-  const writeFile = async (path, bytes) => files.set(path, Buffer.from(bytes));
-  const deleteFile = async (path) => files.delete(path);
-  const readFile = async (path) => files.get(path) ?? Promise.reject(new Error('Missing'));
+async function collect(writeArchive) {
+  const pieces = [];
+  const leftOut = await writeArchive((piece) => pieces.push(piece));
+  return { leftOut, bytes: Buffer.concat(pieces) };
+}
+
+/** A device in memory that holds `stored` (`{ kind: [record] }`) and `storedFiles` (bytes by path), and can export and import. */
+export async function createLibrary(stored = {}, storedFiles = {}) {
+  const device = createDevice();
+  for (const [kind, list] of Object.entries(stored))
+    for (const record of list) device.texts.set(recordKey(kind, record.id), toStoredText(kind, record));
+  for (const [path, bytes] of Object.entries(storedFiles)) device.files.set(path, bytes);
+  const database = await device.open();
+  const { collections } = database;
+  await collections.history.load();
+  const preview = (bytes) => prepareImport(database, fileOf(bytes));
   return {
-    shelves,
-    files,
-    records,
-    async export() {
-      const pieces = [];
-      const outcome = await writeArchive({ records: records(), readFile, write: (piece) => pieces.push(piece) });
-      return { ...outcome, bytes: Buffer.concat(pieces) };
-    },
-    import: async (bytes, overrides) =>
-      importArchive(await openArchive(fileOf(bytes)), {
-        shelves,
-        newId: randomUUID,
-        writeFile,
-        deleteFile,
-        ...overrides,
-      }),
+    device,
+    database,
+    preview,
+    files: device.files,
+    records: () => Object.fromEntries(kindsThatAre('exported').map((kind) => [kind, collections[kind].all()])),
+    export: () => collect((write) => exportLibrary(database, { backups: collections.backup.all(), write })),
+    share: (id) => collect((write) => exportSharedRecipe(database, collections.recipe.get(id), { write })),
+    import: async (bytes) => (await preview(bytes)).run(),
   };
 }
