@@ -40,10 +40,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // The library takes Node's Buffer as a sign that TextDecoder knows every encoding. Phones have no Buffer, and Expo's knows one.
-jest.mock('@exodus/bytes/encoding.js', () => {
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const nodeBuffer = globalThis.Buffer;
   globalThis.Buffer = undefined;
-  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
+  const encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
   globalThis.Buffer = nodeBuffer;
   return encoding;
 });

@@ -9,7 +9,11 @@ const BOOKKEEPING = /^(?:true|false|\d{4}-\d\d-\d\d\S*|#[\da-f]{3,8})$/i;
 // "0.33", "+1"
 const PLAIN_NUMBER = /^[+-]?\d(?:[.,]\d+)?$/;
 // "[Harbour](https://example.com)"
-const MARKDOWN_LINK = /^\[([^\]]+)\]\((https?:\S+)\)$/;
+const MARKDOWN_LINK = /\[\**([^[\]*]{1,200})\**\]\(https?:\S{1,2000}\)/;
+// "cafe-cream", but neither "r-0091" nor a hash
+const SLUG = /^\p{L}{3,}(?:[-_ ][\p{L}\d]+)*$/u;
+// "id", "slug"
+const SLUG_KEY = /^(?:id|slug|key)$/i;
 const HAVE_OWN_FIELD = ['ignored', 'tags', 'isoAdvice', 'exposureAdvice'];
 
 const remoteness = ({ isInherited, isSecondary }) => (isInherited ? 2 : 0) + (isSecondary ? 1 : 0);
@@ -18,7 +22,7 @@ const remoteness = ({ isInherited, isSecondary }) => (isInherited ? 2 : 0) + (is
 const withLabel = (entries, label) =>
   entries.filter((entry) => entry.label === label && !entry.isBlock).sort((a, b) => remoteness(a) - remoteness(b));
 
-const wordsOf = (entry) => entry && (MARKDOWN_LINK.exec(entry.value)?.[1] ?? entry.value);
+const wordsOf = (entry) => entry && entry.value.replace(MARKDOWN_LINK, '$1');
 
 function describeRange(lowest, highest) {
   if (lowest && highest) return lowest === highest ? lowest : `${lowest} to ${highest}`;
@@ -81,10 +85,11 @@ export function findRecordCaptions(entries, title) {
   // "Source" may hold a maker's name in place of a link.
   const source = sources.find(({ value }) => !readLink(value));
   const block = entries.find(({ isBlock }) => isBlock)?.reading.values ?? {};
+  const slug = entries.find(({ key, value }) => SLUG_KEY.test(key) && SLUG.test(value));
   const isTaken = (entry) => entry === name || entry === maker || (entry === link && !/\s/.test(entry.value));
   const notes = gatherNotes(entries.filter((entry) => !isTaken(entry) && isWorthNoting(entry)));
   const values = fitCaptions({
-    name: wordsOf(name) ?? wordsOf(title && { value: title }) ?? block.name,
+    name: wordsOf(name) ?? wordsOf(title && { value: title }) ?? block.name ?? slug?.value,
     maker: wordsOf(maker) ?? block.maker ?? wordsOf(source),
     isoAdvice: joinAdvice(withLabel(entries, 'isoAdvice')) || block.isoAdvice,
     exposureAdvice: joinAdvice(withLabel(entries, 'exposureAdvice')) || block.exposureAdvice,

@@ -1,10 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { analyse } from 'chardet';
+import { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { RecipeInputError } from '../errors.js';
 
-const SAMPLE_BYTES = 16384;
-const MOST_STRAY_CONTROLS = 4;
-const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1a]/g;
+// Control characters that stand close together, as in a program or in UTF-16 with no mark
+const BINARY = /(?:[\0-\x08\x0e-\x1a].?){5}/;
+const NOT_UNICODE =
+  'This file is not UTF-8 text. Save it as UTF-8 (in Excel, “CSV UTF-8”), or copy its recipes and paste them.';
 const SAVE_AS_CSV = 'Save it as CSV, and import that.';
 
 /** Files that people try and that are not text, by their first bytes. */
@@ -17,21 +17,20 @@ const NOT_TEXT = [
   { start: '\x89PNG', message: 'This is a picture. Use Scan.' },
 ];
 
-/** The text of a file in UTF-8, UTF-16 or a code page such as Excel saves. */
+function decode(bytes) {
+  try {
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new RecipeInputError(NOT_UNICODE);
+  }
+}
+
+/** The text of a file in UTF-8, or in UTF-16 with its byte-order mark. A code page could only be guessed, so it is refused. */
 export function decodeFile(bytes) {
   const start = String.fromCharCode(...bytes.subarray(0, 8));
   const refusal = NOT_TEXT.find((kind) => start.startsWith(kind.start));
   if (refusal) throw new RecipeInputError(refusal.message);
-  // UTF-16 with no byte-order mark has a zero after each Latin letter.
-  let text = legacyHookDecode(bytes, bytes[1] === 0 && bytes[3] === 0 ? 'utf-16le' : 'utf-8');
-  if (text.includes('\ufffd')) {
-    const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 200);
-    const [{ name }] = analyse(bytes.subarray(from, from + SAMPLE_BYTES));
-    text = legacyHookDecode(bytes, name);
-  }
-  if ((text.slice(0, SAMPLE_BYTES).match(CONTROL_CHARACTER) ?? []).length > MOST_STRAY_CONTROLS)
-    throw new RecipeInputError(
-      'This is not a text file. Recipes are read from text, CSV, JSON, YAML, XML and FP1 files.',
-    );
+  const text = decode(bytes);
+  if (BINARY.test(text)) throw new RecipeInputError(NOT_UNICODE);
   return text;
 }

@@ -19,6 +19,8 @@ export const LONGEST_LONE_VALUE = 30;
 const NAMES_OWN_FIELD = /^(?:\d{4,5} ?k|dr.?\d00)$/i;
 // What stands for an empty cell even where words are expected
 const NO_WORDS = /^(?:[-–—]|n\/a|null)$/i;
+// "film_simulation", as against "film", which may name the stock that the recipe imitates
+export const NAMES_SIMULATION = /sim|mode/i;
 const WORDED = ['maker', 'notes', 'tags', 'isoAdvice', 'exposureAdvice'];
 const NEVER_SETTINGS = ['ignored', 'tags', 'isoAdvice', 'exposureAdvice'];
 
@@ -42,6 +44,10 @@ function settleMeaning(entry, entries) {
   const isTaken = (label) => entries.some((other) => other.label === label && other !== entry);
   const meaning = SECOND_MEANINGS.find(({ label, key }) => entry.label === label && key.test(entry.key));
   if (meaning && isTaken(meaning.first) && !isTaken(meaning.second)) entry.label = meaning.second;
+  // Beside "Simulation", and with no other name, "Film" is what the recipe is called.
+  const isSimulation = ({ label, key, value }) => label === 'baseSim' && NAMES_SIMULATION.test(key) && value !== '';
+  if (entry.label === 'baseSim' && !NAMES_SIMULATION.test(entry.key) && !isTaken('name') && entries.some(isSimulation))
+    Object.assign(entry, { label: 'name', isSetting: false });
   // Many things besides grain have a size.
   if (entry.label === 'grainSize' && !isTaken('grain') && !/gr/i.test(entry.key))
     Object.assign(entry, { label: 'other', isSetting: false });

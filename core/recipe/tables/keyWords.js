@@ -7,10 +7,15 @@ export const WHOLE_KEYS = {
   dynamicRange: 'development dynamic range|dynamic range setting',
   dRangePriority: 'wide d range|d range priority fixed',
   monoWC: 'black image tone|bw adjustment',
-  monoMG: 'monochromatic color rg',
-  highIsoNR: 'nois reduction',
-  highlight: '(tone curve|tone|curve|) high|high tone',
-  shadow: '(tone curve|tone|curve|) low|low tone',
+  monoMG: 'monochromatic color rg|(mono|monochrome|bw) tint',
+  // The axes of the camera's grid
+  wbShiftR: '(white balance|wb) (shift|offset|) x|shift x',
+  wbShiftB: '(white balance|wb) (shift|offset|) y|shift y',
+  grain: 'ge',
+  grainSize: 'gs',
+  highIsoNR: 'nois reduction|hi nr',
+  highlight: '(tone curve|tone|curve|) high|high tone|ht',
+  shadow: '(tone curve|tone|curve|) low|low tone|lo|st',
   color: 'co',
   sharpness: 'sp|sharpen amount',
   name: 'n|label|recipe|preset|display name|look name|slot name|custom name|profile name',
@@ -45,7 +50,7 @@ export const KEY_PARTS = {
   ignored: [
     'uuid|guid|uid|index|idx|date|created at|updated|modified|added|published|timestamp|time|version|count|total|hash|locale|language|lang',
     'image|images|img|photo|photos|picture|pictures|thumbnail|thumb|cover|hero|sample|samples|gallery|preview|avatar|icon|emoji|file|filename|path',
-    'favorite|favourite|fav|likes|views|votes|downloads|featured|premium|pro|free|public|verified|draft|layout|hex|accent|gradient|swatch|palette|theme|background|card',
+    'favorite|favourite|fav|likes|views|votes|downloads|featured|premium|pro|free|public|verified|draft|layout|css|hex|accent|gradient|swatch|palette|theme|background|card',
   ].join('|'),
   // Another spelling of the value beside it, as in "film_simulation_id".
   alias: 'id|key|slug|code|raw|enum|text|display|label',

@@ -21,6 +21,11 @@ const MOST_TERM_WORDS = 12;
 const SERIAL = /serial|seriennummer|s[ée]rie\b|シリアル|序列|^s\/?n$/i;
 // "C1", "FS2": slots, and neither colour nor film simulation
 const SLOT = /^\W*(?:c|fs|custom|slot) ?\d+\b/i;
+// What parts the halves of "Highlight / Shadow"
+const SLASH = /[/&]/;
+const BLUES = ['wbShiftB', 'colorChromeBlue'];
+// "en", "zh-CN"
+const LANGUAGE_CODE = /^[a-z]{2}(?:[-_][a-z]{2,4})?$/i;
 const WHOLE_OF_PARTS = {
   wbShiftR: 'wbShift',
   wbShiftB: 'wbShift',
@@ -160,6 +165,12 @@ function meaningOfParts(parts) {
   return meaning(undefined, { isExact, bound });
 }
 
+/** "Color Chrome Effect / FX Blue" heads two values, though its words also spell the label of the second alone. */
+function namesBothChromes(key) {
+  const [first, second] = key.split(SLASH).map((half) => partsOf(wordsIn(spaceWords(half)).map(foldWord)));
+  return first.some((part) => /^(?:colorChromeEffect|chromeFx)$/.test(part)) && BLUES.includes(second?.at(-1));
+}
+
 /** @returns {KeyMeaning} */
 export const meaningOfKey = memoise((key) => {
   if (isSerialKey(key)) return meaning('ignored');
@@ -168,17 +179,19 @@ export const meaningOfKey = memoise((key) => {
   if (words.length === 0) return meaning(key.trim() === '#' ? 'ignored' : undefined);
   const whole = wholeKeyOf(words.join(''));
   if (whole) return meaning(whole, { isSecondary: whole === 'name' || whole === 'maker' });
+  if (namesBothChromes(key)) return meaning('chromes');
   return meaningOfParts(partsOf(words.flatMap((word, at) => mendWord(word, words[at - 1]))));
 });
 
 // Groups whose keys may name settings without stating them, as in "notes: { grain: like pushed film }"
-const TALKS_OF_SETTINGS = /note|comment|desc|tip|remark|photos|images|samples|gallery/i;
+const TALKS_OF_SETTINGS = /note|comment|desc|tip|remark|photos|images|samples|gallery|preview|css/i;
 const AXES_OF_GRID = { x: 'wbShiftR', y: 'wbShiftB' };
 
 /** What a key means inside a group, as "blue" does under "color_chrome". */
 function nest(group, inner, key, outerKeys) {
   const holdsSetting = inner.isSetting && !group.isSetting && inner.label !== 'grainSize';
   if (holdsSetting && !TALKS_OF_SETTINGS.test(outerKeys)) return inner;
+  if (group.label === 'name' && !inner.label && LANGUAGE_CODE.test(key)) return group;
   // A name further in may be a section's.
   if (!group.label || !group.isExact || group.label === 'name')
     return inner.label === 'name' ? { ...inner, isSecondary: true } : inner;
@@ -188,6 +201,8 @@ function nest(group, inner, key, outerKeys) {
       : meaning('ignored');
   if (group.isSetting) {
     if (/^wb/.test(group.label) && AXES_OF_GRID[key.toLowerCase()]) return meaning(AXES_OF_GRID[key.toLowerCase()]);
+    // The "base" or "profile" of a white balance is no film simulation.
+    if (inner.label === 'baseSim') return group;
     if (inner.isSetting) return { ...inner, label: combine(group.label, inner.label) ?? inner.label };
     if (inner.label && inner.label !== 'name') return { ...inner, isSecondary: true };
     return { ...group, isExact: inner.isExact && !inner.bound, bound: inner.bound };

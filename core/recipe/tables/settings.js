@@ -7,13 +7,11 @@ import { pairPage } from '../text/index.js';
 import { couldFill, missingFields, usedFields } from '../text/judging/unread.js';
 import { fieldsOfLabel } from '../text/labels.js';
 import { getLexicon, keyOf } from '../text/vocabulary/index.js';
-import { LONGEST_LONE_VALUE } from './entries.js';
+import { LONGEST_LONE_VALUE, NAMES_SIMULATION } from './entries.js';
 import { memoise } from './memoise.js';
 
 /** Where two cells disagree, the higher wins without a doubt. */
 const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, general: 5, exact: 6 };
-// "film_simulation", as against "film", which may name the stock that the recipe imitates
-const NAMES_SIMULATION = /sim|mode/i;
 // ExifTool's DynamicRange tag, which says nothing of the menu's setting
 const EXIF_RANGE = /^standard$/i;
 const MAIN_FIELD_FIRST = ['wbMode', 'grain'];
@@ -90,23 +88,33 @@ function reconcileWhiteBalance(chosen, entries) {
 
 const valuesIn = memoise((value) => pairPage(value).tokens.slice(0, -1));
 
+/** Whether a cell is nothing but values, one of which a `missing` setting could take. */
+function fillsAny(value, missing) {
+  if (value.length > LONGEST_LONE_VALUE || YES_OR_NO.test(value)) return false;
+  const tokens = valuesIn(value);
+  const isValue = (token) => token.kind === 'value' && couldFill(missing, token);
+  return tokens.some(isValue) && tokens.every(({ kind }) => kind !== 'word');
+}
+
 /** Whether a cell may hold a setting that the recipe is still missing. */
-function isUnread({ label, isSetting, isExact, isUsed, isInherited, isRival, reading, value }, values, missing) {
+function isUnread(
+  { label, isSetting, isExact, isUsed, isInherited, isRival, isSecondary, reading, value },
+  values,
+  missing,
+) {
   // Two keys that were taken for one setting may be two settings.
   if (isRival && isSetting) return valuesIn(value).some((token) => couldFill(missing, token));
   if (isUsed || isInherited || (label && !isSetting)) return false;
   if (isSetting && isExact && label !== 'filter') {
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);
     const isOpen = (id) => missing.includes(id);
-    return settingsOf(reading).length === 0
-      ? (MAIN_FIELD_FIRST.includes(label) ? fields.slice(0, 1) : fields).some(isOpen)
-      : reading.unread.length > 0 && fields.some(isOpen);
+    if (settingsOf(reading).length > 0) return reading.unread.length > 0 && fields.some(isOpen);
+    const isItsOwnOpen = (MAIN_FIELD_FIRST.includes(label) ? fields.slice(0, 1) : fields).some(isOpen);
+    return isItsOwnOpen || (!isSecondary && fillsAny(value, missing));
   }
   if (label === 'filter') return isMono(`${values.baseSim}R`) && !/^(?:none|no|off|std|standard)/i.test(value);
-  if (reading || value.length > LONGEST_LONE_VALUE || YES_OR_NO.test(value)) return false;
-  const tokens = valuesIn(value);
-  const isValue = (token) => token.kind === 'value' && couldFill(missing, token);
-  return tokens.some(isValue) && tokens.every(({ kind }) => kind !== 'word');
+  if (YES_OR_NO.test(value)) return isSetting && missing.includes(fieldsOfLabel(label)[0]);
+  return !reading && fillsAny(value, missing);
 }
 
 /** A sheet gives every recipe every column, so what the camera would ignore is left over from another. */

@@ -3,6 +3,7 @@ import { RecipeInputError } from '../errors.js';
 import { createLookUp, keyOf } from '../text/vocabulary/index.js';
 import { settingsIn } from './entries.js';
 import { recordsInGrid } from './grid/index.js';
+import { isSimulationName } from './grid/headers.js';
 import { SCHEMA_KEYS } from './keyWords.js';
 import { meaningOfKey, meaningOfPath } from './keys.js';
 import { memoise } from './memoise.js';
@@ -14,7 +15,7 @@ const FULL_RECIPE = 4;
 const MOST_VARIANTS = 4;
 const MOST_INHERITED = 60;
 const PAIR_KEYS = 'label name key setting title field param parameter property type id k'.split(' ');
-const PAIR_VALUES = ['value', 'val', 'values', 'displayvalue', 'display', 'text', 'content', 'v', ''];
+const PAIR_VALUES = ['value', 'val', 'values', 'displayvalue', 'display', 'text', 'content', 'items', 'v', ''];
 // "$schema", "_comment"
 const PRIVATE_KEY = /^[$_]/;
 
@@ -64,7 +65,11 @@ export function* toTree(data, mostNodes) {
   return typeof data === 'string' ? data : yield* convert(data, 0);
 }
 
+/** A page that was turned into "label: value" pairs leaves its bare first line as a key with no value. */
+const isBareSimulation = (key, value) => value === '' && isSimulationName(key) && meaningOfKey(key).label !== 'mono';
+
 function cellsOf(node, path) {
+  if (isBareSimulation(path.at(-1) ?? '', node)) return [{ path: ['film'], value: path.at(-1) }];
   if (isText(node)) return [{ path, value: node }];
   if (isGroup(node)) return [...node].flatMap(([key, value]) => cellsOf(value, [...path, key]));
   if (!node.every(isText)) return node.flatMap((item) => cellsOf(item, path));

@@ -65,6 +65,7 @@ export const fieldsOfLabel = (label) =>
     wbMode: ['wbMode', 'wbKelvin', ...NUMBER_PAIRS.wbMode],
     grain: ['grainStrength', 'grainSize'],
     chromeFx: ['colorChromeEffect'],
+    chromes: ['colorChromeEffect', 'colorChromeBlue'],
   })[label] ??
   NUMBER_PAIRS[label] ?? [label];
 

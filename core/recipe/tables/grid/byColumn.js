@@ -40,13 +40,17 @@ function blocksOf(rows, labelColumn) {
       !headerMeaning(key) &&
       (!block || !key || COLUMN_CAPTION.test(key)) &&
       !values.some((cell) => SMALL_NUMBER.test(cell));
-    const isRepeat = block?.keys.has(group + key) && (isSettingHeader(key) || headerMeaning(key)?.label === 'name');
+    const path = isSettingHeader(group) ? [group, key] : [key];
+    const isRepeat = block?.keys.has(path.join()) && (isSettingHeader(key) || headerMeaning(key)?.label === 'name');
     if (!block || isRepeat || (isTitles && block.rows.length > 1))
       blocks.push((block = { titles: [], rows: [], keys: new Set() }));
     if (isTitles && block.rows.length === 0) block.titles = values;
     else {
-      block.keys.add(group + key);
-      block.rows.push({ path: isSettingHeader(group) ? [group, key] : [key], values });
+      block.keys.add(path.join());
+      block.rows.push({ path, values });
+      // A row for each setting, beside its recipe's name
+      if (block.rows.length === 1) block.group = group;
+      else if (group !== block.group) block.group = undefined;
     }
   }
   return { blocks, outside };
@@ -54,7 +58,7 @@ function blocksOf(rows, labelColumn) {
 
 function recordsByColumn(rows, labelColumn, { countsCells }) {
   const { blocks, outside } = blocksOf(rows, labelColumn);
-  const records = blocks.flatMap(({ titles, rows: own }) => {
+  const records = blocks.flatMap(({ titles, group, rows: own }) => {
     const width = own.reduce((most, { values }) => Math.max(most, values.length), 0);
     const widths = own.map(({ values }) => values.length);
     const usual = titles.length || [...widths].sort((a, b) => a - b)[widths.length >> 1];
@@ -65,7 +69,7 @@ function recordsByColumn(rows, labelColumn, { countsCells }) {
         value: usual === 1 && column === 0 ? values.filter(isFilled).join(', ') : (values[column] ?? ''),
         doubt: usual > 1 && hasSlid(values) ? DOUBT.column : undefined,
       })),
-      title: COLUMN_CAPTION.test(titles[column]) ? undefined : titles[column],
+      title: (COLUMN_CAPTION.test(titles[column]) ? undefined : titles[column]) || group || undefined,
     })).filter(
       ({ cells, title = '' }, column) =>
         column < usual && headingOf(title) !== 'notes' && !DESCRIBES_SETTING.test(title) && holdsRecipe(cells),

@@ -12,7 +12,7 @@ const PIECE_OF_LINE = /\([^)]*$|^[^(]*\)|: \S/;
 // "-1", "https://example.com"
 const STARTS_VALUE = /^(?:[+-]?\d|https?:)/;
 
-const isSimulation = memoise(
+export const isSimulationName = memoise(
   (cell) => cell.length <= LONGEST_HEADER && Boolean(getLexicon().terms.get(keyOf(cell))?.means.sim),
 );
 export const isFilled = (cell) => Boolean(cell);
@@ -20,7 +20,7 @@ export const countFilled = (row) => row.filter(isFilled).length;
 
 export const headerMeaning = memoise((cell) => {
   if (!cell || cell.length > LONGEST_HEADER || HOLDS_NUMBER.test(cell) || PIECE_OF_LINE.test(cell)) return undefined;
-  if (isSimulation(cell)) return undefined;
+  if (isSimulationName(cell)) return undefined;
   const meaning = meaningOfKey(cell);
   return meaning.label && meaning.isExact && meaning.label !== 'shared' ? meaning : undefined;
 });
@@ -31,7 +31,7 @@ export const labelsIn = (cells) => new Set(cells.filter(isSettingHeader).map((ce
 export function isHeader(row) {
   const known = row.filter(headerMeaning).length;
   if (known < 2) return false;
-  const values = row.filter((cell) => STARTS_VALUE.test(cell) || isSimulation(cell)).length;
+  const values = row.filter((cell) => STARTS_VALUE.test(cell) || isSimulationName(cell)).length;
   return labelsIn(row).size >= 4 ? values < known / 2 : values === 0 && known >= countFilled(row) / 2;
 }
 

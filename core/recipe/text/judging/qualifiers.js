@@ -1,5 +1,6 @@
 // A word that was not understood, beside a pair that was, may change what the pair means.
 import { FIELD } from '../../fields.js';
+import { isMono } from '../../simulations.js';
 import { DOUBT } from '../doubts.js';
 import { AXES } from '../labels.js';
 import { isUnknown } from '../tokens/index.js';
@@ -8,6 +9,7 @@ const HAS_VARIANTS = { baseSim: /^(acros|monochrome|eterna)$/, wbMode: /^auto$/ 
 // "grsize", "粒度"
 const GRAIN_WORD = /^gr|粒|입자|그레인/;
 const MOST_QUALIFYING_WORDS = 2;
+const FURTHEST_FILTER = 4;
 
 /** "Overall Sharpness: 2". In a picture, the word before a label is more often an icon. */
 function isLabelQualified({ gap, before, cell, after }) {
@@ -23,6 +25,15 @@ function isValueQualified({ after, cell }) {
   let end = after;
   for (let count = 0; count < MOST_QUALIFYING_WORDS && isLoose(end); count++) end = end.after;
   return /[\n),]/.test(end.gap);
+}
+
+/** "Acros, ideally with the red filter": a filter's colour later in the cell, which nothing else accounts for. */
+function hasLooseFilter({ after, cell }) {
+  for (let [token, count] = [after, 0]; token.cell === cell && !token.pair && count < FURTHEST_FILTER; count++) {
+    if (token.means.filter) return true;
+    token = token.after;
+  }
+  return false;
 }
 
 /** With another word before it, an everyday word such as "detail" or "noise" is no longer the camera's setting. */
@@ -44,6 +55,7 @@ export function doubtOfQualifier({ label }, { field, value, token }) {
   if (field === 'grainSize' && mayBeImageSize(label, token)) return DOUBT.imageSize;
   if (FIELD[field].min < 0 && isLabelQualified(label)) return DOUBT.qualified;
   if (HAS_VARIANTS[field]?.test(value) && isValueQualified(token)) return DOUBT.qualified;
+  if (field === 'baseSim' && isMono(`${value}R`) && hasLooseFilter(token)) return DOUBT.qualified;
   // "Shift: +2, -4 (blue, red)" names its order afterwards.
   const next = label.pair.values.at(-1).after;
   const namesOrder = label.label === 'wbShift' && next.label === 'wbShiftB' && !next.pair && next.cell === token.cell;

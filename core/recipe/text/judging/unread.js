@@ -11,6 +11,8 @@ const FURTHEST_FROM_LIST = 2;
 const LONGEST_QUOTE = 160;
 // "Ziarno: mocne, duże"
 const LABEL_AND_WORDS = /^[^\p{L}]{0,4}(\p{L}[^:\t=]{0,30})[:\t=] *(\S+(?: \S+){0,2})\s*$/u;
+// The ": a" of "Color: a"
+const COLON_THEN_WORD = /^[^\p{L}]*[:=] *[\p{L}?]/u;
 // The "+1" of "+1/3", "+1 EV", "+1 stop"
 const EXPOSURE_AFTER = /^(?:\/\d| ?\d\/\d| ?ev\b| stops?\b|[^,;|]{0,12}expos)/i;
 // The ", " and "| " that part a stretch from its neighbours
@@ -122,6 +124,12 @@ function isLooseValue(token, stretch, context) {
   return (isAnswer || (isTelling && isEntry(token, stretch, context))) && couldFill(context.missing, token);
 }
 
+/** Small words leave no token, and a label takes in its own repeat, as in "Dynamic Range: DR-A". */
+function hasTokenlessValue({ cell, start, end }) {
+  const label = cell.text.slice(Math.max(0, start - cell.start), end - cell.start);
+  return label.includes(':') || COLON_THEN_WORD.test(cell.text.slice(end - cell.start));
+}
+
 /** A label of a setting that is still missing, with something after it that could not be read. */
 function isLooseLabel(token, stretch, { values, missing, place }) {
   if (!token.label || FREE_LABELS.has(token.label) || token.aside || token.doubt) return false;
@@ -130,7 +138,7 @@ function isLooseLabel(token, stretch, { values, missing, place }) {
   if (!isOpen || !fields.some((id) => missing.includes(id) || id.startsWith('mono'))) return false;
   const rest = stretch.slice(stretch.indexOf(token) + 1);
   if (rest.some(({ means }) => means.unstated)) return false;
-  if (rest.length === 0) return /^[^\p{L}]*[:=] *[\p{L}?]/u.test(token.cell.text.slice(token.end - token.cell.start));
+  if (rest.length === 0) return hasTokenlessValue(token);
   if (hasColonAfter(token)) return rest[0].kind !== 'label' || !rest[0].after.gap.includes(':');
   const isListed = place === 'inside' || rest.some(({ kind }) => kind === 'value');
   return (token.text.length > 2 || token.text === 'dr') && token === stretch[0] && isListed && countWords(rest) <= 2;

@@ -45,6 +45,10 @@ const AFTER_UNICODE_FOLDING = [
   [/\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|\\n/gi, '\n'],
   // A camera's serial number is never kept, not even in the source: "<SerialNumber>5935", "Serial No: 5935".
   [/(serial[ _]?(?:number|no\.?)?["']? {0,40}[:=>] {0,4}["']?)\w[\w /:-]{0,60}/gi, '$1'],
+  // A heading that is a link: "### [Harbour](https://example.com)"
+  [/^([#*\d. ]{0,12})\[([^[\]\n]{1,120})\]\((https?:\S{1,2000})\)\** *$/gm, '$1$2\n$3'],
+  // "Acros w/ red filter"
+  [/(?<=[a-z] )w\/ ?(?=[a-z]{3,12} filter)/gi, 'with '],
   // A forum's [b] is not the blue shift.
   [/\[([biu])\]([^[\n]{0,80})\[\/\1\]/gi, '$2'],
   // What is struck through has been taken back.

@@ -14,7 +14,7 @@ const isAmount = (token) => token?.means.number < 100 && /^[ :=+-]*$/.test(token
 
 /** A filter on a row of its own must be unmistakable, since a bare "Red" there is the white balance shift. */
 const isFilterNear = ({ gap, label }) =>
-  /^[ (_/+&,*:-]{0,5}$/.test(gap) || (/^\s*[:+]?\s*$/.test(gap) && (!label || /[:+]/.test(gap)));
+  /^[ ([_/+&,*:-]{0,5}$/.test(gap) || (/^\s*[:+]?\s*$/.test(gap) && (!label || /[:+]/.test(gap)));
 
 function filteredSimulation({ means }, next, second, third) {
   if (!takesFilter(means) || means.anyFilter || !next.means.filter || !isFilterNear(next)) return undefined;
@@ -75,7 +75,7 @@ function autoWithPriority({ means }, next, afterNext) {
   if (isAuto(means) && /^auto./.test(next.means.wb) && !next.text.startsWith('auto'))
     return { count: 1, means: next.means };
   if (isAuto(means) && next.text === 'white' && next.kind === 'word') return { count: 1, means: { wb: 'autoWhite' } };
-  const initial = isAuto(means) && /^ ?\(?$/.test(next.gap) && PRIORITY_INITIALS.get(next.text);
+  const initial = isAuto(means) && /^ ?[(-]?$/.test(next.gap) && PRIORITY_INITIALS.get(next.text);
   if (initial && /^ ?[),\n]/.test(afterNext.gap)) return { count: 1, means: { wb: initial }, doubt: DOUBT.incomplete };
   return /^auto./.test(means.wb) && next.means.auto && /^ ?\(?$/.test(next.gap) ? { count: 1, means } : undefined;
 }

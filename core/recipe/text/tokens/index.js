@@ -42,7 +42,7 @@ function isShared(before, label, next, afterNext) {
   const hasColon = afterNext.gap.includes(':');
   // "Highlight, Shadow: -1, +2" and "highlights, shadows and color at +1".
   const opensList =
-    next.gap === ', ' && label.gap.includes('\n') && [label, next].every((each) => SLIDER.test(each.label));
+    next.gap === ', ' && /[\n(]/.test(label.gap) && [label, next].every((each) => SLIDER.test(each.label));
   if (opensList) return afterNext.cell === next.cell && (hasColon || afterNext.gap === ' &');
   // In "Strong Grain / Color +2" each label has a value of its own.
   const followsValue = before?.kind === 'value' && label.gap === ' ' && afterNext.cell.row === next.cell.row;

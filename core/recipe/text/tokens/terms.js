@@ -17,8 +17,10 @@ function isValueHere(token, [before, earlier], after) {
   const { label, wb, size, simHint } = token.means;
   if (!wb && !size && !simHint) return false;
   const next = sameRow(token, after) && !/[,;|]/.test(after.gap) ? after : undefined;
-  if (simHint)
-    return before?.label === 'baseSim' || !(after.means.strength || before?.means.strength || isNumber(next));
+  // "CC / CCB: Strong / Weak" names both Color Chrome effects.
+  const sharesLabel = next?.means.label === 'colorChromeBlue' && !before?.label;
+  const hasValue = after.means.strength || before?.means.strength || isNumber(next);
+  if (simHint) return before?.label === 'baseSim' || !(hasValue || sharesLabel);
   const followsEffect = /^(colorChrome|chromeFx)/.test(before?.label) && sameRow(before, token);
   if (size)
     return !isNumber(next) && (/^grain/.test(before?.label) || followsEffect || Boolean(before?.means.strength));

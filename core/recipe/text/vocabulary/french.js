@@ -27,7 +27,7 @@ export default {
   },
   sim: {
     classicChrome: 'chrome classique|classique chrome',
-    classicNeg: '(négatif|nég) classique|classic négatif',
+    classicNeg: '(négatif|nég) classique|(classic|classique) négatif',
     nostalgicNeg: '(négatif|nég) nostalgique',
     eternaBleachBypass: 'eterna sans blanchiment',
     monochrome: 'noir (et|&) blanc',

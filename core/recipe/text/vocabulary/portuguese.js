@@ -16,7 +16,8 @@ export default {
     clarity: 'claridade|clareza',
     grain: '(efeito de|efeito|) (grão|granulação|granulado)',
     grainSize: 'tamanho (do grão|)',
-    colorChromeEffect: 'efeito (de|) (cor|color|) (chrome|cromo|cromada)|cor (chrome|cromada)|efeito de cor',
+    colorChromeEffect:
+      'efeito (de|) (cor|color|) (chrome|cromo|cromada)|cor (chrome|cromada)|efeito (cromático|) de cor|efeito cromático',
     colorChromeBlue: '(efeito de|efeito|) (cor|color|) (chrome|cromo|cromada) (fx|) azul',
     mono: 'cor monocromática',
     exposureAdvice: '(compensação de|compensação da|) exposição',

@@ -26,7 +26,7 @@ export default {
   },
   sim: {
     classicChrome: '(cromo|chrome) clásico',
-    classicNeg: '(negativo|neg) clásico',
+    classicNeg: '(negativo|neg) clásico|clásico (negativo|neg)',
     nostalgicNeg: '(negativo|neg) nostálgico',
     monochrome: 'monocromo|monocromático|blanco y negro',
   },
