@@ -14,11 +14,11 @@ function changedAt(text) {
  * A record that is in both places stays as `storage` has it, unless a tab of the old release has changed it since.
  */
 export async function moveFromLocalStorage(oldStorage, storage) {
-  const keys = Object.keys(oldStorage).filter((key) => PREFIXES.some((prefix) => key.startsWith(prefix)));
-  if (keys.length === 0) return;
-  const oldTexts = new Map(keys.map((key) => [key, oldStorage.getItem(key)]));
-  const stored = await storage.read(keys);
+  const isRecord = ([key, text]) => text && PREFIXES.some((prefix) => key.startsWith(prefix));
+  const oldTexts = new Map(Object.entries(oldStorage).filter(isRecord));
+  if (oldTexts.size === 0) return;
+  const stored = await storage.read([...oldTexts.keys()]);
   const missing = stored.filter(([key, text]) => text === null || changedAt(oldTexts.get(key)) > changedAt(text));
   await storage.write(missing.map(([key]) => [key, oldTexts.get(key)]));
-  for (const key of keys) oldStorage.removeItem(key);
+  for (const [key, text] of oldTexts) if (oldStorage.getItem(key) === text) oldStorage.removeItem(key);
 }

@@ -13,6 +13,7 @@ export const PAGES = [
   { name: 'Recipe', path: 'recipe/:id', title: 'Recipe' },
   { name: 'Compare', path: 'compare', title: 'Compare' },
   { name: 'Versions', path: 'versions/:id', title: 'Versions' },
+  { name: 'RecentlyDeleted', path: 'recently-deleted', title: 'Recently deleted' },
   { name: 'RecipeEditor', path: 'edit/:id?', title: 'Edit recipe' },
   { name: 'SelfCheck', path: 'self-check', title: 'Self-check' },
   { name: 'Privacy', path: 'privacy', title: 'Privacy' },

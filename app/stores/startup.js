@@ -1,5 +1,6 @@
 import { sweep } from '../../core/records';
 import { database } from '../data/records';
+import { requestPersistence } from '../data/storage';
 import { clearScratch } from '../device/scratchFiles';
 import { openCameras } from './cameraManager';
 import { loadCollections } from './collection';
@@ -14,6 +15,7 @@ const SWEEP_DELAY_MS = 5000;
 /** Reads what is stored, then starts the work that goes on in the background. Never waits on the network. */
 export async function startUp() {
   await loadCollections();
+  if (database.collections.recipe.getState().byId.size > 0) requestPersistence();
   await loadPurchases();
   watchReminders();
   openCameras();

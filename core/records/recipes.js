@@ -83,10 +83,9 @@ export const deleteRecipes = (database, ids) =>
 /** Brings recipes back from Recently deleted. One that is in Mine already stays as it is. */
 export const restoreRecipes = (database, ids) =>
   database.transact((transaction) => {
-    for (const id of ids.filter((candidate) => !transaction.get('recipe', candidate))) {
-      const deleted = transaction.get('deletedRecipe', id);
-      if (!deleted) throw new Error('That recipe was deleted for good.');
-      const { deletedAt, ...recipe } = deleted;
+    for (const id of ids) {
+      const { deletedAt, ...recipe } = transaction.get('recipe', id) ?? transaction.get('deletedRecipe', id) ?? {};
+      if (!recipe.id) throw new Error('That recipe was deleted for good.');
       transaction.put('recipe', recipe);
     }
   });

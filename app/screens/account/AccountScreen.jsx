@@ -70,6 +70,7 @@ export default function AccountScreen({ navigation }) {
           detail="All your data, with photos"
           onPress={open('Archive')}
         />
+        <ListRow icon="trash-outline" label="Recently deleted" onPress={open('RecentlyDeleted')} />
         <ListRow icon="key-outline" label="Purchases" onPress={open('Purchases')} />
         <ListRow icon="ribbon-outline" label="Verification standard" onPress={open('Standard')} />
         <ListRow

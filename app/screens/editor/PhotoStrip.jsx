@@ -31,9 +31,11 @@ export default function PhotoStrip({ baseSim, photos, onChange, onPreparing }) {
   }
 
   async function add() {
-    const picked = await pickPictures(room);
+    // From the tap on, since a picker closes long before it hands over large photos.
     onPreparing(true);
-    const problems = await attach(picked).finally(() => onPreparing(false));
+    const problems = await pickPictures(room)
+      .then(attach)
+      .finally(() => onPreparing(false));
     if (problems.length > 0) throw new Error(problems.join(' '));
   }
 

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { Caption, EmptyState, Icon, Strong, Wrap } from '../../components';
 import { colors, space } from '../../theme';
 import { Way } from './Library.styles';
+import RecentlyDeletedLink from './RecentlyDeletedLink';
 import { WAYS_TO_CREATE } from './waysToCreate';
 
 const FILL = { flexGrow: 1 };
@@ -21,6 +22,7 @@ export default function EmptyMine() {
             </Way>
           ))}
         </Wrap>
+        <RecentlyDeletedLink />
       </EmptyState>
     </ScrollView>
   );

@@ -10,6 +10,7 @@ import { useRecipes } from '../../stores/recipes';
 import { useLibraryLayout } from '../../stores/shelves';
 import EmptyMine from './EmptyMine';
 import { TextControl } from './Library.styles';
+import RecentlyDeletedLink from './RecentlyDeletedLink';
 import ShelfHeader from './ShelfHeader';
 
 function SelectControl({ selection, recipes }) {
@@ -59,6 +60,7 @@ export default function MineShelf({ filter, onFilter, selection, openId, onOpen 
         resetKey={filter}
         ListHeaderComponent={
           <ShelfHeader found={found} layout={layout}>
+            {!selection.isActive && <RecentlyDeletedLink compact />}
             <SelectControl selection={selection} recipes={found.recipes} />
           </ShelfHeader>
         }
