@@ -113,16 +113,37 @@ test('offline, a plan is made from coordinates, ticked off, deleted and brought 
   ]);
 });
 
-test('the current location sets the place and its zone', async ({ page }) => {
-  await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: 35.011, longitude: 135.768 });
+const LOCATIONS = [
+  ['Pacific/Pago_Pago', { latitude: -14.278, longitude: -170.702 }, 'Pacific/Pago Pago (UTC−11)'],
+  // Ürümqi is listed on Xinjiang time, and many clocks there keep Beijing's.
+  ['Asia/Shanghai', { latitude: 43.801, longitude: 87.6 }, 'Asia/Shanghai (UTC+8)'],
+  ['UTC', { latitude: 35.011, longitude: 135.768 }, 'Asia/Tokyo (UTC+9)'],
+];
+
+for (const [timezoneId, geolocation, zone] of LOCATIONS) {
+  test.describe(`on a device set to ${timezoneId}`, () => {
+    test.use({ timezoneId, geolocation, permissions: ['geolocation'] });
+    test(`the current location is in ${zone}`, async ({ page }) => {
+      await page.goto('/edit-plan');
+      await button(page, 'Current location').click();
+      await expect(page.getByText(`${Math.abs(geolocation.latitude)}°`)).toBeVisible();
+      await expect(page.getByText(zone)).toBeVisible();
+    });
+  });
+}
+
+test('a search names each town’s state, and takes one after the name', async ({ page }) => {
   await page.goto('/edit-plan');
-  await button(page, 'Current location').click();
-  await expect(page.getByText('35.011° N, 135.768° E')).toBeVisible();
-  await expect(page.getByText(/Asia\/Tokyo \(UTC\+9\)/)).toBeVisible();
+  await button(page, 'Search').click();
+  await field(page, 'Search places').fill('Portland');
+  await expect(page.getByRole('button', { name: /^Portland, Oregon, United States/ })).toBeVisible();
+  await field(page, 'Search places').fill('Portland, Maine');
+  await expect(page.getByRole('button', { name: /Oregon/ })).toHaveCount(0);
+  await page.getByRole('button', { name: /^Portland, Maine/ }).click();
+  await expect(page.getByText(/America\/New York/)).toBeVisible();
 });
 
-test('chosen looks go to the camera in order, without one that was deleted', async ({ page }) => {
+test('chosen recipes go to the camera in order, without one that was deleted', async ({ page }) => {
   await seedRecords(page, {
     recipe: ['Dawn', 'Dusk'].map((name) => storedRecipe({ id: name.toLowerCase(), name })),
     plan: [storedPlan({ recipeIds: ['gone', 'dusk'] })],
@@ -134,6 +155,6 @@ test('chosen looks go to the camera in order, without one that was deleted', asy
   await page.getByRole('checkbox', { name: /Dawn/ }).click();
   await button(page, 'Done').click();
   await button(page, 'Save').click();
-  await button(page, 'Load looks onto camera').click();
+  await button(page, 'Send recipes to camera').click();
   await expect(page).toHaveURL(/\/load\?recipeIds=dusk(,|%2C)dawn$/);
 });

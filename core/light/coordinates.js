@@ -20,3 +20,12 @@ export const describePoint = (point) =>
   Object.entries(AXES)
     .map(([axis, { plus, minus }]) => `${Math.abs(point[axis]).toFixed(3)}° ${point[axis] < 0 ? minus : plus}`)
     .join(', ');
+
+const RADIANS = Math.PI / 180;
+
+/** `[x, y, z]` on a sphere of radius 1, where distances hold across the date line and near the poles. */
+export const unitVector = (lat, lng) => [
+  Math.cos(lat * RADIANS) * Math.cos(lng * RADIANS),
+  Math.cos(lat * RADIANS) * Math.sin(lng * RADIANS),
+  Math.sin(lat * RADIANS),
+];

@@ -1,9 +1,9 @@
 import { route } from '../http/route.js';
-import { described, listOf, object, text } from '../http/schemas.js';
+import { described, listOf, object, orNull, text } from '../http/schemas.js';
 import { searchPlaces } from './search.js';
 
 const degrees = { type: 'number' };
-const place = object({ name: text, country: text, lat: degrees, lng: degrees, timeZone: text });
+const place = object({ name: text, region: orNull(text), country: text, lat: degrees, lng: degrees, timeZone: text });
 
 export async function placeRoutes(app) {
   route(app, 'GET /places', {
@@ -11,7 +11,7 @@ export async function placeRoutes(app) {
     access: 'anyone',
     limit: 'places',
     querystring: object({
-      query: described({ ...text, maxLength: 100 }, 'Beginnings of words in the name and country'),
+      query: described({ ...text, maxLength: 100 }, 'Beginnings of words in the name, then in the region or country'),
     }),
     response: object({ items: listOf(place) }),
     handler: ({ query }) => ({ items: searchPlaces(query.query) }),

@@ -26,13 +26,13 @@ export default function LookSetField({ draft, onChange }) {
   }
 
   return (
-    <Section title="Looks">
+    <Section title="Recipes">
       <LookPrints looks={looks} />
       <Wrap rowGap={0}>
         <Pill role="button" icon="albums-outline" label="Choose a palette" onPress={() => setOpen('palette')} />
         <Pill role="button" icon="images-outline" label="Choose recipes" onPress={() => setOpen('recipes')} />
         {(draft.paletteId || draft.recipeIds.length > 0) && (
-          <Pill role="button" icon="close-outline" label="Clear looks" onPress={() => pickPalette(null)} />
+          <Pill role="button" icon="close-outline" label="Clear recipes" onPress={() => pickPalette(null)} />
         )}
       </Wrap>
       {open === 'palette' && (

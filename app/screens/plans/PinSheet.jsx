@@ -74,7 +74,7 @@ export default function PinSheet({ place, onPick, onClose }) {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={64}
-        hint="Found from the coordinates. Check it near a border."
+        hint="That of the nearest towns. Check it near a border."
         error={tried && point && !isKnownZone(timeZone) && 'Enter a zone that this device knows, such as Europe/Oslo.'}
         onChangeText={(text) => setForm({ ...form, timeZone: text })}
       />

@@ -5,7 +5,7 @@ import useTask from '../../hooks/useTask';
 import { colors, space } from '../../theme';
 import PinSheet, { PIN_TITLE } from './PinSheet';
 import PlaceSearchSheet from './PlaceSearchSheet';
-import { pinAt } from './pins';
+import { placeHere } from './pins';
 
 export default function PlaceField({ place, error, onChange }) {
   const [open, setOpen] = useState(null);
@@ -19,7 +19,7 @@ export default function PlaceField({ place, error, onChange }) {
   }
   function locate() {
     setWantsLocation(true);
-    locating.run(async () => onChange(pinAt(await currentPoint())));
+    locating.run(async () => onChange(placeHere(await currentPoint())));
   }
   return (
     <Section title="Place" gap={space.sm}>

@@ -8,10 +8,14 @@ import { space } from '../../theme';
 
 const CONTENT = { flexGrow: 1, paddingHorizontal: space.lg };
 
+// A city that is its own region, as Berlin is, is named once.
+const fullNameOf = ({ name, region, country }) => [...new Set([name, region, country])].filter(Boolean).join(', ');
+
 function NoResults({ search: { status, error, retry } }) {
   if (status === 'idle') return <EmptyState icon="location-outline" title="Type a town or city" />;
   if (status === 'loading') return <EmptyState busy title="Searching" />;
-  if (status === 'ready') return <EmptyState title="No such place" text="Try the nearest town, or its English name." />;
+  if (status === 'ready')
+    return <EmptyState title="No such place" text="Check the spelling, or try the nearest town." />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
@@ -32,14 +36,14 @@ export default function PlaceSearchSheet({ onPick, onClose }) {
         <SearchBox autoFocus label="Search places" value={query} onChangeText={setQuery} />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
-        {search.places.map(({ name, country, lat, lng, timeZone }, index) => (
+        {search.places.map(({ lat, lng, timeZone, ...names }, index) => (
           <ListRow
             key={index}
             icon="location-outline"
-            label={`${name}, ${country}`}
+            label={fullNameOf(names)}
             detail={describePoint({ lat, lng })}
             trailing={false}
-            onPress={() => onPick({ placeName: `${name}, ${country}`, lat, lng, timeZone })}
+            onPress={() => onPick({ placeName: fullNameOf(names), lat, lng, timeZone })}
           />
         ))}
         {search.places.length === 0 && <NoResults search={search} />}

@@ -91,7 +91,7 @@ function PlanForm({ plan, navigation }) {
         onChangeText={(title) => change({ title })}
       />
       <PlaceField place={errors.place ? null : draft} error={tried && errors.place} onChange={change} />
-      <Section title="Start, on the clock there">
+      <Section title="Start (local time)">
         <Row alignItems="flex-start" flexWrap="wrap">
           <ClockField mode="date" label="Date" draft={draft} onChange={change} />
           <ClockField mode="time" label="Time" draft={draft} onChange={change} />

@@ -46,7 +46,7 @@ function PlanView({ plan, navigation }) {
           <IconButton label="Edit plan" icon="create-outline" onPress={edit} />
         </>
       }
-      footer={looks.loadParams && <Button kind="primary" label="Load looks onto camera" onPress={load} />}
+      footer={looks.loadParams && <Button kind="primary" label="Send recipes to camera" onPress={load} />}
     >
       <View gap={space.xs}>
         <Title>{plan.title}</Title>
@@ -60,7 +60,7 @@ function PlanView({ plan, navigation }) {
         <Checklist key={checklist.list} plan={plan} checklist={checklist} />
       ))}
       {(looks.loadParams || looks.lost) && (
-        <Section title="Looks">
+        <Section title="Recipes">
           <LookPrints looks={looks} />
         </Section>
       )}

@@ -3,7 +3,7 @@ import { space } from '../../theme';
 
 const FEATURES = [
   { icon: 'sunny-outline', name: 'Shoot planning', text: 'The light at any place, your lists, and when to leave' },
-  { icon: 'aperture-outline', name: 'RAW preview', text: 'A look on your own RAW, made by the camera over USB-C' },
+  { icon: 'aperture-outline', name: 'RAW preview', text: 'A recipe on your own RAW, made by the camera over USB-C' },
   { icon: 'grid-outline', name: 'Virtual bracketing', text: 'One frame through every recipe, over USB-C' },
 ];
 
