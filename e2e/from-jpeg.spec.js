@@ -37,7 +37,7 @@ async function seedMine(page) {
   });
 }
 
-test('a card of photos is named in three taps from launch, and a new recipe joins the matches', async ({ page }) => {
+test('a card of photos is grouped by recipe, and a new recipe joins the matches', async ({ page }) => {
   await seedMine(page);
   await page.goto('/');
   await button(page, 'New recipe').click();
@@ -52,7 +52,7 @@ test('a card of photos is named in three taps from launch, and a new recipe join
   ]);
   const groups = page.getByTestId('photo-group');
   await expect(groups).toHaveText([
-    /Quay34 photos/,
+    /Quay34 photosDSCF1000–1033/,
     /Fields1 photo/,
     /Quay5 photos · earlier version, 3 Nov 2026/,
     /Close to Quay2 photosShadow \+1, not \+2/,
@@ -66,7 +66,7 @@ test('a card of photos is named in three taps from launch, and a new recipe join
   await button(page, 'Save').click();
   await expect(page.getByText('Shot with this recipe')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(groups.filter({ hasText: 'Vivid' })).toHaveText(/Vivid3 photosSamples added/);
+  await expect(groups.filter({ hasText: 'Vivid' })).toHaveText(/Vivid3 photosDSCF1060–1062Samples added/);
 });
 
 test('samples become the cover, are added once, and are marked only while the settings match', async ({ page }) => {
@@ -93,10 +93,16 @@ test('samples become the cover, are added once, and are marked only while the se
   await expect(page.getByText('Shot with this recipe')).toBeHidden();
 });
 
-test('a HEIF that the browser cannot draw is named, and adding it says why it was left out', async ({ page }) => {
+test('a HEIF of which the browser can draw only a thumbnail is named, and adding it says why it was left out', async ({
+  page,
+}) => {
   await seedMine(page);
   await page.goto('/from-jpeg');
-  await pickFiles(page, button(page, 'Choose photos'), [fileOf('a.HIF', heifOf([['Exif', exifItem(tagsWith())]]))]);
+  const hif = heifOf([
+    ['jpeg', await plainJpeg(160, 120)],
+    ['Exif', exifItem(tagsWith())],
+  ]);
+  await pickFiles(page, button(page, 'Choose photos'), [fileOf('a.HIF', hif)]);
   await button(page, 'Add as samples').click();
   await expect(page.getByText('1 photo could not be opened on this device.')).toBeVisible();
   expect(await readRecords(page, 'photo')).toEqual([]);

@@ -2,7 +2,7 @@ import { seriousFaults } from './testing/accessibility.js';
 import { pairDemoCamera } from './testing/camera.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 import { readStored, writeStored } from './testing/records.js';
-import { card, cards, namesOnScreen, search } from './testing/library.js';
+import { card, cards, namesOnScreen, search, sortAndFilter } from './testing/library.js';
 
 const button = (page, name) => page.getByRole('button', { name });
 
@@ -94,22 +94,18 @@ test('Mine searches blind to case and accents, filters and sorts', async ({ page
   await seedRecords(page, { recipe: MINE });
   await page.goto('/?shelf=mine');
   await expectNames(page, ['Tromsø', 'Beach', 'Café Noir']);
-  await button(page, 'Newest first').click();
+  await sortAndFilter(page, 'By name');
   await expectNames(page, ['Beach', 'Café Noir', 'Tromsø']);
   await search(page, 'CAFE');
   await expectNames(page, ['Café Noir']);
   await search(page, 'nothing like it');
   await button(page, 'Clear filters').click();
-  await button(page, 'By name').click();
 
-  await button(page, 'Tags').click();
-  await page.getByRole('checkbox', { name: 'street' }).click();
-  await button(page, 'Show recipes').click();
+  await sortAndFilter(page, 'Newest first', 'street');
   await expectNames(page, ['Tromsø', 'Café Noir']);
-  await button(page, 'Simulation').click();
-  await page.getByRole('checkbox', { name: 'Eterna', exact: true }).click();
-  await button(page, 'Show recipes').click();
+  await sortAndFilter(page, 'Eterna');
   await expectNames(page, ['Tromsø']);
+  await expect(button(page, 'Eterna, remove filter')).toBeInViewport();
 
   await page.getByRole('checkbox', { name: 'Favourites' }).click();
   await button(page, 'Clear filters').click();
@@ -151,7 +147,7 @@ test('a truncated record is reported and kept aside, and the others stay', async
 
 test('a long list behind a recipe keeps its place and its few cards', async ({ page }) => {
   await seedRecords(page, {
-    recipe: Array.from({ length: 300 }, (_, index) => storedRecipe({ id: `r${index}`, name: `Look ${index}` })),
+    recipe: Array.from({ length: 300 }, (_, index) => storedRecipe({ id: `r${index}`, name: `Recipe ${index}` })),
   });
   await page.goto('/?shelf=mine');
   const [first] = await cards(page)
@@ -196,7 +192,7 @@ test('a paired body filters the library, and greys what it lacks in the editor',
   });
   await pairDemoCamera(page, 'X-T3');
   await page.goto('/?shelf=mine');
-  await page.getByRole('checkbox', { name: 'Works on my camera' }).click();
+  await sortAndFilter(page, 'Works on my camera');
   await expectNames(page, ['Tromsø', 'Beach', 'Café Noir']);
 
   await page.goto('/edit/d');

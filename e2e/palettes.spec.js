@@ -136,6 +136,7 @@ test('a new palette is filled from Mine, saved, deleted and brought back', async
   await page.getByRole('checkbox', { name: /^Look 5/ }).click();
   await button(page, 'Done').click();
   await button(page, 'Save').click();
+  await button(page, 'More').click();
   await button(page, 'Delete').click();
   await expect(button(page, 'Open Second')).toBeHidden();
   await button(page, 'Undo').click();

@@ -1,46 +1,68 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from '@tamagui/core';
-import { LIGHTS, SIMULATIONS, SORTS } from '../../core/recipe/model';
+import { LIGHTS, formatValue } from '../../core/recipe/model';
 import { PAGE_WIDTH, space } from '../theme';
 import FilterSheet from './FilterSheet';
+import IconButton from './IconButton';
+import { Grow, Row } from './Layout.styles';
 import Pill from './Pill';
 import SearchBox from './SearchBox';
 
 const PILLS = { gap: space.sm, paddingHorizontal: space.lg };
 
+/** What was chosen in the sheet, each with the `change` that takes it off. */
+function chosenInSheet({ baseSims, tags, onMyCamera }) {
+  const without = (values, value) => values.filter((other) => other !== value);
+  return [
+    ...tags.map((tag) => ({ label: `#${tag}`, change: { tags: without(tags, tag) } })),
+    ...baseSims.map((sim) => ({ label: formatValue('baseSim', sim), change: { baseSims: without(baseSims, sim) } })),
+    ...(onMyCamera ? [{ label: 'My camera', change: { onMyCamera: false } }] : []),
+  ];
+}
+
 /** Search and chips for a RecipeFilter. `onFilter` takes the keys that change, and `getTags()` gives the tags to offer. */
 export default function FilterBar({ filter, onFilter, getTags, hasFavourites = false, hasCamera = false }) {
-  const [open, setOpen] = useState(null);
-  const tagOptions = () => [...new Set([...getTags(), ...filter.tags])].map((tag) => ({ value: tag, label: tag }));
-  const lists = [
-    { key: 'baseSims', title: 'Simulation', getOptions: () => SIMULATIONS },
-    { key: 'tags', title: 'Tags', getOptions: tagOptions },
-  ];
-  const sortIndex = SORTS.findIndex(({ value }) => value === filter.sort);
-  const toggle = (key) => ({ on: filter[key], onPress: () => onFilter({ [key]: !filter[key] }) });
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = chosenInSheet(filter);
   return (
     <View>
-      <View maxWidth={PAGE_WIDTH} paddingHorizontal={space.lg} paddingBottom={space.xs}>
-        <SearchBox label="Search recipes" value={filter.query} onChangeText={(query) => onFilter({ query })} />
-      </View>
+      <Row maxWidth={PAGE_WIDTH} gap={space.xs} paddingLeft={space.lg} paddingRight={space.xs} paddingBottom={space.xs}>
+        <Grow>
+          <SearchBox label="Search recipes" value={filter.query} onChangeText={(query) => onFilter({ query })} />
+        </Grow>
+        <IconButton
+          label="Sort and filter"
+          icon="options-outline"
+          active={chosen.length > 0}
+          onPress={() => setIsOpen(true)}
+        />
+      </Row>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={PILLS}
       >
-        {filter.tags.map((tag) => (
+        {chosen.map(({ label, change }) => (
           <Pill
-            key={tag}
+            key={label}
             role="button"
             on
             icon="close-outline"
-            label={`#${tag}`}
-            aria-label={`#${tag}, remove filter`}
-            onPress={() => onFilter({ tags: filter.tags.filter((other) => other !== tag) })}
+            label={label}
+            aria-label={`${label}, remove filter`}
+            onPress={() => onFilter(change)}
           />
         ))}
+        {hasFavourites && (
+          <Pill
+            aria-label="Favourites"
+            icon={filter.favourites ? 'heart' : 'heart-outline'}
+            on={filter.favourites}
+            onPress={() => onFilter({ favourites: !filter.favourites })}
+          />
+        )}
         {LIGHTS.map(({ value, label }) => (
           <Pill
             key={value}
@@ -49,34 +71,8 @@ export default function FilterBar({ filter, onFilter, getTags, hasFavourites = f
             onPress={() => onFilter({ light: filter.light === value ? null : value })}
           />
         ))}
-        {lists.map(({ key, title, getOptions }) => (
-          <Pill
-            key={key}
-            role="button"
-            icon="chevron-down"
-            label={filter[key].length > 0 ? `${title} · ${filter[key].length}` : title}
-            on={filter[key].length > 0}
-            onPress={() => setOpen({ key, title, options: getOptions() })}
-          />
-        ))}
-        {hasFavourites && <Pill label="Favourites" icon="heart-outline" {...toggle('favourites')} />}
-        {hasCamera && <Pill label="Works on my camera" icon="camera-outline" {...toggle('onMyCamera')} />}
-        <Pill
-          role="button"
-          icon="swap-vertical"
-          label={SORTS[sortIndex].label}
-          onPress={() => onFilter({ sort: SORTS[(sortIndex + 1) % SORTS.length].value })}
-        />
       </ScrollView>
-      {open && (
-        <FilterSheet
-          title={open.title}
-          options={open.options}
-          chosen={filter[open.key]}
-          onChange={(chosen) => onFilter({ [open.key]: chosen })}
-          onClose={() => setOpen(null)}
-        />
-      )}
+      {isOpen && <FilterSheet {...{ filter, onFilter, getTags, hasCamera }} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }

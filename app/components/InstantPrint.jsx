@@ -1,6 +1,7 @@
 import { colors } from '../theme';
+import FittedText from './FittedText';
 import Icon from './Icon';
-import { Edge, Paper, Window } from './InstantPrint.styles';
+import { Edge, Name, Paper, Window } from './InstantPrint.styles';
 import RecipePicture from './RecipePicture';
 import { Body, Strong } from './Type.styles';
 
@@ -28,19 +29,18 @@ export default function InstantPrint({
         <Strong fontSize={12} lineHeight={1.1} color={colors.ink} textAlign="center">
           {label}
         </Strong>
-        <Body
-          fontSize={11}
-          lineHeight={1.2}
-          minHeight={27}
-          marginHorizontal={-3}
-          maxWidth="120%"
-          letterSpacing={-0.2}
-          color={colors.inkSoft}
-          textAlign="center"
-          numberOfLines={2}
-        >
-          {name}
-        </Body>
+        <Name>
+          <FittedText
+            type={Body}
+            text={name ?? ''}
+            largest={11}
+            smallest={9}
+            lines={2}
+            lineHeight={1.2}
+            color={colors.inkSoft}
+            textAlign="center"
+          />
+        </Name>
       </Paper>
     </Edge>
   );

@@ -11,6 +11,8 @@ export const Edge = styled(View, {
 
 export const Paper = styled(View, { padding: 4, gap: 3, borderRadius: radius.print, backgroundColor: colors.paper });
 
+export const Name = styled(View, { minHeight: 27, marginHorizontal: -3 });
+
 export const Window = styled(View, {
   aspectRatio: 1,
   overflow: 'hidden',

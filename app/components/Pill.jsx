@@ -3,16 +3,18 @@ import Icon from './Icon';
 import { Outline, Target } from './Pill.styles';
 import { Body } from './Type.styles';
 
-/** A filter, tag or choice. `role` is checkbox, radio or button. */
+/** A filter, tag or choice. `role` is checkbox, radio, button or link. With no `label`, give an `aria-label`. */
 export default function Pill({ label, icon, on = false, role = 'checkbox', ...rest }) {
   const color = on ? colors.accent : colors.text;
   return (
-    <Target role={role} aria-checked={role === 'button' ? undefined : on} {...rest}>
+    <Target role={role} aria-checked={['checkbox', 'radio'].includes(role) ? on : undefined} {...rest}>
       <Outline on={on}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Body fontSize={14} color={color}>
-          {label}
-        </Body>
+        {label === undefined ? null : (
+          <Body fontSize={14} color={color}>
+            {label}
+          </Body>
+        )}
       </Outline>
     </Target>
   );

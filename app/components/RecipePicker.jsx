@@ -18,13 +18,16 @@ const NO_ANCHOR = { disabled: true };
  * With `chosenIds` (a Set, or a Map to the text of each mark) its rows are checkboxes.
  */
 export default function RecipePicker({ title, recipes, coverOf, chosenIds, body, footer, onPick, onClose, children }) {
-  const [filter, setFilter] = useState(NO_FILTER);
-  const onFilter = (change) => setFilter({ ...filter, ...change });
+  const [chosenFilter, setFilter] = useState(NO_FILTER);
+  const onFilter = (change) => setFilter({ ...chosenFilter, ...change });
+  // Discover's recipes cannot be favourites, and the caller may switch to them.
+  const hasFavourites = !recipes[0]?.listing;
+  const filter = hasFavourites ? chosenFilter : { ...chosenFilter, favourites: false };
   const found = useFoundRecipes(recipes, filter, body);
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  }, [chosenFilter]);
 
   const renderItem = ({ item }) => (
     <RecipeRow
@@ -42,12 +45,12 @@ export default function RecipePicker({ title, recipes, coverOf, chosenIds, body,
     <EmptyState title="No recipes" text="Save or create one in the library first." />
   );
   return (
-    <Sheet title={title} onClose={onClose} scroll={false}>
+    <Sheet title={title} onClose={onClose} scroll={false} footer={footer}>
       <FilterBar
         filter={filter}
         onFilter={onFilter}
         getTags={() => tagsOf(recipes)}
-        hasFavourites={!recipes[0]?.listing}
+        hasFavourites={hasFavourites}
         hasCamera={Boolean(body)}
       />
       {children && (
@@ -65,11 +68,6 @@ export default function RecipePicker({ title, recipes, coverOf, chosenIds, body,
         contentContainerStyle={LIST_PADDING}
         ListEmptyComponent={empty}
       />
-      {footer && (
-        <View paddingHorizontal={space.lg} paddingVertical={space.sm}>
-          {footer}
-        </View>
-      )}
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
 import { FIELD, describeSettings } from '../../core/recipe/model';
 import { colors, space } from '../theme';
 import Icon from './Icon';
-import { Grow, Wrap } from './Layout.styles';
+import { Row, Wrap } from './Layout.styles';
 import { PlainCell, PressableCell } from './SettingsGrid.styles';
 import { Body, Caption } from './Type.styles';
 
@@ -38,14 +39,16 @@ function Setting({ id, label, text, note, tone, onPress }) {
   const Cell = onPress ? PressableCell : PlainCell;
   return (
     <Cell testID={`setting-${id}`} onPress={onPress}>
-      <Icon name={ICONS[id]} size={18} color={tone === 'quiet' ? colors.outline : colors.accent} />
-      <Grow>
-        <Caption fontSize={12}>{label}</Caption>
-        <Body figures tone={tone}>
-          {text}
-        </Body>
-        {note ? <Caption fontSize={12}>{note}</Caption> : null}
-      </Grow>
+      <Caption fontSize={12} letterSpacing={-0.1}>
+        {label}
+      </Caption>
+      <Row gap={6} alignItems="flex-start">
+        <View paddingTop={2}>
+          <Icon name={ICONS[id]} size={16} color={tone === 'quiet' ? colors.outline : colors.accent} />
+        </View>
+        <Body tone={tone}>{text}</Body>
+      </Row>
+      {note ? <Caption fontSize={12}>{note}</Caption> : null}
     </Cell>
   );
 }
@@ -54,9 +57,9 @@ function Setting({ id, label, text, note, tone, onPress }) {
  * Every setting that applies, in the camera's menu order. `missing` greys fields out, each with its reason.
  * `marks` gives a field another `{ text, note, tone }`. With `onPressSetting(id)`, each is a button.
  */
-export default function SettingsGrid({ recipe, missing = {}, marks = {}, onPressSetting }) {
+export default function SettingsGrid({ recipe, missing = {}, marks = {}, onPressSetting, ...rest }) {
   return (
-    <Wrap alignItems="flex-start" columnGap={0} rowGap={space.sm}>
+    <Wrap alignItems="flex-start" columnGap={0} rowGap={space.sm} {...rest}>
       {[...describeSettings(recipe), ...adviceOf(recipe)].map((setting) => (
         <Setting
           key={setting.id}

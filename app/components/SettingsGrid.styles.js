@@ -2,14 +2,7 @@ import { View, styled } from '@tamagui/core';
 import { TARGET, space } from '../theme';
 import { tappable } from './Tap';
 
-const CELL = {
-  width: '50%',
-  minHeight: TARGET,
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 6,
-  paddingRight: space.xs,
-};
+const CELL = { width: '50%', minHeight: TARGET, gap: 1, paddingRight: space.xs };
 
 export const PlainCell = styled(View, CELL);
 export const PressableCell = tappable(CELL);

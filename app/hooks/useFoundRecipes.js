@@ -21,19 +21,22 @@ export function recipesThatWorkOn(body, recipes) {
 }
 
 // Each slice is done well within a frame, and the first waits until the list has been drawn.
-const SLICE = 400;
+const SLICE = 300;
 const FIRST_SLICE_MS = 300;
 
-function usePreparedSearch(recipes) {
+/** Indexes the recipes and fits them to the body while the app is idle, so that no key or chip has to. */
+function usePreparedSearch(recipes, body) {
   useEffect(() => {
     let timer;
     const prepareFrom = (start) => {
-      prepareSearch(recipes.slice(start, start + SLICE));
+      const slice = recipes.slice(start, start + SLICE);
+      prepareSearch(slice);
+      recipesThatWorkOn(body, slice);
       if (start + SLICE < recipes.length) timer = setTimeout(() => prepareFrom(start + SLICE));
     };
     timer = setTimeout(() => prepareFrom(0), FIRST_SLICE_MS);
     return () => clearTimeout(timer);
-  }, [recipes]);
+  }, [recipes, body]);
 }
 
 /**
@@ -48,6 +51,6 @@ export default function useFoundRecipes(recipes, filter, body) {
     () => recipesThatWorkOn(wantedBody, favourites ? sorted.filter((recipe) => recipe.favourite) : sorted),
     [sorted, favourites, wantedBody],
   );
-  usePreparedSearch(sorted);
+  usePreparedSearch(sorted, body);
   return useMemo(() => searchRecipes(candidates, filter), [candidates, filter]);
 }

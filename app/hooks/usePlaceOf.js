@@ -1,15 +1,19 @@
+import { useCurrentCamera } from '../stores/cameras';
 import useOnCamera from './useOnCamera';
 
-/** A function from a recipe to its card's chip, `{ text, isCurrent }`, or to undefined when it is on no camera. */
+/**
+ * A function from a recipe to its card's chip, `{ text, shortText, isCurrent }`, or to undefined when it is on no camera.
+ * The camera in use comes first, so a slot of it that needs an update is not hidden by another body.
+ */
 export default function usePlaceOf() {
   const findSlots = useOnCamera();
+  const inUseId = useCurrentCamera()?.id;
+  const rankOf = ({ camera, isCurrent }) => (camera.id === inUseId ? 0 : 2) + (isCurrent ? 0 : 1);
   return (recipe) => {
-    const found = findSlots(recipe);
-    const current = found.filter(({ isCurrent }) => isCurrent);
-    const [first, ...others] = current.length > 0 ? current : found;
+    const [first, ...others] = findSlots(recipe).sort((a, b) => rankOf(a) - rankOf(b));
     if (!first) return undefined;
-    const { camera, slot, isCurrent } = first;
-    const where = isCurrent ? `${camera.demo ? 'Demo' : camera.model} · C${slot}` : `Update C${slot}`;
-    return { text: others.length > 0 ? `${where} +${others.length}` : where, isCurrent };
+    const { camera, slot, label, isCurrent } = first;
+    const word = (place) => (isCurrent ? place : `Update C${slot}`) + (others.length > 0 ? ` +${others.length}` : '');
+    return { text: word(label), shortText: word(camera.demo ? `Demo · C${slot}` : label), isCurrent };
   };
 }

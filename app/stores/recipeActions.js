@@ -1,4 +1,5 @@
-import { FIELD, validateRecipe } from '../../core/recipe/model';
+import { dequal } from 'dequal/lite';
+import { FIELD, settingsOf, validateRecipe } from '../../core/recipe/model';
 import { database } from '../data/records';
 import { usePhotos } from './photos';
 import { saveRecipe, useRecipes } from './recipes';
@@ -24,17 +25,23 @@ export function duplicateRecipe(recipe) {
   return saveRecipe({ ...recipe, name: nameForCopy(recipe.name) }, { ...origin, photos });
 }
 
-/** Adds and removes tags on each recipe. If one cannot take them, it is named and none changes. */
-export async function retagRecipes(recipes, { add, remove }) {
-  const tagsFor = ({ tags }) => [...new Set([...tags.filter((tag) => !remove.includes(tag)), ...add])];
-  for (const recipe of recipes) {
-    const fault = validateRecipe({ ...recipe, tags: tagsFor(recipe) }).tags;
-    if (fault) throw new Error(`“${recipe.name}”: ${fault}`);
-  }
-  await database.transact(({ get, put, now }) => {
-    for (const { id } of recipes) {
-      const recipe = get('recipe', id);
-      if (recipe) put('recipe', { ...recipe, tags: tagsFor(recipe), updatedAt: now() });
+/** Changes some settings of a recipe as it is stored now, and resolves to it. The earlier ones become a version. */
+export async function changeSettings(id, changes) {
+  const changed = await useRecipes.update(
+    id,
+    (recipe) => recipe && { ...recipe, ...settingsOf({ ...recipe, ...changes }), updatedAt: database.now() },
+  );
+  if (!changed) throw new Error('This recipe was deleted.');
+  return changed;
+}
+
+/** Adds and removes tags on each recipe that is still there. If one cannot take them, it is named and none changes. */
+export const retagRecipes = (recipes, { add, remove }) =>
+  database.transact(({ get, put, now }) => {
+    for (const recipe of recipes.flatMap(({ id }) => get('recipe', id) ?? [])) {
+      const tags = [...new Set([...recipe.tags.filter((tag) => !remove.includes(tag)), ...add])];
+      const fault = validateRecipe({ tags }).tags;
+      if (fault) throw new Error(`“${recipe.name}”: ${fault}`);
+      if (!dequal(tags, recipe.tags)) put('recipe', { ...recipe, tags, updatedAt: now() });
     }
   });
-}

@@ -2,6 +2,11 @@ import { create } from 'zustand';
 import { NO_FILTER } from '../../core/recipe/model';
 import { getPreference, setPreference, usePreference } from './preferences';
 
+export const SHELVES = [
+  { value: 'discover', label: 'Discover' },
+  { value: 'mine', label: 'Mine' },
+];
+
 /** The RecipeFilter of each shelf of the library. It lasts until the app closes, so no launch hides recipes. */
 export const useShelfFilters = create(() => ({ discover: NO_FILTER, mine: NO_FILTER }));
 

@@ -1,16 +1,9 @@
 import { settingsOf, versionsOf } from '../../core/recipe/model';
-import { database } from '../data/records';
+import { changeSettings } from './recipeActions';
 import { useHistories, useRecipes } from './recipes';
 
 /** Puts a version's settings back. Those that it replaces become a version in their turn. */
-export async function restoreVersion(recipeId, { settings }) {
-  const restored = await useRecipes.update(
-    recipeId,
-    (recipe) => recipe && { ...recipe, ...settingsOf(settings), updatedAt: database.now() },
-  );
-  if (!restored) throw new Error('This recipe was deleted.');
-  return restored;
-}
+export const restoreVersion = (recipeId, { settings }) => changeSettings(recipeId, settingsOf(settings));
 
 /** The earlier versions of every recipe in Mine, as `{ recipe, savedAt, settings }`. */
 export async function loadEarlierVersions() {

@@ -51,6 +51,14 @@ export const cards = (page) => page.getByTestId('recipe-card').locator('visible=
 export const card = (page, name) => cards(page).filter({ has: page.getByText(name, { exact: true }) });
 export const search = (page, text) => page.getByRole('textbox', { name: 'Search recipes' }).last().fill(text);
 
+/** Presses each of these choices of the Sort and filter sheet, and closes it. */
+export async function sortAndFilter(page, ...names) {
+  await button(page, 'Sort and filter').last().click();
+  const sheet = page.getByRole('dialog', { name: 'Sort and filter' });
+  for (const name of names) await sheet.getByText(name, { exact: true }).click();
+  await button(page, 'Show recipes').click();
+}
+
 /** The names in reading order. Recycled cards keep their place in the document, so it is read from the screen. */
 export const namesOnScreen = (page) =>
   cards(page).evaluateAll((nodes) =>

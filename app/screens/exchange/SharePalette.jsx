@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { completeRecipe, encodePaletteCode } from '../../../core/recipe';
-import { ChoicePills, Column, EmptyState, Heading, Screen } from '../../components';
+import { Column, EmptyState, Heading, Screen, Segments } from '../../components';
 import { usePalettes } from '../../stores/palettes';
 import { useRecipes } from '../../stores/recipes';
 import PalettePrints from './PalettePrints';
@@ -37,7 +37,7 @@ export default function SharePalette({ id }) {
   const link = shareLinkOf(code);
   return (
     <TextSheet form={form} text={form === 'link' ? link : code} note={form === 'link' ? noteOnLink(link) : CODE_NOTE}>
-      {link && <ChoicePills label="Share as" options={FORMS} value={form} onChange={setForm} />}
+      {link && <Segments label="Share as" options={FORMS} value={form} onChange={setForm} />}
       <Column>
         <Heading>{palette.name}</Heading>
         <PalettePrints slots={slots} />

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { completeRecipe, encodeShareCode, searchWords, writeRecipeText } from '../../../core/recipe';
-import { Body, Button, ChoicePills, Heading, Notice, RecipeCard, RecipeUnavailable, Screen } from '../../components';
+import { Body, Button, Heading, Notice, RecipeCard, RecipeUnavailable, Screen, Segments } from '../../components';
 import ShareCard from '../../components/ShareCard';
 import { HAS_SHARE_SHEET, shareFile } from '../../device/sharing';
 import { snapshot } from '../../device/snapshot';
@@ -47,12 +47,12 @@ export default function ShareRecipe({ id }) {
   const texts = { code, link: shareLinkOf(code), text: writeRecipeText(recipe) };
   const isOffered = { file: isMine, link: texts.link !== null };
   const options = FORMS.filter(({ value }) => isOffered[value] ?? true);
-  const choice = <ChoicePills label="Share as" options={options} value={form} onChange={setForm} />;
+  const choice = <Segments label="Share as" options={options} value={form} onChange={setForm} />;
   if (form in texts) {
     return (
       <TextSheet form={form} text={texts[form]} note={form === 'link' ? noteOnLink(texts.link) : NOTES[form]}>
         {choice}
-        <Heading>{recipe.name}</Heading>
+        {form !== 'text' && <Heading>{recipe.name}</Heading>}
       </TextSheet>
     );
   }

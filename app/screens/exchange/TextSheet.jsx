@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Body, Button, Card, Screen, attempt, notify } from '../../components';
+import { Body, Button, Caption, Card, Screen, attempt, notify } from '../../components';
 import { HAS_SHARE_SHEET, shareText } from '../../device/sharing';
 
 const FORMS = {
@@ -25,12 +25,12 @@ export default function TextSheet({ form, text, note, children }) {
   return (
     <Screen title="Share" footer={footer}>
       {children}
-      <Body tone="quiet">{note}</Body>
       <Card>
-        <Body testID={`share-${form}`} userSelect="text" figures>
+        <Body testID={`share-${form}`} userSelect="text">
           {text}
         </Body>
       </Card>
+      <Caption marginTop={-12}>{note}</Caption>
     </Screen>
   );
 }

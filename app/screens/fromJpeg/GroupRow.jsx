@@ -5,7 +5,7 @@ import { Caption, Column, Grow, Icon, Pill, RecipePicture, Row, Strong, Wrap } f
 import { colors } from '../../theme';
 import { Print } from './FromJpeg.styles';
 import { thumbnailOf } from './photoFiles';
-import { describeGroup } from './wording';
+import { describeGroup, listFrames } from './wording';
 
 function useThumbnail(photo) {
   const [made, setMade] = useState(null);
@@ -47,6 +47,9 @@ export default function GroupRow({ group, samples, onSaveAsNew }) {
           {lines.map((line) => (
             <Caption key={line}>{line}</Caption>
           ))}
+          <Caption fontSize={12} numberOfLines={3} userSelect="text">
+            {listFrames(photos.map(({ file }) => file.name))}
+          </Caption>
           <Wrap rowGap={0}>
             {kind === 'same' && <SampleAction group={group} samples={samples} />}
             {kind === 'earlier' && <Pill role="button" label="Versions" onPress={open('Versions')} />}

@@ -9,11 +9,14 @@ import { createSink } from '../../device/scratchFiles';
  * @property {object} file A scratch file.
  * @property {object} result Its settings, as `readRecipeFromPhoto` gives them.
  * @property {{ offset: number, length: number } | null} preview The JPEG inside a RAF or a HEIF.
+ * @property {boolean} isRaw
  * @property {string} fingerprint The same whenever this file is picked.
  */
 
 const LARGEST_PREVIEW = 32 * 2 ** 20;
 const THUMBNAIL_EDGE = 720;
+// The JPEG inside a HEIF may be only a thumbnail, which would make a blurred cover.
+const SMALLEST_SAMPLE_EDGE = 480;
 const READ_AT_ONCE = 50;
 
 // A camera's 40 megapixels take 160 MB to decode.
@@ -48,19 +51,31 @@ export async function readPhotos(files, onProgress) {
   };
 }
 
-async function decode({ file, preview }, longEdge) {
-  if (!preview) return shrinkPicture(file.uri, longEdge);
+async function decodePreview({ file, preview }, longEdge) {
   const sink = createSink(newId(), 'preview.jpg');
   sink.write(await file.read(preview.offset, Math.min(preview.length, LARGEST_PREVIEW)));
   const inner = sink.finish();
   return shrinkPicture(inner.uri, longEdge).finally(inner.discard);
 }
 
+async function decode(photo, longEdge) {
+  // A phone would develop a RAF in its own way, without the recipe.
+  if (photo.isRaw) return decodePreview(photo, longEdge);
+  try {
+    return await shrinkPicture(photo.file.uri, longEdge);
+  } catch (error) {
+    // Few browsers draw a HEIF.
+    if (photo.preview) return decodePreview(photo, longEdge);
+    throw error;
+  }
+}
+
 /** A photo as a recipe stores it, or null when this device cannot draw it. */
 export async function sampleOf(photo) {
   const picture = await withDecoder(() => decode(photo)).catch(() => null);
   const shotWith = shotWithOf(photo.result);
-  return picture && { ...picture, fingerprint: photo.fingerprint, ...(shotWith && { shotWith }) };
+  if (!picture || Math.max(picture.width, picture.height) < SMALLEST_SAMPLE_EDGE) return null;
+  return { ...picture, fingerprint: photo.fingerprint, ...(shotWith && { shotWith }) };
 }
 
 /** A small picture, or null. It is not made if `isWanted()` no longer holds when its turn comes. */

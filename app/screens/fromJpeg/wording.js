@@ -11,6 +11,25 @@ export function listNames(names) {
   return names.slice(0, NAMES_SHOWN).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
+// "DSCF" and "1042" of "DSCF1042.JPG"
+const FRAME_NAME = /^(.*?)(\d+)\.\w+$/;
+
+/** "DSCF1000–1033, 1040": the files by their frame numbers, so that each can be found on the card. */
+export function listFrames(names) {
+  const runs = [];
+  for (const name of [...names].sort()) {
+    const [, prefix = name, digits = ''] = FRAME_NAME.exec(name) ?? [];
+    const run = runs.at(-1);
+    const step = run?.prefix === prefix && digits && run.last ? Number(digits) - Number(run.last) : NaN;
+    // A RAF and its JPEG are one frame.
+    if (step === 0 || step === 1) run.last = digits;
+    else runs.push({ prefix, first: digits, last: digits });
+  }
+  const describeRun = ({ prefix, first, last }, index) =>
+    (runs[index - 1]?.prefix === prefix && first ? '' : prefix) + (first === last ? first : `${first}–${last}`);
+  return runs.map(describeRun).join(', ');
+}
+
 /** "Shadow +3, not +2": the photos' value, then the recipe's. */
 function describeDifference(id, { values, evidence }, recipe) {
   const shot = evidence[id]?.original ?? values[id];

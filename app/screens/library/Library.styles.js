@@ -1,17 +1,8 @@
 import { View, styled } from '@tamagui/core';
-import { Column, Row, tappable } from '../../components';
+import { Column, tappable } from '../../components';
 import { TARGET, colors, radius, space } from '../../theme';
 
 export const Inset = styled(Column, { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm });
-
-export const Tabs = styled(Row, { gap: 0, borderRadius: radius.pill, backgroundColor: colors.surface });
-export const Tab = tappable({
-  minHeight: TARGET,
-  justifyContent: 'center',
-  paddingHorizontal: 14,
-  borderRadius: radius.pill,
-  variants: { on: { true: { backgroundColor: colors.raised } } },
-});
 
 export const Way = tappable({
   width: '47%',

@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import { Button, Grow, Row, Screen } from '../../components';
+import { Button, Grow, Row, Screen, Segments } from '../../components';
 import useIsWide from '../../hooks/useIsWide';
-import { changeFilter, getLastShelf, rememberShelf, useShelfFilters } from '../../stores/shelves';
+import { SHELVES, changeFilter, getLastShelf, rememberShelf, useShelfFilters } from '../../stores/shelves';
 import { deferred } from '../deferred';
 import DiscoverShelf from './DiscoverShelf';
 import { DetailPane } from './Library.styles';
 import MineShelf from './MineShelf';
 import NewRecipeMenu from './NewRecipeMenu';
 import SelectionBar from './SelectionBar';
-import ShelfTabs from './ShelfTabs';
 import StorageFaults from './StorageFaults';
 import useSelection from './useSelection';
 
@@ -34,7 +33,13 @@ export default function LibraryScreen({ navigation, route }) {
     title: 'Library',
     actions: (
       <>
-        <ShelfTabs shelf={shelf} onChange={(next) => navigation.setParams({ shelf: next, recipe: undefined })} />
+        <Segments
+          role="tab"
+          label="Library"
+          options={SHELVES}
+          value={shelf}
+          onChange={(next) => navigation.setParams({ shelf: next, recipe: undefined })}
+        />
         <NewRecipeMenu />
       </>
     ),

@@ -13,11 +13,18 @@ import { TextControl } from './Library.styles';
 import RecentlyDeletedLink from './RecentlyDeletedLink';
 import ShelfHeader from './ShelfHeader';
 
+/** All and None change only the `recipes` in view, so that a selection can be gathered from several searches. */
+function describeSelectControl(selection, recipes) {
+  if (!selection.isActive) return { label: 'Select', onPress: selection.start };
+  return recipes.every(selection.positionOf)
+    ? { label: 'None', onPress: () => selection.remove(recipes) }
+    : { label: 'All', onPress: () => selection.add(recipes) };
+}
+
 function SelectControl({ selection, recipes }) {
-  const hasAll = selection.isActive && recipes.every(selection.positionOf);
-  const [label, chosen] = selection.isActive && !hasAll ? ['All', recipes] : [hasAll ? 'None' : 'Select', []];
+  const { label, onPress } = describeSelectControl(selection, recipes);
   return (
-    <TextControl onPress={() => selection.select(chosen)}>
+    <TextControl onPress={onPress}>
       <Body fontSize={14}>{label}</Body>
     </TextControl>
   );

@@ -3,6 +3,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  Menu,
   Notice,
   Screen,
   TextField,
@@ -13,6 +14,7 @@ import {
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
 import { POSITIONS, paletteNameProblem, savePalette, suggestPaletteName, usePalettes } from '../../stores/palettes';
+import { useRecipes } from '../../stores/recipes';
 import Positions from './Positions';
 
 const slotsOf = (ids = []) => Array.from({ length: POSITIONS }, (_, index) => ids[index] ?? null);
@@ -21,6 +23,7 @@ const slotsOf = (ids = []) => Array.from({ length: POSITIONS }, (_, index) => id
 export default function PaletteScreen({ navigation, route }) {
   const { id, recipeIds } = route.params ?? {};
   const stored = usePalettes((state) => state.byId.get(id));
+  const mine = useRecipes((state) => state.byId);
   const [blank] = useState(() => ({ name: suggestPaletteName(), slots: slotsOf() }));
   // `opened` is the palette as it was at the first edit, which a sync may overtake.
   const [edits, setEdits] = useState(
@@ -62,12 +65,12 @@ export default function PaletteScreen({ navigation, route }) {
   }
 
   const isSaved = stored && !isChanged;
-  const isEmpty = !slots.some(Boolean);
+  const isEmpty = !slots.some((slot) => mine.has(slot));
   const open = (page) => () => navigation.navigate(page, { paletteId: id });
   const actions = stored && (
     <>
       <IconButton label="Share" icon="share-outline" disabled={!isSaved || isEmpty} onPress={open('Share')} />
-      <IconButton label="Delete" icon="trash-outline" onPress={() => attempt(remove)} />
+      <Menu label="More" items={[{ label: 'Delete', icon: 'trash-outline', onPress: () => attempt(remove) }]} />
     </>
   );
   const footer = (

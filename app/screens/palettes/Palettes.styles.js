@@ -11,6 +11,7 @@ export const Frame = styled(View, {
 });
 
 export const Pane = styled(View, {
+  position: 'relative',
   flex: 1,
   overflow: 'hidden',
   alignItems: 'center',
@@ -18,14 +19,9 @@ export const Pane = styled(View, {
   backgroundColor: colors.raised,
 });
 
-export const NameStrip = styled(View, {
-  position: 'absolute',
-  left: 0,
-  right: 0,
-  bottom: 0,
-  paddingHorizontal: 6,
-  paddingVertical: 4,
-  backgroundColor: colors.scrim,
+export const Foot = styled(Row, {
+  gap: space.xs,
+  paddingLeft: space.lg,
+  paddingRight: space.md,
+  paddingVertical: space.sm,
 });
-
-export const Foot = styled(Row, { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.md });

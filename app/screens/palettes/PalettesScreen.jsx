@@ -4,7 +4,7 @@ import { View } from '@tamagui/core';
 import { Body, Button, Card, Heading, IconButton, Screen } from '../../components';
 import { newestFirst, usePalettes } from '../../stores/palettes';
 import { useRecipes } from '../../stores/recipes';
-import { PAGE_WIDTH, space } from '../../theme';
+import { PAGE_WIDTH, TARGET, space } from '../../theme';
 import PaletteCard from './PaletteCard';
 import StarterPalettes from './StarterPalettes';
 
@@ -20,7 +20,7 @@ function OwnPalette({ palette: { id, name, slots }, navigation }) {
     <View padding={space.sm}>
       <PaletteCard name={name} positions={positions} onOpen={() => navigation.navigate('Palette', { id })}>
         <IconButton label="Share" icon="share-outline" disabled={isEmpty} onPress={open('Share')} />
-        <Button kind="primary" label="Load all" disabled={isEmpty} onPress={open('LoadPalette')} />
+        <Button minHeight={TARGET} label="Load all" disabled={isEmpty} onPress={open('LoadPalette')} />
       </PaletteCard>
     </View>
   );

@@ -1,14 +1,10 @@
 import { useState } from 'react';
-import { Button, ChoicePills, Grow, RecipePicker, Row } from '../../components';
+import { Button, RecipePicker, Row, Segments } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import usePairedBody from '../../hooks/usePairedBody';
 import { useCachedRecipes } from '../../stores/discover';
 import { useRecipes } from '../../stores/recipes';
-
-const SHELVES = [
-  { value: 'mine', label: 'Mine' },
-  { value: 'discover', label: 'Discover' },
-];
+import { SHELVES } from '../../stores/shelves';
 
 /** The first empty position after `slot`, going round; 0 when there is none. */
 function nextEmptySlot(positions, slot) {
@@ -44,10 +40,8 @@ export default function PositionPicker({ positions, firstSlot, onPut, onClose })
     else onClose();
   }
   const footer = (
-    <Row>
-      <Grow>
-        <ChoicePills label="Shelf" options={SHELVES} value={shelf} onChange={setShelf} />
-      </Grow>
+    <Row justifyContent="space-between">
+      <Segments label="Shelf" options={SHELVES} value={shelf} onChange={setShelf} />
       <Button kind="primary" label="Done" onPress={onClose} />
     </Row>
   );

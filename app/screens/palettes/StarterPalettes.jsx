@@ -7,7 +7,7 @@ import { space } from '../../theme';
 import PaletteCard from './PaletteCard';
 import usePositionTiles from './usePositionTiles';
 
-const SOURCE = 'Not camera-verified. Adding one saves its recipes to Mine.';
+const SOURCE = 'Not camera-verified. Their recipes join Mine.';
 
 /** The ready-made palettes, less those already added. */
 export default function StarterPalettes({ addedNames, columns }) {

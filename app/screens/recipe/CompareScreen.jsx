@@ -4,15 +4,13 @@ import { View } from '@tamagui/core';
 import { FIELD, MAX_COMPARED, compareRecipes, formatValue } from '../../../core/recipe';
 import { Body, Caption, EmptyState, Grow, RecipeCard, RecipeUnavailable, Row, Screen } from '../../components';
 import useRecipe from '../../hooks/useRecipe';
-import { fitFontSize, space } from '../../theme';
+import { fitText, space } from '../../theme';
 import { Difference } from './Recipe.styles';
 
 const ADVICE = ['isoAdvice', 'exposureAdvice'];
 const GAP = 6;
-// Room for "Incandescent" in legible type. Narrower than this, the table scrolls sideways.
-const NARROWEST_COLUMN = 84;
 const WIDEST_COLUMN = 320;
-const SIDEWAYS = { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg };
+const VALUE_TYPE = { largest: 15, smallest: 9, lines: 6 };
 
 function differencesOf(recipes) {
   const advice = ADVICE.map((field) => ({ field, values: recipes.map((recipe) => recipe[field] || null) }));
@@ -21,7 +19,8 @@ function differencesOf(recipes) {
 
 function DifferenceRow({ field, values, columnWidth }) {
   const texts = values.map((value) => formatValue(field, value));
-  const fontSize = fitFontSize(texts.join(' '), columnWidth * 1.08, 15);
+  // One size for the row, so that its values can be read across.
+  const fontSize = Math.min(...texts.map((text) => fitText(text, { ...VALUE_TYPE, width: columnWidth }).fontSize));
   return (
     <Difference role="row" testID={`difference-${field}`}>
       <Caption role="rowheader" fontSize={12}>
@@ -32,7 +31,7 @@ function DifferenceRow({ field, values, columnWidth }) {
           <Body
             key={index}
             role="cell"
-            figures
+            maxFontSizeMultiplier={1}
             width={columnWidth}
             fontSize={fontSize}
             tone={index > 0 && values[index] !== values[0] ? 'accent' : undefined}
@@ -49,43 +48,41 @@ function Comparison({ entries, onOpen }) {
   const window = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(null);
   const room = (measuredWidth || window.width) - 2 * space.lg + GAP;
-  const columnWidth = Math.min(WIDEST_COLUMN, Math.max(NARROWEST_COLUMN, room / entries.length - GAP));
-  const pictureHeight = Math.min(columnWidth * 1.35, window.height * 0.28);
+  const columnWidth = Math.min(WIDEST_COLUMN, room / entries.length - GAP);
+  const pictureHeight = Math.min(columnWidth * 1.5, window.height * 0.28);
   const differences = differencesOf(entries.map(({ recipe }) => recipe));
   return (
     <Grow onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
-      <ScrollView horizontal contentContainerStyle={SIDEWAYS}>
-        <View width={entries.length * (columnWidth + GAP) - GAP}>
-          <Row gap={GAP} paddingBottom={space.sm}>
-            {entries.map(({ recipe, photos }) => (
-              <View key={recipe.id} width={columnWidth}>
-                <RecipeCard
-                  small
-                  recipe={recipe}
-                  photo={photos[0]}
-                  width={columnWidth}
-                  aspectRatio={columnWidth / pictureHeight}
-                  onPress={() => onOpen(recipe.id)}
-                />
+      <View flex={1} alignSelf="center" width={entries.length * (columnWidth + GAP) - GAP}>
+        <Row gap={GAP} paddingBottom={space.sm}>
+          {entries.map(({ recipe, photos }) => (
+            <View key={recipe.id} width={columnWidth}>
+              <RecipeCard
+                small
+                recipe={recipe}
+                photo={photos[0]}
+                width={columnWidth}
+                aspectRatio={columnWidth / pictureHeight}
+                onPress={() => onOpen(recipe.id)}
+              />
+            </View>
+          ))}
+        </Row>
+        <Grow>
+          <ScrollView tabIndex={0}>
+            {differences.length > 0 && (
+              <View role="table" aria-label="Differences">
+                {differences.map((difference) => (
+                  <DifferenceRow key={difference.field} {...difference} columnWidth={columnWidth} />
+                ))}
               </View>
-            ))}
-          </Row>
-          <Grow>
-            <ScrollView tabIndex={0}>
-              {differences.length > 0 && (
-                <View role="table" aria-label="Differences">
-                  {differences.map((difference) => (
-                    <DifferenceRow key={difference.field} {...difference} columnWidth={columnWidth} />
-                  ))}
-                </View>
-              )}
-              <Caption paddingVertical={space.lg}>
-                {differences.length > 0 ? 'Every other setting is the same.' : 'Every setting is the same.'}
-              </Caption>
-            </ScrollView>
-          </Grow>
-        </View>
-      </ScrollView>
+            )}
+            <Caption paddingVertical={space.lg}>
+              {differences.length > 0 ? 'Every other setting is the same.' : 'Every setting is the same.'}
+            </Caption>
+          </ScrollView>
+        </Grow>
+      </View>
     </Grow>
   );
 }

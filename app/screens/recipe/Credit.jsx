@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { NOT_NARROWED, formatValue } from '../../../core/recipe';
-import { Body, Caption, Column, Pill, Title, Wrap } from '../../components';
+import { Body, Caption, Column, FittedText, Pill, Title, Wrap } from '../../components';
 import { changeFilter } from '../../stores/shelves';
 import OnCamera from './OnCamera';
-import { TagLink } from './Recipe.styles';
 
 function bylineOf({ maker, source }) {
   if (maker) return `by ${maker}`;
@@ -20,16 +19,14 @@ export default function Credit({ recipe, isMine, slots }) {
   }
   return (
     <Column gap={4}>
-      <Title>{recipe.name}</Title>
+      <FittedText type={Title} text={recipe.name} largest={26} smallest={15} lines={3} />
       <Body tone="quiet">{`${formatValue('baseSim', recipe.baseSim)} · ${bylineOf(recipe)}`}</Body>
       <OnCamera slots={slots} />
       {status === 'starter' && <Caption>Starter, not camera-verified</Caption>}
       {recipe.tags.length > 0 && (
-        <Wrap columnGap={14} rowGap={0} marginVertical={-6}>
+        <Wrap rowGap={0} marginTop={4} marginBottom={-4}>
           {recipe.tags.map((tag) => (
-            <TagLink key={tag} role="link" onPress={() => showTag(tag)}>
-              <Body fontSize={14}>{`#${tag}`}</Body>
-            </TagLink>
+            <Pill key={tag} role="link" label={`#${tag}`} onPress={() => showTag(tag)} />
           ))}
         </Wrap>
       )}

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { isShotWith } from '../../../core/recipe';
-import { Caption, Grow, IconButton, RecipePicture, Row } from '../../components';
+import { Caption, Column, IconButton, RecipePicture } from '../../components';
 import ZoomViewer from '../../components/ZoomViewer';
 import usePhotoUri from '../../hooks/usePhotoUri';
-import { View } from '@tamagui/core';
-import { Stage, slides } from './Recipe.styles';
+import { colors } from '../../theme';
+import { PhotoControls, Stage, slides } from './Recipe.styles';
 
 function captionOf(photo, recipe) {
   const { illustration, credit } = photo;
@@ -20,7 +20,7 @@ function captionOf(photo, recipe) {
 // Sideways only, so that a vertical drag on a photo still scrolls the page.
 const sidewaysOnly = (gesture) => gesture.activeOffsetX([-10, 10]);
 
-export default function PhotoCarousel({ recipe, photos }) {
+export default function PhotoCarousel({ recipe, photos, onAddPhotos }) {
   const carousel = useRef(null);
   const [position, setPosition] = useState(0);
   const [zoomed, setZoomed] = useState(false);
@@ -32,9 +32,10 @@ export default function PhotoCarousel({ recipe, photos }) {
   );
   const shape = photos[0] ? Math.min(1.25, Math.max(0.8, photos[0].width / photos[0].height || 1)) : 2.4;
   const several = photos.length > 1;
+  const caption = photos[index] && captionOf(photos[index], recipe);
 
   return (
-    <View marginBottom={photos.length > 0 ? -12 : 0}>
+    <Column gap={6} marginBottom={-8}>
       <Stage aspectRatio={shape}>
         {several ? (
           <Carousel
@@ -51,35 +52,38 @@ export default function PhotoCarousel({ recipe, photos }) {
         ) : (
           picture({ item: photos[0], index: 0 })
         )}
-      </Stage>
-      {photos.length > 0 && (
-        <Row gap={0} marginTop={4}>
-          <Grow>
-            <Caption fontSize={12}>{captionOf(photos[index], recipe)}</Caption>
-          </Grow>
+        <PhotoControls>
           {several && (
             <>
               <IconButton
                 label="Previous photo"
                 repeatable
                 icon="chevron-back"
+                size={18}
                 disabled={index === 0}
                 onPress={() => carousel.current.prev()}
               />
-              <Caption figures>{`${index + 1} of ${photos.length}`}</Caption>
+              <Caption figures color={colors.text}>{`${index + 1} of ${photos.length}`}</Caption>
               <IconButton
                 label="Next photo"
                 repeatable
                 icon="chevron-forward"
+                size={18}
                 disabled={index === photos.length - 1}
                 onPress={() => carousel.current.next()}
               />
             </>
           )}
-          <IconButton label="Zoom" icon="expand-outline" disabled={!uri} onPress={() => setZoomed(true)} />
-        </Row>
-      )}
+          {photos.length > 0 && (
+            <IconButton label="Zoom" icon="expand-outline" size={18} disabled={!uri} onPress={() => setZoomed(true)} />
+          )}
+          {photos.length === 0 && onAddPhotos && (
+            <IconButton label="Attach a photo" icon="image-outline" size={18} onPress={onAddPhotos} />
+          )}
+        </PhotoControls>
+      </Stage>
+      {caption ? <Caption fontSize={12}>{caption}</Caption> : null}
       {zoomed && <ZoomViewer uri={uri} label={labelOf(index)} onClose={() => setZoomed(false)} />}
-    </View>
+    </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { View, styled } from '@tamagui/core';
-import { tappable } from '../../components';
-import { TARGET, colors, radius, space } from '../../theme';
+import { Row } from '../../components';
+import { colors, radius, space } from '../../theme';
 
 export const Stage = styled(View, {
   width: '100%',
@@ -10,7 +10,16 @@ export const Stage = styled(View, {
 });
 export const slides = { width: '100%', height: '100%' };
 
-export const TagLink = tappable({ minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' });
+export const PhotoControls = styled(Row, {
+  position: 'absolute',
+  right: space.sm,
+  bottom: space.sm,
+  gap: 0,
+  borderRadius: radius.pill,
+  backgroundColor: colors.scrim,
+});
+
+export const settingsFrame = { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.hairline };
 
 export const Difference = styled(View, {
   paddingVertical: space.sm,

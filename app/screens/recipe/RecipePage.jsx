@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { Button, IconButton, RecipeUnavailable, Row, Screen, attempt } from '../../components';
 import useOnCamera from '../../hooks/useOnCamera';
 import useRecipe from '../../hooks/useRecipe';
@@ -20,6 +21,7 @@ export default function RecipePage({ id, pane = false, onOpen, onClose }) {
   const { recipe, photos, isMine, status, retry } = useRecipe(id);
   const copy = useRecipes(({ list }) => (isMine ? recipe : recipe && copyAmong(list, recipe)));
   const findSlots = useOnCamera();
+  const scroller = useRef(null);
   const closeButton = pane && (
     <Row marginLeft={-12}>
       <IconButton label="Close recipe" icon="close-outline" onPress={onClose} />
@@ -64,12 +66,16 @@ export default function RecipePage({ id, pane = false, onOpen, onClose }) {
     </>
   );
   return (
-    <Screen pane={pane} heading={closeButton} actions={actions} footer={footer}>
-      <PhotoCarousel recipe={recipe} photos={photos} />
+    <Screen pane={pane} heading={closeButton} actions={actions} footer={footer} scrollRef={scroller}>
+      <PhotoCarousel recipe={recipe} photos={photos} onAddPhotos={isMine ? () => edit() : undefined} />
       <Credit recipe={recipe} isMine={isMine} slots={slots} />
       {!isMine && <SaveToMine recipe={recipe} copy={copy} onOpen={onOpen} />}
       {isMine && <TunedFrom recipe={recipe} />}
-      <SettingsPanel recipe={recipe} onPressSetting={isMine ? edit : undefined} />
+      <SettingsPanel
+        recipe={recipe}
+        onReveal={(y) => scroller.current?.scrollTo({ y })}
+        onEdit={isMine ? edit : undefined}
+      />
       <Notes recipe={recipe} />
       <RecipeActions recipe={recipe} isMine={isMine} />
       <ClosestRecipes recipe={recipe} />

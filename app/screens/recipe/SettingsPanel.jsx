@@ -1,28 +1,50 @@
-import { useState } from 'react';
-import { missingFields } from '../../../core/camera';
-import { Card, Icon, ListRow, SettingsGrid } from '../../components';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { lackedFields, missingFields } from '../../../core/camera';
+import { FIELD } from '../../../core/recipe';
+import { Icon, ListRow, SettingsGrid } from '../../components';
 import usePairedBody from '../../hooks/usePairedBody';
-import { colors, space } from '../../theme';
+import { colors } from '../../theme';
+import { settingsFrame } from './Recipe.styles';
+import TuneSheet from './TuneSheet';
 
-export default function SettingsPanel({ recipe, onPressSetting }) {
-  const [open, setOpen] = useState(false);
+/**
+ * Closed until asked for; `onReveal(top)` then brings it into view. With `onEdit(fieldId)`, which opens the editor, a press on
+ * a setting changes it.
+ */
+export default function SettingsPanel({ recipe, onReveal, onEdit }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [tunedId, setTunedId] = useState(null);
+  const isOpening = useRef(false);
   const body = usePairedBody();
+
+  function toggle() {
+    isOpening.current = !isOpen;
+    setIsOpen(!isOpen);
+  }
+  function revealOnce({ nativeEvent }) {
+    if (isOpening.current) onReveal(nativeEvent.layout.y);
+    isOpening.current = false;
+  }
+  const change = (id) => (FIELD[id].kind === 'text' || id in lackedFields(body) ? onEdit(id) : setTunedId(id));
   return (
-    <Card gap={space.xs} paddingTop={0} paddingBottom={open ? space.lg : 0}>
+    <View style={settingsFrame} onLayout={revealOnce}>
       <ListRow
         label="Settings"
         icon="options-outline"
-        aria-expanded={open}
-        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.caption} />}
-        onPress={() => setOpen(!open)}
+        aria-expanded={isOpen}
+        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color={colors.caption} />}
+        onPress={toggle}
       />
-      {open && (
+      {isOpen && (
         <SettingsGrid
           recipe={recipe}
           missing={body ? missingFields(body) : undefined}
-          onPressSetting={onPressSetting}
+          paddingBottom={12}
+          onPressSetting={onEdit && change}
         />
       )}
-    </Card>
+      {tunedId && <TuneSheet recipe={recipe} fieldId={tunedId} onClose={() => setTunedId(null)} />}
+    </View>
   );
 }

@@ -68,7 +68,7 @@ test('of a large file only the head and the Exif data are read, and the largest 
 });
 
 test('a JPEG and a RAF read the same from a file', async () => {
-  assert.deepEqual(await readPhotoFile(fileOf(jpeg)), { result: EXPECTED, preview: null });
+  assert.deepEqual(await readPhotoFile(fileOf(jpeg)), { result: EXPECTED, preview: null, isRaw: false });
   assert.deepEqual((await readPhotoFile(fileOf(rafAround(jpeg)))).result, EXPECTED);
   const comment = Buffer.concat([Buffer.of(0xff, 0xfe, 0xff, 0xff), Buffer.alloc(0xfffd)]);
   assert.deepEqual((await readPhotoFile(fileOf(withSegments(jpeg, comment, comment)))).result, EXPECTED);

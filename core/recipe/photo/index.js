@@ -66,7 +66,7 @@ function* readHeif(size) {
   const [preview = null] = items
     .flatMap(({ type, extents }) => (type === 'jpeg' && extents.length === 1 ? extents : []))
     .sort((a, b) => b.length - a.length);
-  return { result: readExif(tiffInExifItem(exif)), preview };
+  return { result: readExif(tiffInExifItem(exif)), preview, isRaw: false };
 }
 
 /** Yields each `{ offset, length }` of the file that it needs, so that bytes in memory and a file on a card read alike. */
@@ -74,7 +74,8 @@ function* readPhoto(size) {
   const head = yield { offset: 0, length: USUAL_HEAD_BYTES };
   if (isHeif(head)) return yield* readHeif(size);
   const tiff = findTiff(head) ?? findTiff(yield { offset: 0, length: PHOTO_HEAD_BYTES });
-  return { result: readExif(tiff), preview: rafPreviewOf(head) };
+  const preview = rafPreviewOf(head);
+  return { result: readExif(tiff), preview, isRaw: preview !== null };
 }
 
 /** `{ values, uncertain, clamped, evidence }` from a Fujifilm JPEG, HEIF or RAF, or null when it states no film simulation. */
@@ -87,7 +88,7 @@ export function readRecipeFromPhoto(bytes) {
 
 /**
  * The same from a file `{ size, read(offset, length) }`, of which only the head and the Exif data are read. Resolves to
- * `{ result, preview }`. `preview` is the range of the largest JPEG inside a RAF or a HEIF, which few browsers draw, or null.
+ * `{ result, preview, isRaw }`. `preview` is the range of the largest JPEG inside a RAF or a HEIF, or null.
  */
 export async function readPhotoFile({ size, read }) {
   let head = null;
