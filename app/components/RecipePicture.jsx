@@ -10,9 +10,12 @@ const FILL = { width: '100%', height: '100%' };
  * `fallback`, which is by default a film box.
  */
 export default function RecipePicture({ baseSim, photo, full = false, label = '', fallback, children }) {
-  const uri = usePhotoUri(photo, { full });
-  const [failedUri, setFailedUri] = useState(null);
-  if (uri === null || uri === failedUri) return fallback ?? <FilmBox baseSim={baseSim} />;
+  const [failedUris, setFailedUris] = useState([]);
+  const wanted = usePhotoUri(photo, { full });
+  // Offline, the thumbnail that a card showed may still be at hand.
+  const thumbnail = usePhotoUri({ thumbUrl: photo?.thumbUrl });
+  const uri = failedUris.includes(wanted) ? thumbnail : wanted;
+  if (uri === null || failedUris.includes(uri)) return fallback ?? <FilmBox baseSim={baseSim} />;
   return (
     <>
       {uri && (
@@ -23,7 +26,7 @@ export default function RecipePicture({ baseSim, photo, full = false, label = ''
           alt={label}
           contentFit="cover"
           style={FILL}
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedUris([...failedUris.slice(-1), uri])}
         />
       )}
       {children}

@@ -3,6 +3,10 @@ import { Platform } from 'react-native';
 
 const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
 const TIMEOUT_MS = 15_000;
+// A photo gets the time that it needs at this rate besides, or on a slow link it would start again for ever.
+const SLOWEST_BYTES_PER_MS = 10;
+// A busy server and a full disk, whose messages are written to be shown.
+const EXPLAINED_FAILURES = [503, 507];
 
 const NO_SERVER = 'This build of the app has no server address, so Discover, accounts and place search are off.';
 
@@ -41,30 +45,47 @@ function withQuery(path, query = {}) {
   return text ? `${path}?${text}` : path;
 }
 
+const announcedLength = (response) => Number(response.headers.get('content-length'));
+
 // On Android, a body that was cut off resolves as if it were whole.
 async function wholeBody(response) {
   const bytes = new Uint8Array(await response.arrayBuffer());
-  if (bytes.length < Number(response.headers.get('content-length'))) throw new Error('The answer was cut off.');
+  if (bytes.length < announcedLength(response)) throw new Error('The answer was cut off.');
   return bytes;
 }
 
-async function exchange(path, { method = 'GET', query, body, contentType, bytes }, token, signal) {
+/** Its `signal` aborts after 15 s. `restart(byteCount)` counts them anew, with the time for that many bytes. */
+function createDeadline() {
+  const controller = new AbortController();
+  let timer;
+  const clear = () => clearTimeout(timer);
+  function restart(byteCount = 0) {
+    clear();
+    timer = setTimeout(() => controller.abort(), TIMEOUT_MS + byteCount / SLOWEST_BYTES_PER_MS);
+  }
+  return { signal: controller.signal, restart, clear };
+}
+
+async function exchange(path, { method = 'GET', query, body, contentType, bytes }, token, deadline) {
+  deadline.restart(body?.byteLength);
   const isJson = body !== undefined && !contentType;
   const type = isJson ? 'application/json' : contentType;
   const response = await fetch(serverUrl(withQuery(path, query)), {
     method,
-    signal,
+    signal: deadline.signal,
     body: isJson ? JSON.stringify(body) : body,
     headers: { ...(type && { 'content-type': type }), ...(token && { authorization: `Bearer ${token}` }) },
   });
   const { status } = response;
   if (!response.ok) {
-    const { message, field } = status < 500 ? await response.json().catch(() => ({})) : {};
+    const isExplained = status < 500 || EXPLAINED_FAILURES.includes(status);
+    const { message, field } = isExplained ? await response.json().catch(() => ({})) : {};
     const retryAfter = Number(response.headers.get('retry-after')) || undefined;
     throw new ApiError(kindOf(status), { message, field, status, retryAfter });
   }
-  if (bytes) return wholeBody(response);
-  return status === 204 ? null : response.json();
+  if (!bytes) return status === 204 ? null : response.json();
+  deadline.restart(announcedLength(response));
+  return wholeBody(response);
 }
 
 /**
@@ -74,15 +95,14 @@ async function exchange(path, { method = 'GET', query, body, contentType, bytes 
 export async function request(path, options = {}) {
   if (!SERVER_URL && Platform.OS !== 'web') throw new ApiError('unreachable', { message: NO_SERVER });
   const token = options.token ?? session.token();
-  const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  const deadline = createDeadline();
   try {
-    return await exchange(path, options, token, deadline.signal);
+    return await exchange(path, options, token, deadline);
   } catch (error) {
     if (!(error instanceof ApiError)) throw new ApiError(deadline.signal.aborted ? 'timeout' : 'unreachable');
     if (token && [401, 403].includes(error.status)) session.onRefusal(error, token);
     throw error;
   } finally {
-    clearTimeout(timer);
+    deadline.clear();
   }
 }

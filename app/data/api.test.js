@@ -25,3 +25,27 @@ test('a download that is shorter than announced fails, so that half a photo is n
   answerWith(4);
   await expect(request('/media/a', { bytes: true })).resolves.toHaveLength(4);
 });
+
+test('a photo gets the time that a slow link needs, and no more', async () => {
+  const { request } = clientOf(ADDRESS);
+  jest.useFakeTimers();
+  global.fetch = (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject));
+  const outcome = jest.fn();
+  request('/media', { method: 'POST', body: new Uint8Array(1e6), contentType: 'image/jpeg' }).catch(outcome);
+  await jest.advanceTimersByTimeAsync(100_000);
+  expect(outcome).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(outcome).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
+  jest.useRealTimers();
+});
+
+test('a full disk is told in the server’s words, and any other fault of its own is not', async () => {
+  const { request } = clientOf(ADDRESS);
+  const answerWith = (status) =>
+    (global.fetch = async () => ({ status, headers: new Map(), json: async () => ({ message: 'Its words.' }) }));
+
+  answerWith(507);
+  await expect(request('/sync')).rejects.toMatchObject({ kind: 'failed', message: 'Its words.' });
+  answerWith(500);
+  await expect(request('/sync')).rejects.toThrow('The server had a problem.');
+});

@@ -1,4 +1,5 @@
 // The rules that the app's forms and the server share. Each validator returns `{ [field]: message }`, empty when valid.
+import { TEXTS } from '../recipe/fields.js';
 import { searchWords } from '../recipe/search.js';
 
 export const ANONYMOUS = 'Anonymous';
@@ -16,15 +17,20 @@ export const ACCOUNT_LIMITS = {
 const EMAIL = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 // Control characters, halves of a surrogate pair, and the marks that reverse the text after them.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u;
+// Drawn as nothing, though some count as letters or symbols: a zero-width space, a Hangul filler, a blank Braille cell.
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800\ufffc]/gu;
+const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
 
-const nameKey = (name) => searchWords(name).join('');
+const nameKey = (name) => searchWords(name.replace(INVISIBLE, '')).join('');
+const isBlank = (text) => !VISIBLE.test(text.replace(INVISIBLE, ''));
 const problemsOf = (messages) => Object.fromEntries(Object.entries(messages).filter(([, message]) => message));
 
-function checkText(label, value, { max, optional = false, multiline = false }) {
+function checkText(label, value, { max = Infinity, optional = false, multiline = false }) {
   if (typeof value !== 'string' || value.trim() === '') return optional ? null : `${label} is required.`;
   if (UNPRINTABLE.test(multiline ? value.replace(/[\r\n\t]/g, ' ') : value)) {
-    return `${label} has a character that cannot be shown.`;
+    return `${label} has a hidden character. Clear it and type it again.`;
   }
+  if (!optional && isBlank(value)) return `${label} needs a character that can be seen.`;
   return [...value.trim()].length > max ? `${label} can have at most ${max} characters.` : null;
 }
 
@@ -80,6 +86,21 @@ export const validateDecision = ({ reason }) => problemsOf({ reason: checkReason
 /** `contact` is an optional e-mail address for the curator's questions. */
 export const validateRemovalRequest = ({ reason, contact }) =>
   problemsOf({ reason: checkReason(reason), contact: contact?.trim() ? checkEmail(contact) : null });
+
+/** The words of a recipe that strangers will read. The server sets its maker. */
+export const validatePublicWords = (recipe) =>
+  problemsOf({
+    ...Object.fromEntries(
+      TEXTS.filter(({ id }) => id !== 'maker').map(({ id, label, optional }) => [
+        id,
+        checkText(label, recipe[id], { optional }),
+      ]),
+    ),
+    tags: (recipe.tags ?? []).map((tag) => checkText('A tag', tag, {})).find(Boolean),
+  });
+
+/** An illustration, such as the demo camera's drawing, was not shot with its recipe and is never published as if it were. */
+export const isSamplePhoto = (photo) => !photo?.illustration;
 
 /** A recipe that names another maker cannot be published as one's own. */
 export function validateCredit({ maker }, displayName) {

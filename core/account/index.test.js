@@ -4,6 +4,7 @@ import {
   normaliseEmail,
   validateCredit,
   validateProfile,
+  validatePublicWords,
   validateRegistration,
   validateRemovalRequest,
 } from './index.js';
@@ -51,8 +52,22 @@ test('a display name cannot pass for the app, for nobody or for another text', (
     'a\nb',
     'a\u202eb',
     'a\ud800',
+    '\u3164',
+    '\u115f\u1160',
+    '\u0301',
+    'Anony\u3164mous',
   ]) {
     assert.deepEqual(faultsWith({ displayName }), ['displayName'], displayName);
+  }
+});
+
+test('a published name or tag must show something, and cannot turn the text around it', () => {
+  for (const text of ['\u202egpj.exe', 'a\u2067b', '\u200b\u200d', '\u3164', '\u2800 \u2800', '\ufe0f', '\u0301']) {
+    assert.deepEqual(Object.keys(validatePublicWords({ name: text, tags: ['fine', text] })), ['name', 'tags'], text);
+  }
+  assert.deepEqual(Object.keys(validatePublicWords({ name: 'Dusk', isoAdvice: '\u202e0046' })), ['isoAdvice']);
+  for (const name of ['غروب', 'می\u200cخواهم', '👩\u200d🎨', '☀\ufe0f', '…', '400']) {
+    assert.deepEqual(validatePublicWords({ name, tags: [name] }), {}, name);
   }
 });
 

@@ -1,4 +1,5 @@
 // Recipes on their way to the curators.
+import { isSamplePhoto } from '../account/index.js';
 import { photoPath } from '../records/index.js';
 import { isRetryable, uploadPicture } from './requests.js';
 
@@ -38,7 +39,8 @@ async function submit(database, request, { id, recipe, photoIds, anonymous }) {
   const submissions = database.collections.submission;
   const isWanted = (submission) => Boolean(submission) && !submission.cancelled;
   const photoUrls = [];
-  for (const photoId of photoIds) {
+  // Version 0.1 queued illustrations too.
+  for (const photoId of photoIds.filter((one) => isSamplePhoto(database.collections.photo.get(one)))) {
     if (!isWanted(submissions.get(id))) return;
     photoUrls.push(await uploadPicture(request, await readPhoto(database, request, photoId)));
   }

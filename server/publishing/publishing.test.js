@@ -36,6 +36,9 @@ test("a submission waits in the queue, and once approved is in Discover under it
 test("publishing needs a valid recipe and a photo of one's own", async () => {
   const refused = async (field, rest) => creator.refused(400, field, 'POST /recipes', await creator.submission(rest));
   await refused('recipe.clarity', { recipe: freshRecipe({ clarity: 6 }) });
+  await refused('recipe.name', { recipe: freshRecipe({ name: 'Dusk\u202e' }) });
+  await refused('recipe.name', { recipe: freshRecipe({ name: '\u200b\u3164' }) });
+  await refused('recipe.tags', { recipe: freshRecipe({ tags: ['\u2800'] }) });
   await refused('photoUrls', { photoUrls: [] });
   await refused('photoUrls', { photoUrls: [(await other.upload()).url] });
   await refused('photoUrls', { photoUrls: [(await stranger.ok('GET /recipes')).items[0].photos[0].url] });

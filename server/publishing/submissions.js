@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ANONYMOUS } from '../../core/account/index.js';
+import { ANONYMOUS, validatePublicWords } from '../../core/account/index.js';
 import { lookKey } from '../../core/recipe/diff.js';
 import { TEXTS, completeRecipe } from '../../core/recipe/fields.js';
 import { validateRecipe } from '../../core/recipe/validate.js';
@@ -44,6 +44,7 @@ export async function submit({ db, media }, creatorId, { requestId = randomUUID(
   const earlier = await findEarlier(db, creatorId, requestId);
   if (earlier) return earlier;
   refuseProblems(validateRecipe(recipe), 'recipe.');
+  refuseProblems(validatePublicWords(recipe), 'recipe.');
   if (photoUrls.length === 0) throw new Refusal(400, 'Add at least one photo shot with this recipe.', 'photoUrls');
 
   return media.withCopies(await media.findUploads(creatorId, photoUrls, 'photoUrls'), (copies) =>

@@ -45,7 +45,10 @@ test('a submission waits through a server that is down and a 401, and is sent on
     { name: 'Queued' },
     { photos: [{ uri: 'file:///cache/a.jpg', width: 3, height: 2 }] },
   );
-  await queueSubmission(useSession.getState().account.id, recipe, false);
+  await queueSubmission(useSession.getState().account.id, recipe, {
+    photos: [{ id: recipe.photoIds[0] }],
+    anonymous: false,
+  });
   await renderApp('you');
   expect(await screen.findByText('Waiting to upload')).toBeOnTheScreen();
 

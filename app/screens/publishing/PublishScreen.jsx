@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { ANONYMOUS, validateCredit } from '../../../core/account';
+import { ANONYMOUS, isSamplePhoto, validateCredit, validatePublicWords } from '../../../core/account';
 import {
   Button,
+  Caption,
   CheckRow,
   Column,
   ListRow,
@@ -22,14 +23,14 @@ function obstacleTo({ recipe, photos, account }) {
   const { maker } = validateCredit(recipe, account.displayName);
   if (maker && ['library', 'code'].includes(recipe.source))
     return `This is a copy of a recipe by ${recipe.maker}, and you can publish only your own.`;
-  if (maker) return maker;
-  return photos.length === 0 ? 'Add at least one photo that you shot with this recipe.' : null;
+  const [problem] = Object.values(validatePublicWords(recipe));
+  return maker ?? problem ?? (photos.length === 0 ? 'Add at least one photo that you shot with this recipe.' : null);
 }
 
 export default function PublishScreen({ navigation, route }) {
   const { id } = route.params;
   const account = useAccount();
-  const { recipe, photos, isMine } = useRecipe(id);
+  const { recipe, photos: allPhotos, isMine } = useRecipe(id);
   const [choice, setChoice] = useState(null);
   const [isOwnWork, setIsOwnWork] = useState(false);
   const { busy, error, run } = useTask();
@@ -44,12 +45,13 @@ export default function PublishScreen({ navigation, route }) {
   }
 
   const anonymous = choice ?? account.anonymousDefault;
+  const photos = allPhotos.filter(isSamplePhoto);
   const obstacle = obstacleTo({ recipe, photos, account });
   const edit = () => navigation.navigate('RecipeEditor', { id });
 
   // The account's page follows the upload from here, so nothing waits on the network.
   async function submit() {
-    await queueSubmission(account.id, recipe, anonymous);
+    await queueSubmission(account.id, recipe, { photos, anonymous });
     syncNow();
     notify('On its way to the curators');
     navigation.navigate('Tabs', { screen: 'Account' }, { pop: true });
@@ -79,6 +81,9 @@ export default function PublishScreen({ navigation, route }) {
         photo={photos[0]}
         onPress={edit}
       />
+      {photos.length < allPhotos.length && (
+        <Caption>Illustrations are left out: they were not shot with this recipe.</Caption>
+      )}
       <Column gap={0}>
         <CheckRow
           label="This recipe and its photos are my own"
