@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { NO_CONNECTION, activeJobsOf, createCameraManager } from '../../core/camera';
 import { newId } from '../data/ids';
+import { database } from '../data/records';
 import { bluetoothPort } from '../device/bluetooth';
 import { whileAwake } from '../device/keepAwake';
 import { NO_USB_REASON, usbPort } from '../device/usbPort';
@@ -33,6 +34,9 @@ export const cameraManager = createCameraManager({
   demoPorts,
   newId,
   whileAwake,
+  // Else another tab would take a running write for one that was cut short, and settle it wrongly.
+  withCameraLock: (cameraId, work) =>
+    database.locks.withLock(`camera ${cameraId}`, () => database.catchUp().then(work)),
   log: transferLog,
 });
 

@@ -42,7 +42,7 @@ export function throwIfCancelled(signal) {
 }
 
 /** An abort controller that also aborts when `signal` does. Abort it when done, to let go of `signal`. */
-export function follow(signal) {
+export function createChildController(signal) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   if (signal?.aborted) abort();

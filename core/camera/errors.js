@@ -115,14 +115,14 @@ const MESSAGES = {
 
   // Learning a layout
   unknownChecksum:
-    'The app cannot work out the checksum of this camera’s settings file, so it cannot send wirelessly. Nothing was uploaded. Use USB.',
+    'The app cannot work out the checksum of this camera’s settings file, so the set-up cannot go on. Nothing was uploaded. Use USB.',
   unknownRecord: ({ found }) =>
-    `The app cannot work out this camera’s settings file (${found}), so it cannot send wirelessly. Nothing was uploaded. Use USB.`,
+    `The app cannot work out this camera’s settings file (${found}), so the set-up cannot go on. Nothing was uploaded. Use USB.`,
   slotUnchanged: ({ slot }) =>
     `C${slot} still has not changed. Save the slot on the camera, or turn on AUTO UPDATE CUSTOM SETTING, then try again.`,
   valuesDiffer: ({ slot, labels }) => `C${slot} still does not hold what was asked for: ${labels}. Try again.`,
   trialDiffers: ({ labels }) =>
-    `The camera did not show what the app sent for: ${labels}. The slot was put back, and wireless sending stays off. Try again, or use USB.`,
+    `The camera did not show what the app sent for: ${labels}. The slot was put back, and nothing was learned. Try again, or use USB.`,
 
   // Backups
   changedOnCamera: ({ contents }) =>

@@ -29,9 +29,10 @@ const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 /**
  * `storage` has the collections `cameras`, `backups`, `journal`, `keptSends` and `recipes`, the `files` of backups, and
  * `currentId: { get, set, subscribe }`. `ports` reach real cameras, and `demoPorts(model)` that model of the demo camera.
+ * `withCameraLock(cameraId, work)` runs each job, where other managers share the storage, as a browser's tabs do.
  */
 export function createCameraManager({ storage, ports, demoPorts, newId, clock = realClock, ...options }) {
-  const { log = createTransferLog(clock), whileAwake = (work) => work() } = options;
+  const { log = createTransferLog(clock), whileAwake = (work) => work(), withCameraLock } = options;
   const listeners = new Set();
   const queues = new Map();
   const running = new Map();
@@ -184,7 +185,7 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
   function queueOf(cameraId) {
     if (queues.has(cameraId)) return queues.get(cameraId);
     const queue = createCameraQueue({
-      ...{ cameraId, storage, newId, clock, log, onJob },
+      ...{ cameraId, storage, newId, clock, log, onJob, withCameraLock },
       linkFor: (via) => linkFor(cameraId, via),
       onConnect(seen, link) {
         // A cable can be moved to another camera while a job waits its turn.

@@ -7,7 +7,7 @@ import { cableProblem, storedLayout } from '../learning/offer.js';
 import { packSession, unpackSession } from '../learning/session.js';
 import { isSameFirmware } from '../profiles/profile.js';
 import { openSettingsFile } from '../routes/settings-file/file.js';
-import { saveBackup } from './backups.js';
+import { readPayload, saveBackup } from './backups.js';
 
 /**
  * @typedef {object} Setup
@@ -58,16 +58,20 @@ function personAsOwner({ update }) {
   };
 }
 
-function cableAsOwner({ link, watched, update }, held) {
-  let recipe = held;
+const readOverCable = async ({ link, watched }, slot) => (await watched(link.readSlots)).slots[slot - 1];
+
+function cableAsOwner(context) {
+  const { link, watched, update } = context;
+  let recipe = null;
   return {
     isTireless: true,
     async set(slot, values) {
       update({ description: STAGES.setting(slot) });
+      recipe ??= await readOverCable(context, slot);
       const wanted = { [slot]: completeRecipe({ ...recipe, ...values }) };
       recipe = (await watched((options) => link.writeSlots(wanted, options))).slots[slot - 1];
     },
-    read: async (slot) => (await watched(link.readSlots)).slots[slot - 1],
+    read: (slot) => readOverCable(context, slot),
   };
 }
 
@@ -94,7 +98,8 @@ function openJournal({ storage, job: { cameraId } }) {
   const revise = (changes) => storage.cameras.update(cameraId, (camera) => camera && { ...camera, ...changes(camera) });
   return {
     read,
-    write: (changes) => revise(({ setup }) => ({ setup: { ...setup, ...changes } })),
+    // Another tab may have ended it.
+    write: (changes) => revise(({ setup }) => ({ setup: setup && { ...setup, ...changes } })),
     start: (setup) => revise(() => ({ setup })),
     close: () => revise(() => ({ setup: null })),
     closeWith: (layout) =>
@@ -120,6 +125,26 @@ async function settleFailure({ link, watched, log }, journal, error) {
   );
 }
 
+/** Whole backups from before the layout was known get their slots, to be named and restored one at a time. */
+async function readEarlierBackups({ storage, job: { cameraId }, log }, layout) {
+  const isUnread = (backup) =>
+    backup.cameraId === cameraId &&
+    backup.scope === 'full' &&
+    !backup.records &&
+    isSameFirmware(backup.firmware, layout.firmware);
+  for (const backup of storage.backups.all().filter(isUnread)) {
+    try {
+      const { slots } = openSettingsFile(await readPayload(storage, backup), layout);
+      const bySlot = Object.fromEntries(slots.map((held, index) => [index + 1, held]));
+      const records = { count: layout.slotCount, size: layout.stride };
+      await storage.backups.update(backup.id, (stored) => stored && { ...stored, slots: bySlot, records });
+    } catch (error) {
+      // It can still be restored whole.
+      log.note('backup not read', error);
+    }
+  }
+}
+
 /** The request is `{ slot, candidate? }`. With a journal for that slot it goes on from there. Its result is the layout. */
 export async function runLearning(context) {
   const { link, camera, request, storage, signal, update, watched, backupDetails, forgetSlots } = context;
@@ -129,11 +154,12 @@ export async function runLearning(context) {
   const problem = isByCable && cableProblem(link.profile);
   if (problem) throw new CameraError('unsupported', { reason: `${problem} Unplug it, and set the values by hand.` });
 
-  const held = isByCable ? (await watched(link.readSlots)).slots[slot - 1] : null;
   const earlier = journal.read();
   let newest = null;
 
   async function backUp(file, { isOriginal }) {
+    // Only now, since a body can hang when it is first asked for its file after a slot was selected.
+    const held = isByCable && isOriginal ? await readOverCable(context, slot) : null;
     try {
       const details = { ...backupDetails(), camera, snapshot: newest, slots: null, purpose: 'manual' };
       const { id } = await saveBackup(storage, details);
@@ -149,13 +175,14 @@ export async function runLearning(context) {
     const layout = await learnLayout({
       ...{ slot, candidate, signal, backUp },
       link: watchedLink(context, (snapshot) => (newest = snapshot)),
-      owner: isByCable ? cableAsOwner(context, held) : personAsOwner(context),
+      owner: isByCable ? cableAsOwner(context) : personAsOwner(context),
       session: earlier?.session && !earlier.refusal ? unpackSession(earlier.session) : undefined,
       onSession: (session) => journal.write({ session: packSession(session) }),
       onProgress: ({ stage }) => update({ prompt: null, description: STAGES[stage](slot) }),
     });
     await journal.closeWith(layout);
     await storage.layouts.save(storedLayout(layout, camera));
+    await readEarlierBackups(context, layout);
     await watched(async ({ onRead }) => onRead(openSettingsFile(newest.file, layout)));
     update({ description: `Wireless sending is set up, and C${slot} is back as it was.` });
     return { result: layout };

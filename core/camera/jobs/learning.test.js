@@ -157,6 +157,28 @@ test('a camera that goes out of reach in a round loses none of the work', async 
   assert.deepEqual(body.getSlots(), before);
 });
 
+test('a link that is lost after the check costs no second check', async () => {
+  const body = createVirtualBody({ model: 'X-S20' });
+  const before = body.getSlots();
+  const app = await openApp(body);
+  const lost = await app.setUp({}, ({ kind }) => void (kind === 'read' && body.setSwitches({ dropNextUpload: true })));
+  assert.deepEqual([lost.errorKind, body.getSlot(2).name], ['linkLost', 'CHECK']);
+  const job = await app.setUp({}, () => assert.fail('nothing more is asked of the owner'));
+  assert.equal(job.state, 'done', job.error);
+  assert.deepEqual(body.getSlots(), before);
+});
+
+test('a slot that the owner changed by mistake is put back alone, from the backup that came first', async () => {
+  const body = createVirtualBody({ model: 'X-S20' });
+  const before = body.getSlots();
+  const app = await openApp(body);
+  await app.setUp({}, ({ id, values }) => void (id === 1 && body.setSlot(4, values)));
+  const { replaced, warnings, request } = planRestore(app.storage.backups.all()[0], app.camera(), { slot: 4 });
+  assert.deepEqual([replaced.map(({ held }) => held.name), warnings], [['FILM'], []]);
+  assert.equal((await app.run(request)).state, 'done');
+  assert.deepEqual(body.getSlots(), before);
+});
+
 test('a recipe put in the lent slot during a break is not overwritten by the older one', async () => {
   const body = createVirtualBody({ model: 'X-S20' });
   const app = await openApp(body);

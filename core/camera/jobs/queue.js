@@ -1,6 +1,6 @@
 // One camera's jobs, run one whole job at a time over whichever CameraLink is at hand. See ../README.md.
 import { createLock } from '../../lock.js';
-import { follow, realClock } from '../clock.js';
+import { createChildController, realClock, throwIfCancelled } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { createTransferLog } from '../log.js';
 import { nextBackupTime } from './backups.js';
@@ -35,13 +35,13 @@ function outcomeOf({ request, backupId }, { error = null, report = null, result 
 }
 
 export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, onRead, onConnect, ...rest }) {
-  const { clock = realClock, log = createTransferLog(clock) } = rest;
+  const { clock = realClock, log = createTransferLog(clock), withCameraLock = (id, work) => work() } = rest;
   const withLock = createLock();
   const controllers = new Map();
 
   /** Makes one call on the link, passing on its progress and readings, and failing it when it shows no sign of life. */
   function watch({ signal, update, camera }, call, { checking, cancellable = !checking, onRead: tell } = {}) {
-    const controller = follow(cancellable ? signal : undefined);
+    const controller = createChildController(cancellable ? signal : undefined);
     let cancelTimer;
     return new Promise((resolve, reject) => {
       function wind() {
@@ -126,11 +126,15 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
         'abort',
         () => job.state === 'queued' && resolve(end({ error: new CameraError('cancelled') })),
       );
-      withLock(async () => {
-        if (signal.aborted) return;
+      async function takeTurn() {
+        throwIfCancelled(signal);
         log.note(`${job.kind} started`);
         update({ state: 'connecting' });
-        resolve(end(await execute(job, kind, signal, update).catch((cause) => ({ error: asCameraError(cause) }))));
+        return execute(job, kind, signal, update);
+      }
+      withLock(async () => {
+        const outcome = await withCameraLock(cameraId, takeTurn).catch((cause) => ({ error: asCameraError(cause) }));
+        resolve(end(outcome));
       });
     });
     return { id, finished };

@@ -1,5 +1,5 @@
 // The shutter, self timer and intervalometer are one thing: presses on a schedule. No camera command times them.
-import { follow, realClock } from '../clock.js';
+import { createChildController, realClock } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 
 const DAY_SECONDS = 24 * 60 * 60;
@@ -34,7 +34,7 @@ export async function runShutter(link, plan, { clock = realClock, signal, onProg
   const [reason] = Object.values(validateRun({ delaySeconds, intervalSeconds, frames }));
   if (reason) return { taken: 0, error: new CameraError('blocked', { reason }) };
 
-  const controller = follow(signal);
+  const controller = createChildController(signal);
   let taken = 0;
   let error = null;
   let stopListening;

@@ -173,5 +173,6 @@ export async function learnLayout(options) {
     if (narrowGeometries([findings.geometry], file).length === 0) throw new CameraError('scrambled');
     return file;
   }
-  return runTrial({ layout, body, session, restless: findings.restless, camera: { ...camera, freshFile } });
+  const onChecked = () => onSession?.({ ...session, isProved: true, isChecked: true });
+  return runTrial({ layout, body, session, restless: findings.restless, camera: { ...camera, freshFile }, onChecked });
 }

@@ -33,6 +33,7 @@ import { TRIAL_VALUES } from './rounds.js';
  * @property {object | null} candidate A layout to prove in one round
  * @property {boolean} sweepsFilms
  * @property {boolean} [isProved] Only the uploads are left
+ * @property {boolean} [isChecked] The menu has shown the test recipe, and the slot has only to be put back
  */
 
 /** The session, less the geometries and checksums that this file rules out. */

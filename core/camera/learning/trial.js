@@ -34,9 +34,10 @@ function withConfirmed(layout, values) {
 
 /**
  * Resolves to the layout once the owner has seen the trial recipe in the menu and the slot is back as it was.
- * `camera` is `{ freshFile(stage), upload(file, stage), readMenu(ids, details), stopCancelling() }`.
+ * `camera` is `{ freshFile(stage), upload(file, stage), readMenu(ids, details), stopCancelling() }`. `onChecked()` is
+ * awaited before the last upload, so that its failure does not cost the owner a second check.
  */
-export async function runTrial({ layout, body, session, restless, camera }) {
+export async function runTrial({ layout, body, session, restless, camera, onChecked }) {
   const { slot } = session;
   const original = recordOf(session.original, layout, slot);
   const isSame = (a, b) => changedOffsets(a, b).every((at) => restless.includes(at));
@@ -63,11 +64,12 @@ export async function runTrial({ layout, body, session, restless, camera }) {
       differing = differing.filter((id) => shown[id] !== checked[id]);
     }
     if (differing.length > 0) throw new CameraError('trialDiffers', { labels: labelsOf(differing) });
+    await onChecked();
   }
 
-  await write({ record: original }, 'proving');
+  if (!session.isChecked) await write({ record: original }, 'proving');
   try {
-    await confirm();
+    if (!session.isChecked) await confirm();
   } finally {
     camera.stopCancelling();
     await write({ record: original }, 'restoring');

@@ -15,7 +15,7 @@ export function createLinkPool({ portsOf, clock, log, onChange, onPlugged }) {
   const newBluetoothLink = (camera) =>
     createBluetoothLink({ port: portsOf(camera).bluetooth, pairing: camera.pairing, clock, log });
 
-  function keep(cameraId, link) {
+  function storeWirelessLink(cameraId, link) {
     wireless.set(cameraId, link);
     link.onDisconnect(onChange);
     return link;
@@ -35,7 +35,7 @@ export function createLinkPool({ portsOf, clock, log, onChange, onPlugged }) {
       return cableOf(camera).link;
     }
     if (!camera.pairing) throw new CameraError('notPaired');
-    return wireless.get(camera.id) ?? keep(camera.id, newBluetoothLink(camera));
+    return wireless.get(camera.id) ?? storeWirelessLink(camera.id, newBluetoothLink(camera));
   }
 
   /** Resolves once any attached link is closed, which can take seconds, so that the next one finds the camera free. */
@@ -90,7 +90,7 @@ export function createLinkPool({ portsOf, clock, log, onChange, onPlugged }) {
     /** The link that has just paired takes the place of any earlier one. */
     async adopt(cameraId, link) {
       await close(cameraId);
-      keep(cameraId, link);
+      storeWirelessLink(cameraId, link);
     },
 
     async attach(cameraId, link) {

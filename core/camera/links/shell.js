@@ -1,6 +1,6 @@
 // What every CameraLink has, whatever carries its bytes: turns, cancelling, its profile and its listeners.
 import { createLock } from '../../lock.js';
-import { follow, throwIfCancelled } from '../clock.js';
+import { createChildController, throwIfCancelled } from '../clock.js';
 import { CameraError, asCameraError } from '../errors.js';
 import { slotProblem } from '../plan.js';
 import { LINK_NAMES, resolveProfile } from '../profiles/profile.js';
@@ -21,7 +21,7 @@ export function createLinkShell({ layouts: firstLayouts } = {}) {
 
   /** Runs `work(signal)` at once. `close()` cancels it, so that it cannot scan on or connect again unasked. */
   async function untilClosed(signal, work) {
-    const controller = follow(signal);
+    const controller = createChildController(signal);
     unfinished.add(controller);
     try {
       return await work(controller.signal);

@@ -55,9 +55,9 @@ export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', shap
   const { slotCount } = memory;
   const listeners = new Set();
 
-  function savedFile() {
+  function fileOf(save) {
     try {
-      const file = saved.format === SAVE_FORMAT && expand(base64.decode(saved.file), saved.size);
+      const file = save.format === SAVE_FORMAT && expand(base64.decode(save.file), save.size);
       return memory.accepts(file) ? file : null;
     } catch {
       return null;
@@ -70,7 +70,7 @@ export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', shap
     return file;
   }
 
-  const kept = savedFile();
+  const kept = fileOf(saved);
   let file = kept ?? firstFile();
   const changed = () => listeners.forEach((listener) => listener());
 
@@ -113,6 +113,11 @@ export function createVirtualBody({ saved, model = saved?.model ?? 'X-T50', shap
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    /** Becomes the body that gave this `save()`. */
+    load(save) {
+      file = fileOf(save) ?? file;
+      body.setSwitches(save.switches);
     },
     save: () => ({
       format: SAVE_FORMAT,

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { cameraName, describeJob, isActive } from '../../../../core/camera';
+import { activeJobsOf, cameraName, describeJob, isActive } from '../../../../core/camera';
 import { Body, Button, Caption, Column, EmptyState, Heading, ProgressBar, Screen } from '../../../components';
 import { useJournal } from '../../../stores/backups';
-import { cameraManager, useJob } from '../../../stores/cameraManager';
+import { cameraManager, useCameraState, useJob } from '../../../stores/cameraManager';
 import { useCameras } from '../../../stores/cameras';
 import CutShort from './CutShort';
 import Remedies from './Remedies';
@@ -12,15 +12,19 @@ import TransferOutcome from './TransferOutcome';
 import TransferPicture from './TransferPicture';
 import { headlineOf, titleOf } from '../wording';
 
+function adviceWhileActive({ state }, ahead) {
+  if (state === 'queued')
+    return `It starts once ${ahead ? `“${ahead.request.title}” has ended` : 'the camera is free'}.`;
+  if (state === 'connecting') return 'Keep the camera close. The app looks for it for up to 20 seconds.';
+  return 'You can leave this screen. Keep the app open until the transfer ends.';
+}
+
 function Progress({ job }) {
+  const ahead = useCameraState(({ jobs }) => activeJobsOf(jobs, job.cameraId).find(({ state }) => state !== 'queued'));
   return (
     <Column aria-live="polite">
       <ProgressBar label={describeJob(job)} value={job.progress} />
-      <Caption>
-        {job.state === 'connecting'
-          ? 'Keep the camera close. The app looks for it for up to 20 seconds.'
-          : 'You can leave this screen. Keep the app open until the transfer ends.'}
-      </Caption>
+      <Caption>{adviceWhileActive(job, ahead)}</Caption>
     </Column>
   );
 }

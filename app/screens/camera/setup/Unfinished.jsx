@@ -8,6 +8,7 @@ import Failure from './Failure';
 
 function describeProgress({ slot, session, refusal }) {
   if (refusal) return `C${slot} holds the test values. Put it back from the backup.`;
+  if (session?.isChecked) return `The check passed. C${slot} has only to be put back.`;
   const saved = session?.isProved ? 'Only the last check is left.' : 'The work so far is saved.';
   return `C${slot} may still hold test values. ${saved}`;
 }

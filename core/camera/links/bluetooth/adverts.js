@@ -1,7 +1,7 @@
 import { hex } from '@scure/base';
 import { findBody } from '../../profiles/bodies.js';
 import { readU16 } from '../../bytes.js';
-import { follow } from '../../clock.js';
+import { createChildController } from '../../clock.js';
 import { asCameraError } from '../../errors.js';
 import { COMPANY_ID, SERVICES } from './gatt.js';
 
@@ -51,7 +51,7 @@ export const mergeAdverts = (known, advert) => ({
 /** Hands each Fujifilm advert to `onCamera` until that returns true, `ms` pass or `signal` aborts. */
 export async function listen({ port, clock }, { ms, signal, onCamera }) {
   if (signal?.aborted) return;
-  const controller = follow(signal);
+  const controller = createChildController(signal);
   // A browser's chooser stays open for as long as the user needs.
   const cancelTimer = port.chooser ? () => {} : clock.after(ms, () => controller.abort());
   function onAdvert(raw) {

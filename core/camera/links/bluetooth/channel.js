@@ -7,7 +7,7 @@ export const ANSWER_LIMIT_MS = 11_000;
 const CLOSE_LIMIT_MS = 2000;
 
 export function openChannel({ clock, log }, connection, onClosed) {
-  const inTurn = createLock();
+  const withLock = createLock();
   const waiting = new Set();
   let closed = false;
 
@@ -45,7 +45,7 @@ export function openChannel({ clock, log }, connection, onClosed) {
   };
 
   const operate = (verb, name, operation, limit = ANSWER_LIMIT_MS) =>
-    inTurn(async () => {
+    withLock(async () => {
       if (closed) throw new CameraError('linkLost');
       const service = serviceOf(name);
       if (!service) throw new CameraError('unsupported', { reason: 'This camera’s firmware does not offer that.' });

@@ -1,4 +1,4 @@
-import { follow, throwIfCancelled } from '../../clock.js';
+import { createChildController, throwIfCancelled } from '../../clock.js';
 import { CameraError } from '../../errors.js';
 import { listen } from './adverts.js';
 
@@ -11,7 +11,7 @@ const SEARCH_AFTER_MS = 3000;
  * A secure body changes address, so when it is slow to answer, its `mark` is also looked for in adverts.
  */
 export async function reach({ port, clock, log }, { id, mark }, signal) {
-  const whole = follow(signal);
+  const whole = createChildController(signal);
   let address = id;
   let attempt;
 

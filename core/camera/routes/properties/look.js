@@ -5,7 +5,7 @@ import { LOOK_PROPERTIES, PROPERTY, decodeLook } from './properties.js';
 
 const NAME = { field: 'name', slot: PROPERTY.slotName, type: 'string', encode: ({ name }) => name };
 const SHIFTS = LOOK_PROPERTIES.filter(({ field }) => field.startsWith('wbShift'));
-const holds = (property, held, code) => property.holds?.(held, code) ?? held === code;
+const holdsCode = (property, held, code) => property.holds?.(held, code) ?? held === code;
 
 /**
  * `place` is 'slot' or 'live'. Resolves to `{ recipe, absent, unknown }`: the fields that the camera has no property for
@@ -52,7 +52,7 @@ export function createLookChange(place, wanted) {
       // Read now, not earlier: a write can change what later properties hold. A read costs a fortieth of a write.
       const was = await read(session, property);
       const code = property.encode(wanted);
-      if (holds(property, was, code)) continue;
+      if (holdsCode(property, was, code)) continue;
       for (const shift of property.field === 'wbKelvin' ? SHIFTS : []) {
         journal.push({ property: shift, was: await read(session, shift) });
       }
@@ -87,7 +87,7 @@ export function createLookChange(place, wanted) {
     if ((await check(session)).refusals.length === 0) return;
     for (const { property, was, code } of journal.filter((entry) => !SHIFTS.includes(entry.property))) {
       const held = await read(session, property);
-      if (held !== was && !holds(property, held, code)) return;
+      if (held !== was && !holdsCode(property, held, code)) return;
     }
     await takeBack(session);
   }
