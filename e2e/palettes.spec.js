@@ -91,7 +91,9 @@ test('a four-slot body keeps each recipe’s place and gap, takes a later one in
   await expect(page.getByText('Not loaded: Look 7.')).toBeVisible();
   await button(page, 'C4 Left as it is').click();
   await page.getByRole('radio', { name: /^Look 7/ }).click();
-  await button(page, 'Connect USB-C').click();
+  await expect(button(page, 'Set up wireless sending')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await button(page, 'Use a USB-C cable').click();
   await button(page, 'Plug in the demo camera').click();
   await button(page, 'Send to the camera').click();
   await expect(headline(page, 'Loaded')).toBeVisible();

@@ -6,6 +6,7 @@ import {
   editOnDemoCamera,
   flipDemoSwitches,
   headline,
+  onDemoPanel,
   openTab,
   pairDemoCamera,
   sendTo,
@@ -146,4 +147,39 @@ test('a run shows on the Camera tab, and Remote keeps its set-up', async ({ page
     .click();
   await button(page, 'Stop').click();
   await expect(page.getByRole('textbox', { name: 'Frames' })).toHaveValue('500');
+});
+
+test('a second tab waits for a load, shows the same camera, and can undo it', async ({ page, context }) => {
+  await pairDemoCamera(page);
+  const before = await demoSlotNames(page);
+  const other = await context.newPage();
+  await other.goto('/camera');
+  await page.goto('/load?recipeIds=dawn,dawn,dawn,dawn,dawn,dawn,dawn');
+  await page.getByRole('checkbox', { name: /^One slot at a time/ }).click();
+  await button(page, 'Send to the camera').click();
+  await expect(transferBar(other)).toContainText('Waiting for the camera');
+  await expect(headline(page, 'Loaded')).toBeVisible();
+  await expect(transferBar(other)).toBeHidden();
+  await expect(button(other, 'C7 Dawn')).toBeVisible();
+
+  await button(other, /^Undo the last change/).click();
+  await expect(headline(other, 'Restored')).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await onDemoPanel(page, () =>
+    expect(page.getByRole('group', { name: 'The demo camera’s slots' })).toContainText('Landscape'),
+  );
+  expect(await demoSlotNames(page)).toEqual(before);
+});
+
+test('a send behind an intervalometer says what it waits for', async ({ page }) => {
+  await pairDemoCamera(page);
+  await button(page, /^Remote/).click();
+  await page.getByRole('radio', { name: 'Intervalometer' }).click();
+  await button(page, 'Start intervalometer').click();
+  await button(page, 'Back').click();
+  await button(page, 'C2 Landscape').click();
+  await button(page, 'Replace…').click();
+  await button(page, /Dawn/).click();
+  await button(page, 'Send to C2').click();
+  await expect(page.getByText('It starts once “Intervalometer” has ended.')).toBeVisible();
 });

@@ -91,7 +91,7 @@ test('a camera on WebUSB becomes the current one with no pairing, and takes a re
   await attachOverWebUsb(page, body);
   await page.goto('/remote');
   await button(page, 'Find camera on USB').click();
-  await expect(page.getByText('X-S20 over USB', { exact: true })).toBeVisible();
+  await expect(page.getByText('Connected over USB', { exact: true })).toBeVisible();
   expect(await readRecords(page, 'camera')).toMatchObject([{ model: 'X-S20', demo: false, pairing: null }]);
 
   await page.goto('/send/harbour');

@@ -22,7 +22,7 @@ import { createRoster } from './roster.js';
  */
 
 const NO_STATE = { connections: {}, jobs: {}, cable: { cameraId: null, isConnecting: false, error: null } };
-const READ_SLOTS = { kind: 'readSlots', title: 'Read the slots' };
+const READ_SLOTS = { kind: 'readSlots', title: 'All slots' };
 
 const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 

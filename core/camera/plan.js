@@ -62,7 +62,7 @@ function planSlot({ profile: { body, slotCount }, layout, slot, wanted, current,
     ...fit,
     ...(!fit.blocked && codeProblem(layout, fit.recipe)),
     byHand: settingsToSetByHand(body, completeRecipe(wanted), fit),
-    unconfirmed: valuesOf(fit.recipe, layout ? unconfirmedFields(layout, [fit.recipe]) : []),
+    unconfirmed: valuesOf(fit.recipe, layout ? unconfirmedFields(layout, fit.recipe, replaces) : []),
     renamed: fit.recipe.name !== wanted.name,
     unchanged: replaces !== null && slotDifferences(replaces, fit.recipe).length === 0,
   };

@@ -159,3 +159,12 @@ test('a simulation whose name ends in a full stop gets no second one', () => {
   });
   assert.equal(blocked, 'The X-T3 does not have Classic Neg. Pick another film simulation.');
 });
+
+test('a default that changes an inferred byte is named as not confirmed too', () => {
+  const profile = resolveProfile({ model: 'X100VI', firmware: '1.10' });
+  const recipe = completeRecipe({ name: 'Plain', baseSim: 'velvia' });
+  const unconfirmedOver = (held) =>
+    planWrite({ profile, recipes: { 1: recipe }, current: [held] }).slots[0].unconfirmed;
+  assert.deepEqual(unconfirmedOver(recipe), []);
+  assert.deepEqual(unconfirmedOver({ ...recipe, highIsoNR: -4 }), [{ field: 'highIsoNR', value: 0 }]);
+});

@@ -5,7 +5,7 @@ import useSlotTiles from '../../hooks/useSlotTiles';
 import { cameraManager, useConnection, useIsBusy } from '../../stores/cameraManager';
 import { describeContents } from './backups/restore';
 import useUndo from './backups/useUndo';
-import ReachSlots from './ReachSlots';
+import ReachSlots, { CableInstead } from './ReachSlots';
 import { formatMoment } from './wording';
 import { saveSlotsAsPalette } from './saveSlots';
 import SlotSheet from './SlotSheet';
@@ -50,6 +50,7 @@ export default function CameraSlots({ camera }) {
         <SlotGrid label="Slots" tiles={tiles} onPress={camera.slots ? setOpenSlot : undefined} />
       )}
       <Column gap={0}>
+        <CableInstead camera={camera} />
         {undo && (
           <ListRow
             icon="arrow-undo-outline"

@@ -8,7 +8,7 @@ const FAN = [
   { slot: 2, baseSim: 'classicChrome', left: 86, top: 4, turn: '0deg' },
 ];
 
-/** Three looks on their way into a camera: the library's, or film boxes until it answers. */
+/** Three recipes on their way into a camera: the library's, or film boxes until it answers. */
 export default function PrintFan() {
   const { recipes } = useListing({});
   return (

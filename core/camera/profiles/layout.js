@@ -114,16 +114,17 @@ export const uncodedField = (layout, recipe) =>
     (id) => recipe[id] !== undefined && applies(id, recipe) && codeOf(layout, id).encode(recipe[id]) === undefined,
   );
 
-/** The settings of these recipes that nobody has confirmed in this body's file. */
-export function unconfirmedFields({ fields, variants = {}, inferred = [], disputed = [], doubted = {} }, recipes) {
+/** The settings of a recipe that nobody has confirmed in this body's file. `held` is the slot that it goes to, if known. */
+export function unconfirmedFields(layout, recipe, held) {
+  const { fields, variants = {}, inferred = [], disputed = [], doubted = {} } = layout;
   const unsure = [...inferred, ...disputed];
   function isUnconfirmed(id, value) {
-    if (unsure.includes(id)) return value !== undefined && value !== FIELD[id].default;
+    // A default that the slot already reads as changes no byte.
+    if (unsure.includes(id))
+      return value !== undefined && (value !== FIELD[id].default || value !== (held?.[id] ?? value));
     // The remembered filter wins over the simulation byte, so where its place is a guess, so is the whole family.
     const isGuessed = (family) => unsure.includes(family) && value?.startsWith(family);
     return doubted[id]?.includes(value) || (id === 'baseSim' && Object.keys(variants).some(isGuessed));
   }
-  return Object.keys(fields).filter((id) =>
-    recipes.some((recipe) => applies(id, recipe) && isUnconfirmed(id, recipe[id])),
-  );
+  return Object.keys(fields).filter((id) => applies(id, recipe) && isUnconfirmed(id, recipe[id]));
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LINK_NAMES, cameraName } from '../../../../core/camera';
-import { Body, Button, Grow, Icon, Notice, Row } from '../../../components';
+import { Body, Button, Caption, Grow, Icon, Notice, Row } from '../../../components';
 import useTask from '../../../hooks/useTask';
 import { cameraManager, useCameraState } from '../../../stores/cameraManager';
 import { useWifiState, wifiRemote } from '../../../stores/wifiRemote';
@@ -47,7 +47,8 @@ export default function LinkStatus({ link: { camera, can, isConnected, remoteLin
       <Row>
         <Icon name={LINK_ICONS[remoteLinkName]} size={18} color={colors.accent} />
         <Grow>
-          <Body>{`${cameraName(camera)} over ${remoteLinkName}`}</Body>
+          <Body>{cameraName(camera)}</Body>
+          <Caption>{`Connected over ${remoteLinkName}`}</Caption>
         </Grow>
         {isWifiOn && <Button kind="plain" label="End Wi-Fi" disabled={isShooting} onPress={wifiRemote.end} />}
       </Row>

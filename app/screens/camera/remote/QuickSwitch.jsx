@@ -26,7 +26,7 @@ function SendOutcome({ job }) {
   );
 }
 
-/** Over USB it sets the live look. Bluetooth cannot reach that, so there it sends to a slot set aside for it. */
+/** Over USB it sets the live settings. Bluetooth cannot reach that, so there it sends to a slot set aside for it. */
 export default function QuickSwitch({ link, disabled }) {
   const { camera, can, isConnected, isOnCable, linkName, remoteLinkName } = link;
   const recipes = useRecipes((state) => state.list);
@@ -49,7 +49,7 @@ export default function QuickSwitch({ link, disabled }) {
     const job = { cameraId: camera.id };
     if (usesSlot) return setLast({ jobId: cameraManager.startJob(sendRequest(recipe, slot), job).id });
     const applied = await cameraManager.perform({ kind: 'setLook', title: recipe.name, page: 'Remote', recipe }, job);
-    setLast({ look: `The camera is set to ${recipe.name}. ${describeFit(applied)}`.trim() });
+    setLast({ outcome: `The camera is set to ${recipe.name}. ${describeFit(applied)}`.trim() });
   }
 
   function pick(recipe) {
@@ -91,7 +91,7 @@ export default function QuickSwitch({ link, disabled }) {
         onPress={() => setPicking(true)}
       />
       {task.error && <Notice tone="danger" text={task.error.message} />}
-      {last.look && <Notice tone="success" text={last.look} />}
+      {last.outcome && <Notice tone="success" text={last.outcome} />}
       {job && <SendOutcome job={job} />}
       {picking && (
         <RecipePicker

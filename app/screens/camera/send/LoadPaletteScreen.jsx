@@ -16,6 +16,7 @@ import {
 import useCoverOf from '../../../hooks/useCoverOf';
 import { cameraManager } from '../../../stores/cameraManager';
 import { useCurrentCamera } from '../../../stores/cameras';
+import { CableInstead } from '../ReachSlots';
 import SupportChip from '../SupportChip';
 import Destination from './Destination';
 import NoCamera from './NoCamera';
@@ -102,27 +103,33 @@ function Loading({ name, positions, picksKey, camera }) {
         />
       )}
       <PlanWarnings camera={camera} plan={plan} />
-      <Column gap={0}>
-        <CheckRow label="Back up slots first" checked={keepBackup} onChange={setKeepBackup} />
-        {plan.can.oneAtATime.isReady && (
-          <CheckRow
-            label="One slot at a time"
-            detail="Slower. Use it if loading them together fails."
-            checked={oneAtATime}
-            onChange={setOneAtATime}
-          />
-        )}
-      </Column>
-      {plan.slots.length > 0 && camera.slots && (
-        <Column gap={6}>
-          <Body>What changes</Body>
-          <Replacements plan={plan} />
-        </Column>
+      {plan.can.slots.isReady ? (
+        <>
+          <Column gap={0}>
+            <CheckRow label="Back up slots first" checked={keepBackup} onChange={setKeepBackup} />
+            {plan.can.oneAtATime.isReady && (
+              <CheckRow
+                label="One slot at a time"
+                detail="Slower. Use it if loading them together fails."
+                checked={oneAtATime}
+                onChange={setOneAtATime}
+              />
+            )}
+          </Column>
+          {plan.slots.length > 0 && camera.slots && (
+            <Column gap={6}>
+              <Body>What changes</Body>
+              <Replacements plan={plan} />
+            </Column>
+          )}
+          <Column gap={0}>
+            <SupportChip camera={camera} />
+            <PlanDoubts plan={plan} />
+          </Column>
+        </>
+      ) : (
+        <CableInstead camera={camera} />
       )}
-      <Column gap={0}>
-        <SupportChip camera={camera} />
-        <PlanDoubts plan={plan} />
-      </Column>
     </Screen>
   );
 }

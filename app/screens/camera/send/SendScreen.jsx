@@ -6,6 +6,7 @@ import useRecipe from '../../../hooks/useRecipe';
 import useSlotTiles from '../../../hooks/useSlotTiles';
 import { cameraManager } from '../../../stores/cameraManager';
 import { useCurrentCamera } from '../../../stores/cameras';
+import { CableInstead } from '../ReachSlots';
 import SupportChip from '../SupportChip';
 import Destination from './Destination';
 import NoCamera from './NoCamera';
@@ -52,16 +53,20 @@ function SlotChoice({ recipe, camera, firstSlot }) {
         tiles={tiles.map((tile) => ({ ...tile, chosen: tile.slot === slot }))}
         onPress={setSlot}
       />
-      <Column gap={0}>
-        <CheckRow
-          label="Back up slot first"
-          detail={keepBackup ? 'Kept in Backups, to restore at any time' : 'You can undo only until the next send'}
-          checked={keepBackup}
-          onChange={setKeepBackup}
-        />
-        <SupportChip camera={camera} />
-        <PlanDoubts plan={plan} />
-      </Column>
+      {plan.can.slots.isReady ? (
+        <Column gap={0}>
+          <CheckRow
+            label="Back up slot first"
+            detail={keepBackup ? 'Kept in Backups, to restore at any time' : 'You can undo only until the next send'}
+            checked={keepBackup}
+            onChange={setKeepBackup}
+          />
+          <SupportChip camera={camera} />
+          <PlanDoubts plan={plan} />
+        </Column>
+      ) : (
+        <CableInstead camera={camera} />
+      )}
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ function PastTransfer({ id, onLeave }) {
       ) : (
         <EmptyState
           icon="camera-outline"
-          title="This transfer is over"
+          title="This transfer is no longer running"
           text="The Camera tab shows what each slot holds."
         >
           <Button label="Done" onPress={onLeave} />
