@@ -9,5 +9,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
-  use: { ...PHONE, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  // Only offline.spec.js has each of its tests download the whole app.
+  use: { ...PHONE, launchOptions, serviceWorkers: 'block', actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });

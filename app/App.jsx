@@ -10,6 +10,7 @@ import { queryClient } from './data/queries';
 import { doubleTapGuard } from './device/doubleTap';
 import GestureRoot from './device/GestureRoot';
 import Navigator from './navigation/Navigator';
+import { startDeferred } from './screens/deferred';
 import { startUp } from './stores/startup';
 import { FONT_FILES, colors } from './theme';
 import { tamaguiConfig } from './theme/tamagui';
@@ -28,7 +29,10 @@ export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [recordsRead, setRecordsRead] = useState(false);
   useEffect(() => {
-    startUp().then(() => setRecordsRead(true));
+    startUp().then(() => {
+      startDeferred();
+      setRecordsRead(true);
+    });
   }, []);
 
   const canDraw = recordsRead && (fontsLoaded || Boolean(fontError) || Platform.OS === 'web');

@@ -13,7 +13,7 @@ const card = (page, name) => page.getByTestId('recipe-card').filter({ hasText: n
 
 // These tests change the library, so they get a server that no other file sees.
 test.use({
-  server: serverFixture(),
+  workerServer: serverFixture(),
 });
 
 async function enter(page, { email = `${randomUUID()}@example.com`, displayName }) {

@@ -34,7 +34,7 @@ test('a cancelled purchase stays locked, and a bought one unlocks and lasts', as
 test('a failed purchase stays locked, and says why', async ({ page }) => {
   await page.goto('/plans');
   await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });

@@ -2,11 +2,12 @@
 // projects ask for only what the app uses, and their bytecode builds. `--projects-only` leaves out that slow last part.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import semver from 'semver';
 import { runExpo } from './expo.js';
+import { filesIn } from './files.js';
 
 const ANDROID = {
   ACCESS_COARSE_LOCATION: 'the place of a shoot plan',
@@ -52,10 +53,7 @@ const NATIVE_PACKAGES = PACKAGES.filter((name) => existsSync(`node_modules/${nam
 
 const expo = (args, cwd) => runExpo(args, { cwd, env: { CI: '1' } });
 
-const filesIn = (folder, ending) =>
-  readdirSync(folder, { recursive: true })
-    .filter((name) => name.endsWith(ending))
-    .map((name) => join(folder, name));
+const filesEndingIn = (folder, ending) => filesIn(folder).filter((file) => file.endsWith(ending));
 
 function checkVersions() {
   const wanted = readJson('node_modules/expo/bundledNativeModules.json');
@@ -88,7 +86,7 @@ function androidPermissions(project) {
   const manifests = [
     join(project, 'android/app'),
     ...NATIVE_PACKAGES.map((name) => `node_modules/${name}/android`),
-  ].flatMap((folder) => filesIn(folder, join('src', 'main', 'AndroidManifest.xml')));
+  ].flatMap((folder) => filesEndingIn(folder, join('src', 'main', 'AndroidManifest.xml')));
   const tags = manifests.flatMap((file) => readFileSync(file, 'utf8').match(/<uses-permission[^>]+>/g) ?? []);
   const nameOf = (tag) => tag.match(/android:name="(?:android\.permission\.)?([^"]+)"/)[1];
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
@@ -141,7 +139,7 @@ function checkBundles() {
   // The Hermes compiler is not built for Linux on Arm.
   const compiles = !(process.platform === 'linux' && process.arch === 'arm64');
   expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist-native', ...(compiles ? [] : ['--no-bytecode'])]);
-  assert.equal(filesIn('dist-native/_expo', compiles ? '.hbc' : '.js').length, 2);
+  assert.equal(filesEndingIn('dist-native/_expo', compiles ? '.hbc' : '.js').length, 2);
   console.log(`The iOS and Android ${compiles ? 'bytecode builds' : 'bundles build, without bytecode'}.`);
 }
 

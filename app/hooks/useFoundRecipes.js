@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { fitRecipe } from '../../core/camera';
+import { fitRecipe } from '../../core/camera/profiles/fit';
 import { prepareSearch, searchRecipes, sortRecipes } from '../../core/recipe/model';
 
 // Records are replaced, never changed, so each is fitted to a body once. Bodies are compared by what they say.

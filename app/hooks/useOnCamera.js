@@ -1,4 +1,4 @@
-import { createSlotFinder } from '../../core/camera';
+import { createSlotFinder } from '../../core/camera/slot-origins';
 import { useCameras } from '../stores/cameras';
 
 const finders = new WeakMap();

@@ -1,4 +1,4 @@
-import { bodyOf } from '../../core/camera';
+import { bodyOf } from '../../core/camera/cameras';
 import { useCurrentCamera } from '../stores/cameras';
 
 /** The body of the camera in use, or null when none is paired. */

@@ -6,8 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Grow, Icon } from '../components';
 import useIsWide from '../hooks/useIsWide';
 import OnboardingScreen from '../screens/camera/OnboardingScreen';
-import TransferBar from '../screens/camera/send/TransferBar';
-import { deferred, preloadScreens } from '../screens/deferred';
+import { deferred, deferredPart } from '../screens/deferred';
 import { LibraryScreen } from '../screens/library';
 import { getPreference, usePreference } from '../stores/preferences';
 import { colors, fontFamilies } from '../theme';
@@ -21,6 +20,9 @@ const FIRST_SCREENS = { Library: LibraryScreen, Onboarding: OnboardingScreen };
 const SCREENS = Object.fromEntries(
   [...TABS, ...PAGES].map(({ name }) => [name, FIRST_SCREENS[name] ?? deferred(`${name}Screen`)]),
 );
+const TransferBar = deferredPart('TransferBar');
+const UpdateBar = deferredPart('UpdateBar');
+
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 const linking = {
@@ -68,10 +70,15 @@ function Tabs() {
   const isWide = useIsWide();
   const options = isWide ? RAIL_OPTIONS : { ...TAB_OPTIONS, tabBarStyle: { height: 58 + insets.bottom } };
   const page = useNavigationState(({ routes }) => routes.at(-1).name);
-  const transferBar = <TransferBar page={page} />;
+  const bars = (
+    <>
+      <TransferBar page={page} />
+      <UpdateBar />
+    </>
+  );
   const tabBar = (props) => (
     <>
-      {!isWide && transferBar}
+      {!isWide && bars}
       <BottomTabBar {...props} />
     </>
   );
@@ -87,7 +94,7 @@ function Tabs() {
           />
         ))}
       </Tab.Navigator>
-      {isWide && transferBar}
+      {isWide && bars}
     </Grow>
   );
 }
@@ -95,7 +102,7 @@ function Tabs() {
 export default function Navigator() {
   const onboarded = usePreference('onboarded', false);
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle} onReady={preloadScreens}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
       <Stack.Navigator initialRouteName={onboarded ? 'Tabs' : 'Onboarding'} screenOptions={PAGE_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {PAGES.map(({ name, title }) => (

@@ -1,4 +1,5 @@
 // What a browser loads after its first screen. Reach these through `deferred`.
+export { openCameras } from '../stores/cameraManager';
 export * from './about';
 export * from './account';
 export * from './camera';

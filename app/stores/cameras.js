@@ -1,5 +1,5 @@
 // What is stored of cameras. Screens read it here, and change it through the camera manager.
-import { chosenCamera } from '../../core/camera';
+import { chosenCamera } from '../../core/camera/cameras';
 import { createCollection } from './collection';
 import { getPreference, setPreference, usePreference, watchPreferences } from './preferences';
 

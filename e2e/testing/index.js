@@ -10,7 +10,8 @@ export const test = base.extend({
   // `test.use({ freshInstall: true })` starts at onboarding.
   freshInstall: [false, { option: true }],
 
-  server: serverFixture(),
+  workerServer: serverFixture(),
+  server: ({ workerServer }, use) => use(workerServer),
 
   baseURL: ({ server }, use) => use(server.url),
 

@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { startServer } from '../../server/start.js';
 
-const webRoot = fileURLToPath(new URL('../../dist', import.meta.url));
+export const WEB_ROOT = fileURLToPath(new URL('../../dist', import.meta.url));
 
 /** The real backend with the built web app, on a free port and a throwaway database. */
-export async function startThrowawayServer() {
+export async function startThrowawayServer({ webRoot = WEB_ROOT } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'camera-film-recipe-'));
   const server = await startServer({
     port: 0,

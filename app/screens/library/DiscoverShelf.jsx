@@ -1,4 +1,4 @@
-import { simulationsOf } from '../../../core/camera';
+import { simulationsOf } from '../../../core/camera/profiles/bodies';
 import { isNarrowed, searchRecipes, tagsOf } from '../../../core/recipe/model';
 import { Button, EmptyState, FilterBar, NoMatches, Notice, RecipeList } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
