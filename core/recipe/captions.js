@@ -8,11 +8,22 @@ const LINK = /\b(?:https?:\/\/|www\.)(?:[^\s<>"'`|()[\]\\]|\([^\s()]*\))*(?:[^\s
 const BARE_ADDRESS = /^[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}(?:\/\S*)?$/i;
 // "https://example.com/harbour.jpg?w=800"
 const PICTURE_ADDRESS = /\.(?:jpe?g|png|webp|gif|avif|heic|svg)(?:[?#].*)?$/i;
+// All of them but a line break and a tab
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
+// "https:"
+const SCHEME = /^https?:/i;
+// " \n"
+const SPACES_OR_CONTROLS = /[\s\p{Cc}]+/gu;
+// "\n"
+const CONTROL_CHARACTER = /\p{Cc}/u;
+// What parts "night, rain #street"
+const TAG_SEPARATOR = /[,;|\n、]|(?:^|\s)#/;
+// What is around "night" in "['night']"
+const QUOTES_AT_ENDS = /^[\s"'[]+|[\s"'\]]+$/g;
 
-const withScheme = (address) => (/^https?:/i.test(address) ? address : `https://${address}`);
+const withScheme = (address) => (SCHEME.test(address) ? address : `https://${address}`);
 const cut = (text, length) => (text.length <= length ? text : [...text].slice(0, length).join('').trim());
-const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+const oneLine = (text) => text.replace(SPACES_OR_CONTROLS, ' ').trim();
 
 export const isPictureAddress = (text) => PICTURE_ADDRESS.test(text);
 
@@ -24,15 +35,15 @@ export const linksIn = (text) =>
 
 /** The link in a text that is known to be one, which may lack its "https://". */
 export function readLink(text) {
-  if (isWebAddress(text) && text.length <= FIELD.sourceUrl.maxLength && !/\p{Cc}/u.test(text)) return text;
+  if (isWebAddress(text) && text.length <= FIELD.sourceUrl.maxLength && !CONTROL_CHARACTER.test(text)) return text;
   return linksIn(BARE_ADDRESS.test(text) ? withScheme(text) : text)[0];
 }
 
 /** "night, rain" or "#night #rain". */
 export const splitTags = (text) =>
   text
-    .split(/[,;|\n、]|(?:^|\s)#/)
-    .map((tag) => tag.replace(/^[\s"'[]+|[\s"'\]]+$/g, ''))
+    .split(TAG_SEPARATOR)
+    .map((tag) => tag.replace(QUOTES_AT_ENDS, ''))
     .filter(Boolean);
 
 /** Valid `values` from `{ name, maker, isoAdvice, exposureAdvice, sourceUrl, notes: string[], tags: string[] }`. */

@@ -18,7 +18,9 @@ const SLICE_MS = 25;
 const FULL_RECIPE = 4;
 // Cutting into records is about this share of the work.
 const CUTTING = 0.3;
-const BYTE_ORDER_MARK = /^\ufeff/;
+// A byte-order mark, or a terminal's colour code such as ESC "[32m"
+const NOT_TEXT = /^\ufeff|\x1b\[[\d;]{0,20}m/g;
+// Windows' and old Macs'
 const LINE_END = /\r\n?/g;
 // "Downloads/" and ".FP1"
 const FOLDER_OR_EXTENSION = /^.*[/\\]|\.\w{1,8}$/g;
@@ -58,7 +60,7 @@ function* readTable({ records, outside }) {
 function* readText(input) {
   if (input.length > MAX_TEXT_LENGTH)
     throw new RecipeInputError('This text is larger than 5 MB. Copy only the part with the recipes.');
-  const text = input.replace(BYTE_ORDER_MARK, '').replace(LINE_END, '\n');
+  const text = input.replace(NOT_TEXT, '').replace(LINE_END, '\n');
   const written = readWrittenText(text);
   if (written) return [written];
   const table = yield* cutIntoRecords(text);

@@ -1,6 +1,8 @@
 import { median, quantile } from './geometry.js';
 
 const LEAST_CLEARANCE = 14;
+// JPEG makes a flat ground vary by about this many shades.
+const PLAIN_SPREAD = 10;
 
 function shadeAt(shades, { x, y }) {
   const isInside = x >= 0 && y >= 0 && x < shades.width && y < shades.height;
@@ -28,6 +30,17 @@ export function groundAround({ left, right, top, bottom, size }, shades, onPictu
 export function contrastOf(phrase, shades, onPicture) {
   // Below the median, since half of the points may lie on a rule.
   return shadeOfLetters(phrase.letters, shades) - quantile(groundAround(phrase, shades, onPicture), 0.4);
+}
+
+/** Whether a phrase stands on a page or a panel, where a photograph's grain cannot pass for a figure. */
+export function isOnPlainGround(phrase, shades, onPicture) {
+  const margin = 1.5 * phrase.size;
+  const ground = groundAround(
+    { ...phrase, left: phrase.left - margin, right: phrase.right + margin },
+    shades,
+    onPicture,
+  );
+  return quantile(ground, 0.7) - quantile(ground, 0.1) <= PLAIN_SPREAD;
 }
 
 /** Whether the place of a sign before a figure holds faint ink, glare or the picture's edge. */

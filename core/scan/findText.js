@@ -1,4 +1,4 @@
-import { contrastOf } from './contrast.js';
+import { contrastOf, isOnPlainGround } from './contrast.js';
 import { findSlant } from './findSlant.js';
 import { invert, liftInk, toGrey } from './ink.js';
 import { keepLettering } from './lettering.js';
@@ -37,6 +37,7 @@ export function findText(pixels) {
         ...phrase,
         layer,
         contrast: contrastOf(phrase, layer.shades, onPicture),
+        isOnPlainGround: isOnPlainGround(phrase, layer.shades, onPicture),
       })),
     ),
   );

@@ -1,5 +1,6 @@
 // The places in a picture's list where a setting may have gone unread. Frames here are level.
 import { FIELD } from '../recipe/index.js';
+import { topicOf } from '../recipe/text/judging/recipes.js';
 import { missingFields } from '../recipe/text/judging/unread.js';
 import {
   bottomOf,
@@ -21,12 +22,11 @@ const LARGEST_HOLE = 4.5;
 const REGULAR_SHARE = 0.7;
 const FEWEST_ROWS = 4;
 const LABEL_LIKENESS = 0.5;
-
-/** "wb" for wbMode and wbShiftR, which often share a line. */
-const topicOf = (id) => /^(wb|grain|mono)|.*/.exec(id)[0];
+// The ": -2" of "Clarity: -2"
+const NOT_LETTERS = /\P{L}/gu;
 
 const letterPairsOf = (text) => {
-  const letters = text.toLowerCase().replace(/\P{L}/gu, '');
+  const letters = text.toLowerCase().replace(NOT_LETTERS, '');
   return [...letters.slice(1)].map((letter, at) => letters[at] + letter);
 };
 

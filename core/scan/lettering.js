@@ -21,6 +21,9 @@ function isHidden(phrase, between) {
 const isSquare = ({ left, right, size, letters }) =>
   letters.length === 1 && Math.abs((right - left) / size - 1.02) < 0.13;
 
+// Apps set values in grey beside black labels.
+const isBoldEnough = (phrase, word) => phrase.contrast > (phrase.isOnPlainGround ? 0.33 : 0.6) * word.contrast;
+
 // A short value cannot show by its shape that it is text, so it must sit beside, above or below a word like itself.
 function belongsTo(word, phrase) {
   const drop = Math.abs(phrase.baseline - word.baseline);
@@ -30,11 +33,13 @@ function belongsTo(word, phrase) {
   const stacked = drop < 5 * word.size && phrase.right > word.left - 4 * word.size && phrase.left < word.right;
   // A large square is an icon, and a round one would be read as a zero.
   const largest = isSquare(phrase) ? 1.3 : 2.6;
+  // The 0, 1 and 2 of a face such as Georgia are no taller than its small letters.
+  const smallest = phrase.isOnPlainGround && phrase.layer === word.layer ? 0.55 : 0.7;
   return (
     (beside || ((stacked || isCentredBeside) && phrase.layer === word.layer)) &&
-    phrase.size > 0.7 * word.size &&
+    phrase.size > smallest * word.size &&
     phrase.size < largest * word.size &&
-    phrase.contrast > 0.6 * word.contrast
+    isBoldEnough(phrase, word)
   );
 }
 
@@ -44,7 +49,7 @@ const follows = (phrase, before) =>
   phrase.left - before.right < 2.2 * before.size &&
   Math.abs(phrase.baseline - before.baseline) < 0.2 * before.size &&
   Math.abs(phrase.size - before.size) < 0.25 * before.size &&
-  phrase.contrast > 0.6 * before.contrast;
+  isBoldEnough(phrase, before);
 
 /** The phrases that are lettering, without the grain of a photograph, icons, or the gaps between letters. */
 export function keepLettering(phrases) {

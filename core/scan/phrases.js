@@ -64,11 +64,11 @@ export const findPhrases = (marks) => chainLetters(marks.filter(isLetter)).map(d
 
 function continues(phrase, last) {
   const size = Math.max(phrase.size, last.size);
-  return (
-    phrase.left - last.right < 1.5 * size &&
-    Math.abs(phrase.baseline - last.baseline) < 0.25 * size &&
-    alike(phrase.size, last.size, 1.5)
-  );
+  const drop = phrase.baseline - last.baseline;
+  const isLevel = Math.abs(drop) < 0.25 * size && alike(phrase.size, last.size, 1.5);
+  // An old-style figure is short or hangs below the line, and its hairlines may have cut it into pieces.
+  const isFigure = phrase.letters.length <= 2 && phrase.size < 1.2 * last.size && Math.abs(drop) < 0.45 * size;
+  return phrase.left - last.right < 1.5 * size && (isLevel || (isFigure && phrase.isOnPlainGround));
 }
 
 // An icon before a label would be read as a letter or a digit. It is square, and overshoots the line both ways.
@@ -101,7 +101,7 @@ function withoutLeaders(marks, size) {
 
 // Signs, points, colons and accents: too small or too faint to chain as letters.
 function withSmallMarks(phrase, between, taken) {
-  const { left, right, baseline, size, peak, letters } = phrase;
+  const { left, right, baseline, size, peak, letters, marks: own = letters } = phrase;
   const small = between(baseline - 1.25 * size, baseline + 0.25 * size).filter(
     (mark) =>
       !taken.has(mark) &&
@@ -114,7 +114,7 @@ function withSmallMarks(phrase, between, taken) {
   );
   for (const mark of small) taken.add(mark);
   const marks = withoutLeaders(
-    [...letters, ...small].sort((a, b) => a.left - b.left),
+    [...own, ...small].sort((a, b) => a.left - b.left),
     size,
   );
   return { ...phrase, ...boxAround(marks), marks };
@@ -161,6 +161,7 @@ export function completePhrases(phrases, marks) {
     const phrase = withSmallMarks(bare, between, taken);
     const at = joined.findIndex((last) => continues(phrase, last));
     if (at < 0) joined.push(phrase);
+    else if (phrase.isOnPlainGround) joined[at] = withSmallMarks(join(joined[at], phrase), between, taken);
     else joined[at] = join(joined[at], phrase);
   }
   return joined.flatMap((phrase) => cutAtGutter(phrase, joined)).map(withoutIcon);

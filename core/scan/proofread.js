@@ -1,3 +1,4 @@
+import { DIGIT, LETTER } from '../recipe/text/patterns.js';
 import { getLexicon } from '../recipe/text/vocabulary/index.js';
 import { middleX, quantile } from './geometry.js';
 import { CAPITAL } from './sheet.js';
@@ -7,16 +8,37 @@ const SURE_OF_WORDS = 55;
 // An icon read as "S0" would pass for a setting, so letters with digits must be surer.
 const SURE_OF_MIXED = 80;
 
+// What the engine reads for "0"
 const ZERO_LIKE = /[0OoQ©®@Øe]/;
+// The "+4" of "+42", read for "+2"
 const SIGN_READ_TWICE = /^[-+4t=~_—*]{2}$/;
 // "+1.", whose half was lost
 const CUT_NUMBER = /(?:^|[-+])\d\.$/;
-// "DR460": a slashed zero passes for a 6, an 8 or a 9
-const RANGE_WITH_SLASHED_ZERO = /\b(DR ?[124])(?!00)[0689]{2}\b/;
+// "DR460", "DRI0O0": a slashed zero passes for a 6, an 8 or a 9, and a round one may be read twice
+const SPOILT_RANGE = /\b(DR ?[124Il])(?:[0689]{2}|[0Oo]{3})\b/;
+// The "<" of "Sharpness: <4", a minus that a speck has touched
+const SPOILT_MINUS = /(?<=: ?)[<«~](?=\d)/;
+// The "+0 5" of a half whose point was lost
+const LOST_POINT = /(?<=: ?[-+]?[0-3]) (?=5$)/;
 // "Ri+1" and "Rr +1": the colon after a shift's letter read as an i, or the letter read twice
 const SPOILT_SHIFT_LETTER = /\b(?:(R)[ir]|(B)[ib])=?(?= ?[-+]\d)/g;
+// What the engine reads for "1"
 const ONE_LIKE = /[Il|\]!]/;
-const isLetter = (character) => /\p{L}/u.test(character?.text ?? '');
+// The "10" of "DR10O0"
+const TWO_DIGITS = /\d\d/;
+// What the engine reads for a slashed "0"
+const SLASHED_ZERO_LIKE = /[689]/;
+// "++", "-="
+const ECHOED_SIGN = /^(\+\+|-[-=])$/;
+// The "eB" of "WhiteBalance"
+const TWO_LETTERS = /^\p{L}{2}$/u;
+// "-1.5"
+const ONLY_A_NUMBER = /^[-+]?\d[\d.,]*$/;
+// "Off", "400", "+2"
+const WORD_OR_VALUE = /\p{L}{3}|\d{3}|[-+]\d(?!\d)/u;
+// The "2" of "-2"
+const LETTER_OR_DIGIT = /[\p{L}\d]/u;
+const isLetter = (character) => LETTER.test(character?.text ?? '');
 const isSign = (glyph) => glyph?.shape === '+' || glyph?.shape === '-';
 const isFigure = (glyph) => glyph?.shape === 'tall' || glyph?.shape === 'oval';
 const textOf = (characters) => characters.map(({ text }) => text).join('');
@@ -27,7 +49,7 @@ function withoutStutter(symbols, glyphs) {
   const figures = glyphs.slice(-3);
   const isStutter =
     symbols.length === glyphs.length + 1 &&
-    /\d\d/.test(textOf(symbols)) &&
+    TWO_DIGITS.test(textOf(symbols)) &&
     glyphs.length >= 3 &&
     figures.every(isFigure) &&
     glyphs.every(({ left, right }) => right - left < 1.05 * CAPITAL);
@@ -61,11 +83,11 @@ function correct(character, at, word) {
   if (isSign(glyph) && lettersBeside < 2 && (isFigure(next?.glyph) || word.length === 1))
     return seen(glyph.shape, glyph);
   if (glyph.shape === '.' && text === '-') return seen('.', glyph);
-  const isInNumber = lettersBeside === 0 || /\d/.test(before?.text);
+  const isInNumber = lettersBeside === 0 || DIGIT.test(before?.text);
   if (glyph.shape === 'oval' && isInNumber) {
     if (ZERO_LIKE.test(text)) return seen('0', glyph);
     // Either a slashed zero or a blurred digit, and only the reader can tell.
-    if (/[689]/.test(text)) return { text: confidence < SURE_OF_DIGIT ? '0' : text, glyph, confidence: 0 };
+    if (SLASHED_ZERO_LIKE.test(text)) return { text: confidence < SURE_OF_DIGIT ? '0' : text, glyph, confidence: 0 };
   }
   if (glyph.shape === 'tall' && isSign(before?.glyph) && lettersBeside === 0 && ONE_LIKE.test(text))
     return seen('1', glyph);
@@ -73,7 +95,7 @@ function correct(character, at, word) {
 }
 
 // One sign read twice: "++Ye", "-=7".
-const isNotEcho = ({ text, glyph }, at, word) => isSign(glyph) || !/^(\+\+|-[-=])$/.test(word[at - 1]?.text + text);
+const isNotEcho = ({ text, glyph }, at, word) => isSign(glyph) || !ECHOED_SIGN.test(word[at - 1]?.text + text);
 
 // Typewriter faces give an "i" as much room as an "m", so narrow glyphs count as wider.
 const slackOf = ({ left, right }) => Math.max(0, 0.6 * CAPITAL - (right - left)) / 2;
@@ -86,7 +108,7 @@ function splitAtGaps(word, usualGap) {
   word.forEach((character, at) => {
     const before = word[at - 1];
     const gap = character.glyph && before ? gapBetween(before.glyph, character.glyph) : 0;
-    if (gap > Math.max(0.27 * CAPITAL, 2.4 * usualGap) && /^\p{L}{2}$/u.test(before.text + character.text))
+    if (gap > Math.max(0.27 * CAPITAL, 2.4 * usualGap) && TWO_LETTERS.test(before.text + character.text))
       words.push([]);
     words.at(-1).push(character);
   });
@@ -125,23 +147,25 @@ const isDoubtful = (word) =>
   word.some(({ text, confidence, glyph }, at) => {
     const before = word[at - 1];
     const hasOddMinus = before?.text === '-' && before.glyph && before.glyph.shape !== '-';
-    return /\d/.test(text) && (confidence < SURE_OF_DIGIT || glyph?.shape === 'small' || hasOddMinus);
+    return DIGIT.test(text) && (confidence < SURE_OF_DIGIT || glyph?.shape === 'small' || hasOddMinus);
   });
 
 /**
  * Holds the engine's words for one phrase against the shapes of its glyphs.
  * Gives `{ text, signsChecked, doubtful }`, or null for a scrap of a photograph or an icon.
  */
-export function proofread(recognised, glyphs, mayHideSign) {
+export function proofread(recognised, glyphs, { mayHideSign, isPlainlyText }) {
   const words = wordsWithGlyphs(recognised, glyphs);
   const read = words.map(textOf).join(' ');
-  const text = read.replace(RANGE_WITH_SLASHED_ZERO, (_, start) => `${start}00`).replace(SPOILT_SHIFT_LETTER, '$1$2:');
-  const doubtful = words.some(isDoubtful) || CUT_NUMBER.test(text);
-  const isNumber = /^[-+]?\d[\d.,]*$/.test(text) && words[0].every(({ glyph }) => glyph);
+  const guessed = read.replace(SPOILT_MINUS, '-').replace(LOST_POINT, '.');
+  const text = guessed.replace(SPOILT_RANGE, (_, start) => `${start}00`).replace(SPOILT_SHIFT_LETTER, '$1$2:');
+  const doubtful = words.some(isDoubtful) || CUT_NUMBER.test(text) || guessed !== read;
+  const isNumber = ONLY_A_NUMBER.test(text) && words[0].every(({ glyph }) => glyph);
   const isLegible =
-    recognised.some(({ confidence }) => confidence >= (/\d/.test(text) ? SURE_OF_MIXED : SURE_OF_WORDS)) ||
-    /\p{L}{3}|\d{3}|[-+]\d(?!\d)/u.test(text);
-  if (!/[\p{L}\d]/u.test(text) || !(isNumber || isLegible)) return null;
+    isPlainlyText ||
+    recognised.some(({ confidence }) => confidence >= (DIGIT.test(text) ? SURE_OF_MIXED : SURE_OF_WORDS)) ||
+    WORD_OR_VALUE.test(text);
+  if (!LETTER_OR_DIGIT.test(text) || !(isNumber || isLegible)) return null;
   return {
     text,
     doubtful,

@@ -1,5 +1,5 @@
 import { SETTINGS, parseRecipeText } from '../recipe/index.js';
-import { mayHideSign } from './contrast.js';
+import { isOnPlainGround, mayHideSign } from './contrast.js';
 import { findText } from './findText.js';
 import { frameAround, middleX, middleY, quantile } from './geometry.js';
 import { glyphsOf } from './glyphs.js';
@@ -89,7 +89,10 @@ async function readPhrases(phrases, slant, worker) {
   }
   return places.map((place) => {
     const [{ phrase }, words] = [place, wordsAt.get(place)];
-    const read = proofread(words, glyphsOf(place, sheet), ({ source }) => mayHideSign(source, phrase, onPicture));
+    const read = proofread(words, glyphsOf(place, sheet), {
+      mayHideSign: ({ source }) => mayHideSign(source, phrase, onPicture),
+      isPlainlyText: isWord(phrase) && isOnPlainGround(phrase, phrase.layer.shades, onPicture),
+    });
     return { phrase, words, line: read && { ...read, isGarbled: isGarbled(words), frame: frameOf(phrase) } };
   });
 }

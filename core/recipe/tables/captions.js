@@ -1,5 +1,6 @@
 // A record's name, maker, advice, link and tags. Every other cell that says something is kept in its notes.
 import { fitCaptions, isPictureAddress, readLink, splitTags } from '../captions.js';
+import { SPACES } from '../text/patterns.js';
 import { isWebAddress } from '../validate.js';
 import { describeExposureBias } from './formats/profile.js';
 import { spaceWords } from './keys.js';
@@ -15,6 +16,8 @@ const SLUG = /^\p{L}{3,}(?:[-_ ][\p{L}\d]+)*$/u;
 // "id", "slug"
 const SLUG_KEY = /^(?:id|slug|key)$/i;
 const HAVE_OWN_FIELD = ['ignored', 'tags', 'isoAdvice', 'exposureAdvice'];
+// "TRUE"
+const BOOLEAN = /^(?:true|false)$/i;
 
 const remoteness = ({ isInherited, isSecondary }) => (isInherited ? 2 : 0) + (isSecondary ? 1 : 0);
 
@@ -30,8 +33,8 @@ function describeRange(lowest, highest) {
 }
 
 function describeAdvice({ key, value }) {
-  if (!/^(?:true|false)$/i.test(value)) return describeExposureBias(value);
-  return /^true$/i.test(value) && /auto/i.test(key) ? 'Auto' : '';
+  if (!BOOLEAN.test(value)) return describeExposureBias(value);
+  return value.toLowerCase() === 'true' && key.toLowerCase().includes('auto') ? 'Auto' : '';
 }
 
 /** Advice may be spread over several cells, such as a mode, a lowest and a highest ISO. */
@@ -56,7 +59,7 @@ function readTags({ value }) {
 
 function linkOf({ label, key, value }) {
   // Under a bare "url", a picture's address is the recipe's sample.
-  if (isPictureAddress(value) && !/source/i.test(key)) return undefined;
+  if (isPictureAddress(value) && !key.toLowerCase().includes('source')) return undefined;
   const isLink = label === 'sourceUrl' || isWebAddress(value) || MARKDOWN_LINK.test(value);
   return isLink && label !== 'ignored' && label !== 'notes' ? readLink(value) : undefined;
 }
@@ -86,7 +89,7 @@ export function findRecordCaptions(entries, title) {
   const source = sources.find(({ value }) => !readLink(value));
   const block = entries.find(({ isBlock }) => isBlock)?.reading.values ?? {};
   const slug = entries.find(({ key, value }) => SLUG_KEY.test(key) && SLUG.test(value));
-  const isTaken = (entry) => entry === name || entry === maker || (entry === link && !/\s/.test(entry.value));
+  const isTaken = (entry) => entry === name || entry === maker || (entry === link && entry.value.search(SPACES) < 0);
   const notes = gatherNotes(entries.filter((entry) => !isTaken(entry) && isWorthNoting(entry)));
   const values = fitCaptions({
     name: wordsOf(name) ?? wordsOf(title && { value: title }) ?? block.name ?? slug?.value,

@@ -77,6 +77,7 @@ const SPELLINGS = [
   [/^(plus|pos|minus|neg|p|m|n)?_?(\d)(?:_|p|point)5$/i, (_, sign = '', whole) => `${sign}${whole}.5`],
   // "M2", "neg_1"
   [/^(?:m|n|neg)_?(\d(?:\.5)?)$/i, '-$1'],
+  // "P2", "pos_1"
   [/^(?:p|pos)_?(\d(?:\.5)?)$/i, '+$1'],
   // "FLight2"
   [/^FLight(\d)$/i, 'Fluorescent $1'],
@@ -96,19 +97,24 @@ const IDENTIFIERS = /^[\w.+-]+(?:, [\w.+-]+)*$/;
 // "", "-", "n/a", "null"
 const NOT_STATED =
   /^(?:[\s\-–—−/.x×]*|#?n\/?a|n\.a\.|null|nil|nan|undefined|unknown|unset|not (?:set|applicable|available|used|specified)|~)$/i;
+// X RAW Studio's "0K"
 const ZERO_KELVIN = /^0 ?k?$/i;
 // ExifTool's "Red +40, Blue -100", at 20 to a step
 const FINE_TUNE = /^Red ([+-]?\d*[02468]0|[+-]?0), Blue ([+-]?\d*[02468]0|[+-]?0)$/;
+// X RAW Studio's "P1"
+const PRIORITY_CODE = /^P[12]$/;
+// "+2"
+const SIGNED_NUMBER = /[+-]\d/;
 
 export const isUnstated = (value) => NOT_STATED.test(value);
 
 function inMenuWords(label, value) {
   if (label === 'wbMode' && ZERO_KELVIN.test(value)) return 'n/a';
-  if (label === 'dRangePriority' && /^P[12]$/.test(value)) return value === 'P1' ? 'Weak' : 'Strong';
+  if (label === 'dRangePriority' && PRIORITY_CODE.test(value)) return value === 'P1' ? 'Weak' : 'Strong';
   const [, red, blue] = FINE_TUNE.exec(value) ?? [];
   if (red) return `Red ${red / 20}, Blue ${blue / 20}`;
   const plain = SPELLINGS.reduce((text, [from, to]) => text.replace(from, to), value);
-  const known = !/[+-]\d/.test(plain) && PROGRAM_VALUES[label]?.(plain);
+  const known = !SIGNED_NUMBER.test(plain) && PROGRAM_VALUES[label]?.(plain);
   return known || (IDENTIFIERS.test(plain) ? spaceWords(plain) : plain);
 }
 

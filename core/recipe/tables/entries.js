@@ -26,8 +26,11 @@ const NEVER_SETTINGS = ['ignored', 'tags', 'isoAdvice', 'exposureAdvice'];
 
 /** Keys with a second meaning, which holds when another key has taken the first and none has the second. */
 const SECOND_MEANINGS = [
+  // "Color Chrome FX" beside "Color Chrome Effect"
   { label: 'chromeFx', key: /./, first: 'colorChromeEffect', second: 'colorChromeBlue' },
+  // "SH" beside "Shadow"
   { label: 'shadow', key: /(?:^| )sh$/i, first: 'shadow', second: 'sharpness' },
+  // "CLR" beside "Color"
   { label: 'color', key: /^clr$/i, first: 'color', second: 'clarity' },
 ];
 
@@ -49,7 +52,7 @@ function settleMeaning(entry, entries) {
   if (entry.label === 'baseSim' && !NAMES_SIMULATION.test(entry.key) && !isTaken('name') && entries.some(isSimulation))
     Object.assign(entry, { label: 'name', isSetting: false });
   // Many things besides grain have a size.
-  if (entry.label === 'grainSize' && !isTaken('grain') && !/gr/i.test(entry.key))
+  if (entry.label === 'grainSize' && !isTaken('grain') && !entry.key.toLowerCase().includes('gr'))
     Object.assign(entry, { label: 'other', isSetting: false });
 }
 

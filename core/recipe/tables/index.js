@@ -27,10 +27,16 @@ const LOWER_CASE_KEY = /^[ -]*[a-z]\w*:(?: |$)/;
 const NESTED_KEY = /^( *)(?:- [^:\n]+: .*|[^\s:#*-][^:\n]*:) *\n\1 +(?:- )?[^\s:#*-][^:\n]*:(?: |$)/m;
 // "color: 2,", "Recipe(", "color = 2"
 const LINE_OF_CODE = /[,{([]\s*$|^\s*[\w.]+ ?= ?|^\s*[}\])]/;
+// "highlight: -2  # was -1"
+const COMMENT_AFTER_VALUE = /: [^#\n]{1,80} # /;
+// "# Harbour", as a file's first line
+const OPENING_HEADING = /^\s*#{1,3} (.{1,60})\n/;
 // YAML forbids it, and editors write it.
 const TAB_INDENT = /^\t+/gm;
 // Between "---" lines at the top of a Markdown page
 const FRONT_MATTER = /^---\n([^]*?)\n---\n([^]*)$/;
+// "Recipe(film_sim: :astia, wb_red: 2)"
+const ONE_LINE_IN_BRACKETS = /^[^\n]*[{(][^\n]*[})]\W*$/;
 
 const count = (text, pattern) => text.match(pattern)?.length ?? 0;
 
@@ -74,10 +80,10 @@ function* parseData(input) {
   const codeKeys = count(sample, CODE_KEY);
   const linesOfCode = shareOfLines(sample, LINE_OF_CODE);
   const isCode = count(sample, QUOTED_KEY) >= 2 || codeKeys >= 2 || shareOfLines(sample, LOWER_CASE_KEY) > 0.5;
-  const isOneLineOfCode = codeKeys >= 2 && /^[^\n]*[{(][^\n]*[})]\W*$/.test(sample);
+  const isOneLineOfCode = codeKeys >= 2 && ONE_LINE_IN_BRACKETS.test(sample);
   if (opensData || ASSIGNS_DATA.test(sample) || (isCode && linesOfCode > 0.5) || isOneLineOfCode)
     return yield* parseLiterals(text);
-  const mayBeYaml = NESTED_KEY.test(sample) || (codeKeys >= 1 && isCode);
+  const mayBeYaml = NESTED_KEY.test(sample) || (isCode && (codeKeys >= 1 || COMMENT_AFTER_VALUE.test(sample)));
   const yaml = mayBeYaml ? parseYamlOrFrontMatter(text) : undefined;
   if (yaml) return { data: yaml };
   return codeKeys >= 3 || count(sample, QUOTED_KEY) >= 3 ? yield* parseLiterals(text) : undefined;
@@ -109,6 +115,7 @@ export function* cutIntoRecords(input) {
   const parsed = isXml(text) ? undefined : yield* parseData(text);
   yield;
   const records = isXml(text) ? yield* readXml(text) : parsed ? yield* readNested(parsed, text) : [];
+  if (records.length === 1) records[0].title ??= OPENING_HEADING.exec(text)?.[1];
   if (records.length > 0) return { records, outside: [] };
   const lone = recordOfKeyedLines(text);
   return lone && { records: [lone], outside: [] };

@@ -35,6 +35,8 @@ export const KEY_PARTS = {
   monoWC: 'warm|cool|cool warm|warm (and|to) cool',
   monoMG: 'magenta|green|green magenta|gm|magenta (and|to) green',
   wbShift: 'fine (tune|tuning)|shifts|offsets',
+  wbShiftR: 'red cyan',
+  wbShiftB: 'blue yellow',
   colorChromeEffect: 'ccfx',
   priority: 'priority|prio',
   filter: 'filter|(color|colour|acros|mono|monochrome|bw) filter',

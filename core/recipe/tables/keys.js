@@ -1,6 +1,7 @@
 // What a record's key, or a column's header, stands for.
-import { FREE_LABELS } from '../text/labels.js';
+import { FREE_LABELS, PLAIN_CHROMES } from '../text/labels.js';
 import { foldWord, normalise, wordsIn } from '../text/layout/normalise.js';
+import { ONE_LETTER } from '../text/patterns.js';
 import { completeWord, nearWords, splitWord } from '../text/tokens/spelling.js';
 import { createLookUp, getLexicon, headingOf } from '../text/vocabulary/index.js';
 import { KEY_PARTS, WHOLE_KEYS } from './keyWords.js';
@@ -66,6 +67,12 @@ const COMBINED = {
   baseSim: { filter: 'filter' },
   isoAdvice: { highIsoNR: 'highIsoNR' },
 };
+// The "bS" of "wbShift"
+const CAMEL_HUMP = /([a-z])([A-Z])/g;
+// The "BShi" of "WBShift"
+const END_OF_INITIALS = /([A-Z])([A-Z][a-z]{2})/g;
+// The "_" of "wb_shift"
+const UNDERSCORES = /_+/g;
 const combine = (a, b) => (a === b ? a : (COMBINED[a]?.[b] ?? COMBINED[b]?.[a]));
 
 const wholeKeyOf = createLookUp(WHOLE_KEYS);
@@ -75,10 +82,7 @@ export const isSerialKey = (key) => SERIAL.test(key);
 
 /** "wbShiftR" and "WBShift_R" as "wb Shift R". */
 export const spaceWords = (text) =>
-  text
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .replace(/([A-Z])([A-Z][a-z]{2})/g, '$1 $2')
-    .replace(/_+/g, ' ');
+  text.replace(CAMEL_HUMP, '$1 $2').replace(END_OF_INITIALS, '$1 $2').replace(UNDERSCORES, ' ');
 
 function partOf(phrase, wordCount) {
   const means = getLexicon().terms.get(phrase)?.means;
@@ -111,7 +115,7 @@ function partsOf(words) {
     const meaningTo = (last) => partOf(words.slice(first, last).join(''), words.length - (last - first) + 1);
     while (end > first + 1 && (!meaningTo(end) || isFalsePlural(words.slice(first, end)))) end--;
     // A stray letter, as in "q_color", is a program's prefix.
-    parts.push(meaningTo(end) ?? (words.length > 1 && /^[a-z]$/.test(words[first]) ? 'filler' : undefined));
+    parts.push(meaningTo(end) ?? (words.length > 1 && ONE_LETTER.test(words[first]) ? 'filler' : undefined));
     first = end;
   }
   return parts;
@@ -168,7 +172,7 @@ function meaningOfParts(parts) {
 /** "Color Chrome Effect / FX Blue" heads two values, though its words also spell the label of the second alone. */
 function namesBothChromes(key) {
   const [first, second] = key.split(SLASH).map((half) => partsOf(wordsIn(spaceWords(half)).map(foldWord)));
-  return first.some((part) => /^(?:colorChromeEffect|chromeFx)$/.test(part)) && BLUES.includes(second?.at(-1));
+  return first.some((part) => PLAIN_CHROMES.includes(part)) && BLUES.includes(second?.at(-1));
 }
 
 /** @returns {KeyMeaning} */
@@ -200,7 +204,8 @@ function nest(group, inner, key, outerKeys) {
       ? { ...group, isSecondary: true }
       : meaning('ignored');
   if (group.isSetting) {
-    if (/^wb/.test(group.label) && AXES_OF_GRID[key.toLowerCase()]) return meaning(AXES_OF_GRID[key.toLowerCase()]);
+    if (group.label.startsWith('wb') && AXES_OF_GRID[key.toLowerCase()])
+      return meaning(AXES_OF_GRID[key.toLowerCase()]);
     // The "base" or "profile" of a white balance is no film simulation.
     if (inner.label === 'baseSim') return group;
     if (inner.isSetting) return { ...inner, label: combine(group.label, inner.label) ?? inner.label };

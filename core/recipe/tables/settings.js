@@ -15,7 +15,10 @@ const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, ge
 // ExifTool's DynamicRange tag, which says nothing of the menu's setting
 const EXIF_RANGE = /^standard$/i;
 const MAIN_FIELD_FIRST = ['wbMode', 'grain'];
+// "TRUE", "no"
 const YES_OR_NO = /^(?:true|false|yes|no)$/i;
+// "No filter", "STD"
+const NO_FILTER = /^(?:none|no|off|std|standard)/i;
 
 function worthOf(entry, field, reading) {
   if (entry.isInherited) return WORTH.inherited;
@@ -112,7 +115,7 @@ function isUnread(
     const isItsOwnOpen = (MAIN_FIELD_FIRST.includes(label) ? fields.slice(0, 1) : fields).some(isOpen);
     return isItsOwnOpen || (!isSecondary && fillsAny(value, missing));
   }
-  if (label === 'filter') return isMono(`${values.baseSim}R`) && !/^(?:none|no|off|std|standard)/i.test(value);
+  if (label === 'filter') return isMono(`${values.baseSim}R`) && !NO_FILTER.test(value);
   if (YES_OR_NO.test(value)) return isSetting && missing.includes(fieldsOfLabel(label)[0]);
   return !reading && fillsAny(value, missing);
 }

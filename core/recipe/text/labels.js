@@ -5,6 +5,9 @@ import { FIELD } from '../fields.js';
 export const AXES = { wbShiftR: 'wbShift', wbShiftB: 'wbShift', monoWC: 'mono', monoMG: 'mono' };
 export const WHOLE_OF = { ...AXES, highlight: 'tones', shadow: 'tones' };
 
+/** The labels of the Color Chrome effect, as against its blue one. */
+export const PLAIN_CHROMES = ['colorChromeEffect', 'chromeFx'];
+
 /** Labels whose values are free text, or belong to no setting. */
 export const FREE_LABELS = new Set(['isoAdvice', 'exposureAdvice', 'name', 'maker', 'foreign', 'other']);
 

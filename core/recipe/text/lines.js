@@ -1,3 +1,4 @@
+import { LETTER } from './patterns.js';
 import { headingOf } from './vocabulary/index.js';
 
 /**
@@ -21,7 +22,7 @@ const ENDS_NOTES = /^\s*(?:https?:|#|[-=*_]{3})/;
 const ANNOTATIONS = ['notes', 'sourceUrl', 'tags'];
 
 export const isBlank = (line) => line.text.trim() === '';
-const indentOf = (line) => line.text.search(/\S/);
+const indentOf = (line) => line.text.length - line.text.trimStart().length;
 
 function findAnnotation({ text, start, tokens }) {
   for (const heading of [...text.matchAll(HEADING), HEADING_ALONE.exec(text)].filter(Boolean)) {
@@ -29,7 +30,7 @@ function findAnnotation({ text, start, tokens }) {
     const from = start + heading.index;
     const words = text.slice(heading.index + heading[0].length).trim();
     if (ANNOTATIONS.includes(kind)) return { kind, words, from };
-    const isTopic = kind === 'topic' && /^\p{L}/u.test(words) && !tokens.at(-1)?.means.sim;
+    const isTopic = kind === 'topic' && LETTER.test(words.slice(0, 1)) && !tokens.at(-1)?.means.sim;
     if (isTopic) return { kind: 'notes', words: `${heading[1]}: ${words}`, from };
   }
   return undefined;

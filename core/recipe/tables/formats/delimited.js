@@ -11,11 +11,16 @@ const SAMPLE_LINES = 40;
 const SEPARATOR_LINE = /^"?sep=.+\n/i;
 // "|---|:--:|", "+----+----+"
 const RULE = /^[\s|:+=─┼├┤┌┐└┘┬┴-]*[-=─]{2}[\s|:+=─┼├┤┌┐└┘┬┴-]*$/;
+// The "|" between cells, but not the "\|" inside one
 const BAR = /(?<!\\)[|│]/;
+// The outer bars of "| Astia | +1 |"
 const BARS_AT_ENDS = /^\s*[|│]|(?<!\\)[|│]\s*$/g;
 // "**Velvia**", "`+2`"
 const EMPHASIS = /^(\*\*|__|\*|`)(.+)\1$/;
+// What parts "Classic Chrome   +1"
 const WIDE_SPACE = / {2,}/;
+// "<br>"
+const LINE_BREAK_TAG = /<br ?\/?>/gi;
 
 function splitWith(delimiter) {
   return (text) => {
@@ -31,11 +36,7 @@ function splitWith(delimiter) {
 }
 
 const readMarkdownCell = (cell) =>
-  cell
-    .trim()
-    .replace(EMPHASIS, '$2')
-    .replaceAll('\\|', '|')
-    .replace(/<br ?\/?>/gi, '\n');
+  cell.trim().replace(EMPHASIS, '$2').replaceAll('\\|', '|').replace(LINE_BREAK_TAG, '\n');
 const linesOf = (text) => text.split('\n').filter((line) => line.length > 2000 || !RULE.test(line));
 const splitAtBars = (text) => ({
   rows: linesOf(text).map((line) => line.replace(BARS_AT_ENDS, '').split(BAR).map(readMarkdownCell)),

@@ -5,12 +5,17 @@ import { meaningOfKey } from '../keys.js';
 const LONGEST_RECORD = 20000;
 const FEWEST_KEYS = 4;
 const MOST_LEADING_LINES = 2;
+// "Shift R: 2", but not "https://example.com"
 const KEYED_LINE = /^([\p{L}][^:：\t]{0,79}?) *[:：](?!\/\/) *(.*)$/u;
+// What shows a typed label, such as "Highlight / Shadow" or "Toning (WC)"
+const TYPED_PUNCTUATION = /[\d/&([]/;
 
 /** A key such as "White Balance Red Shift", which is a column's header and no label of running text. */
 function isHeaderOnly(key) {
   const { isSetting, isExact, label } = meaningOfKey(key);
-  return isSetting && isExact && label !== 'shared' && !/[\d/&([]/.test(key) && !getLexicon().terms.has(keyOf(key));
+  return (
+    isSetting && isExact && label !== 'shared' && !TYPED_PUNCTUATION.test(key) && !getLexicon().terms.has(keyOf(key))
+  );
 }
 
 /** The record of a text whose lines all have keys, if some of them are such headers; else undefined. */

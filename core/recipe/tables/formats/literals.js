@@ -2,7 +2,9 @@
 // No library reads all of these, and all that matters here is their keys, values and brackets.
 import { meaningOfKey } from '../keys.js';
 
+// "Astia" in any of the quotation marks that programs and word processors use
 const STRING = /"""[^]*?"""|'''[^]*?'''|"(?:[^"\\\n]|\\.)*"|“[^”\n]*”|(?<![\p{L}\d])'(?:[^'\\\n]|\\.)*'|`[^`]*`/u;
+// "// was -1", "/* was -1 */", "# was -1"
 const COMMENT = /(?<![^\s,{[(])(?:\/\/.*|\/\*[^]*?(?:\*\/|$(?![^]))|#[ #].*)/u;
 const TOKEN = new RegExp(
   `(${STRING.source})|${COMMENT.source}|([{[(])|([}\\])])|([,;\\n])|(=>|=|:(?![:/]))|((?:::|:/|[^\\s{}[\\](),;:="])+|\\S)`,
@@ -12,10 +14,22 @@ const TOKENS_PER_STEP = 2000;
 const DEEPEST = 24;
 // ".kelvin" and "WhiteBalance.Kelvin" name a value; "listOf" and "Shift" only wrap one.
 const ENUM_CASE = /[.:](\w+)$/;
+// What opens a string of several lines in Python or TOML
+const TRIPLE_QUOTES = /^("""|''')/;
+// "\n", "\u2212"
+const ESCAPE = /\\(u[\da-f]{4}|.)/gi;
+// "null"
+const NO_VALUE = /^(?:null|nil|None|undefined)$/;
+// The "init" of ".init(red: 2)"
+const CONSTRUCTOR = /^(?:init|of|new)$/;
+// "+2", "Classic Chrome"
+const NOT_AN_IDENTIFIER = /^[+-]?\d| /;
+// "export const "
+const DECLARATION = /^(?:(?:export|const|let|var|val|static|final) )+/;
 
 function unquote(text) {
-  const body = /^("""|''')/.test(text) ? text.slice(3, -3) : text.slice(1, -1);
-  return body.replace(/\\(u[\da-f]{4}|.)/gi, (_, code) =>
+  const body = TRIPLE_QUOTES.test(text) ? text.slice(3, -3) : text.slice(1, -1);
+  return body.replace(ESCAPE, (_, code) =>
     code.length > 1 ? String.fromCharCode(parseInt(code.slice(1), 16)) : ({ n: '\n', t: '\t', r: '' }[code] ?? code),
   );
 }
@@ -26,13 +40,13 @@ const isEmpty = ({ key, words, inner }) => key === undefined && words.length ===
 
 function valueOf({ words, inner, bracket }) {
   const text = words.join(' ');
-  if (inner === undefined) return /^(?:null|nil|None|undefined)$/.test(text) ? '' : text;
+  if (inner === undefined) return NO_VALUE.test(text) ? '' : text;
   const name = ENUM_CASE.exec(text)?.[1];
-  if (name && bracket !== '[' && !/^(?:init|of|new)$/.test(name))
+  if (name && bracket !== '[' && !CONSTRUCTOR.test(name))
     return Array.isArray(inner) ? [name, ...inner] : new Map([['', name], ...inner]);
   // "Daylight (5500K)", with no quotes
   const isRemark =
-    bracket === '(' && Array.isArray(inner) && inner.every(isText) && words.length > 0 && /^[+-]?\d| /.test(text);
+    bracket === '(' && Array.isArray(inner) && inner.every(isText) && words.length > 0 && NOT_AN_IDENTIFIER.test(text);
   return isRemark ? `${text} (${inner.join(', ')})` : inner;
 }
 
@@ -94,7 +108,7 @@ export function* parseLiterals(text) {
     else if (closing || separator) endItem(level, separator);
     else if (assignment && item.key === undefined)
       Object.assign(item, {
-        key: item.words.join(' ').replace(/^(?:(?:export|const|let|var|val|static|final) )+/, ''),
+        key: item.words.join(' ').replace(DECLARATION, ''),
         words: [],
       });
     // The brackets of "recipes: Recipe[] = […]" were a type.

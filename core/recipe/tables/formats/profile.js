@@ -9,9 +9,9 @@ const ELEMENTS =
   );
 const SINCE_X_PRO3 = ['MonochromaticColor_RG', 'GrainEffectSize', 'ColorChromeBlue', 'Clarity'];
 const LACKING = [
-  { devices: /^(?:X-T3|X-T30|GFX ?50[SR])$/i, elements: SINCE_X_PRO3 },
+  { devices: ['X-T3', 'X-T30', 'GFX50S', 'GFX50R'], elements: SINCE_X_PRO3 },
   {
-    devices: /^(?:X-T2|X-T20|X-Pro2|X-E3|X-H1|X100F)$/i,
+    devices: ['X-T2', 'X-T20', 'X-PRO2', 'X-E3', 'X-H1', 'X100F'],
     elements: [...SINCE_X_PRO3, 'BlackImageTone', 'ChromeEffect'],
   },
 ];
@@ -28,8 +28,9 @@ export function describeExposureBias(value) {
 
 function recordOf({ attributes: { label = '', device = '' }, children }) {
   const values = new Map(children.map(({ name, text }) => [name, text.trim()]));
-  const lacking = LACKING.find(({ devices }) => devices.test(device))?.elements ?? [];
-  const isUnused = (name) => name === 'WBColorTemp' && !/^temperature$/i.test(values.get('WhiteBalance'));
+  const lacking =
+    LACKING.find(({ devices }) => devices.includes(device.replace(' ', '').toUpperCase()))?.elements ?? [];
+  const isUnused = (name) => name === 'WBColorTemp' && values.get('WhiteBalance')?.toLowerCase() !== 'temperature';
   const cells = ELEMENTS.filter((name) => values.has(name) && !lacking.includes(name) && !isUnused(name)).map(
     (name) => {
       const value = values.get(name);

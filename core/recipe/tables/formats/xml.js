@@ -5,6 +5,8 @@ const OPENS_TAG = /^\s*<[?!\p{L}]/u;
 // A web page's source is running text with tags in it.
 const HTML = /<(?:html|body|div|p|span|table|tr|td|ul|li|br|b|strong|h\d)[\s>/]/i;
 const CHUNK_LENGTH = 30000;
+// '<?xml version="1.0"?>'
+const XML_DECLARATION = /^\s*<\?xml/;
 
 // "FujiFilm:Sharpness"
 const withoutPrefix = (name) => name.slice(name.lastIndexOf(':') + 1);
@@ -30,7 +32,7 @@ export function rowsOfHtml(text) {
   return rows.map((row) => row.map((cell) => cell.trim()));
 }
 
-export const isXml = (text) => OPENS_TAG.test(text) && (/^\s*<\?xml/.test(text) || !HTML.test(text.slice(0, 2000)));
+export const isXml = (text) => OPENS_TAG.test(text) && (XML_DECLARATION.test(text) || !HTML.test(text.slice(0, 2000)));
 
 /** Returns `{ root, isCutOff }`, where an element is `{ name, attributes, children, text }`. Several top elements are allowed. */
 export function* parseXml(text) {

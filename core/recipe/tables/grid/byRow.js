@@ -1,6 +1,7 @@
 // A row for each recipe, under a header.
 import { DOUBT } from '../../text/doubts.js';
 import { fieldsOfLabel } from '../../text/labels.js';
+import { LETTER } from '../../text/patterns.js';
 import { isUnstated, readCell } from '../cells.js';
 import { settingsIn } from '../entries.js';
 import { meaningOfPath } from '../keys.js';
@@ -13,7 +14,7 @@ const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|summe|average|mean):?$/i;
 function titleOf(cells) {
   const isWords = ({ path, value }) => {
     const { label, isSetting } = meaningOfPath(path);
-    if (!/\p{L}/u.test(value) || label === 'ignored') return false;
+    if (!LETTER.test(value) || label === 'ignored') return false;
     return isSetting
       ? label === 'baseSim' && !readCell(label, '', value)?.values.baseSim
       : label !== 'sourceUrl' && label !== 'maker';

@@ -41,7 +41,7 @@ function joinHeaders(upper, lower) {
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, column) => {
     group = upper[column] || group;
     if (!lower[column]) return [upper[column] ?? ''];
-    return meaningOfKey(group).isSetting || /Advice$/.test(meaningOfKey(group).label)
+    return meaningOfKey(group).isSetting || meaningOfKey(group).label?.endsWith('Advice')
       ? [group, lower[column]]
       : [lower[column]];
   });

@@ -1,6 +1,7 @@
 // The words that travel with a recipe: its name and maker, advice on ISO and exposure, notes, link and tags.
 import { fitCaptions, linksIn, readLink, splitTags } from '../../captions.js';
 import { FIELD } from '../../fields.js';
+import { CELL_END, SPACES } from '../patterns.js';
 import { isUnknown } from '../tokens/index.js';
 import { findTitle, opensCell } from './titles.js';
 
@@ -19,14 +20,18 @@ const AFTER_NAME = / \| .*$|(?: -|:) (?:an? |my )?(?:fuji\w* )?(?:\S+ ){0,4}reci
 const HASHTAG = /(?<![^\s(,])#(\p{L}[\p{L}\p{N}\p{M}_]*)/gu;
 // "#Harbour at dusk"
 const HEADING_WITH_NO_SPACE = /^#\p{Lu}\S* [^#]+$/u;
+// The emphasis, quotes and emoji of "**Harbour** ✨"
 const DECORATION = /[*_`"“”#|\u2190-\u2bff\ud800-\udfff]/g;
+// What is around the name in "- Harbour:"
 const PUNCTUATION_AT_ENDS = /^[\s:=;,.>•·'[\]{}]+|^- |[\s:=;,.•·/'[\]{}-]+$/g;
 // The "_" of "@jo_shoots" is no emphasis.
 const HANDLE = /^\W*?(@[\w.]*\w)\W*$/;
+// The bars of "| best at dusk |"
+const BARS_AT_ENDS = /^\| *| *\|$/g;
 
 const tidy = (words) =>
   HANDLE.exec(words)?.[1] ??
-  words.replace(DECORATION, ' ').replace(/\s+/g, ' ').replace(PUNCTUATION_AT_ENDS, '').trim();
+  words.replace(DECORATION, ' ').replace(SPACES, ' ').replace(PUNCTUATION_AT_ENDS, '').trim();
 
 /** The words after a label, up to the next setting or the end of the row. */
 function wordsAfter(label, text) {
@@ -58,7 +63,7 @@ function labelledCaptions(tokens, text) {
     if (FIELD[field]?.kind !== 'text' || captions[field] || token.aside) continue;
     // "Photo credit:" and "Camera name:" are about something else.
     if (!ADVICE.includes(field) && token.gap === ' ' && (isUnknown(token.before) || token.before?.label)) continue;
-    const opensRow = /[\n\t]/.test(token.gap) && opensCell(token);
+    const opensRow = CELL_END.test(token.gap) && opensCell(token);
     const isStated = ADVICE.includes(field) ? token.pair : field === 'maker' && opensRow;
     if (!isStated && !OPENS_VALUE.test(token.after.gap)) continue;
     const words = tidy(wordsAfter(token, text).replace(REST_OF_LABEL, ''));
@@ -77,7 +82,7 @@ function findLink(lines) {
 
 /** What a line adds to the notes: the writer's own, a source that is no link, or a camera setting that no recipe holds. */
 function noteIn({ annotation, text, tokens }, usedRows) {
-  if (annotation?.kind === 'notes') return annotation.words.replace(/^\| *| *\|$/g, '');
+  if (annotation?.kind === 'notes') return annotation.words.replace(BARS_AT_ENDS, '');
   if (annotation)
     return annotation.kind === 'sourceUrl' && annotation.words && !readLink(annotation.words) && text.trim();
   const [first] = tokens;

@@ -4,14 +4,20 @@ import { DOUBT } from '../doubts.js';
 const EDITOR = 'lightroom|lr|photoshop|capture one|snapseed|darktable|vsco|post';
 const NAMES_EDITOR = new RegExp(`\\b(?:in (?:${EDITOR})\\b|(?:${EDITOR})(?: edits?| tweaks?| processing)?:)`, 'gi');
 const LOOK_AHEAD = 400;
+// The ":" and line break after "Lightroom edits"
+const ENDS_HEADING = /^:\s*\n/;
+// The last character before an empty line
+const PARAGRAPH_END = /\S\s*\n\s*\n/;
+// ". ", or a line break
+const SENTENCE_END = /\n|[.!] /;
 
 /** From each mention of an editor to the end of its sentence, or of its paragraph when it is a heading. */
 function findEditorNotes(text) {
   return [...text.matchAll(NAMES_EDITOR)].map(({ 0: words, index }) => {
     const start = index + words.length;
     const rest = text.slice(start, start + LOOK_AHEAD);
-    const isHeading = /^:\s*\n/.test(text.slice(start - 1, start + 4)) || rest.startsWith(':\n');
-    const length = rest.search(isHeading ? /\S\s*\n\s*\n/ : /\n|[.!] /);
+    const isHeading = ENDS_HEADING.test(text.slice(start - 1, start + 4)) || rest.startsWith(':\n');
+    const length = rest.search(isHeading ? PARAGRAPH_END : SENTENCE_END);
     return { start, end: start + (length < 0 ? rest.length : length + 1) };
   });
 }

@@ -1,8 +1,12 @@
 import { frameAround } from '../layout/frames.js';
+import { SPACES } from '../patterns.js';
 
 const LONGEST_QUOTE = 120;
+// The "- " before the 2 of "Shadow - 2"
+const SIGN_AT_END = /[+±-] ?$/;
 
-const startWithSign = ({ start, gap, signed }) => start - ((signed && /[+±-] ?$/.exec(gap.slice(-2))?.[0].length) || 0);
+const startWithSign = ({ start, gap, signed }) =>
+  start - ((signed && SIGN_AT_END.exec(gap.slice(-2))?.[0].length) || 0);
 
 function quote(tokens, text) {
   const ordered = [...tokens].sort((a, b) => a.start - b.start);
@@ -10,7 +14,7 @@ function quote(tokens, text) {
   const stretches = first.cell.row === last.cell.row ? [[first, last]] : ordered.map((token) => [token, token]);
   const words = stretches.map(([from, to]) => text.slice(startWithSign(from), to.end)).join(' ');
   const closing = text[last.end] === ')' && words.includes('(') ? ')' : '';
-  return words.replace(/\s+/g, ' ').slice(0, LONGEST_QUOTE) + closing;
+  return words.replace(SPACES, ' ').slice(0, LONGEST_QUOTE) + closing;
 }
 
 /** The words behind some tokens and their place in the picture. The words of `rivals`, which disagree, follow. */

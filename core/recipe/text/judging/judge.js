@@ -5,6 +5,8 @@ import { evidenceOf } from './evidence.js';
 import { RANK, isFirm } from './ranks.js';
 
 const MOST_ALTERNATIVES = 4;
+// The ": a" of "Color: a"
+const COLON_THEN_WORD = /: *[a-z]/i;
 
 // Notes on editing afterwards use the same labels, with sliders that run to 100.
 const isSlider = (statement) => !isInRange(statement) && Math.abs(statement.value) >= 10;
@@ -57,7 +59,7 @@ function weigh(statements, listStart) {
 function reconcileWhiteBalance(chosen) {
   const [mode, kelvin] = [chosen.get('wbMode'), chosen.get('wbKelvin')];
   if (!kelvin || mode?.value === 'kelvin') return;
-  const isCustom = /^custom/.test(mode?.value) && mode.doubt === DOUBT.incomplete;
+  const isCustom = mode?.value.startsWith('custom') && mode.doubt === DOUBT.incomplete;
   if (!mode || isCustom || mode.rank < kelvin.rank) {
     const doubt = [DOUBT.prose, DOUBT.pairing, DOUBT.column].includes(kelvin.doubt) ? kelvin.doubt : undefined;
     chosen.set('wbMode', { ...kelvin, field: 'wbMode', value: 'kelvin', alternatives: [], rivals: [], doubt });
@@ -77,7 +79,7 @@ function unreadLabels(tokens) {
     const hasWords =
       after.cell === cell
         ? (!after.label || after.doubt) && !after.means.unstated
-        : /: *[a-z]/i.test(cell.text.slice(end - cell.start));
+        : COLON_THEN_WORD.test(cell.text.slice(end - cell.start));
     return after.gap.includes(':') && hasWords;
   });
 }

@@ -1,8 +1,11 @@
 import { FREE_LABELS } from '../labels.js';
+import { INITIALS } from '../patterns.js';
 import { isUnknown } from '../tokens/index.js';
 
 /** How plainly the text states something. Where two statements disagree, the higher rank wins. */
 export const RANK = { mention: 1, sentence: 2, bare: 3, labelled: 4 };
+// The " (" of "Daylight (5500K)"
+const OPENS_REMARK = /[(/~]/;
 
 /** Stated in a list of settings, not in a sentence or a title. */
 export const isFirm = ({ rank }) => rank >= RANK.bare;
@@ -20,7 +23,7 @@ export function rankOfPair({ label, values, words }) {
   const hasColon = label.after.gap.includes(':');
   const isNumeric = means.number < 100 || (means.level && !means.strength);
   const isWordy = followsWord(first) || (leadsWord(last) && (isNumeric || !first.gap.includes('\n')));
-  const isInitial = /^[a-z]{1,2}$/.test(label.text);
+  const isInitial = INITIALS.test(label.text);
   if (!signed && !hasColon) {
     const isVague = means.spelt || label.doubt || values[0].doubt || (isNumeric && (isInitial || means.level));
     // C1 to C7 are slots, not a colour.
@@ -37,8 +40,8 @@ function isRemark({ before, cell, gap }) {
   return (
     before?.pair &&
     before.cell === cell &&
-    /[(/~]/.test(gap) &&
-    !/ \/ /.test(gap) &&
+    OPENS_REMARK.test(gap) &&
+    !gap.includes(' / ') &&
     !FREE_LABELS.has(before.pair.label.label)
   );
 }

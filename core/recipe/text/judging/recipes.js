@@ -10,10 +10,14 @@ const NEARBY_STATEMENTS = 20;
 const GUESSES = [DOUBT.repaired, DOUBT.pairing, DOUBT.column, DOUBT.incomplete];
 // "wb" of "wbShiftR"
 const TOPIC = /^(?:wb|grain|mono)|.*/;
+// "colorChromeBlue": the fields that no other make or editor has
 const FUJIFILM_ONLY = /^(?:dynamicRange|dRangePriority|colorChrome|grainStrength)/;
 
+/** One name for the fields that often share a line. */
+export const topicOf = (field) => TOPIC.exec(field)[0];
+
 /** A second white balance, for night say, is one change and not four. */
-export const countTopics = (statements) => new Set(statements.map(({ field }) => TOPIC.exec(field)[0])).size;
+export const countTopics = (statements) => new Set(statements.map(({ field }) => topicOf(field))).size;
 
 /** Desktop editors and other makes of camera share labels with ours, but have others too, or sliders that run to 100. */
 export function isForeign(statements, foreignLabels) {

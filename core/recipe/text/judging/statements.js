@@ -12,7 +12,7 @@ const NEIGHBOURS = 14;
 /** Whether a token is in a value's row, or carries that row on: after a final "or", or as a note on another sensor. */
 function continuesRow({ cell, gap, clause }, source) {
   const isNote = clause.row.hasSensor && clause.row.unknown === 0;
-  return cell.row === source.cell.row || (cell.row === source.cell.row + 1 && (isNote || /^ \/\n/.test(gap)));
+  return cell.row === source.cell.row || (cell.row === source.cell.row + 1 && (isNote || gap.startsWith(' /\n')));
 }
 
 /** Other values that the rest of the row offers for a field, as in "+1 or +2" and "Strong (X-Trans IV), Weak". */

@@ -1,6 +1,7 @@
 // The heading above a recipe's settings, which is most often its name.
 import { isBlank } from '../lines.js';
 import { runsOf } from '../pairing/pairs.js';
+import { INITIALS, LETTER, SPACES } from '../patterns.js';
 import { headingOf } from '../vocabulary/index.js';
 
 const LONGEST_TITLE = 70;
@@ -30,15 +31,22 @@ const NO_TITLE = [
 const MARKED_HEADING = /^\s*#{1,6} /;
 // "C1 Soft" of "C1 Soft: Classic Chrome, DR400"
 const LEAD_IN = /^(.{2,50}?)(?::| - | \| |\t|[,;] *$| \($)/;
+// The "Harbour" of "Harbour at 6"
+const LONG_WORDS = /[^\s\d]{4,}/g;
+// The "." of "It rained all day."
+const SENTENCE_END = /[.!?:]\s*$/;
+// The "So" of "C1 Soft"
+const TWO_LETTERS = /\p{L}{2}/u;
 
+const countWords = (text) => text.trim().split(SPACES).length;
 const isFurniture = (text) => FURNITURE.includes(headingOf(text)) || NO_TITLE.some((pattern) => pattern.test(text));
 
 /** No word stands before the token, not even a small one such as the "Down" of "Down by the River". */
-export const opensCell = ({ cell, start }) => !/\p{L}/u.test(cell.text.slice(0, Math.min(40, start - cell.start)));
+export const opensCell = ({ cell, start }) => !LETTER.test(cell.text.slice(0, Math.min(40, start - cell.start)));
 
 function isHeading(run) {
   const [{ cell, label, after }] = run;
-  if (cell.text.length > LONGEST_TITLE || cell.text.trim().split(/ +/).length > MOST_TITLE_WORDS) return false;
+  if (cell.text.length > LONGEST_TITLE || countWords(cell.text) > MOST_TITLE_WORDS) return false;
   if (run.some(({ pair }) => pair?.readings.length > 0 && pair.label.cell !== cell)) return false;
   if ((label && after.gap.includes(':')) || (label === 'maker' && opensCell(run[0])) || isFurniture(cell.text))
     return false;
@@ -46,15 +54,15 @@ function isHeading(run) {
     ({ kind, doubt, means, text }) =>
       means.sim ||
       (text.length > 2 && (means.simHint || means.filter || means.level)) ||
-      ((kind === 'word' || doubt) && !/^[a-z]{1,2}$/.test(text)),
+      ((kind === 'word' || doubt) && !INITIALS.test(text)),
   );
 }
 
 // Scraps of a photograph are read as tall lines too, but of few and short words.
 const prominenceOf = ({ text, frame }) =>
-  frame.height * Math.min(10, (text.match(/[^\s\d]{4,}/g) ?? []).join('').length + 1) ** 0.5;
+  frame.height * Math.min(10, (text.match(LONG_WORDS) ?? []).join('').length + 1) ** 0.5;
 
-const isSentence = ({ text }) => /[.!?:]\s*$/.test(text) && text.trim().split(/ +/).length > 3;
+const isSentence = ({ text }) => SENTENCE_END.test(text) && countWords(text) > 3;
 
 function titleAbove(lines) {
   const tokens = lines.filter((line) => !line.annotation && !isBlank(line)).flatMap((line) => line.tokens);
@@ -74,6 +82,6 @@ function titleAbove(lines) {
 export function findTitle(lines, firstSetting) {
   const { cell, start } = firstSetting;
   const leadIn = cell.recognised ? undefined : LEAD_IN.exec(cell.text.slice(0, Math.max(0, start - cell.start)))?.[1];
-  const isName = leadIn && /\p{L}{2}/u.test(leadIn) && !isFurniture(leadIn) && leadIn.split(' ').length <= 5;
+  const isName = leadIn && TWO_LETTERS.test(leadIn) && !isFurniture(leadIn) && leadIn.split(' ').length <= 5;
   return isName ? leadIn : titleAbove(lines.filter(({ row }) => row < cell.row));
 }

@@ -3,11 +3,13 @@ import { FIELD, SETTINGS, applies } from '../../fields.js';
 import { FREE_LABELS, fieldsOfLabel } from '../labels.js';
 import { frameAround } from '../layout/frames.js';
 import { isBlank } from '../lines.js';
+import { DIGIT, INITIALS, SPACES } from '../patterns.js';
 import { headingOf } from '../vocabulary/index.js';
-import { isFirm } from './ranks.js';
+import { RANK, isFirm } from './ranks.js';
 
 const MOST_LABEL_WORDS = 4;
 const FURTHEST_FROM_LIST = 2;
+const MOST_NEIGHBOURS = 20;
 const LONGEST_QUOTE = 160;
 // "Ziarno: mocne, duże"
 const LABEL_AND_WORDS = /^[^\p{L}]{0,4}(\p{L}[^:\t=]{0,30})[:\t=] *(\S+(?: \S+){0,2})\s*$/u;
@@ -19,20 +21,27 @@ const EXPOSURE_AFTER = /^(?:\/\d| ?\d\/\d| ?ev\b| stops?\b|[^,;|]{0,12}expos)/i;
 const SEPARATORS_AT_ENDS = /^(?:[\s,;|•·*]|[-/] )+|[\s,;|•·/]+$/g;
 // What parts one entry from the next, and a label from its value
 const ENTRY_BREAK = /[\n\t,;|•·]| {2}/;
+// The ": " of "Punch: +2"
 const AFTER_LABEL = /[:=\t]/;
 // Each Chinese or Japanese character is a token, and about two make a word.
 const UNSPACED = /^[\u3041-\ud7a3]/;
+// The "**: " of "**Punch**: +2"
+const COLON_SOON = /^[^\n]{0,4}[:=]/;
+// The " | " of "ISO 400 | Punch +2"
+const ENDS_ADVICE = /[|;\t]/;
+// The "20" of "Porto, 2024"
+const TWO_DIGITS = /\d\d/;
 
 const countWords = (tokens) =>
   tokens.reduce((sum, { kind, text }) => sum + (kind !== 'word' ? 0 : UNSPACED.test(text) ? 0.4 : 1), 0);
-const hasColonAfter = ({ after }) => /^[^\n]{0,4}[:=]/.test(after.gap);
+const hasColonAfter = ({ after }) => COLON_SOON.test(after.gap);
 
 const isEffect = (id) => FIELD[id].default === 'off';
 const isUsuallyStated = (id) => id !== 'dRangePriority';
 
 // The +2 of "S +1, zing +2" may be another value for the shadows, or a setting of its own. That of "+1 or +2" is not.
 const mayBeOwnEntry = ({ pair, before, gap, clause }) =>
-  !pair && !clause.row.hasSensor && (before?.kind === 'word' || gap.includes('\t'));
+  !pair && !clause.row.hasSensor && (before?.kind === 'word' || before?.means.filter || gap.includes('\t'));
 
 /** The settings that the camera would use. With no simulation stated, they are those of a colour one. */
 export function usedFields({ baseSim = 'provia', wbMode, grainStrength, dRangePriority }) {
@@ -64,7 +73,7 @@ function looseStretches(line, used) {
   for (const token of line.tokens) {
     if (token.start >= line.annotation?.from) break;
     const isFree = FREE_LABELS.has(token.pair?.label.label ?? token.label) && (token.pair || hasColonAfter(token));
-    const opensEntry = /[|;\t]/.test(token.gap) || (token.kind === 'word' && hasColonAfter(token));
+    const opensEntry = ENDS_ADVICE.test(token.gap) || (token.kind === 'word' && hasColonAfter(token));
     isInAdvice = isFree || (isInAdvice && !used.has(token) && !opensEntry);
     const isAccounted = used.has(token) || isInAdvice || token.pair?.readings.length === 0;
     if (!isAccounted) stretches.at(-1).push(token);
@@ -90,7 +99,7 @@ function isEntry(token, stretch, { place, isValueFirst }) {
     return (
       (place === 'inside' || token.means.strength) &&
       stretch.length === 1 &&
-      (!token.cell.recognised || token.text === '0' || !/\d/.test(token.text))
+      (!token.cell.recognised || token.text === '0' || !DIGIT.test(token.text))
     );
   return first.kind !== 'value' && endsEntry(token) && (place === 'inside' || token.means.number === undefined);
 }
@@ -100,7 +109,7 @@ function isLooseNumber(token, stretch, context) {
   const { missing, place, isWholeLine } = context;
   if (means.spelt || means.percent || EXPOSURE_AFTER.test(cell.text.slice(token.end - cell.start))) return false;
   // The 4 of "1/4", of "C4" or of "4K"
-  if (!signed && (gap === '/' || gap === '' || (after.cell === cell && /^\/?$/.test(after.gap)))) return false;
+  if (!signed && (gap === '/' || gap === '' || (after.cell === cell && ['', '/'].includes(after.gap)))) return false;
   const isAnswer = AFTER_LABEL.test(gap) && token !== stretch[0] && endsEntry(token);
   // A dash that touches a word on its left is a hyphen, as in "Cine-2".
   const hasSign = signed && Math.abs(means.number) <= 9 && (gap !== '-' || place === 'inside');
@@ -120,7 +129,7 @@ function isLooseValue(token, stretch, context) {
   const isAnswer = AFTER_LABEL.test(gap) && token !== stretch[0] && endsEntry(token);
   if (isAnswer && context.isWholeLine && means.strength) return true;
   // Initials and words such as "normal" turn up by chance.
-  const isTelling = !/^[a-z]{1,2}$/.test(text) && !(means.level && !means.strength);
+  const isTelling = !INITIALS.test(text) && !(means.level && !means.strength);
   return (isAnswer || (isTelling && isEntry(token, stretch, context))) && couldFill(context.missing, token);
 }
 
@@ -153,7 +162,7 @@ function isLooseSize([first, ...rest], { missing }) {
 /** "Ziarno: mocne": neither half is known, but it stands in the list like any other setting. */
 function isUnknownEntry(line, { missing, isInList, isWholeLine }) {
   const [, label, words] = LABEL_AND_WORDS.exec(line.text) ?? [];
-  if (!label || !isWholeLine || !isInList || headingOf(label) || /\d\d/.test(words)) return false;
+  if (!label || !isWholeLine || !isInList || headingOf(label) || TWO_DIGITS.test(words)) return false;
   return (
     line.tokens.every(({ kind }) => kind === 'word') &&
     missing.some((id) => FIELD[id].kind === 'choice' && isUsuallyStated(id))
@@ -185,7 +194,7 @@ function quote(stretch, line, above) {
   const from = isShared && first !== line.tokens[0] ? first.before.end - line.start : 0;
   const to = isShared && last !== line.tokens.at(-1) ? last.end - line.start : undefined;
   const words = [above?.text, line.text.slice(from, to)].filter(Boolean).join(' ');
-  const text = words.replace(SEPARATORS_AT_ENDS, '').replace(/\s+/g, ' ').slice(0, LONGEST_QUOTE);
+  const text = words.replace(SEPARATORS_AT_ENDS, '').replace(SPACES, ' ').slice(0, LONGEST_QUOTE);
   const cells = [...(above?.cells ?? []), ...(isShared ? stretch.map(({ cell }) => cell) : line.cells)];
   if (!first.cell.frame) return { text };
   return { text, frame: { ...frameAround(cells.map(({ frame }) => frame)), page: first.cell.page } };
@@ -217,7 +226,12 @@ export function findUnread(allLines, statements, values) {
   );
   const lines = allLines.filter((line) => !isBlank(line));
   const listed = statements.some(isFirm) ? statements.filter(isFirm) : statements;
-  const listedRows = new Set(listed.flatMap(({ tokens }) => tokens.map(({ cell }) => cell.row)));
+  // "Filmsimulatie: Astia" is part of the list, although its label is unknown.
+  const entries = [
+    ...listed,
+    ...statements.filter(({ rank, source }) => rank > RANK.mention && source.gap.includes(':')),
+  ];
+  const listedRows = new Set(entries.flatMap(({ tokens }) => tokens.map(({ cell }) => cell.row)));
   const first = lines.findIndex(({ row }) => listedRows.has(row));
   const last = lines.findLastIndex(({ row }) => listedRows.has(row));
   const missing = missingFields(values);
@@ -229,7 +243,8 @@ export function findUnread(allLines, statements, values) {
     const line = lines[index];
     const stretches = looseStretches(line, used);
     const isWholeLine = stretches[0]?.length === line.tokens.length;
-    const isInList = place === 'inside' || (place === 'below' && unread.at(-1)?.row >= line.row - 2);
+    const isByUnread = unread.slice(-MOST_NEIGHBOURS).some(({ row }) => Math.abs(row - line.row) <= FURTHEST_FROM_LIST);
+    const isInList = place === 'inside' || isByUnread;
     const context = { values, missing, place, isInList, isWholeLine, isValueFirst };
     const above = isWholeLine && isLoneLabel(lines[index - 1], used) ? lines[index - 1] : undefined;
     const isUnder = above && isLooseUnder(above, stretches[0], context);

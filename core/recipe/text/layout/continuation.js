@@ -1,5 +1,6 @@
 // Whether the words of one line run on into the next. wrapped.js decides whether their places allow it.
 import { AXES } from '../labels.js';
+import { DIGIT } from '../patterns.js';
 import { contentOf, isEntryLabel, tokensOfLine } from './lineContent.js';
 
 // Enough of each line to hold the longest term and its label.
@@ -17,7 +18,7 @@ const isAxis = (token) => Boolean(AXES[token?.label]);
 const isNumber = (token) => token?.means.number !== undefined;
 const isAboutColour = (token) => isAxis(token) || ['wb', 'auto', 'kelvin'].some((kind) => token.means[kind]);
 
-export const joinTexts = (upper, lower) => upper + (LOOSE_SIGN.test(upper) && /^\d/.test(lower) ? '' : ' ') + lower;
+export const joinTexts = (upper, lower) => upper + (LOOSE_SIGN.test(upper) && DIGIT.test(lower[0]) ? '' : ' ') + lower;
 
 /** "Classic" and "Negative", or "Color Chrome FX" and "Blue: Weak". */
 function cutsTerm(upperText, lowerText) {

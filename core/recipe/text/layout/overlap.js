@@ -3,9 +3,11 @@ const FEWEST_ROWS = 2;
 const MOST_ROWS = 60;
 // The edge of the screen may cut through a row of either picture.
 const CUT_ROWS = [0, 1];
+// The ": " of "Shadow: -1", which two readings of one row may differ in
+const PUNCTUATION = /[^\p{L}\d+-]/gu;
 
 const statesSetting = (row) => row.some(({ content }) => content.setting);
-const keyOf = (row) => row.map(({ text }) => text.replace(/[^\p{L}\d+-]/gu, '').toLowerCase()).join('');
+const keyOf = (row) => row.map(({ text }) => text.replace(PUNCTUATION, '').toLowerCase()).join('');
 
 /** The rows of a picture, less those at its top that ended the picture before. */
 export function withoutOverlap(earlierRows, rows) {

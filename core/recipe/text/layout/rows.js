@@ -11,7 +11,7 @@ function rowsOf(input) {
   }
   const lines = input.map((line) => ({
     ...line,
-    text: normalise(line.text).replace(/\n/g, ' '),
+    text: normalise(line.text).split('\n').join(' '),
     page: line.page ?? 0,
     recognised: true,
   }));

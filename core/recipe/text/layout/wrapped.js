@@ -8,6 +8,7 @@ const WIDEST_LEADING = 1.5;
 const MOST_SIZE_RATIO = 1.45;
 // A tile's label is often in smaller capitals than its value.
 const MOST_RATIO_TO_CAPITALS = 1.3;
+// "WHITE BALANCE"
 const CAPITALS_ONLY = /^[\p{Lu} ]{4,}$/u;
 const WIDEST_SPACE = 1.3;
 const MOST_LINES = 8;

@@ -1,13 +1,14 @@
 import { DOUBT } from '../doubts.js';
 import { FREE_LABELS, WHOLE_OF } from '../labels.js';
 import { linesBetween } from '../layout/frames.js';
+import { GUTTER } from '../patterns.js';
 import { MOST_VALUES, PAIR_SCORE, couldTake, isSamePair, makePair, proposePair } from './pairs.js';
 
 const LEANING = 0.0001;
 const FAR_LINES = 3;
 
 const distanceOf = ({ cell: a }, { cell: b }) => (a.frame && a.page === b.page ? linesBetween(a.frame, b.frame) : 0);
-const startsCell = (token) => token.cell !== token.before?.cell || /[\t|]| {2}/.test(token.gap);
+const startsCell = (token) => token.cell !== token.before?.cell || GUTTER.test(token.gap);
 
 const splitsGrain = (token) => token?.means.size && token.before?.means.strength && !startsCell(token);
 

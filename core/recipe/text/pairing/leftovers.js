@@ -4,6 +4,8 @@ import { couldTake, proposePair, settle } from './pairs.js';
 import { roleOf } from './roles.js';
 
 const MOST_STRAYS = 40;
+// The gap between "+2" and a "Red" on the next line
+const ONLY_A_LINE_BREAK = /^ *\n *$/;
 
 /** Gives a pair the value beside it that completes it, as the size in "weak grain, small". */
 function completePair(token) {
@@ -20,7 +22,7 @@ function completePair(token) {
 function pairWrappedHalf(label) {
   const { before } = label;
   const isLoose =
-    AXES[label.label] && !label.pair && before?.kind === 'value' && !before.pair && /^ *\n *$/.test(label.gap);
+    AXES[label.label] && !label.pair && before?.kind === 'value' && !before.pair && ONLY_A_LINE_BREAK.test(label.gap);
   const pair =
     isLoose && !label.cell.frame && label.clause.unknown + before.clause.unknown === 0 && proposePair(label, [before]);
   if (pair) settle(pair);

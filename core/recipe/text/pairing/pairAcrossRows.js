@@ -9,7 +9,9 @@ import { roleOf } from './roles.js';
 
 const LONGEST_RUN = 28;
 const LEANING = 0.2;
-const hasColon = ({ after }) => /^ ?:/.test(after.gap);
+// The " :" of "Ombres :"
+const COLON_FIRST = /^ ?:/;
+const hasColon = ({ after }) => COLON_FIRST.test(after.gap);
 
 /** A run of labels paired with the run of values after it (`way` 1) or before it (-1), as an option for `choose`. */
 function optionFor(labelRun, valueRun, way) {

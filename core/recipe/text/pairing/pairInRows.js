@@ -8,13 +8,27 @@ import { MOST_VALUES, isSamePair, proposePair, runsOf, settle } from './pairs.js
 const MOST_WORDS_BETWEEN = 3;
 const TURN_COST = 0.5;
 const LEANING = 0.01;
-const hasColon = (token) => /^[^\n]{0,8}[:=]/.test(token.gap);
+// The "** : " of "**Shadow** : +1"
+const COLON_SOON = /^[^\n]{0,8}[:=]/;
+// The ", " of "Shadow +1, Color +2"
+const CLAUSE_END = /[,!?]|^\. /;
+// The " | " of "Shadow +1 | Color +2"
+const ENTRY_SEPARATOR = /[;|/&•·]| - ./;
+// What parts "Shadow +1   Color +2"
+const WIDE_GAP = /\t| {3}/;
+// The gap of "R+2" or "2R"
+const ONLY_A_SIGN = /^[+-]?$/;
+// The "," of "the color, say +2"
+const PUNCTUATION = /[,.;!?|]/;
+// The "; " of "+1; Color"
+const STOP_BEFORE_LABEL = /[,;!?]|^\. /;
+const hasColon = (token) => COLON_SOON.test(token.gap);
 
 function closeness(gap) {
-  if (/[,!?]|^\. /.test(gap)) return -4;
-  if (/[;|/&•·]| - ./.test(gap)) return -2;
-  if (/\t| {3}/.test(gap)) return -1;
-  return /^[+-]?$/.test(gap) ? 1 : 0;
+  if (CLAUSE_END.test(gap)) return -4;
+  if (ENTRY_SEPARATOR.test(gap)) return -2;
+  if (WIDE_GAP.test(gap)) return -1;
+  return ONLY_A_SIGN.test(gap) ? 1 : 0;
 }
 
 function optionsAfter(row, at) {
@@ -25,7 +39,7 @@ function optionsAfter(row, at) {
   const words = first - at - 1;
   // In "Highlight: Contrast: +2" the number has a label of its own.
   if (words > 0 && hasColon(label.after) && hasColon(row[first])) return [];
-  if (words > 0 && row.slice(at + 1, first + 1).some(({ gap }) => /[,.;!?|]/.test(gap))) return [];
+  if (words > 0 && row.slice(at + 1, first + 1).some(({ gap }) => PUNCTUATION.test(gap))) return [];
   const nudge = (hasColon(label.after) ? 3 : closeness(row[first].gap)) - 2 * words;
   const options = [];
   for (let last = first; row[last]?.kind === 'value' && last - first < MOST_VALUES; last++) {
@@ -39,7 +53,11 @@ function optionsBefore(row, at) {
   const label = row[at];
   // A colon points forwards, except in "Auto WB: +2 R".
   const opensRow = at === 1 && row[0].means.auto && label.label === 'wbMode';
-  if ((hasColon(label.after) && !opensRow) || /[,;!?]|^\. /.test(label.gap) || /^(name|maker|other)$/.test(label.label))
+  if (
+    (hasColon(label.after) && !opensRow) ||
+    STOP_BEFORE_LABEL.test(label.gap) ||
+    ['name', 'maker', 'other'].includes(label.label)
+  )
     return [];
   const options = [];
   for (let first = at - 1; row[first]?.kind === 'value' && at - first <= MOST_VALUES; first--) {

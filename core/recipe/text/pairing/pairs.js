@@ -9,6 +9,8 @@ const FREE_VALUES = {
   isoAdvice: ({ auto, number }) => Boolean(auto) || number >= 50,
   exposureAdvice: ({ number }) => Math.abs(number) <= 5,
 };
+// "2,5"
+const TWO_DIGITS_AND_COMMA = /^\d,\d$/;
 
 /** Every pair has one shape, which keeps the engines fast. The stage that proposes it fills in the rest. */
 export const makePair = (label, values, readings, score) => ({
@@ -35,7 +37,7 @@ export function proposePair(label, values) {
   const readings = readValues(label, values);
   if (!readings) return undefined;
   // As in "Shift: 0". After a white balance, though, "(2,5)" is plainly two numbers.
-  const isTwoNumbers = values.length > 1 && /^\d,\d$/.test(values.at(-1).text);
+  const isTwoNumbers = values.length > 1 && TWO_DIGITS_AND_COMMA.test(values.at(-1).text);
   const standsForTwo = !label.shared && !isTwoNumbers && readings.length > values.length;
   const isOdd = standsForTwo || values[0].means.percent || !readings.every(isInRange);
   return makePair(label, values, readings, PAIR_SCORE + values.length - 1 - (isOdd ? 4 : 0));

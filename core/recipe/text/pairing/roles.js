@@ -1,7 +1,11 @@
 import { WHOLE_OF } from '../labels.js';
+import { GUTTER, ONE_LETTER } from '../patterns.js';
 import { isUnknown } from '../tokens/index.js';
 
-const adjoins = (token, next) => token.cell === next.cell && !/[\t|]| {2}/.test(next.gap);
+// "3/8"
+const PAGE_COUNTER = /^\s*\d\d?\/\d\d?\s*$/;
+
+const adjoins = (token, next) => token.cell === next.cell && !GUTTER.test(next.gap);
 const followsWord = (token) => isUnknown(token.before) && adjoins(token.before, token);
 
 /** "R+2" and "H-1" are pairs, but still the answer to "WB Shift" or "Tone Curve" in a column of labels. */
@@ -11,7 +15,7 @@ function isFreeLabel(token) {
   const { label, text, clause, before, after } = token;
   const isJunk = (other) => other?.clause === clause && (other.kind === 'word' || other.kind === 'noise');
   if (label === 'name' || label === 'maker' || (isUnknown(after) && adjoins(token, after))) return false;
-  if (/^[a-z]$/.test(text) && (isJunk(before) || isJunk(after))) return false;
+  if (ONE_LETTER.test(text) && (isJunk(before) || isJunk(after))) return false;
   return clause.unknown === 0 || after.gap.includes(':');
 }
 
@@ -19,7 +23,7 @@ function isFreeLabel(token) {
 function isCounter({ means, signed, cell, before }) {
   // In a picture, a number of two digits may be a half that lost its point.
   if (signed || cell.frame || means.number === undefined) return false;
-  if (cell.text.length < 12 && /^\s*\d\d?\/\d\d?\s*$/.test(cell.text))
+  if (cell.text.length < 12 && PAGE_COUNTER.test(cell.text))
     return ![before, before?.before].some((token) => token?.label === 'exposureAdvice' || token?.shared);
   const isRangeIsoOrKelvin = means.number % (means.number < 2000 ? 100 : 10) === 0;
   return cell !== before?.cell && means.number >= 10 && !isRangeIsoOrKelvin;

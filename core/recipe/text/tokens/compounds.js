@@ -1,20 +1,46 @@
 // Values of several words become one token. Each rule looks at the token so far and the ones after it,
 // and returns how many of those it takes and what the whole then means.
 import { DOUBT } from '../doubts.js';
+import { VALUE_END } from '../patterns.js';
 
 const PRIORITY_INITIALS = new Map(Object.entries({ w: 'autoWhite', a: 'autoAmbience' }));
+// The gaps of "Provia/Standard" and "Kelvin (5500)"
+const JOINS_WORDS = /^[ (:=_/.+*-]{0,5}$/;
+// The ": +" of "Red: +2"
+const BEFORE_AMOUNT = /^[ :=+-]*$/;
+// The gaps of "Acros + R" and "Acros [Ye]"
+const JOINS_FILTER = /^[ ([_/+&,*:-]{0,5}$/;
+// The gap between "Acros" and a "+ Red" on the next line
+const JOINS_FILTER_BELOW = /^\s*[:+]?\s*$/;
+// The "+" of "+ Red"
+const COLON_OR_PLUS = /[:+]/;
+// The gap of "Acros + R"
+const ONLY_A_PLUS = /^ ?\+ ?$/;
+// The ": " of "Film: Red Acros"
+const COLON_AT_END = /: ?$/;
+// The gaps of "Fluorescent #1" and "Custom-2"
+const JOINS_NUMBER = /^[ _(#-]{0,2}$/;
+// The gaps of "Auto (white priority)" and "Auto, ambience"
+const JOINS_PRIORITY = /^[ (,:/_-]{0,4}\n?$/;
+// The gaps of "Auto (W)" and "Auto-A"
+const JOINS_INITIAL = /^ ?[(-]?$/;
+// The gap of "White priority (auto)"
+const SPACE_OR_BRACKET = /^ ?\(?$/;
+// The gaps of "DR400" and "DR-Auto"
+const JOINS_RANGE = /^[ _-]?$/;
 
 const takesFilter = ({ sim, simHint }) => (sim ?? simHint) === 'acros' || (sim ?? simHint) === 'monochrome';
 const isNumbered = ({ kind, means }) => kind === 'value' && (means.wb === 'fluorescent' || means.wb === 'custom');
-const isClose = (token) => /^[ (:=_/.+*-]{0,5}$/.test(token.gap);
+const isClose = (token) => JOINS_WORDS.test(token.gap);
+const hasPriority = ({ wb }) => wb === 'autoWhite' || wb === 'autoAmbience';
 const isKelvin = ({ means }) => means.number >= 1000 && means.number < 100000;
 const isRange = ({ means }) => [100, 200, 400].includes(means.number);
 
-const isAmount = (token) => token?.means.number < 100 && /^[ :=+-]*$/.test(token.gap);
+const isAmount = (token) => token?.means.number < 100 && BEFORE_AMOUNT.test(token.gap);
 
 /** A filter on a row of its own must be unmistakable, since a bare "Red" there is the white balance shift. */
 const isFilterNear = ({ gap, label }) =>
-  /^[ ([_/+&,*:-]{0,5}$/.test(gap) || (/^\s*[:+]?\s*$/.test(gap) && (!label || /[:+]/.test(gap)));
+  JOINS_FILTER.test(gap) || (JOINS_FILTER_BELOW.test(gap) && (!label || COLON_OR_PLUS.test(gap)));
 
 function filteredSimulation({ means }, next, second, third) {
   if (!takesFilter(means) || means.anyFilter || !next.means.filter || !isFilterNear(next)) return undefined;
@@ -24,13 +50,13 @@ function filteredSimulation({ means }, next, second, third) {
   if (isList && second.gap.includes('(') && !isAmount(third))
     return { count: 2, means: { sim: sim + next.means.filter }, doubt: DOUBT.conflict };
   if (isList && !isAmount(third)) return { count: 2, means: { sim, anyFilter: true } };
-  const isShift = next.label && isAmount(second) && !/^ ?\+ ?$/.test(next.gap);
+  const isShift = next.label && isAmount(second) && !ONLY_A_PLUS.test(next.gap);
   return isShift ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
 }
 
 /** "Film Simulation: Red Acros". Elsewhere the colour may end a white balance shift. */
 function leadingFilter({ means, gap }, next) {
-  const leads = means.filter && /: ?$/.test(gap) && next.gap === ' ' && takesFilter({ sim: next.means.sim });
+  const leads = means.filter && COLON_AT_END.test(gap) && next.gap === ' ' && takesFilter({ sim: next.means.sim });
   return leads ? { count: 1, means: { sim: next.means.sim + means.filter } } : undefined;
 }
 
@@ -66,22 +92,21 @@ function numberedWhiteBalance(token, next) {
   if (!isNumbered(token) || !(number >= 1 && number <= 3 && Number.isInteger(number))) return undefined;
   const whole = { count: 1, means: { wb: token.means.wb + number } };
   if (next.gap === '\n') return { ...whole, doubt: DOUBT.pairing };
-  return /^[ _(#-]{0,2}$/.test(next.gap) && next.gap !== ' -' ? whole : undefined;
+  return JOINS_NUMBER.test(next.gap) && next.gap !== ' -' ? whole : undefined;
 }
 
 function autoWithPriority({ means }, next, afterNext) {
   const isAuto = ({ auto, wb }) => auto || wb === 'auto';
-  if (!/^[ (,:/_-]{0,4}\n?$/.test(next.gap)) return undefined;
-  if (isAuto(means) && /^auto./.test(next.means.wb) && !next.text.startsWith('auto'))
-    return { count: 1, means: next.means };
+  if (!JOINS_PRIORITY.test(next.gap)) return undefined;
+  if (isAuto(means) && hasPriority(next.means) && !next.text.startsWith('auto')) return { count: 1, means: next.means };
   if (isAuto(means) && next.text === 'white' && next.kind === 'word') return { count: 1, means: { wb: 'autoWhite' } };
-  const initial = isAuto(means) && /^ ?[(-]?$/.test(next.gap) && PRIORITY_INITIALS.get(next.text);
-  if (initial && /^ ?[),\n]/.test(afterNext.gap)) return { count: 1, means: { wb: initial }, doubt: DOUBT.incomplete };
-  return /^auto./.test(means.wb) && next.means.auto && /^ ?\(?$/.test(next.gap) ? { count: 1, means } : undefined;
+  const initial = isAuto(means) && JOINS_INITIAL.test(next.gap) && PRIORITY_INITIALS.get(next.text);
+  if (initial && VALUE_END.test(afterNext.gap)) return { count: 1, means: { wb: initial }, doubt: DOUBT.incomplete };
+  return hasPriority(means) && next.means.auto && SPACE_OR_BRACKET.test(next.gap) ? { count: 1, means } : undefined;
 }
 
 function namedRange(token, next, afterNext) {
-  if (token.text === 'dr' && token.label && /^[ _-]?$/.test(next.gap)) {
+  if (token.text === 'dr' && token.label && JOINS_RANGE.test(next.gap)) {
     if (isRange(next)) return { count: 1, means: { range: `DR${next.means.number}` } };
     if (next.means.auto) return { count: 1, means: { range: 'auto' } };
   }

@@ -1,35 +1,48 @@
-import { AXES, FREE_LABELS, WHOLE_OF } from '../labels.js';
+import { AXES, FREE_LABELS, PLAIN_CHROMES, WHOLE_OF } from '../labels.js';
+import { INITIALS } from '../patterns.js';
 import { joinCompounds } from './compounds.js';
 import { applySigns } from './signs.js';
 import { findTerms } from './terms.js';
 import { findWords } from './words.js';
 
 const MOST_SHARED_LABELS = 6;
-const SLIDER = /^(highlight|shadow|color|sharpness|highIsoNR|clarity)$/;
+const SLIDERS = ['highlight', 'shadow', 'color', 'sharpness', 'highIsoNR', 'clarity'];
+// "EDIT: shadows should be +1"
 const CORRECTION = /^\W{0,4}(?:edit|update|correction)\b/i;
+// Punctuation, an emoji or a wide space: ", ", " ➡️ "
 const CLAUSE_BREAK = /[\t,;|•·:()[\]/!\ud800-\udfff\u2190-\u2bff]|\. | - | {2}/;
+// The "), " of "(sometimes +1), Color"
+const CLOSES_BRACKET = /^[^\n]*[)\]]/;
+// The " (" of "+3 (sometimes"
+const OPENS_BRACKET = /[([][^)\]\n]{0,8}$/;
+// The " | " of "Grain | Grain size"
+const CELL_END_OR_BAR = /[\n\t|]/;
+// The " (" of "Tone Curve (Highlight, Shadow)"
+const OPENS_LINE_OR_BRACKET = /[\n(]/;
+// The " & " of "Highlight & Shadow"
+const JOINS_LABELS = /^ *[&/+] *$/;
 
 /** A word outside the vocabulary. One or two stray Latin letters are more often an icon, misread. */
-export const isUnknown = (token) => token?.kind === 'word' && !token.aside && !/^[a-z]{1,2}$/.test(token.text);
+export const isUnknown = (token) => token?.kind === 'word' && !token.aside && !INITIALS.test(token.text);
 
 /** Numbers the remarks in brackets, so that "+3 (sometimes +1)" keeps its +3. Brackets with only terms are no remark. */
 function markAsides(tokens) {
   let opened = -1;
   tokens.forEach((token, index) => {
-    if (opened >= 0 && /^[^\n]*[)\]]/.test(token.gap)) {
+    if (opened >= 0 && CLOSES_BRACKET.test(token.gap)) {
       const inside = tokens.slice(opened, index);
       if (inside.some(({ kind }) => kind === 'word' || kind === 'sensor'))
         inside.forEach((each) => (each.aside = index));
       opened = -1;
     }
     if (token.gap.includes('\n')) opened = -1;
-    if (/[([][^)\]\n]{0,8}$/.test(token.gap.slice(-9))) opened = index;
+    if (OPENS_BRACKET.test(token.gap.slice(-9))) opened = index;
   });
   return tokens;
 }
 
 function isRestated(label, next) {
-  if (/[\n\t|]/.test(next.gap) || label.shared) return false;
+  if (CELL_END_OR_BAR.test(next.gap) || label.shared) return false;
   return (
     next.label === label.label || (label.label === 'grain' && next.label === 'grainSize' && next.gap.includes(':'))
   );
@@ -38,22 +51,24 @@ function isRestated(label, next) {
 function isShared(before, label, next, afterNext) {
   if (FREE_LABELS.has(label.label) || FREE_LABELS.has(next.label) || label.shared?.length >= MOST_SHARED_LABELS)
     return false;
-  if (AXES[next.label] && /^(wbMode|wbShift|mono)$/.test(label.label)) return false;
+  if (AXES[next.label] && ['wbMode', 'wbShift', 'mono'].includes(label.label)) return false;
   const hasColon = afterNext.gap.includes(':');
   // "Highlight, Shadow: -1, +2" and "highlights, shadows and color at +1".
   const opensList =
-    next.gap === ', ' && /[\n(]/.test(label.gap) && [label, next].every((each) => SLIDER.test(each.label));
+    next.gap === ', ' &&
+    OPENS_LINE_OR_BRACKET.test(label.gap) &&
+    [label, next].every((each) => SLIDERS.includes(each.label));
   if (opensList) return afterNext.cell === next.cell && (hasColon || afterNext.gap === ' &');
   // In "Strong Grain / Color +2" each label has a value of its own.
   const followsValue = before?.kind === 'value' && label.gap === ' ' && afterNext.cell.row === next.cell.row;
-  return /^ *[&/+] *$/.test(next.gap) && (hasColon || !followsValue || next.gap === '/');
+  return JOINS_LABELS.test(next.gap) && (hasColon || !followsValue || next.gap === '/');
 }
 
 /** "Blue Color Chrome", unless the Blue ends a white balance shift that wrapped. */
 function isBlueEffect([earlier, before, label], next) {
-  const endsShift = before?.means.number !== undefined && /^wb(Mode|Shift|ShiftR)$/.test(earlier?.label);
+  const endsShift = before?.means.number !== undefined && ['wbMode', 'wbShift', 'wbShiftR'].includes(earlier?.label);
   const opensRow = label.label === 'wbShiftB' && label.gap.includes('\n');
-  return opensRow && !endsShift && next.gap === ' ' && /^(colorChromeEffect|chromeFx)$/.test(next.label);
+  return opensRow && !endsShift && next.gap === ' ' && PLAIN_CHROMES.includes(next.label);
 }
 
 /** One token for a label that is said twice ("Noise Reduction (NR)"), and for labels that share their values. */

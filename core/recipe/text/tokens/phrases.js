@@ -2,8 +2,11 @@ import { AXES } from '../labels.js';
 import { sharedWidth } from '../layout/frames.js';
 import { getLexicon } from '../vocabulary/index.js';
 
+// The gaps of "Pro Neg. Hi" and "D-Range", also with a line break
 const INSIDE_A_TERM = /^[ ._'・·*(-]{0,3}\n{0,2} {0,8}$/;
+// A line break or a wide space
 const BREAK = /\n| {2}/;
+// The gaps of "Warm/Cool" and "B&W"
 const SLASH = /^ ?[/&] ?$/;
 
 /** A word may be cut where its phrase has no space ("High light", "N.R."), but "Auto R" is not "Autor". */
@@ -53,7 +56,7 @@ function bestTerm(words, first, before) {
   const found = termsFrom(words, first);
   // After "Film Simulation:", "Monochrome Color" is a value and the next label.
   const isAsked = before?.means.label === 'baseSim' && before.cell === words[first].cell && words[first].gap.length < 3;
-  if (isAsked && found[0]?.means.sim && found.at(-1).means.label && /:/.test(words[first].gap)) return found[0];
+  if (isAsked && found[0]?.means.sim && found.at(-1).means.label && words[first].gap.includes(':')) return found[0];
   const longest = found.at(-1);
   const shorter = found.at(-2);
   const rival = shorter && termsFrom(words, shorter.last + 1).at(-1);

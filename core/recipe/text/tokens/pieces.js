@@ -2,26 +2,36 @@ import { DOUBT } from '../doubts.js';
 import { WORD, foldWord } from '../layout/normalise.js';
 import { mendSlips } from './slips.js';
 
+// The "3." of "3. Color"
 const LIST_NUMBER = /^ {0,8}\d{1,2}[.)](?= {0,4}[^\d\s])/;
+// A link, "@jo", "#night", "9:41", a date, "23mm", "1/250s", "f/2", "5G", "007", the "'s" of "it's"
 const NOISE =
   /https?:\/\/\S+|www\.\S+|@[a-z][\w.]*|#[a-z]\w*|\b\d{1,2}:\d\d(?!\d)|\b\d{1,4}[/.]\d\d?[/.]\d{2,4}\b|\b\d{4}-\d\d-\d\d|\b\d{1,3} ?mm\b|\b1\/\d{2,5}(?:s| ?sec)\b|\bf\/\d[\d.]*|\b[45]g\b|(?<![\d.,])0(?!5\b)\d+|'(?:s|m|d|t|ll|re|ve)(?![a-z'])/;
+// "X-Trans IV", "X-T5", "X100V", "GFX 50S"
 const SENSOR =
   /\b(?:x[- ]?trans(?: ?(?:iv|v|i{1,3}|\d)\b)?|x[-_]?(?:pro|[tehsma])[-_]?\d{1,3}s?|x100[a-z]{0,2}|gfx ?\d{0,3}s?)/;
+// "10,000", the "6 250" of "6 250 K", "2 1/2", "2,5", ".5"
 const NUMBER =
   /[1-9]0?[.,]\d{3}(?!\d| ?dr)|[1-9]0? \d{3}(?= ?k\b)|(?:\d )?1\/2(?![\d/])|\d+(?:\.\d+|,(?:0|50?)(?![\d.]|,\d))?|\B\.5(?!\d)/;
 const PIECE = new RegExp(
   `(${LIST_NUMBER.source})|(${NOISE.source})|(${SENSOR.source})|(${NUMBER.source})|${WORD}`,
   'gim',
 );
+// "5.600"
+const THOUSANDS = /^\d+[., ]\d{3}$/;
+// The "." of "5.600"
+const NOT_A_DIGIT = /\D/;
+// "2,5"
+const DECIMAL_COMMA = /,\d$/;
 
 /** `halves` is the other reading of "2,5" and "1/2": two numbers. */
 function readNumber(text) {
-  if (/^\d+[., ]\d{3}$/.test(text)) return { number: Number(text.replace(/\D/, '')) };
+  if (THOUSANDS.test(text)) return { number: Number(text.replace(NOT_A_DIGIT, '')) };
   if (text === '1/2') return { number: 0.5, halves: [1, 2] };
   if (text.endsWith('1/2')) return { number: Number(text[0]) + 0.5 };
   return {
     number: Number(text.replace(',', '.')),
-    halves: /,\d$/.test(text) ? text.split(',').map(Number) : undefined,
+    halves: DECIMAL_COMMA.test(text) ? text.split(',').map(Number) : undefined,
   };
 }
 

@@ -4,9 +4,13 @@ const LONGEST_WORD = 48;
 const SHORTEST_ABBREVIATION = 3;
 const LOOKALIKES = { 0: 'o', 1: 'i', l: 'i', 5: 's', 8: 'b', g: 'c' };
 const RUN_TOGETHER = { rn: 'm', vv: 'w', ri: 'n', ti: 'n', ii: 'h' };
+// The keys of LOOKALIKES
+const LOOKALIKE = /[01l58g]/g;
+// The keys of RUN_TOGETHER
+const RUNS_TOGETHER = /rn|vv|ri|ti|ii/g;
 
-const lettersOf = (word) => word.replace(/[01l58g]/g, (letter) => LOOKALIKES[letter]);
-const shapeOf = (word) => lettersOf(word).replace(/rn|vv|ri|ti|ii/g, (letters) => RUN_TOGETHER[letters]);
+const lettersOf = (word) => word.replace(LOOKALIKE, (letter) => LOOKALIKES[letter]);
+const shapeOf = (word) => lettersOf(word).replace(RUNS_TOGETHER, (letters) => RUN_TOGETHER[letters]);
 const withOneLetterLess = (word) => [word, ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1))];
 
 let index;
@@ -68,6 +72,7 @@ export function nearWords(word) {
 }
 
 const SHORT_PARTS = new Set(['wb', 'dr', 'nr', 'fx', 'hi', 'cc', 'wc', 'mg', 'hl', 'ev']);
+// "acrosr", "monoye"
 const FILTER_AFTER_NAME = /(?:acros|mono|monochrome)(?:r|g|y|ye)$/;
 
 /**

@@ -1,5 +1,7 @@
 import { isMono } from '../../simulations.js';
 import { DOUBT } from '../doubts.js';
+import { PLAIN_CHROMES } from '../labels.js';
+import { CELL_END, VALUE_END } from '../patterns.js';
 import { mergeWords } from './phrases.js';
 
 const TONE_WORDS = new Map(Object.entries({ high: 'highlight', low: 'shadow' }));
@@ -7,6 +9,18 @@ const LONE_DIGITS = new Map(Object.entries({ o: 0, l: 1, i: 1 }));
 
 // Azul, синий and xanh
 const BLUE_INITIALS = ['a', 'с', 'x'];
+// The ", " of "CC, DR400"
+const ENTRY_END = /[,;|]/;
+// The " / " of "WB / Color Temperature"
+const JOINS_SECOND_NAME = /[/(&]/;
+// "md", "ng"
+const NEARLY_MG = /^(m.|.g)$/;
+// The ": -" of "High: -1"
+const COLON_OR_SIGN = /[:+-]/;
+// The " (+" of "High (+2)"
+const ENTRY_END_OR_BRACKET = /[,;|(]/;
+// The space after the "minus" of "minus 2"
+const LEADING_SPACE = /^ /;
 
 const sameRow = (a, b) => a?.cell.row === b?.cell.row;
 const isNumber = (token) => token?.means.number !== undefined;
@@ -16,18 +30,18 @@ const isSmallNumber = (token) => token?.means.number < 100;
 function isValueHere(token, [before, earlier], after) {
   const { label, wb, size, simHint } = token.means;
   if (!wb && !size && !simHint) return false;
-  const next = sameRow(token, after) && !/[,;|]/.test(after.gap) ? after : undefined;
+  const next = sameRow(token, after) && !ENTRY_END.test(after.gap) ? after : undefined;
   // "CC / CCB: Strong / Weak" names both Color Chrome effects.
   const sharesLabel = next?.means.label === 'colorChromeBlue' && !before?.label;
   const hasValue = after.means.strength || before?.means.strength || isNumber(next);
   if (simHint) return before?.label === 'baseSim' || !(hasValue || sharesLabel);
-  const followsEffect = /^(colorChrome|chromeFx)/.test(before?.label) && sameRow(before, token);
+  const followsEffect = [...PLAIN_CHROMES, 'colorChromeBlue'].includes(before?.label) && sameRow(before, token);
   if (size)
-    return !isNumber(next) && (/^grain/.test(before?.label) || followsEffect || Boolean(before?.means.strength));
+    return !isNumber(next) && (before?.label?.startsWith('grain') || followsEffect || Boolean(before?.means.strength));
   if (label === 'wbMode') {
-    const isSecondName = /[/(&]/.test(token.gap) && !token.gap.includes(':');
+    const isSecondName = JOINS_SECOND_NAME.test(token.gap) && !token.gap.includes(':');
     // Under "White Balance", "Color Temperature" is its value unless it has a temperature of its own.
-    const isUnder = token.cell.row === before?.cell.row + 1 && before.text !== token.text && /^,/.test(after.gap);
+    const isUnder = token.cell.row === before?.cell.row + 1 && before.text !== token.text && after.gap.startsWith(',');
     return before?.label === 'wbMode' && (sameRow(before, token) || isUnder) && !isSecondName;
   }
   const isInColumnOfLabels = after.means.label && earlier?.kind !== 'value';
@@ -37,7 +51,7 @@ function isValueHere(token, [before, earlier], after) {
 /** "O", "l" or "I" where only a number can stand. */
 function isLoneDigit(token, before, after) {
   if (!LONE_DIGITS.has(token.text) || before?.label?.startsWith('grain')) return false;
-  const standsAlone = /[\n\t]/.test(after.gap) && (/[\n\t]/.test(token.gap) || before?.label);
+  const standsAlone = CELL_END.test(after.gap) && (CELL_END.test(token.gap) || before?.label);
   return standsAlone || (before?.label && after.means.label);
 }
 
@@ -47,7 +61,7 @@ function secondHalf(token, [before, earlier], after) {
   if (earlier.text === 'wr' && token.text === 'wb') return { kind: 'label', label: 'wbShiftB' };
   if (earlier.label === 'wbShiftR' && BLUE_INITIALS.includes(token.text) && sameRow(before, token))
     return { kind: 'label', label: 'wbShiftB' };
-  const isMisread = earlier.label === 'monoWC' && token.kind === 'word' && /^(m.|.g)$/.test(token.text);
+  const isMisread = earlier.label === 'monoWC' && token.kind === 'word' && NEARLY_MG.test(token.text);
   return isMisread ? { kind: 'label', label: 'monoMG', doubt: DOUBT.repaired } : undefined;
 }
 
@@ -64,8 +78,8 @@ function classify(token, behind, after) {
     isSmallNumber(after) &&
     sameRow(token, after) &&
     !(before?.label && sameRow(before, token)) &&
-    /[:+-]/.test(after.gap) &&
-    !/[,;|(]/.test(after.gap)
+    COLON_OR_SIGN.test(after.gap) &&
+    !ENTRY_END_OR_BRACKET.test(after.gap)
   )
     return { kind: 'label', label: TONE_WORDS.get(token.text) };
   const half = secondHalf(token, behind, after);
@@ -73,7 +87,7 @@ function classify(token, behind, after) {
   // In "К+2 С-4" the К is красный, not Kelvin.
   if (token.text === 'к' && isSmallNumber(after) && after.gap.length <= 2) return { kind: 'label', label: 'wbShiftR' };
   // The camera marks ambience priority with an A.
-  if (token.text === 'a' && before?.means.auto && /^ ?[),\n]/.test(after.gap)) return { kind: 'word' };
+  if (token.text === 'a' && before?.means.auto && VALUE_END.test(after.gap)) return { kind: 'word' };
   if (numeral) return { kind: 'value', means: { number: Number(numeral), spelt: true } };
   if (label && !isValueHere(token, behind, after)) return { kind: 'label', label };
   return { kind: mark && !(filter && isMono(before?.means.sim)) ? 'mark' : 'value' };
@@ -88,7 +102,8 @@ export function findTerms(words) {
     if (token.kind === 'word' || token.kind === 'term') {
       Object.assign(token, classify(token, [tokens.at(-1), tokens.at(-2)], after));
     }
-    if (token.kind === 'mark') after.gap = token.gap.slice(-40) + token.means.mark.trim() + after.gap.replace(/^ /, '');
+    if (token.kind === 'mark')
+      after.gap = token.gap.slice(-40) + token.means.mark.trim() + after.gap.replace(LEADING_SPACE, '');
     else tokens.push(token);
   });
   return tokens;

@@ -1,10 +1,15 @@
 import { DOUBT } from '../doubts.js';
+import { CELL_END } from '../patterns.js';
 import { getLexicon } from '../vocabulary/index.js';
 import { cutIntoPieces, makeToken } from './pieces.js';
 import { completeWord, nearWords, splitWord } from './spelling.js';
 
 // The ". :" of "Hautes lum. : -1"
 const ENDS_ABBREVIATION = /^\. ?[:=+\t-]/;
+// The gaps of "Monoch rome", and of "Sharp-" above "ness"
+const CUTS_WORD = /^( |-?\n)$/;
+// The "+" of "chromeh+1"
+const TOUCHES_NUMBER = /^[:+-]?$/;
 
 const isKnown = ({ text }) => getLexicon().words.has(text) || getLexicon().terms.has(text);
 const isTelling = ({ kind, text }) => kind === 'value' || (text.length > 1 && getLexicon().words.has(text));
@@ -30,7 +35,7 @@ function joinCutWords(tokens) {
   const joined = [];
   for (const token of tokens) {
     const last = joined.at(-1);
-    const isCut = last?.kind === 'word' && token.kind === 'word' && /^( |-?\n)$/.test(token.gap);
+    const isCut = last?.kind === 'word' && token.kind === 'word' && CUTS_WORD.test(token.gap);
     const text = isCut && !(isKnown(last) && isKnown(token)) && last.text + token.text;
     if (text?.length > 4 && getLexicon().words.has(text)) Object.assign(last, { text, end: token.end });
     else joined.push(token);
@@ -40,7 +45,7 @@ function joinCutWords(tokens) {
 
 /** Most words of a sentence are near some term, so only one that stands beside a term, or alone, is corrected. */
 function correct(token, before, after) {
-  const isAlone = /[\n\t]/.test(token.gap) && /[\n\t]/.test(after.gap) && token.text.length > 4;
+  const isAlone = CELL_END.test(token.gap) && CELL_END.test(after.gap) && token.text.length > 4;
   const isBeside = [before, after].some((other) => other?.cell.row === token.cell.row && isTelling(other));
   if (!isAlone && !isBeside && !after.gap.startsWith(':')) return;
   const near = nearWords(token.text);
@@ -67,7 +72,7 @@ export function findWords(page) {
       previous: before?.text ?? '',
       following: after.text,
       afterNumber: before?.kind === 'value' && token.gap.length <= 1,
-      beforeNumber: after.kind === 'value' && /^[:+-]?$/.test(after.gap),
+      beforeNumber: after.kind === 'value' && TOUCHES_NUMBER.test(after.gap),
     });
     if (parts) return splitToken(token, parts);
     if (!isKnown(token)) correct(token, before, after);

@@ -20,6 +20,8 @@ export default {
     colorChromeEffect: '(色彩|彩色|cc|色彩 chrome) (效果|特效)',
     colorChromeBlue: '(色彩|彩色|cc|) (fx|效果|特效) (蓝|藍) (色|)|(色彩|彩色|cc) (蓝|藍) (色|)|(蓝|藍) 色效果',
     mono: '(单色|單色|黑白) (色彩|颜色|顏色|调整|調整)',
+    monoWC: '冷暖|暖色/冷色',
+    monoMG: '(洋红|洋紅|品红)/(绿|綠) (色|)',
     isoAdvice: '感光度',
     exposureAdvice: '曝光 (补偿|補償|)',
     name: '(配方|) (名称|名稱)',

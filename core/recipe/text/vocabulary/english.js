@@ -106,6 +106,6 @@ export default {
     '&': 'and',
     '/': 'or',
     '~': 'to|up to',
-    ' ': 'at|set|is|are|of|on|the|a|with|it|both|value|level|setting|settings|mode|effect|fuji|fujifilm|filter|up|from|for|strength|intensity|amount|about|around|approx',
+    ' ': 'at|set|is|are|of|on|the|a|with|it|both|each|value|level|setting|settings|mode|effect|fuji|fujifilm|filter|up|from|for|strength|intensity|amount|about|around|approx',
   },
 };

@@ -21,6 +21,8 @@ export default {
     chromeFx: '(farbe|farb) (chrome|chrom) fx',
     colorChromeBlue: '(farbe|farb|color|) (chrome|chrom) (fx|effekt|) blau|fx blau',
     mono: '(monochrome|monochromatische|monochr) farbe|tonung',
+    monoWC: 'warm/kalt',
+    monoMG: 'magenta/grün',
     exposureAdvice: 'belichtung|belichtungskorrektur|belichtungskompensation',
     name: 'rezept',
     maker: 'autor',

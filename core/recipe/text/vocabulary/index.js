@@ -1,6 +1,7 @@
 // Each language is one table: `{ kind of meaning: { meaning: spellings } }`. In spellings, `|` parts the choices and
 // brackets group them, so 'white (balance|bal) (mode|)' is four phrases. Case, accents and spaces do not matter.
 import { foldWord, wordsIn } from '../layout/normalise.js';
+import { SPACES } from '../patterns.js';
 import chinese from './chinese.js';
 import english from './english.js';
 import french from './french.js';
@@ -27,10 +28,14 @@ export const LANGUAGES = {
   russian,
   vietnamese,
 };
+// The "white ", "(", "balance", "|", "bal" and ")" of "white (balance|bal)"
+const NOTATION = /[()|]|[^()|]+/g;
+// The "/" of "warm/cool"
+const SLASH = /[/&]/;
 
 /** Every phrase that a table's spellings stand for. */
 export function phrasesOf(spellings) {
-  const parts = spellings.match(/[()|]|[^()|]+/g);
+  const parts = spellings.match(NOTATION);
   let at = 0;
   function readChoices() {
     const finished = [];
@@ -48,7 +53,7 @@ export function phrasesOf(spellings) {
     at++;
     return [...finished, ...open];
   }
-  return readChoices().map((phrase) => phrase.replace(/ +/g, ' ').trim());
+  return readChoices().map((phrase) => phrase.replace(SPACES, ' ').trim());
 }
 
 function buildLexicon() {
@@ -61,7 +66,7 @@ function buildLexicon() {
     if (!terms.has(key)) terms.set(key, { means: {}, joints: new Set(), slashed: false });
     const term = terms.get(key);
     term.means[kind] ??= meaning;
-    term.slashed ||= /[/&]/.test(phrase);
+    term.slashed ||= SLASH.test(phrase);
     let length = 0;
     for (const part of parts) term.joints.add((length += part.length));
     for (; length > 0 && !beginnings.has(key.slice(0, length)); length--) beginnings.add(key.slice(0, length));

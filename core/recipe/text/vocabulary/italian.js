@@ -19,6 +19,7 @@ export default {
     colorChromeEffect: 'effetto (colore|color|) (chrome|cromo)|colore (chrome|cromo)|effetto colore',
     colorChromeBlue: '(effetto|) (colore|color|) (chrome|cromo) (fx|) blu|fx blu',
     mono: 'colore monocromatico',
+    monoWC: 'caldo/freddo',
     exposureAdvice: "(compensazione|compensazione dell'|) esposizione",
     name: 'ricetta',
     maker: 'autore',

@@ -19,6 +19,8 @@ export default {
     colorChromeEffect: '(カラー|) クローム (エフェクト|効果|)|cc (エフェクト|効果)',
     colorChromeBlue: '(カラー|) クローム (エフェクト|fx|) ブルー|(cc|fx) ブルー',
     mono: 'モノクローム カラー|モノクロ調整',
+    monoWC: 'ウォーム/クール',
+    monoMG: 'マゼンタ/グリーン',
     isoAdvice: 'iso 感度|感度',
     exposureAdvice: '露出 (補正|)',
     name: 'レシピ名',

@@ -20,6 +20,7 @@ export default {
       'efeito (de|) (cor|color|) (chrome|cromo|cromada)|cor (chrome|cromada)|efeito (cromático|) de cor|efeito cromático',
     colorChromeBlue: '(efeito de|efeito|) (cor|color|) (chrome|cromo|cromada) (fx|) azul',
     mono: 'cor monocromática',
+    monoWC: 'quente/frio',
     exposureAdvice: '(compensação de|compensação da|) exposição',
     name: 'nome|receita',
     other: 'espaço de cor|abertura',

@@ -20,6 +20,8 @@ export default {
     colorChromeEffect: 'efecto (de|) (color|) (chrome|cromo|cromado)|color cromo|efecto (de|) color',
     colorChromeBlue: '(efecto de|efecto|) (color|) (chrome|cromo|cromado) (fx|) azul|fx azul',
     mono: 'color monocromático',
+    monoWC: 'cálido/frío',
+    monoMG: 'magenta/verde',
     exposureAdvice: '(compensación de|compensación de la|compensación|) exposición',
     name: 'nombre|receta',
     other: 'espacio de color|efecto (de|) piel suave|apertura',
