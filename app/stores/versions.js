@@ -1,4 +1,5 @@
 import { settingsOf, versionsOf } from '../../core/recipe/model';
+import { database } from '../data/records';
 import { changeSettings } from './recipeActions';
 import { useHistories, useRecipes } from './recipes';
 
