@@ -1,80 +1,28 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { doubleTap } from './testing/camera.js';
-import { expect, readRecords, test } from './testing/index.js';
+import {
+  PASSWORD,
+  box,
+  button,
+  createRecipe,
+  decide,
+  enter,
+  openQueue,
+  publish,
+  secondDevice,
+  submitForReview,
+} from './testing/accounts.js';
+import { seedCabledDemo } from './testing/cable.js';
+import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
-import { skipOnboarding } from './testing/records.js';
+import { unlock } from './testing/purchases.js';
 import { serverFixture } from './testing/server.js';
 
-const PASSWORD = 'a long password';
-const button = (page, name) => page.getByRole('button', { name }).last();
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
 const card = (page, name) => page.getByTestId('recipe-card').filter({ hasText: name }).locator('visible=true');
 
 // These tests change the library, so they get a server that no other file sees.
 test.use({
   workerServer: serverFixture(),
 });
-
-async function enter(page, { email = `${randomUUID()}@example.com`, displayName }) {
-  await page.goto('/you');
-  await button(page, 'Sign in').click();
-  if (displayName) {
-    await button(page, 'I am new here').click();
-    await box(page, 'Display name').fill(displayName);
-  }
-  await box(page, 'E-mail').fill(email);
-  await box(page, 'Password').fill(PASSWORD);
-  await box(page, 'Password').press('Enter');
-  await expect(button(page, 'Sync now')).toContainText('Up to date');
-  return email;
-}
-
-async function secondDevice(browser, baseURL) {
-  const page = await (await browser.newContext({ baseURL })).newPage();
-  await skipOnboarding(page);
-  return page;
-}
-
-async function createRecipe(page, name, clarity) {
-  await page.goto('/edit');
-  await box(page, 'Name').fill(name);
-  await box(page, 'Clarity').fill(String(clarity));
-  await pickFiles(page, button(page, 'Add photos'), await jpegFile('teal', { width: 900, height: 600 }));
-  await expect(button(page, 'Remove photo 1')).toBeVisible();
-  await button(page, /^Save$/).click();
-  await expect(button(page, 'Send to slot…')).toBeVisible();
-}
-
-async function publish(page, name, { clarity, anonymous = false }) {
-  await createRecipe(page, name, clarity);
-  await button(page, 'More').click();
-  await button(page, 'Publish').click();
-  await page.getByRole('checkbox', { name: 'my own' }).click();
-  if (anonymous) await page.getByRole('checkbox', { name: 'Publish anonymously' }).click();
-  await doubleTap(page, button(page, 'Submit for review'));
-  await expect(button(page, `Withdraw ${name}`)).toBeVisible();
-}
-
-async function openQueue(browser, server) {
-  const page = await secondDevice(browser, server.url);
-  await server.makeCurator(await enter(page, { displayName: 'Test Curator' }));
-  await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await button(page, 'Curator queue').click();
-  return page;
-}
-
-async function decide(curator, name, decision, reason) {
-  const entry = curator.getByRole('group', { name });
-  await expect(entry.locator('img')).toHaveJSProperty('naturalWidth', 900);
-  await button(entry, decision).click();
-  if (reason) {
-    await box(curator, 'Reason').fill(reason);
-    await button(curator.getByRole('dialog'), decision).click();
-  }
-  await expect(entry).toHaveCount(0);
-}
 
 test('acceptance check 12: publish and review, credited and anonymous', async ({ page, browser, server }) => {
   await enter(page, { displayName: 'Test Creator' });
@@ -100,11 +48,12 @@ test('acceptance check 12: publish and review, credited and anonymous', async ({
   await expect(card(page, 'Look')).toHaveCount(1);
 });
 
-test('a creator sees why a recipe was rejected, and can withdraw it', async ({ page, browser, server }) => {
+test('Sync now shows why a recipe was rejected, and its creator can withdraw it', async ({ page, browser, server }) => {
   await enter(page, { displayName: 'Test Creator' });
   await publish(page, 'Murky', { clarity: 3 });
   await decide(await openQueue(browser, server), 'Murky', 'Reject', 'The photo was edited.');
-  await page.reload();
+  await expect(page.getByText('Waiting for review')).toBeVisible();
+  await button(page, 'Sync now').click();
   await expect(page.getByText('Rejected: The photo was edited.')).toBeVisible();
   await button(page, 'Withdraw Murky').click();
   await button(page.getByRole('dialog'), 'Withdraw').click();
@@ -198,4 +147,80 @@ test('profile, password, sign-out and deletion work, and local recipes outlive t
   await button(page, 'Delete my account').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await readRecords(page, 'recipe')).toMatchObject([{ name: 'Stays' }]);
+});
+
+test('a submission that is cancelled on a slow link never reaches the curators', async ({ page }) => {
+  await enter(page, { displayName: 'Test Creator' });
+  await createRecipe(page, 'Regretted', -2);
+  let releaseUploads;
+  const released = new Promise((resolve) => (releaseUploads = resolve));
+  await page.route('**/media', (route) => released.then(() => route.continue()));
+  const submissions = [];
+  page.on(
+    'request',
+    (request) => request.method() === 'POST' && request.url().endsWith('/recipes') && submissions.push(request),
+  );
+
+  await submitForReview(page);
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await button(page, 'Cancel Regretted').click();
+  await expect(page.getByText('None yet.')).toBeVisible();
+  releaseUploads();
+  await expect(button(page, 'Sync now')).toContainText('Up to date');
+  expect([submissions, await readRecords(page, 'submission')]).toEqual([[], []]);
+});
+
+test('the demo camera’s drawing is never published as a sample', async ({ page }) => {
+  await unlock(page);
+  await seedRecords(page, { recipe: [storedRecipe({ id: 'drawn', name: 'Drawn', clarity: -3 })] });
+  await seedCabledDemo(page, { cable: true });
+  await enter(page, { displayName: 'Test Creator' });
+  await page.goto('/raw-preview?id=drawn');
+  await button(page, /^Render$/).click();
+  await button(page, 'Attach to recipe').click();
+  await expect(page.getByText('Added to the recipe’s photos')).toBeVisible();
+
+  await page.goto('/publish/drawn');
+  await page.getByRole('checkbox', { name: 'my own' }).click();
+  await expect(page.getByText('Add at least one photo that you shot with this recipe.')).toBeVisible();
+  await expect(button(page, 'Submit for review')).toBeDisabled();
+  await button(page, 'Edit recipe').click();
+  await pickFiles(page, button(page, 'Add photos'), await jpegFile('teal', { width: 900, height: 600 }));
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
+  await button(page, /^Save$/).click();
+  await expect(button(page, /^Save$/)).toHaveCount(0);
+
+  await page.goto('/publish/drawn');
+  await expect(page.getByText('Illustrations are left out')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'my own' }).click();
+  const [answer] = await Promise.all([
+    page.waitForResponse((response) => response.status() === 201 && response.url().endsWith('/recipes')),
+    button(page, 'Submit for review').click(),
+  ]);
+  expect((await answer.json()).photos).toMatchObject([{ width: 900 }]);
+});
+
+test('a profile form left open on one device saves only what was changed in it', async ({ page, browser, server }) => {
+  const email = await enter(page, { displayName: 'First Name' });
+  const tablet = await secondDevice(browser, server.url);
+  await enter(tablet, { email });
+  await button(tablet, 'Edit profile').click();
+
+  await button(page, 'Edit profile').click();
+  await box(page, 'Display name').fill('Second Name');
+  await pickFiles(page, button(page, 'Choose picture'), await jpegFile('navy', { width: 400, height: 400 }));
+  await expect(button(page, /^Remove$/)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Publish anonymously' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Profile saved')).toBeVisible();
+
+  await box(tablet, 'Bio').fill('Harbours.');
+  const [answer] = await Promise.all([tablet.waitForResponse('**/creators/me'), button(tablet, 'Save').click()]);
+  expect(await answer.json()).toMatchObject({
+    displayName: 'Second Name',
+    bio: 'Harbours.',
+    anonymousDefault: true,
+    avatarUrl: expect.stringMatching(/^\/media\//),
+  });
+  await expect(tablet.getByRole('heading', { name: 'Second Name' })).toBeVisible();
 });

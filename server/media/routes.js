@@ -10,8 +10,8 @@ import { storeUpload } from './uploads.js';
 const MAX_BYTES = MAX_UPLOAD_MB * 1024 * 1024;
 const RAW_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/octet-stream'];
 const SIZES = { full: '/media/:id', thumb: '/media/:id/thumb' };
-// Short, so that a photo which is taken down soon leaves shared caches.
-const PUBLIC_CACHE = 'public, max-age=3600';
+// A browser keeps what it has shown for 30 days, for use offline. A photo that is taken down leaves shared caches in an hour.
+const PUBLIC_CACHE = 'public, max-age=2592000, s-maxage=3600';
 
 const noFile = () => new Refusal(400, 'Send the photo as the body, or as the "file" part of a form.', 'file');
 const noSuchPhoto = () => new Refusal(404, 'There is no such photo.', 'id');

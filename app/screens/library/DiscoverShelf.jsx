@@ -17,11 +17,15 @@ function queryOf({ query, baseSims, tags, sort }, body) {
   return { query: query.trim(), baseSim: wanted.join(), tags: tags.join(), sort: sort === 'newest' ? '' : sort };
 }
 
-/** The server matches whole queries against names and tags. Settings and near matches come from the recipes at hand. */
+/**
+ * The server matches whole queries against names and tags. Settings, near matches and the pages that it fails to give
+ * come from the recipes at hand.
+ */
 function joinResults(listing, local, { query, light }, body) {
   if (!listing.recipes) return local;
   const listed = recipesThatWorkOn(body, searchRecipes(listing.recipes, { light }).recipes);
-  if (listing.hasMore || query.trim() === '') return { recipes: listed, partialCount: 0, hasMore: listing.hasMore };
+  const needsLocal = listing.error || (!listing.hasMore && query.trim() !== '');
+  if (!needsLocal) return { recipes: listed, partialCount: 0, hasMore: listing.hasMore };
   const listedIds = new Set(listed.map(({ id }) => id));
   const isUnlisted = ({ id }) => !listedIds.has(id);
   const partialCount = local.recipes.slice(local.recipes.length - local.partialCount).filter(isUnlisted).length;
