@@ -121,6 +121,8 @@ const MESSAGES = {
   slotUnchanged: ({ slot }) =>
     `C${slot} still has not changed. Save the slot on the camera, or turn on AUTO UPDATE CUSTOM SETTING, then try again.`,
   valuesDiffer: ({ slot, labels }) => `C${slot} still does not hold what was asked for: ${labels}. Try again.`,
+  restartToGoOn:
+    'This camera takes no settings file until it has restarted. Leave the cable in, switch it off and on, then go on.',
   trialDiffers: ({ labels }) =>
     `The camera did not show what the app sent for: ${labels}. The slot was put back, and nothing was learned. Try again, or use USB.`,
 

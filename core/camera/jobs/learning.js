@@ -187,7 +187,9 @@ export async function runLearning(context) {
     update({ description: `Wireless sending is set up, and C${slot} is back as it was.` });
     return { result: layout };
   } catch (cause) {
-    const error = asCameraError(cause);
+    // An X-T5 refuses a file once single settings have been written, and others may.
+    const needsRestart = isByCable && cause.kind === 'refused';
+    const error = needsRestart ? new CameraError('restartToGoOn', { cause }) : asCameraError(cause);
     update({ prompt: null });
     await settleFailure(context, journal, error);
     throw error;

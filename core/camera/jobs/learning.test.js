@@ -103,6 +103,21 @@ for (const model of ['X-S20', 'X-H2', 'X-T50']) {
   });
 }
 
+test('an X-T5, which refuses a file after single settings, asks for a restart and then ends the set-up', async () => {
+  const body = createVirtualBody({ model: 'X-T5' });
+  const before = body.getSlots();
+  const app = await openApp(body);
+  await app.plugIn();
+  assert.equal((await app.setUp()).errorKind, 'restartToGoOn');
+  body.setSwitches({ power: 'standby' });
+  await app.clock.sleep(2000);
+  body.setSwitches({ power: 'on' });
+  await app.plugIn();
+  const job = await app.setUp({}, () => assert.fail('nothing is asked of the owner'));
+  assert.equal(job.state, 'done', job.error);
+  assert.deepEqual(body.getSlots(), before);
+});
+
 test('an X-M5 on the cable is never asked for its file', async () => {
   const app = await openApp(createVirtualBody({ model: 'X-M5' }));
   await app.plugIn();
