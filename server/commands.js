@@ -29,6 +29,8 @@ const ACCOUNT_COMMANDS = {
 };
 
 async function serve(settings) {
+  // The log may be on the disk that is full. Unheard, a line that cannot be written would end the process.
+  process.stderr.on('error', () => {});
   const { url, close } = await startServer(settings);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
   return `Camera Film Recipe is at ${url}\nIts ${settings.databaseUrl ? 'photos are' : 'data is'} in ${settings.dataDir}`;

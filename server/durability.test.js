@@ -10,8 +10,8 @@ import { embeddedOnly, setUpProcesses } from './testing/servers.js';
 const works = (program, ...args) => spawnSync(program, args).status === 0;
 const randomText = (kilobytes) => randomBytes(kilobytes * 500).toString('hex');
 
-// The mount is the server's alone, and goes when the server does.
-const MOUNT_THEN_RUN = 'mount -t tmpfs -o size=8m tmpfs "$0" && exec "$@"';
+// The mount is the server's alone, and goes when the server does. Its log is on it too.
+const MOUNT_THEN_RUN = 'mount -t tmpfs -o size=8m tmpfs "$0" && exec "$@" 2>>"$0/log"';
 const onSmallDisk = (folder) => ['unshare', '--map-root-user', '--mount', 'sh', '-c', MOUNT_THEN_RUN, folder];
 
 // "fsync(21</data/database.sqlite-wal>) = 0", and "writev(24<socket:[5]>, [{iov_base="HTTP/1.1 200 OK"
