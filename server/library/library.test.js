@@ -94,17 +94,22 @@ test('a search with many matches gives what one with few would', async (t) => {
   await db.insertInto('entries').values(entries.map(rowOf)).execute();
   await listEntries(db, entries);
   const newestFirst = entries.map(({ recipe }) => recipe).reverse();
+  const byName = newestFirst.toSorted((a, b) => (a.name < b.name ? -1 : 1));
   for (const [filter, matches] of [
     [{ query: 'har' }, ({ name }) => name.startsWith('Harbour')],
     [{ baseSims: ['acros'] }, ({ baseSim }) => baseSim === 'acros'],
     [{ tags: ['wet day'] }, ({ tags }) => tags.includes('wet day')],
     [{ query: 'wh 14' }, ({ name }) => name.startsWith('Wharf 14')],
   ]) {
-    const rows = await searchListings(db, { query: '', baseSims: [], tags: [], sort: 'newest', ...filter });
-    assert.deepEqual(
-      rows.map(({ recipe }) => recipe),
-      newestFirst.filter(matches).slice(0, 21),
-    );
+    for (const [sort, ordered] of Object.entries({ newest: newestFirst, name: byName })) {
+      const find = (after) => searchListings(db, { query: '', baseSims: [], tags: [], sort, after, ...filter });
+      const first = await find();
+      const second = await find({ position: first.at(-1).position, name: first.at(-1).sortName });
+      assert.deepEqual(
+        [...first, ...second].map(({ recipe }) => recipe),
+        ordered.filter(matches).slice(0, 42),
+      );
+    }
   }
 });
 

@@ -64,9 +64,10 @@ export async function searchListings(db, { query, baseSims, tags, sort, creator,
   const terms = { words: [...new Set(searchWords(query))], tags: tags.map(foldText), baseSims };
   const hasTerms = Object.values(terms).some((list) => list.length > 0);
   const order = ORDERS[sort];
+  const newest = sort === 'newest' && !creator && { count: PAGE_SIZE + 1, before: after?.position };
   const conditions = [
     sql`true`,
-    hasTerms && (await termsCondition(db, terms)),
+    hasTerms && (await termsCondition(db, terms, newest)),
     creator && sql`credited_id = ${creator}`,
     after && order.after(after),
   ].filter(Boolean);

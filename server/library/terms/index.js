@@ -14,5 +14,9 @@ import * as sqlite from './sqlite.js';
 /** What a listing stores in `terms`. */
 export const termsColumn = (db, terms) => byEngine(db, { postgres, sqlite }).termsColumn(terms);
 
-/** The SQL condition that finds the listings with these terms, of which there must be at least one. */
-export const termsCondition = (db, terms) => byEngine(db, { postgres, sqlite }).termsCondition(terms, db);
+/**
+ * The SQL condition that finds the listings with these terms, of which there must be at least one. With `newest`, only
+ * the last `newest.count` of them that lie before the position `newest.before` are needed.
+ */
+export const termsCondition = (db, terms, newest) =>
+  byEngine(db, { postgres, sqlite }).termsCondition(terms, db, newest);

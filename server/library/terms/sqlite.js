@@ -25,8 +25,15 @@ function rowTest({ words, tags, baseSims }) {
   return sql.join(required, sql` and `);
 }
 
-/** SQLite's planner cannot tell a rare term from a common one, so the index is asked first. */
-export async function termsCondition(terms, db) {
+// The index is in order of position, so it gives the newest at once, however many match.
+const amongNewest = (terms, { count, before = Number.MAX_SAFE_INTEGER }) => sql`position in (
+  select rowid from listing_terms where listing_terms match ${indexQuery(terms)} and rowid < cast(${before} as integer)
+  order by rowid desc limit ${sql.lit(count)}
+)`;
+
+export async function termsCondition(terms, db, newest) {
+  if (newest) return amongNewest(terms, newest);
+  // SQLite's planner cannot tell a rare term from a common one, so the index is asked first.
   const { rows } = await sql`
     select count(*) as count, json_group_array(rowid) as positions from (
       select rowid from listing_terms where listing_terms match ${indexQuery(terms)} limit ${sql.lit(FEW_MATCHES + 1)}
