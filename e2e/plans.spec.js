@@ -132,6 +132,25 @@ for (const [timezoneId, geolocation, zone] of LOCATIONS) {
   });
 }
 
+test('a location that is slow to come holds nothing up, and does not replace a place picked meanwhile', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const answered = new Promise((resolve) => (window.giveLocation = resolve));
+    navigator.geolocation.getCurrentPosition = (onFound) =>
+      answered.then(() => onFound({ coords: { latitude: 1, longitude: 1 } }));
+  });
+  await page.context().grantPermissions(['geolocation']);
+  await page.goto('/edit-plan');
+  await button(page, 'Current location').click();
+  await expect(button(page, 'Locating…')).toBeVisible();
+  await enterCoordinates(page, '32.693', '-114.628');
+  await page.evaluate(() => window.giveLocation());
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit plan')).toBeVisible();
+  expect(await readRecords(page, 'plan')).toMatchObject([{ lat: 32.693, timeZone: 'America/Phoenix' }]);
+});
+
 test('a search names each town’s state, and takes one after the name', async ({ page }) => {
   await page.goto('/edit-plan');
   await button(page, 'Search').click();

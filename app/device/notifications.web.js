@@ -7,8 +7,10 @@ const LONGEST_WAIT_MS = 30_000;
 const timers = new Map();
 const listeners = new Set();
 
-// Chrome on Android grants the permission but shows notifications only for a service worker.
-const isAvailable = () => 'Notification' in window && !/Android/.test(navigator.userAgent);
+// Android, and a web app on an iOS home screen, grant the permission but refuse `new Notification`. An iPad says it is a Mac.
+const isMobile = ({ userAgent, maxTouchPoints }) =>
+  /Android|iPhone|iPad/.test(userAgent) || (userAgent.includes('Macintosh') && maxTouchPoints > 1);
+const isAvailable = () => 'Notification' in window && !isMobile(navigator);
 
 export const notificationPermission = async () => (isAvailable() ? STATES[Notification.permission] : 'unavailable');
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Body, FieldNote, Icon, Pill, Row, Section, Wrap } from '../../components';
 import { currentPoint } from '../../device/location';
 import useTask from '../../hooks/useTask';
@@ -11,15 +11,23 @@ export default function PlaceField({ place, error, onChange }) {
   const [open, setOpen] = useState(null);
   const [wantsLocation, setWantsLocation] = useState(false);
   const locating = useTask();
+  // A browser waits for ever on a question that is not answered, so a place that is picked meanwhile wins.
+  const pickCount = useRef(0);
+  const isLocating = wantsLocation && locating.busy;
   const close = () => setOpen(null);
   function pick(picked) {
+    pickCount.current++;
     onChange(picked);
     setWantsLocation(false);
     close();
   }
   function locate() {
     setWantsLocation(true);
-    locating.run(async () => onChange(placeHere(await currentPoint())));
+    const picksBefore = pickCount.current;
+    locating.run(async () => {
+      const here = placeHere(await currentPoint());
+      if (pickCount.current === picksBefore) onChange(here);
+    });
   }
   return (
     <Section title="Place" gap={space.sm}>
@@ -30,27 +38,15 @@ export default function PlaceField({ place, error, onChange }) {
         </Row>
       )}
       <Wrap rowGap={0}>
-        <Pill
-          role="button"
-          icon="search-outline"
-          label="Search"
-          disabled={locating.busy}
-          onPress={() => setOpen('search')}
-        />
+        <Pill role="button" icon="search-outline" label="Search" onPress={() => setOpen('search')} />
         <Pill
           role="button"
           icon="navigate-outline"
-          label={locating.busy ? 'Locating…' : 'Current location'}
-          disabled={locating.busy}
+          label={isLocating ? 'Locating…' : 'Current location'}
+          disabled={isLocating}
           onPress={locate}
         />
-        <Pill
-          role="button"
-          icon="pin-outline"
-          label={PIN_TITLE}
-          disabled={locating.busy}
-          onPress={() => setOpen('pin')}
-        />
+        <Pill role="button" icon="pin-outline" label={PIN_TITLE} onPress={() => setOpen('pin')} />
       </Wrap>
       <FieldNote error={(wantsLocation && locating.error?.message) || error} />
       {open === 'search' && <PlaceSearchSheet onPick={pick} onClose={close} />}
