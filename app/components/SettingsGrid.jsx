@@ -3,7 +3,7 @@ import { FIELD, describeSettings } from '../../core/recipe/model';
 import { colors, space } from '../theme';
 import Icon from './Icon';
 import { Row, Wrap } from './Layout.styles';
-import { PlainCell, PressableCell } from './SettingsGrid.styles';
+import { Flag, PlainCell, PressableCell } from './SettingsGrid.styles';
 import { Body, Caption } from './Type.styles';
 
 const ICONS = {
@@ -35,10 +35,11 @@ const adviceOf = (recipe) =>
     .filter((id) => recipe[id])
     .map((id) => ({ id, label: `${FIELD[id].label}, set by hand`, text: recipe[id] }));
 
-function Setting({ id, label, text, note, tone, onPress }) {
+function Setting({ id, label, text, note, tone, isFlagged, onPress }) {
   const Cell = onPress ? PressableCell : PlainCell;
   return (
     <Cell testID={`setting-${id}`} onPress={onPress}>
+      {isFlagged && <Flag />}
       <Caption fontSize={12} letterSpacing={-0.1}>
         {label}
       </Caption>
@@ -55,7 +56,7 @@ function Setting({ id, label, text, note, tone, onPress }) {
 
 /**
  * Every setting that applies, in the camera's menu order. `missing` greys fields out, each with its reason.
- * `marks` gives a field another `{ text, note, tone }`. With `onPressSetting(id)`, each is a button.
+ * `marks` gives a field another `{ text, note, tone, isFlagged }`. With `onPressSetting(id)`, each is a button.
  */
 export default function SettingsGrid({ recipe, missing = {}, marks = {}, onPressSetting, ...rest }) {
   return (

@@ -27,6 +27,7 @@ export { default as NoMatches } from './NoMatches';
 export { default as Notice } from './Notice';
 export { default as NumberField } from './NumberField';
 export { default as Pill } from './Pill';
+export { default as Problems } from './Problems';
 export { default as ProgressBar } from './ProgressBar';
 export { default as RecipeCard } from './RecipeCard';
 export { default as RecipeFace } from './RecipeFace';

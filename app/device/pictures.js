@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Image } from 'react-native';
 import { encodeJpeg } from './encodeJpeg';
 
 const LONG_EDGE = 1600;
@@ -27,3 +28,13 @@ export async function shrinkPicture(uri, longEdge = LONG_EDGE, crop = undefined)
 }
 
 export const cropPicture = (uri, crop) => shrinkPicture(uri, LONG_EDGE, crop);
+
+/** A picture's `{ width, height }`, which are zero for a file that is none. */
+export const measurePicture = (uri) =>
+  new Promise((resolve) =>
+    Image.getSize(
+      uri,
+      (width, height) => resolve({ width, height }),
+      () => resolve({ width: 0, height: 0 }),
+    ),
+  );

@@ -4,12 +4,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Grow, Icon } from '../components';
+import { isShareLink } from '../device/incoming';
 import useIsWide from '../hooks/useIsWide';
 import OnboardingScreen from '../screens/camera/OnboardingScreen';
 import { deferred, deferredPart } from '../screens/deferred';
 import { LibraryScreen } from '../screens/library';
 import { getPreference, usePreference } from '../stores/preferences';
 import { colors, fontFamilies } from '../theme';
+import Incoming from './Incoming';
 import { PAGES, TABS } from './routes';
 import useSignInOnRefusal from './useSignInOnRefusal';
 
@@ -28,7 +30,7 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 const linking = {
   prefixes: [createURL('/')],
   // The link that opens a development build names its bundler, not a page.
-  filter: (url) => !url.includes('://expo-development-client'),
+  filter: (url) => !url.includes('://expo-development-client') && !isShareLink(url),
   // A first run starts at onboarding, unless a link names a page.
   getStateFromPath: (path, config) =>
     getStateFromPath(/^\/?$/.test(path) && !getPreference('onboarded') ? 'start' : path, config),
@@ -109,6 +111,7 @@ export default function Navigator() {
           <Stack.Screen key={name} name={name} component={SCREENS[name]} options={{ title }} />
         ))}
       </Stack.Navigator>
+      <Incoming />
     </NavigationContainer>
   );
 }

@@ -33,7 +33,8 @@ export const PAGES = [
   // Scan
   { name: 'Scan', path: 'scan', title: 'Scan a recipe' },
   { name: 'ScanText', path: 'scan/text', title: 'Paste text' },
-  { name: 'ScanChoice', path: 'scan/choose', title: 'Choose a recipe' },
+  { name: 'Import', path: 'import', title: 'Import' },
+  { name: 'Checklist', path: 'import/checklist', title: 'Checklist' },
 
   // Recipes in and out
   { name: 'FromJpeg', path: 'from-jpeg', title: 'From JPEG' },

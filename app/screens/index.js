@@ -6,6 +6,7 @@ export * from './camera';
 export * from './editor';
 export * from './exchange';
 export * from './fromJpeg';
+export * from './import';
 export * from './palettes';
 export * from './plans';
 export * from './publishing';

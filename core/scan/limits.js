@@ -1,5 +1,5 @@
 const MAX_MEGAPIXELS = 50;
-export const MAX_PAGES = 6;
+export const MAX_PAGES = 30;
 
 export const NOT_A_PICTURE = 'That file could not be opened as a picture. Choose a JPEG or PNG.';
 

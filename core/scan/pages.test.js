@@ -59,7 +59,7 @@ test('an empty ML Kit result holds no recipe', () => {
 test('pictures past a limit are refused by their size alone', () => {
   const phone = { width: 8064, height: 6048 };
   assert.equal(refusePictures(Array(6).fill(phone)), null);
-  assert.match(refusePictures(Array(7).fill(phone)), /up to 6 pictures/);
+  assert.match(refusePictures(Array(31).fill(phone)), /up to 30 pictures/);
   assert.match(refusePictures([phone, { width: 10_000, height: 5001 }]), /51 megapixels, and the limit is 50/);
   assert.match(refusePictures([{ width: 0, height: 0 }]), /could not be opened/);
 });

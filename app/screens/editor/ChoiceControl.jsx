@@ -6,7 +6,7 @@ import { Body, Caption, ChoicePills, Column, FieldNote, Grow, Pill, Row, Sheet }
 const MOST_INLINE = 4;
 
 /** A short list shows whole; a long one opens in a sheet. */
-export default function ChoiceControl({ field, value, error, hint, body, disabled, onChange }) {
+export default function ChoiceControl({ field, value, error, hint, body, disabled, onChange, onChoose }) {
   const [open, setOpen] = useState(false);
   const { id, label } = field;
   const available = id === 'baseSim' && body ? simulationsOf(body) : null;
@@ -20,11 +20,22 @@ export default function ChoiceControl({ field, value, error, hint, body, disable
     <FieldNote error={error} hint={value && lacks(value) ? `The ${body.model} does not have this simulation.` : hint} />
   );
 
-  if (options.length <= MOST_INLINE) {
+  const greyed = options.some((option) => option.disabled) && (
+    <Caption>{`The ${body.model} does not have the greyed simulations.`}</Caption>
+  );
+
+  if (onChoose || options.length <= MOST_INLINE) {
     return (
       <Column gap={2}>
-        {name}
-        <ChoicePills label={label} options={options} value={value} disabled={disabled} onChange={onChange} />
+        {!onChoose && name}
+        <ChoicePills
+          label={label}
+          options={options}
+          value={value}
+          disabled={disabled}
+          onChange={onChoose ?? onChange}
+        />
+        {greyed}
         {note}
       </Column>
     );
@@ -54,9 +65,7 @@ export default function ChoiceControl({ field, value, error, hint, body, disable
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <ChoicePills label={label} options={options} value={value} onChange={choose} />
-          {options.some((option) => option.disabled) && (
-            <Caption>{`The ${body.model} does not have the greyed simulations.`}</Caption>
-          )}
+          {greyed}
         </Sheet>
       )}
     </Column>

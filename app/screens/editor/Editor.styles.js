@@ -1,26 +1,8 @@
 import { View, styled } from '@tamagui/core';
-import { Column, tappable } from '../../components';
+import { tappable } from '../../components';
 import { colors, radius, space } from '../../theme';
 
 export const sections = { gap: space.xxl };
-
-export const Doubt = styled(Column, {
-  gap: space.sm,
-  variants: {
-    state: {
-      open: { padding: space.md, borderRadius: radius.control, borderWidth: 1, borderColor: colors.accent },
-      checked: { padding: space.md, borderRadius: radius.control, borderWidth: 1, borderColor: colors.hairline },
-    },
-  },
-});
-
-export const Strip = styled(View, {
-  position: 'relative',
-  width: '100%',
-  overflow: 'hidden',
-  borderRadius: radius.print,
-  backgroundColor: colors.surface,
-});
 
 const TILE = { width: 96, height: 96, borderRadius: radius.control, overflow: 'hidden' };
 export const Thumb = styled(View, { ...TILE, position: 'relative', backgroundColor: colors.surface });

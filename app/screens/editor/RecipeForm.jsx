@@ -1,69 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { FIELD, applies, diff } from '../../../core/recipe';
-import { Screen, Section, confirmDiscard, confirmSameLook, notify } from '../../components';
+import { FIELD, applies } from '../../../core/recipe';
+import { Screen, Section, confirmDiscard } from '../../components';
 import useFilesHeld from '../../hooks/useFilesHeld';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import useTask from '../../hooks/useTask';
-import { findSameLook, saveRecipe } from '../../stores/recipes';
 import { sections } from './Editor.styles';
 import FieldControl from './FieldControl';
-import FieldReview from './FieldReview';
 import PhotoStrip from './PhotoStrip';
-import ReadingSummary from './ReadingSummary';
 import SaveBar from './SaveBar';
 import { SECTIONS } from './sections';
+import useFieldScroll from './useFieldScroll';
 import useRecipeForm from './useRecipeForm';
+import useSaveRecipe from './useSaveRecipe';
 
-function store({ recipe, photos, openedPhotos }, stored, draft) {
-  if (!stored) return saveRecipe(recipe, { source: draft?.source ?? 'scratch', photos });
-  // A photo that has not reached this device was not shown, so it was not removed either.
-  return saveRecipe(recipe, { opened: { ...stored, photoIds: openedPhotos.map(({ id }) => id) }, photos });
-}
-
-export default function RecipeForm({ recipe: stored, photos, draft, startAt }) {
-  const navigation = useNavigation();
-  const editor = useRecipeForm({ recipe: stored, photos, draft });
+export default function RecipeForm({ recipe: stored, photos, startAt }) {
+  const editor = useRecipeForm({ recipe: stored, photos });
   useFilesHeld();
-  const saving = useTask();
   const guard = useLeaveGuard(editor.isChanged, confirmDiscard);
-  const scroller = useRef(null);
-  const page = useRef(null);
-  const blocks = useRef({});
-
+  const saving = useSaveRecipe(editor, { stored, guard });
+  const { scroller, page, register, scrollTo } = useFieldScroll();
   const pendingStart = useRef(startAt);
 
-  const show = (id, animated = true) =>
-    blocks.current[id]?.measureLayout(page.current, (_, top) =>
-      scroller.current.scrollTo({ y: Math.max(0, top - 48), animated }),
-    );
-
   function showStart() {
-    show(pendingStart.current, false);
+    scrollTo(pendingStart.current, false);
     pendingStart.current = null;
   }
 
-  async function save() {
-    const isNewLook = !stored || diff(stored, editor.recipe).length > 0;
-    if (isNewLook && !(await confirmSameLook(findSameLook(editor.recipe, stored?.id)))) return;
-    const saved = await saving.run(() => store(editor, stored, draft));
-    if (!saved) return;
-    guard.release();
-    notify('Saved to Mine');
-    if (stored) navigation.goBack();
-    else navigation.replace('Recipe', { id: saved.id });
-  }
-
-  const title = (stored && 'Edit recipe') || (draft ? 'Review' : 'New recipe');
   return (
     <Screen
-      title={title}
+      title={stored ? 'Edit recipe' : 'New recipe'}
       scrollRef={scroller}
-      footer={<SaveBar editor={editor} saving={saving} onShow={show} onSave={save} />}
+      footer={<SaveBar editor={editor} saving={saving} onShow={scrollTo} onSave={saving.save} />}
     >
       <View ref={page} collapsable={false} style={sections} onLayout={showStart}>
-        {draft && <ReadingSummary result={draft.result} editor={editor} />}
         <PhotoStrip
           baseSim={editor.form.baseSim}
           photos={editor.photos}
@@ -75,15 +44,8 @@ export default function RecipeForm({ recipe: stored, photos, draft, startAt }) {
             {ids
               .filter((id) => !FIELD[id] || applies(id, editor.form))
               .map((id) => (
-                <View
-                  key={id}
-                  testID={`field-${id}`}
-                  collapsable={false}
-                  ref={(node) => void (blocks.current[id] = node)}
-                >
-                  <FieldReview id={id} draft={draft} editor={editor}>
-                    <FieldControl id={id} editor={editor} stored={stored} source={draft?.source} />
-                  </FieldReview>
+                <View key={id} testID={`field-${id}`} collapsable={false} ref={register(id)}>
+                  <FieldControl id={id} editor={editor} stored={stored} />
                 </View>
               ))}
           </Section>

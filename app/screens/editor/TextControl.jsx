@@ -3,6 +3,7 @@ import { TextField } from '../../components';
 import { UNTITLED } from './form';
 
 const PROMPTS = {
+  maker: { placeholder: 'You' },
   tags: {
     label: 'Tags',
     placeholder: 'street, warm, evening',
@@ -15,23 +16,20 @@ const PROMPTS = {
   sourceUrl: { placeholder: 'https://', inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
 };
 
-function makerPrompt(stored, source) {
-  if (stored?.maker && ['library', 'code'].includes(stored.source))
-    return { readOnly: true, hint: 'A copy keeps its maker’s credit.' };
-  if (source === 'scan') return { placeholder: 'Who made this recipe?', hint: 'Their credit stays with every copy.' };
-  return { placeholder: 'You' };
-}
+const CREDITED = { readOnly: true, hint: 'A copy keeps its maker’s credit.' };
 
-export default function TextControl({ id, value, error, stored, source, onChange }) {
-  const prompt = id === 'maker' ? makerPrompt(stored, source) : PROMPTS[id];
+/** Other props go to the field. */
+export default function TextControl({ id, value, stored, onChange, ...rest }) {
+  const isCredited = id === 'maker' && stored?.maker && ['library', 'code'].includes(stored.source);
   return (
     <TextField
       label={FIELD[id]?.label}
       value={value}
-      error={error}
       onChangeText={onChange}
       selectTextOnFocus={value === UNTITLED}
-      {...prompt}
+      {...PROMPTS[id]}
+      {...rest}
+      {...(isCredited && CREDITED)}
     />
   );
 }

@@ -15,7 +15,8 @@ export function readPasted(text) {
   } catch (error) {
     return {
       error,
-      mayBeWords: error.kind === 'damaged' && /\S\s+\S/.test(text) && classifyPastedText(text).kind === 'text',
+      mayBeWords:
+        ['damaged', 'tooLong'].includes(error.kind) && /\S\s+\S/.test(text) && classifyPastedText(text).kind === 'text',
     };
   }
 }

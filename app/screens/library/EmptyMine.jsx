@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
-import { Caption, EmptyState, Icon, Strong, Wrap } from '../../components';
+import { Button, Caption, EmptyState, Icon, Strong, Wrap } from '../../components';
 import { colors, space } from '../../theme';
 import { Way } from './Library.styles';
 import RecentlyDeletedLink from './RecentlyDeletedLink';
-import { WAYS_TO_CREATE } from './waysToCreate';
+import { IMPORT, WAYS_TO_CREATE } from './waysToCreate';
 
 const FILL = { flexGrow: 1 };
 
@@ -22,6 +22,7 @@ export default function EmptyMine() {
             </Way>
           ))}
         </Wrap>
+        <Button kind="plain" label="Import a collection" onPress={() => navigation.navigate(IMPORT.route)} />
         <RecentlyDeletedLink />
       </EmptyState>
     </ScrollView>

@@ -1,5 +1,5 @@
 import { View, styled } from '@tamagui/core';
-import { Column, Row, tappable } from '../../components';
+import { Column, tappable } from '../../components';
 import { colors, radius, space } from '../../theme';
 
 export const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
@@ -69,10 +69,11 @@ export const Print = styled(View, {
   rotate: '-3deg',
 });
 
-export const Controls = styled(Row, { justifyContent: 'space-around', paddingVertical: space.sm });
-export const Way = tappable({ flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: space.xs });
+export const Way = tappable({ flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 });
 
 export const Shutter = tappable({
+  alignSelf: 'center',
+  marginVertical: space.sm,
   width: 74,
   height: 74,
   alignItems: 'center',
@@ -94,5 +95,3 @@ export const Thumb = tappable({
   borderColor: colors.hairline,
   variants: { chosen: { true: { borderColor: colors.accent } } },
 });
-
-export const Swatch = styled(View, { width: 72, height: 72, overflow: 'hidden', borderRadius: radius.control });

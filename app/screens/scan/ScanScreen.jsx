@@ -1,102 +1,67 @@
-import { useState } from 'react';
-import { MAX_PAGES, NOT_A_PICTURE } from '../../../core/scan/limits';
-import { Caption, ChoicePills, Column, Icon, IconButton, Notice, Screen, attempt } from '../../components';
-import { pickPictures } from '../../device/pictures';
-import { SCRIPTS } from '../../device/textRecognition';
-import useTask from '../../hooks/useTask';
-import { setPreference, usePreference } from '../../stores/preferences';
-import PageReview from './PageReview';
-import ReviewActions from './ReviewActions';
-import { Controls, Shutter, ShutterFace, Way } from './Scan.styles';
+import { useEffect, useState } from 'react';
+import { withPages, withText } from '../../../core/import';
+import { confirmDiscard, notify } from '../../components';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import useOpenFindings from '../../hooks/useOpenFindings';
+import { reviseDraft, useDraft } from '../../stores/drafts';
+import { keepLink } from '../../stores/inbox';
+import { getPreference, setPreference } from '../../stores/preferences';
+import PictureScan from './PictureScan';
+import TextScan from './TextScan';
 import usePictureScan from './usePictureScan';
-import useScanner from './useScanner';
-import Viewfinder from './Viewfinder';
+import useTextScan from './useTextScan';
+import WayBar, { WAYS } from './WayBar';
 
-export default function ScanScreen({ navigation }) {
-  const script = usePreference('scanScript', SCRIPTS[0].value);
-  const scan = usePictureScan(script);
-  const { pictures, progress, problem } = scan;
-  // The picture on show, or null while the next is being framed.
-  const [shown, setShown] = useState(null);
-  const page = progress?.page ?? shown;
-  const reviewing = pictures[page] !== undefined;
-  const scanner = useScanner(!reviewing);
-  const taking = useTask();
+const lastWay = () => getPreference('scanWay') ?? 'camera';
 
-  async function take() {
-    const all = await scan.add(async () => [{ ...(await scanner.capture()), taken: true }]);
-    if (all) setShown(all.length - 1);
+// The way is already showing, so a failure to remember it is not the user's concern.
+const rememberWay = (way) => way === lastWay() || setPreference('scanWay', way).catch(() => {});
+
+/** The ways that can continue a draft: more of what it was read from. */
+const waysFor = (draft) => WAYS.filter(({ id }) => !draft || (id === 'text') === (draft.pages.length === 0));
+
+/** With the route's `addTo`, what is read continues that draft. */
+export default function ScanScreen({ navigation, route, startWay }) {
+  const draft = useDraft(route.params?.addTo);
+  const ways = waysFor(draft);
+  const [way, setWay] = useState(() => ways.find(({ id }) => id === (startWay ?? lastWay()))?.id ?? ways.at(-1).id);
+  const open = useOpenFindings();
+
+  function continueDraft(revised) {
+    reviseDraft(draft.id, revised);
+    guard.release();
+    const isNew = (id) => revised.result.values[id] !== draft.result.values[id];
+    notify(Object.keys(revised.result.values).some(isNew) ? 'Page added' : 'Page added. It states nothing new.');
+    navigation.goBack();
   }
 
-  async function pick() {
-    const all = await scan.add(() =>
-      pickPictures(MAX_PAGES - pictures.length).catch((cause) => {
-        throw new Error(NOT_A_PICTURE, { cause });
-      }),
-    );
-    if (!all) return;
-    setShown(all.length - 1);
-    await scan.read(all);
+  function show(outcome) {
+    rememberWay(way);
+    open(outcome);
+    keepLink(null);
   }
 
-  function retake() {
-    scan.remove(page);
-    setShown(null);
+  const pictureScan = usePictureScan({
+    earlier: draft?.pages.length ?? 0,
+    onFound: show,
+    onPages: draft && ((pages) => continueDraft(withPages(draft, pages))),
+  });
+  const textScan = useTextScan({ onFound: show, onText: draft && ((text) => continueDraft(withText(draft, text))) });
+  const guard = useLeaveGuard(textScan.isUnread, confirmDiscard);
+  useEffect(() => () => keepLink(null), []);
+
+  function choose(next) {
+    setWay(next);
+    rememberWay(next);
+    if (next === 'screenshots') pictureScan.pick();
   }
 
-  const torch = scanner.live && (
-    <IconButton
-      label="Torch"
-      role="switch"
-      aria-checked={scanner.lit}
-      icon={scanner.lit ? 'flash' : 'flash-off-outline'}
-      active={scanner.lit}
-      onPress={scanner.toggleTorch}
-    />
-  );
-  const hint = pictures.length > 0 ? 'Frame the rest of the recipe' : 'Fit the settings inside the frame';
-
-  return (
-    <Screen
-      title="Scan a recipe"
-      actions={torch}
-      footer={
-        reviewing && (
-          <ReviewActions scan={scan} picture={pictures[page]} onRetake={retake} onAdd={() => setShown(null)} />
-        )
-      }
-    >
-      <Column flex={1}>
-        {problem && <Notice {...problem} />}
-        {!reviewing && <Viewfinder scanner={scanner} hint={hint} />}
-        <PageReview pictures={pictures} shown={page} disabled={Boolean(progress)} onShow={setShown} />
-        {SCRIPTS.length > 1 && (
-          <Column alignItems="center">
-            <ChoicePills
-              label="Script"
-              options={SCRIPTS}
-              value={script}
-              disabled={Boolean(progress)}
-              onChange={(value) => attempt(() => setPreference('scanScript', value))}
-            />
-          </Column>
-        )}
-        {!reviewing && (
-          <Controls>
-            <Way onPress={pick}>
-              <Icon name="images-outline" size={26} />
-              <Caption>Screenshots</Caption>
-            </Way>
-            <Shutter aria-label="Take photo" disabled={!scanner.ready || taking.busy} onPress={() => taking.run(take)}>
-              <ShutterFace />
-            </Shutter>
-            <Way onPress={() => navigation.navigate('ScanText')}>
-              <Icon name="clipboard-outline" size={26} />
-              <Caption>Paste text</Caption>
-            </Way>
-          </Controls>
-        )}
-      </Column>
-    </Screen>
-  );
+  const isBusy = Boolean(pictureScan.progress ?? textScan.progress);
+  const frame = {
+    title: draft ? 'Add a page' : 'Scan a recipe',
+    wayBar: ways.length > 1 && <WayBar ways={ways} way={way} disabled={isBusy} onChoose={choose} />,
+  };
+  if (way === 'text') return <TextScan {...frame} scan={textScan} />;
+  const onPaste = !draft && (() => choose('text'));
+  return <PictureScan {...frame} scan={pictureScan} usesCamera={way === 'camera'} onPaste={onPaste} />;
 }

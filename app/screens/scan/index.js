@@ -1,3 +1,2 @@
-export { default as ScanChoiceScreen } from './ScanChoiceScreen';
 export { default as ScanScreen } from './ScanScreen';
 export { default as ScanTextScreen } from './ScanTextScreen';

@@ -1,100 +1,97 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { refusePictures } from '../../../core/scan/limits';
-import { recipesOnPages } from '../../../core/scan/pages';
-import { SCRIPTS, loadRecogniser, recognisePicture } from '../../device/textRecognition';
-import useOpenFindings from '../../hooks/useOpenFindings';
+import { useState } from 'react';
+import { MAX_PAGES, NOT_A_PICTURE, refusePictures } from '../../../core/scan/limits';
+import { pickPictures } from '../../device/pictures';
+import { SCRIPTS } from '../../device/textRecognition';
+import useReading from '../../hooks/useReading';
 
-const SCRIPT_HINT =
-  SCRIPTS.length > 1
-    ? 'For Japanese, Chinese or Korean, choose the script first.'
-    : 'In a browser, paste Japanese, Chinese or Korean as text.';
+const SCRIPT_HINT = SCRIPTS.length > 1 ? ' For Japanese, Chinese or Korean, choose the script first.' : '';
 
 const NO_RECIPE = {
   tone: 'warning',
   title: 'No recipe found',
-  text: `Get the settings and their names in the picture, sharp and upright. ${SCRIPT_HINT}`,
+  text: `Get the settings and their names in the picture, sharp and upright.${SCRIPT_HINT}`,
 };
 
-const LOADING_SHARE = 0.2;
+const OTHER_SCRIPT = {
+  tone: 'warning',
+  title: 'This script cannot be read here',
+  text: 'A browser reads only Latin letters from pictures. Copy the recipe’s text and paste it: that works in Japanese, Chinese, Korean and Russian too.',
+  suggestsText: true,
+};
 
-async function recogniseAll(pictures, { script, signal, onProgress }) {
-  onProgress({ label: 'Starting the text reader…', value: 0.05, page: 0 });
-  await loadRecogniser();
-  const pages = [];
-  for (const [page, picture] of pictures.entries()) {
-    if (signal.aborted) break;
-    const label = pictures.length > 1 ? `Reading picture ${page + 1} of ${pictures.length}…` : 'Reading the picture…';
-    const report = (done) =>
-      onProgress({ label, page, value: LOADING_SHARE + ((1 - LOADING_SHARE) * (page + done)) / pictures.length });
-    report(0);
-    pages.push(await recognisePicture(picture, { script, onProgress: report }));
-  }
-  return pages;
-}
-
-/** The pictures of one scan, and the reading of them. `problem` holds a Notice's props. */
-export default function usePictureScan(script) {
-  const navigation = useNavigation();
-  const open = useOpenFindings();
+/**
+ * The pictures of one scan, and the reading of them. `problem` holds a Notice's props. What was read goes to `onFound`, or
+ * with `onPages` the recognised pages go there, to follow the `earlier` ones.
+ */
+export default function usePictureScan({ earlier, onFound, onPages }) {
+  const { progress, read, cancel } = useReading();
   const [pictures, setPictures] = useState([]);
-  const [progress, setProgress] = useState(null);
+  // The picture on show, or null while the next is being framed.
+  const [shown, setShown] = useState(null);
   const [problem, setProblem] = useState(null);
-  const reading = useRef(null);
-  useEffect(() => () => reading.current?.abort(), []);
+  const room = MAX_PAGES - earlier - pictures.length;
 
   const fail = (error) => setProblem({ tone: 'danger', text: error.message });
 
-  function finish(pages) {
-    // The code on one of our own cards is exact, so it wins over the card's words.
-    const code = pages.find(({ shareCode }) => shareCode)?.shareCode;
-    const results = recipesOnPages(pages);
-    if (code) navigation.navigate('PasteCode', { code });
-    else if (results.length === 0) return setProblem(NO_RECIPE);
-    else
-      open(
-        results,
-        pages.map(({ picture }) => picture),
-      );
+  function finish(outcome) {
+    const { findings, problems, pages } = outcome;
+    const failure = problems.find(({ kind }) => !kind);
+    if (failure && (onPages || findings.length === 0)) return fail(failure);
+    if (onPages) return onPages(pages);
+    if (findings.length === 0)
+      return setProblem(problems.some(({ kind }) => kind === 'script') ? OTHER_SCRIPT : NO_RECIPE);
+    onFound(outcome);
     setPictures([]);
+    setShown(null);
   }
 
-  async function read(chosen = pictures) {
-    reading.current = new AbortController();
-    const { signal } = reading.current;
-    const unlessCancelled = (act) => (value) => signal.aborted || act(value);
+  async function readAll(chosen = pictures) {
     setProblem(null);
-    await recogniseAll(chosen, { script, signal, onProgress: unlessCancelled(setProgress) })
-      .then(unlessCancelled(finish))
-      .catch(unlessCancelled(fail));
-    unlessCancelled(setProgress)(null);
+    await read({ pictures: chosen })
+      .then((outcome) => outcome && finish(outcome))
+      .catch(fail);
   }
 
-  /** Adds the pictures that `source()` resolves to. Resolves to all of them, or to null when none was added. */
-  async function add(source) {
+  /** Adds the pictures that `source()` resolves to after `kept`. Resolves to all of them, or to null when none was added. */
+  async function add(source, kept = pictures) {
     const added = await source().catch(fail);
     if (!added?.length) return null;
-    const all = [...pictures, ...added];
+    const all = [...kept, ...added];
     const refusal = refusePictures(all);
     setProblem(refusal && { tone: 'danger', text: refusal });
     if (refusal) return null;
     setPictures(all);
+    setShown(all.length - 1);
     return all;
   }
 
+  async function pick(kept = pictures) {
+    const choose = () =>
+      pickPictures(Math.max(1, MAX_PAGES - earlier - kept.length)).catch((cause) => {
+        throw new Error(NOT_A_PICTURE, { cause });
+      });
+    const all = await add(choose, kept);
+    if (all) await readAll(all);
+  }
+
+  const page = progress?.page ?? shown;
+  const others = pictures.filter((_, at) => at !== page);
   return {
     pictures,
+    page,
+    room,
     progress,
     problem,
     add,
-    read,
-    remove(index) {
+    cancel,
+    show: setShown,
+    read: () => readAll(),
+    pick: () => pick(),
+    replace: () => pick(others),
+    remove() {
       setProblem(null);
-      setPictures(pictures.filter((_, at) => at !== index));
-    },
-    cancel() {
-      reading.current.abort();
-      setProgress(null);
+      setPictures(others);
+      setShown(null);
     },
   };
 }

@@ -1,0 +1,2 @@
+export { default as ChecklistScreen } from './ChecklistScreen';
+export { default as ImportScreen } from './ImportScreen';

@@ -1,0 +1,94 @@
+// Many recipes on their way into Mine: which are ready, which wait for the user, and which Mine has already.
+import { fitCaptions } from '../recipe/captions.js';
+import { annotationsOf, completeRecipe, lookKey, validateRecipe } from '../recipe/index.js';
+import { reviewOf } from './review.js';
+import { describeQuestions } from './wording.js';
+
+/**
+ * @typedef {object} Entry
+ * @property {number} index Its place in the sources.
+ * @property {object} finding See sources.js.
+ * @property {object} recipe What would be saved.
+ * @property {string} toCheck What it waits for, in words; empty when it waits for nothing.
+ * @property {string[]} guessed Of name and maker.
+ * @property {string} settingsKey
+ * @property {string} contentKey Equal for two entries that say the same throughout.
+ * @property {object} [answers] From its review.
+ * @property {object[]} [photos] From its review.
+ * @property {boolean} [isTicked] Set once the user has ticked or unticked it.
+ * @property {string} [savedId]
+ */
+
+const keysOf = (recipe) => {
+  const settingsKey = lookKey(recipe);
+  const { name, maker, isoAdvice, exposureAdvice, notes = '', sourceUrl = '', tags } = recipe;
+  const words = [name, maker, isoAdvice, exposureAdvice, notes, sourceUrl, tags];
+  return { settingsKey, contentKey: settingsKey + JSON.stringify(words) };
+};
+
+/** @returns {Entry} */
+export function makeEntry(finding, index) {
+  const { values, questions } = reviewOf(finding.result);
+  const stated = { ...completeRecipe(values), ...annotationsOf(values), tags: values.tags ?? [] };
+  const recipe = { ...stated, name: stated.name.trim() || `Untitled ${index + 1}` };
+  const toCheck = describeQuestions(questions) || (Object.values(validateRecipe(recipe))[0] ?? '');
+  return { index, finding, recipe, toCheck, guessed: finding.result.guessed, ...keysOf(stated) };
+}
+
+/** The entry after its review gave `recipe`. */
+export const withReview = (entry, { recipe, answers, photos }) => ({
+  ...entry,
+  recipe,
+  answers,
+  photos,
+  toCheck: '',
+  guessed: entry.finding.result.guessed.filter((id) => !(id in answers.values)),
+  ...keysOf(recipe),
+});
+
+/** Mine by settings, for `groupEntries`. */
+export function indexBySettings(recipes) {
+  const index = new Map();
+  for (const recipe of recipes) {
+    const key = lookKey(recipe);
+    if (index.has(key)) index.get(key).push(recipe);
+    else index.set(key, [recipe]);
+  }
+  return index;
+}
+
+/**
+ * The unsaved entries as `{ ready, toCheck, inMine }`, each a list of `{ entry, isTicked, twin, isRepeat }`.
+ * One that waits is never ticked, nor taken for a duplicate: its unread line may be what sets it apart.
+ */
+export function groupEntries(entries, mineBySettings) {
+  const groups = { ready: [], toCheck: [], inMine: [] };
+  const savedIds = new Set(entries.map(({ savedId }) => savedId).filter(Boolean));
+  const seen = new Set(entries.filter(({ savedId }) => savedId).map(({ contentKey }) => contentKey));
+  for (const entry of entries.filter(({ savedId }) => !savedId)) {
+    if (entry.toCheck) {
+      groups.toCheck.push({ entry, isTicked: false });
+      continue;
+    }
+    const twins = mineBySettings.get(entry.settingsKey) ?? [];
+    const twin = twins.find(({ name }) => name === entry.recipe.name) ?? twins.find(({ id }) => !savedIds.has(id));
+    const isRepeat = seen.has(entry.contentKey);
+    seen.add(entry.contentKey);
+    groups[twin ? 'inMine' : 'ready'].push({ entry, twin, isRepeat, isTicked: entry.isTicked ?? !(twin || isRepeat) });
+  }
+  return groups;
+}
+
+/** `{ maker, tags }` faults of what was typed for the whole batch. */
+export function validateBatch(batch) {
+  const { maker, tags } = validateRecipe(batch);
+  return { maker, tags };
+}
+
+/** An entry's recipe with the batch's tags, and its maker unless the source or the user named one. */
+export function withBatch({ recipe, guessed }, { maker, tags }) {
+  const keepsMaker = !maker || (recipe.maker && !guessed.includes('maker'));
+  // Tags past the limit go to the notes.
+  const tagged = tags.length > 0 && fitCaptions({ tags: [...tags, ...recipe.tags], notes: [recipe.notes ?? ''] });
+  return { ...recipe, ...tagged, maker: keepsMaker ? recipe.maker : maker };
+}

@@ -1,0 +1,7 @@
+export { withPages, withText } from './addPage.js';
+export { groupEntries, indexBySettings, makeEntry, validateBatch, withBatch, withReview } from './checklist.js';
+export { padded, regionOfLine, regionOfList } from './regions.js';
+export * from './review.js';
+export { readSources } from './sources.js';
+export { findShareCodes } from './texts.js';
+export { counted } from './wording.js';
