@@ -8,6 +8,7 @@ import { launchOptions } from './testing/browser.js';
 import { button, pairDemoCamera, storedDemoBody } from './testing/camera.js';
 import { expect, readRecords, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
+import { pasteText, screenshotFile } from './testing/scan.js';
 
 const ROWS = Object.entries({
   'Film Simulation': 'Classic Chrome',
@@ -45,17 +46,7 @@ test.use({
 });
 test.afterAll(() => rm(VIEW, { force: true }));
 
-const screenshot = async (rows, title = '') => ({
-  name: 'screenshot.png',
-  mimeType: 'image/png',
-  buffer: await drawCard({ title, rows }),
-});
 const pick = (page, files) => pickFiles(page, button(page, 'Screenshots'), files);
-
-async function paste(page, text) {
-  await page.getByRole('textbox', { name: 'Recipe text' }).fill(text);
-  await button(page, 'Read recipe').click();
-}
 
 async function save(page) {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Harbour');
@@ -69,9 +60,10 @@ test('pasted text is reviewed, saved and sent to a slot of the virtual camera', 
   await pairDemoCamera(page);
   await page.goto('/scan');
   await button(page, 'Paste text').click();
-  await paste(page, `${TEXT}\nClarity: +8`);
-  await expect(page.getByTestId('field-clarity')).toContainText('It says +8');
+  await pasteText(page, `${TEXT}\nClarity: +8`);
   await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Next to check (1)').click();
+  await expect(page.getByTestId('field-clarity')).toContainText('It says +8');
   await button(page, 'Looks right').click();
   expect(await save(page)).toMatchObject([{ ...STATED, clarity: 5 }]);
 
@@ -86,10 +78,11 @@ test('pasted text is reviewed, saved and sent to a slot of the virtual camera', 
 test('two overlapping screenshots make one recipe, and a doubt shows its strip of the picture', async ({ page }) => {
   await page.goto('/scan');
   await pick(page, [
-    await screenshot(ROWS.slice(0, 6), 'Harbour'),
-    await screenshot([...ROWS.slice(4), ['Clarity', '+8']]),
+    await screenshotFile(ROWS.slice(0, 6), 'Harbour'),
+    await screenshotFile([...ROWS.slice(4), ['Clarity', '+8']]),
   ]);
   await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.getByTestId('setting-clarity').click();
   await expect(page.getByTestId('field-clarity').locator('img')).toBeVisible();
   await button(page, 'Looks right').click();
   expect(await save(page)).toMatchObject([{ ...STATED, clarity: 5 }]);
@@ -123,16 +116,20 @@ test('a denied camera leaves screenshots and text', async ({ page, context }) =>
   await expect(button(page, 'Paste text')).toBeEnabled();
 });
 
-test('a page with two recipes lets the user choose', async ({ page }) => {
+test('Scan opens on the way last used, so that pasting does not start the camera', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
   await page.goto('/scan/text');
-  await paste(
-    page,
-    `Harbour\n${TEXT}\n\nNight Bus\nFilm Simulation: Eterna\nDynamic Range: DR400\nHighlight: +2\nShadow: +3`,
-  );
-  await expect(page.getByText('2 recipes found')).toBeVisible();
-  expect(await seriousFaults(page)).toEqual([]);
-  await page.getByRole('button', { name: /Eterna/ }).click();
-  expect(await save(page)).toMatchObject([{ baseSim: 'eterna', highlight: 2, shadow: 3, grainStrength: 'off' }]);
+  await pasteText(page, TEXT);
+  await save(page);
+  await page.goto('/scan');
+  await expect(page.getByRole('textbox', { name: 'Recipe text' })).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+
+  await pick(page, [await screenshotFile(ROWS)]);
+  await expect(page.getByTestId('source-picture')).toBeVisible();
+  await page.goto('/scan');
+  await expect(button(page, 'Choose screenshots')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
 });
 
 test('text and pictures with no recipe, or past a limit, say so', async ({ page }) => {
@@ -141,15 +138,15 @@ test('text and pictures with no recipe, or past a limit, say so', async ({ page 
   await expect(page.getByRole('alert')).toContainText('52 megapixels, and the limit is 50');
   await pick(page, [{ name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('not a picture') }]);
   await expect(page.getByRole('alert')).toContainText('could not be opened as a picture');
-  await pick(page, [await screenshot([['Flour', '500 g']], 'Bread')]);
+  await pick(page, [await screenshotFile([['Flour', '500 g']], 'Bread')]);
   await expect(page.getByText('No recipe found')).toBeVisible();
   expect(await seriousFaults(page)).toEqual([]);
 
   await page.goto('/scan/text');
-  await paste(page, 'We walked across the bridge at 5.');
+  await pasteText(page, 'We walked across the bridge at 5.');
   await expect(page.getByText('No recipe in this text.')).toBeVisible();
-  await paste(page, TEXT.padEnd(5 * 1024 * 1024 + 1));
-  await expect(page.getByText('over the limit of 5 MB')).toBeVisible();
+  await pasteText(page, TEXT.padEnd(5 * 1024 * 1024 + 1));
+  await expect(page.getByText('larger than 5 MB')).toBeVisible();
 });
 
 test('the text reader is fetched on first use, and again after that fails', async ({
@@ -164,7 +161,7 @@ test('the text reader is fetched on first use, and again after that fails', asyn
   await page.goto('/scan');
   await expect(button(page, 'Screenshots')).toBeVisible();
   expect(fetched).toEqual([]);
-  await pick(page, [await screenshot(ROWS)]);
+  await pick(page, [await screenshotFile(ROWS)]);
   await expect(page.getByRole('alert')).toContainText('The text reader could not be loaded');
   await button(page, 'Read recipe').click();
   expect(await save(page)).toMatchObject([STATED]);

@@ -39,6 +39,7 @@ const IOS = {
 const IOS_ENTITLEMENTS = {
   'com.apple.developer.networking.HotspotConfiguration': 'joining the camera’s Wi-Fi',
   'com.apple.developer.networking.wifi-info': 'confirming that it was joined',
+  'com.apple.security.application-groups': 'what the share extension receives',
 };
 
 // <key>NSCameraUsageDescription</key>
@@ -119,6 +120,30 @@ function checkSystemBackup(project) {
   }
 }
 
+function checkReceivingShares(project) {
+  const read = (path) => readFileSync(join(project, path), 'utf8');
+  const { scheme } = readJson('app.json').expo;
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const filterOf = (action) => manifest.match(`"android.intent.action.${action}"[^]+?</intent-filter>`)[0];
+  for (const type of ['text/*', 'image/*', 'application/*']) assert.ok(filterOf('SEND').includes(`"${type}"`), type);
+  assert.ok(filterOf('SEND_MULTIPLE').includes('"*/*"'));
+  // A share must reach the running app, not start a second one.
+  assert.match(manifest, /launchMode="singleTask"/);
+  assert.match(read('android/app/src/main/res/values/strings.xml'), new RegExp(`"share_into_scheme"[^>]*>${scheme}<`));
+
+  const valueOf = (path, key) => read(`ios/${path}`).match(`<key>${key}</key>\\s*(?:<array>\\s*)?<string>([^<]+)`)[1];
+  const extension = 'expo-sharing-extension/Info.plist';
+  const groups = [
+    valueOf('CameraFilmRecipe/Info.plist', 'ExpoShareIntoAppGroupId'),
+    valueOf('CameraFilmRecipe/CameraFilmRecipe.entitlements', 'com.apple.security.application-groups'),
+    valueOf(extension, 'AppGroupId'),
+  ];
+  assert.equal(new Set(groups).size, 1);
+  assert.equal(valueOf(extension, 'MainTargetUrlScheme'), scheme);
+  for (const kind of ['Text', 'WebURL', 'Image', 'File'])
+    assert.match(read(`ios/${extension}`), new RegExp(`NSExtensionActivationSupports${kind}`));
+}
+
 function checkProjects() {
   const project = mkdtempSync(join(tmpdir(), 'camera-film-recipe-native-'));
   try {
@@ -129,6 +154,7 @@ function checkProjects() {
     assert.deepEqual(androidPermissions(project), Object.keys(ANDROID));
     checkIosProject(project);
     checkSystemBackup(project);
+    checkReceivingShares(project);
     console.log('The native projects ask for only the permissions in use, and the iOS one adopts scenes.');
   } finally {
     rmSync(project, { recursive: true });

@@ -3,7 +3,7 @@ import { withBatch } from '../../core/import';
 import { newId } from '../data/ids';
 import { deleteRecipes, eraseRecipes, saveRecipes, useRecipes } from './recipes';
 
-/** By id: `{ id, entries, problems, maker, tags }`, with the batch's maker and tags as they were typed. */
+/** By id: `{ id, entries, problems, maker, tags }`, with the batch's maker and tags as typed. */
 const useChecklists = create(() => ({}));
 
 /** Holds the recipes of one import while the user goes through them, and returns the params for their screen. */
@@ -27,23 +27,21 @@ export function reviseEntries(id, indexes, revise) {
 
 export const endChecklist = (id) => useChecklists.setState(({ [id]: ended, ...others }) => others, true);
 
-/** Saves entries, all or none. Resolves to `undo()`, which takes them out of Mine and puts them back on the checklist. */
+/** Saves entries, all or none. */
 export async function saveEntries(id, entries, batch) {
-  const before = getChecklist(id);
-  const saved = await saveRecipes(
+  const recipes = await saveRecipes(
     entries.map((entry) => ({ values: withBatch(entry, batch), source: entry.finding.source, photos: entry.photos })),
   );
-  const savedIds = new Map(entries.map(({ index }, at) => [index, saved[at].id]));
-  reviseEntries(id, savedIds.keys(), (entry) => ({ ...entry, savedId: savedIds.get(entry.index) }));
-  const after = getChecklist(id) ?? before;
+  const saved = new Map(entries.map(({ index }, at) => [index, recipes[at]]));
+  reviseEntries(id, saved.keys(), (entry) => ({ ...entry, saved: saved.get(entry.index) }));
+}
 
-  return async function undo() {
-    const present = saved.filter((recipe) => useRecipes.get(recipe.id));
-    // One that was changed since stays in Recently deleted.
-    const unchanged = present.filter((recipe) => useRecipes.get(recipe.id).updatedAt === recipe.updatedAt);
-    await deleteRecipes(present.map((recipe) => recipe.id));
-    await eraseRecipes(unchanged.map((recipe) => recipe.id));
-    startChecklist(getChecklist(id) ?? after);
-    reviseEntries(id, savedIds.keys(), ({ savedId, ...entry }) => entry);
-  };
+/** Takes all that a checklist saved out of Mine, and puts it back on the list, even one that has ended. */
+export async function undoSaves(checklist) {
+  const present = checklist.entries.flatMap(({ saved }) => (saved && useRecipes.get(saved.id) ? saved : []));
+  // One that was changed since stays in Recently deleted.
+  const unchanged = present.filter(({ id, updatedAt }) => useRecipes.get(id).updatedAt === updatedAt);
+  await deleteRecipes(present.map(({ id }) => id));
+  await eraseRecipes(unchanged.map(({ id }) => id));
+  return startChecklist({ ...checklist, entries: checklist.entries.map(({ saved, ...entry }) => entry) });
 }

@@ -1,8 +1,8 @@
 // Many recipes on their way into Mine: which are ready, which wait for the user, and which Mine has already.
+import { counted } from '../counted.js';
 import { fitCaptions } from '../recipe/captions.js';
-import { annotationsOf, completeRecipe, lookKey, validateRecipe } from '../recipe/index.js';
+import { FIELD, annotationsOf, completeRecipe, lookKey, validateRecipe } from '../recipe/index.js';
 import { reviewOf } from './review.js';
-import { describeQuestions } from './wording.js';
 
 /**
  * @typedef {object} Entry
@@ -16,8 +16,23 @@ import { describeQuestions } from './wording.js';
  * @property {object} [answers] From its review.
  * @property {object[]} [photos] From its review.
  * @property {boolean} [isTicked] Set once the user has ticked or unticked it.
- * @property {string} [savedId]
+ * @property {{ id: string, updatedAt: string }} [saved] Its recipe in Mine.
  */
+
+const MOST_NAMED = 2;
+
+/** A recipe's questions in one line, such as "1 unread line · Clarity". */
+function describeQuestions(questions) {
+  const ofKind = (kind) => questions.filter((question) => question.kind === kind);
+  const [lines, fields] = [ofKind('line'), ofKind('field')];
+  return [
+    ofKind('cut').length > 0 && 'Start and end guessed',
+    lines.length > 0 && counted(lines.length, 'unread line'),
+    fields.length > MOST_NAMED ? counted(fields.length, 'setting') : fields.map(({ id }) => FIELD[id].label).join(', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 const keysOf = (recipe) => {
   const settingsKey = lookKey(recipe);
@@ -63,9 +78,10 @@ export function indexBySettings(recipes) {
  */
 export function groupEntries(entries, mineBySettings) {
   const groups = { ready: [], toCheck: [], inMine: [] };
-  const savedIds = new Set(entries.map(({ savedId }) => savedId).filter(Boolean));
-  const seen = new Set(entries.filter(({ savedId }) => savedId).map(({ contentKey }) => contentKey));
-  for (const entry of entries.filter(({ savedId }) => !savedId)) {
+  const done = entries.filter(({ saved }) => saved);
+  const savedIds = new Set(done.map(({ saved }) => saved.id));
+  const seen = new Set(done.map(({ contentKey }) => contentKey));
+  for (const entry of entries.filter(({ saved }) => !saved)) {
     if (entry.toCheck) {
       groups.toCheck.push({ entry, isTicked: false });
       continue;

@@ -4,4 +4,3 @@ export { padded, regionOfLine, regionOfList } from './regions.js';
 export * from './review.js';
 export { readSources } from './sources.js';
 export { findShareCodes } from './texts.js';
-export { counted } from './wording.js';

@@ -3,7 +3,7 @@ import { frameAround } from '../recipe/text/layout/frames.js';
 
 // Widths over heights.
 const LIST_SHAPE = { tallest: 1.25, flattest: 2.2 };
-const LINE_SHAPE = { tallest: 3, flattest: 6 };
+const LINE_SHAPE = { tallest: 2, flattest: 6 };
 
 /** A frame with some room around it, in which a sign that recognition dropped would show. */
 export function padded({ left, top, width, height }, margin = Math.min(height, width) / 4) {
@@ -31,10 +31,9 @@ export function regionOfList(picture, frames) {
   return grownToShape(frames.length > 0 ? padded(frameAround(frames), picture.width / 25) : whole, picture, LIST_SHAPE);
 }
 
-/** One line, with what stands beside it. */
-export function regionOfLine(picture, frame) {
+/** One line, as wide as the `frames` of its list: a value that went unread may stand far from its label. */
+export function regionOfLine(picture, frame, frames) {
+  const { left, width } = frameAround([frame, ...frames]);
   const margin = Math.min(frame.height, picture.width / 20);
-  const wide = { ...frame, left: frame.left - 2 * margin, width: frame.width + 4 * margin };
-  const region = padded(wide, margin / 2);
-  return grownToShape({ ...region, width: Math.max(region.width, picture.width / 2) }, picture, LINE_SHAPE);
+  return grownToShape(padded({ ...frame, left, width }, margin), picture, LINE_SHAPE);
 }

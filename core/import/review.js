@@ -92,6 +92,10 @@ export function reviewOf(reading, answers = NO_ANSWERS) {
   return { stated, values, evidence, doubts, lines, questions };
 }
 
+/** The frames on one page of the evidence and lines of a review, or of the `places` given. */
+export const framesOn = (page, { evidence, lines }, places = [...Object.values(evidence), ...lines]) =>
+  places.flatMap((place) => (place?.frame && place.frame.page === page ? place.frame : []));
+
 export const withValue = (answers, id, value) => ({ ...answers, values: { ...answers.values, [id]: value } });
 
 /** Gives a line to the setting `field`, dismisses it with null, or opens it again with undefined. */

@@ -7,6 +7,8 @@ export const WHOLE_PICTURE = { left: 0, top: 0, width: 1, height: 1 };
 // The shape of a library card.
 const COVER_ASPECT = 1.25;
 export const SMALLEST_COVER = 0.3;
+// A lower band is a margin.
+const SMALLEST_PHOTOGRAPH = 0.45;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
@@ -27,7 +29,9 @@ export function likelyCover(picture, frames) {
     if (top - inkedTo > tallest.height) tallest = { top: inkedTo, height: top - inkedTo };
     inkedTo = Math.max(inkedTo, top + height);
   }
-  return { x: 0.5, y: (tallest.top + tallest.height / 2) / picture.height, size: 1 };
+  const fitting = (tallest.height * COVER_ASPECT) / Math.min(picture.width, picture.height * COVER_ASPECT);
+  const size = fitting < SMALLEST_PHOTOGRAPH ? 1 : Math.min(1, fitting);
+  return { x: 0.5, y: (tallest.top + tallest.height / 2) / picture.height, size };
 }
 
 /** A crop in whole pixels that never leave the picture, which phones refuse. */

@@ -20,3 +20,9 @@ test('the cover starts on the part of a screenshot that has no text', () => {
   const crop = cropInPixels(coverCrop(picture, likelyCover(picture, frames)), picture);
   assert.deepEqual(crop, { left: 0, top: 150, width: 1000, height: 800 });
 });
+
+test('the cover shrinks to fit above text that lies over a photograph', () => {
+  const picture = { width: 1000, height: 1500 };
+  const crop = cropInPixels(coverCrop(picture, likelyCover(picture, [{ top: 600, height: 500 }])), picture);
+  assert.deepEqual(crop, { left: 125, top: 0, width: 750, height: 600 });
+});

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { Button, Notice, ProgressBar, Screen } from '../../components';
+import CsvSection from './CsvSection';
 import ExportSection from './ExportSection';
 import ImportSection from './ImportSection';
 import useImport from './useImport';
@@ -24,6 +25,7 @@ export default function ArchiveScreen() {
   return (
     <Screen title="Export and import" footer={footer} scrollRef={scroll}>
       <ExportSection />
+      <CsvSection />
       <ImportSection importing={importing} />
     </Screen>
   );

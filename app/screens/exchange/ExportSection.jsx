@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { listedBackups } from '../../../core/camera';
+import { counted } from '../../../core/counted';
 import { Body, Button, CheckRow, Notice, ProgressBar, Section } from '../../components';
 import useStorageFaults from '../../hooks/useStorageFaults';
 import useTask from '../../hooks/useTask';
 import { exportEverything } from '../../stores/archive';
 import { useBackups } from '../../stores/backups';
 import LeftOutNotice from './LeftOutNotice';
-import { counted } from './wording';
 
 export default function ExportSection() {
   const backupCount = useBackups((state) => listedBackups(state.list).length);

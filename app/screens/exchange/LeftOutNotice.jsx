@@ -1,5 +1,6 @@
+import { counted } from '../../../core/counted';
 import { Notice } from '../../components';
-import { counted, describeLeftOut } from './wording';
+import { describeLeftOut } from './wording';
 
 export default function LeftOutNotice({ leftOut = [] }) {
   if (leftOut.length === 0) return null;

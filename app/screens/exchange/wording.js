@@ -1,3 +1,4 @@
+import { counted } from '../../../core/counted';
 import { KINDS, describeRecord } from '../../../core/records';
 
 const NAMES_SHOWN = 8;
@@ -16,8 +17,6 @@ const REASONS = {
   notDownloaded: 'is not on this device yet. Connect, and export again',
   noRoom: 'does not fit, as the recipe is full',
 };
-
-export const counted = (count, noun) => `${count.toLocaleString('en')}\u00a0${noun}${count === 1 ? '' : 's'}`;
 
 /** "2 recipes, 1 photo" for an import's `counts`; empty when there are none. */
 export const describeCounts = (counts) =>

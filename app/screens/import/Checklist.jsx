@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
-import { counted, groupEntries, indexBySettings, validateBatch } from '../../../core/import';
+import { useMemo, useRef, useState } from 'react';
+import { counted } from '../../../core/counted';
+import { groupEntries, indexBySettings, validateBatch } from '../../../core/import';
 import { readTags } from '../../../core/recipe';
 import { Button, Caption, Column, Grow, Notice, Problems, Row, Screen } from '../../components';
 import { useRecipes } from '../../stores/recipes';
@@ -27,20 +28,32 @@ export default function Checklist({ checklist }) {
   const groups = useMemo(() => groupEntries(entries, mineBySettings), [entries, mineBySettings]);
   const batch = { maker: checklist.maker.trim(), tags: readTags(checklist.tags) };
   const errors = validateBatch(batch);
-  const { tickedCount, saving, save, showMine, review, tick } = useChecklistActions(checklist, groups, batch);
+  const { tickedCount, savedCount, saving, save, undo, showMine, review, tick } = useChecklistActions(
+    checklist,
+    groups,
+    batch,
+  );
 
+  const list = useRef(null);
   const [chosen, setChosen] = useState(null);
   const shown = [chosen, ...Object.keys(ADVICE)].find((group) => groups[group]?.length > 0) ?? 'ready';
   const rows = groups[shown];
   const isAllTicked = rows.every(({ isTicked }) => isTicked);
-  const savedCount = entries.filter(({ savedId }) => savedId).length;
+
+  async function saveAndShowRest() {
+    await save();
+    setChosen(null);
+    list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  }
 
   const header = (
     <Column paddingTop={space.xs}>
-      {problems.length > 0 && (
-        <Problems title={`${problems.length.toLocaleString('en')} left out`} problems={problems} />
+      {savedCount > 0 && (
+        <Notice tone="success" text={`Saved ${counted(savedCount, 'recipe')} to Mine`}>
+          <Button label="Undo" onPress={undo} />
+        </Notice>
       )}
-      {savedCount > 0 && <Notice tone="success" text={`${counted(savedCount, 'recipe')} saved to Mine.`} />}
+      {problems.length > 0 && <Problems title="Left out" problems={problems} />}
       <BatchFields checklist={checklist} errors={errors} />
       <GroupTabs groups={groups} shown={shown} onShow={setChosen} />
       <Row minHeight={44}>
@@ -70,7 +83,7 @@ export default function Checklist({ checklist }) {
           label={tickedCount > 0 ? `Save ${tickedCount.toLocaleString('en')}` : 'Save'}
           busy={saving.busy}
           disabled={tickedCount === 0 || Boolean(errors.maker || errors.tags)}
-          onPress={save}
+          onPress={saveAndShowRest}
         />
       )}
     </>
@@ -78,6 +91,7 @@ export default function Checklist({ checklist }) {
   return (
     <Screen title={`${counted(entries.length, 'recipe')} found`} scroll={false} footer={footer}>
       <FlashList
+        ref={list}
         data={rows}
         keyExtractor={({ entry }) => String(entry.index)}
         renderItem={({ item }) => <EntryRow row={item} batch={batch} onOpen={review} onTick={tick} />}

@@ -26,9 +26,9 @@ import { colors, space } from '../../theme';
 import { Print, Stage } from './Import.styles';
 
 const PRINTS = [
-  { label: 'CSV', baseSim: 'classicChrome', rotate: '-9deg', marginTop: space.md },
-  { label: 'FP1', baseSim: 'velvia', rotate: '0deg' },
-  { label: 'PNG', baseSim: 'classicNeg', rotate: '9deg', marginTop: space.md },
+  { label: 'CSV', baseSim: 'classicChrome', icon: 'grid-outline', rotate: '-9deg', marginTop: space.md },
+  { label: 'FP1', baseSim: 'velvia', icon: 'options-outline', rotate: '0deg' },
+  { label: 'PNG', baseSim: 'nostalgicNeg', icon: 'image-outline', rotate: '9deg', marginTop: space.md },
 ];
 
 const KINDS = [
@@ -107,10 +107,14 @@ export default function ImportScreen({ navigation }) {
       {problems?.length > 0 && <Problems tone="danger" title="Nothing was imported" problems={problems} />}
       <Stage>
         <Row aria-hidden gap={0} marginBottom={space.sm}>
-          {PRINTS.map(({ label, baseSim, ...placement }) => (
+          {PRINTS.map(({ label, baseSim, icon, ...placement }) => (
             <Print key={label} {...placement}>
               <View height={64} overflow="hidden">
-                <FilmBox baseSim={baseSim} label="" width={64} />
+                <FilmBox baseSim={baseSim} label="" width={64}>
+                  <View position="relative" flex={1} alignItems="center" justifyContent="center">
+                    <Icon name={icon} size={26} />
+                  </View>
+                </FilmBox>
               </View>
               <Caption color={colors.ink} textAlign="center" maxFontSizeMultiplier={1}>
                 {label}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted, withReview } from '../../../core/import';
+import { counted } from '../../../core/counted';
+import { withReview } from '../../../core/import';
 import { attempt, confirm, notify } from '../../components';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
-import { getChecklist, reviseEntries, saveEntries } from '../../stores/checklists';
+import { getChecklist, reviseEntries, saveEntries, undoSaves } from '../../stores/checklists';
 import { startDraft } from '../../stores/drafts';
 
 const confirmLeaving = () =>
@@ -16,11 +17,13 @@ const confirmLeaving = () =>
   });
 
 /** Reviewing, ticking and saving the entries of a checklist, given its `groups` and its `batch` maker and tags. */
-export default function useChecklistActions({ id, entries }, groups, batch) {
+export default function useChecklistActions(checklist, groups, batch) {
+  const { id, entries } = checklist;
   const navigation = useNavigation();
   const saving = useTask();
   const ticked = [...groups.ready, ...groups.inMine].filter(({ isTicked }) => isTicked).map(({ entry }) => entry);
-  const isPartlySaved = entries.some(({ savedId }) => savedId) && groups.toCheck.length > 0;
+  const savedCount = entries.filter(({ saved }) => saved).length;
+  const isPartlySaved = savedCount > 0 && groups.toCheck.length > 0;
   const guard = useLeaveGuard(isPartlySaved || ticked.some(({ answers }) => answers), confirmLeaving);
 
   function review({ index, finding, recipe, answers, photos = [] }) {
@@ -30,19 +33,18 @@ export default function useChecklistActions({ id, entries }, groups, batch) {
     navigation.push('RecipeEditor', startDraft({ ...finding, result: named, answers, photos, onDone }));
   }
 
-  async function undoSave(undo) {
-    const isOpen = Boolean(getChecklist(id));
-    await undo();
-    if (!isOpen) navigation.navigate('Checklist', { checklist: id });
-  }
-
   async function save() {
     const inOrder = [...ticked].sort((a, b) => a.index - b.index);
-    const undo = await saving.run(() => saveEntries(id, inOrder, batch));
-    if (!undo) return;
-    const action = { label: 'Undo', onPress: () => attempt(() => undoSave(undo)) };
-    notify(`Saved ${counted(inOrder.length, 'recipe')} to Mine`, action);
-    if (groups.toCheck.length === 0) showMine();
+    await saveEntries(id, inOrder, batch);
+    const after = getChecklist(id);
+    // The list stays while recipes wait on it, and has its own Undo.
+    if (after && groups.toCheck.length > 0) return;
+    const undo = () => attempt(async () => navigation.navigate('Checklist', await undoSaves(after)));
+    notify(
+      `Saved ${counted(savedCount + inOrder.length, 'recipe')} to Mine`,
+      after && { label: 'Undo', onPress: undo },
+    );
+    if (after) showMine();
   }
 
   function showMine() {
@@ -53,7 +55,9 @@ export default function useChecklistActions({ id, entries }, groups, batch) {
   return {
     tickedCount: ticked.length,
     saving,
-    save,
+    savedCount,
+    save: () => saving.run(save),
+    undo: () => attempt(() => undoSaves(checklist)),
     showMine,
     review,
     tick: (rows, isTicked) =>

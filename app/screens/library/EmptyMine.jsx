@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
-import { Button, Caption, EmptyState, Icon, Strong, Wrap } from '../../components';
-import { colors, space } from '../../theme';
+import { Body, Caption, EmptyState, Icon, Strong, Tap, Wrap } from '../../components';
+import { TARGET, colors, space } from '../../theme';
 import { Way } from './Library.styles';
 import RecentlyDeletedLink from './RecentlyDeletedLink';
 import { IMPORT, WAYS_TO_CREATE } from './waysToCreate';
@@ -22,7 +22,11 @@ export default function EmptyMine() {
             </Way>
           ))}
         </Wrap>
-        <Button kind="plain" label="Import a collection" onPress={() => navigation.navigate(IMPORT.route)} />
+        <Tap minHeight={TARGET} justifyContent="center" onPress={() => navigation.navigate(IMPORT.route)}>
+          <Body tone="quiet" textDecorationLine="underline">
+            Import a collection
+          </Body>
+        </Tap>
         <RecentlyDeletedLink />
       </EmptyState>
     </ScrollView>

@@ -36,7 +36,6 @@ export default function ScanScreen({ navigation, route, startWay }) {
   }
 
   function show(outcome) {
-    rememberWay(way);
     open(outcome);
     keepLink(null);
   }
@@ -46,7 +45,13 @@ export default function ScanScreen({ navigation, route, startWay }) {
     onFound: show,
     onPages: draft && ((pages) => continueDraft(withPages(draft, pages))),
   });
-  const textScan = useTextScan({ onFound: show, onText: draft && ((text) => continueDraft(withText(draft, text))) });
+  const textScan = useTextScan({
+    onFound(outcome) {
+      rememberWay('text');
+      show(outcome);
+    },
+    onText: draft && ((text) => continueDraft(withText(draft, text))),
+  });
   const guard = useLeaveGuard(textScan.isUnread, confirmDiscard);
   useEffect(() => () => keepLink(null), []);
 

@@ -24,14 +24,13 @@ export default function FieldQuestion({ id, draft, review }) {
   const shortcuts = shortcutsOf(id, review);
   return (
     <Column testID={`field-${id}`}>
-      <Excerpt found={evidence[id]} pages={draft.pages} label={`Where ${FIELD[id].label} was read`} />
+      <Excerpt found={evidence[id]} pages={draft.pages} review={review} label={`Where ${FIELD[id].label} was read`} />
       {doubts[id] && (
         <Body fontSize={14} tone={isOpen ? 'accent' : 'quiet'}>
           {doubts[id]}
         </Body>
       )}
       {isDefault && <Caption>{`${absenceOf(draft, review)}: this is the default.`}</Caption>}
-      <FieldControl id={id} editor={review} onChoose={choose} />
       {shortcuts.length > 0 && (
         <Wrap rowGap={0}>
           {shortcuts.map((value) => (
@@ -39,6 +38,7 @@ export default function FieldQuestion({ id, draft, review }) {
           ))}
         </Wrap>
       )}
+      <FieldControl id={id} editor={review} onChoose={choose} />
       {form[id] !== null && (
         <Button
           kind="primary"

@@ -7,7 +7,8 @@ import Excerpt from './Excerpt';
 /** Each setting that the line could be, with the value that it would give. Those that it gives one come first. */
 function optionsOf(line, { form, stated }) {
   const options = SETTINGS.filter(({ id }) => applies(id, form)).map(({ id, label, optional }) => {
-    const value = tryLineAs(line, id).values[id];
+    // What was made of a picture's line is no ground for suggesting a value.
+    const value = line.frame ? undefined : tryLineAs(line, id).values[id];
     const isRead = value !== undefined;
     const rank = (isRead ? 0 : 2) + (optional ? 1 : 0);
     return { id, rank, isMissing: !(id in stated), label: isRead ? `${label} ${formatValue(id, value)}` : label };
@@ -23,7 +24,12 @@ export default function LineQuestion({ line, draft, review }) {
   const give = (field) => review.answer(withLineAnswer(review.answers, line, field), { preferred: field });
   return (
     <>
-      <Excerpt found={line} pages={draft.pages} label="The part of the picture that was not understood" />
+      <Excerpt
+        found={line}
+        pages={draft.pages}
+        review={review}
+        label="The part of the picture that was not understood"
+      />
       <Body>Which setting is this?</Body>
       <Wrap rowGap={0}>
         {(showsAll ? options : missing).map(({ id, label }) => (

@@ -1,4 +1,5 @@
-import { counted, defaultedFields } from '../../../../core/import';
+import { counted } from '../../../../core/counted';
+import { defaultedFields } from '../../../../core/import';
 import { FIELD, SETTINGS, applies } from '../../../../core/recipe';
 import { Notice } from '../../../components';
 import { absenceOf } from './wording';

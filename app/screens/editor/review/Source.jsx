@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { padded, regionOfList } from '../../../../core/import';
+import { framesOn, padded, regionOfList } from '../../../../core/import';
 import { MAX_PHOTOS } from '../../../../core/recipe';
 import { MAX_PAGES } from '../../../../core/scan/limits';
 import { Caption, ChoicePills, Column, Icon, Pill, Wrap } from '../../../components';
@@ -41,7 +41,6 @@ export default function Source({ draft, review }) {
   const [cover, setCover] = useState(null);
   const page = pages[chosen];
 
-  const framesOf = (places) => places.flatMap((place) => (place?.frame?.page === chosen ? place.frame : []));
   const inDoubt = review.questions.map(({ line, id }) => line ?? review.evidence[id]);
   const others = review.photos.filter((photo) => photo !== cover);
 
@@ -56,8 +55,8 @@ export default function Source({ draft, review }) {
       {page && (
         <SourcePicture
           picture={page.picture}
-          frames={framesOf([...Object.values(review.evidence), ...review.lines])}
-          marked={framesOf(inDoubt).map((frame) => padded(frame))}
+          frames={framesOn(chosen, review)}
+          marked={framesOn(chosen, review, inDoubt).map((frame) => padded(frame))}
         />
       )}
       {!page && source === 'jpeg' && photos[0] && <SourcePicture picture={photos[0]} />}
