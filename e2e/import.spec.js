@@ -43,7 +43,7 @@ test('120 clean recipes move in with five taps, and one Undo takes them back', a
   expect((await mine(page)).map(contentOf)).toEqual(byName(collection).map(contentOf));
 
   await button(page, 'Undo').click();
-  await expect(group(page, 'Ready: 120')).toBeVisible();
+  await expect(group(page, '120 Ready')).toBeVisible();
   expect(await mine(page)).toEqual([]);
   expect(await readRecords(page, 'deletedRecipe')).toEqual([]);
   await button(page, 'Save 120').click();
@@ -63,10 +63,10 @@ test('many files make one checklist, with one maker and tag, and only what is se
     textFile('manual.pdf', '%PDF-1.7'),
     textFile('empty.txt', ''),
   ]);
-  for (const name of ['Ready: 2', 'To check: 1', 'Already in Mine: 1']) await expect(group(page, name)).toBeVisible();
+  for (const name of ['2 Ready', '1 To check', '1 Already in Mine']) await expect(group(page, name)).toBeVisible();
   await expect(page.getByText('manual.pdf: This is a PDF.')).toContainText('empty.txt: No recipe');
   await expect(row(page, 'Night Bus')).toContainText('1 unread line');
-  await group(page, 'Already in Mine: 1').click();
+  await group(page, '1 Already in Mine').click();
   await expect(row(page, 'Quay again')).toContainText('Same settings as “Quay”');
   expect(await seriousFaults(page)).toEqual([]);
 
@@ -122,7 +122,7 @@ test('two cards and a screenshot give three recipes, and two pasted codes give b
   await page.goto('/paste-code');
   await page.getByRole('textbox', { name: 'Code' }).fill([QUAY, DUSK].map(encodeShareCode).join(' and '));
   await button(page, 'Open them all').click();
-  await expect(group(page, 'Already in Mine: 2')).toBeVisible();
+  await expect(group(page, '2 Already in Mine')).toBeVisible();
 });
 
 test('Mine exports as a CSV that imports back equal, with no cell that runs as a formula', async ({ page }) => {

@@ -31,6 +31,7 @@ test('an unread line is given to a setting or dismissed, and Save waits for it a
   expect(await seriousFaults(page)).toEqual([]);
 
   await nextToCheck(page, 3).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   expect(await seriousFaults(page)).toEqual([]);
   await button(page, 'Sharpness +2').click();
   await button(page, 'Not a setting').click();
@@ -100,6 +101,7 @@ test('a picture leads its review, takes another page, and gives a cover', async 
   await page.getByRole('radio', { name: 'Page 2' }).click();
 
   await button(page, 'Crop a cover').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   for (let step = 0; step < 4; step++) await button(page, 'Smaller').click();
   expect(await seriousFaults(page)).toEqual([]);
   const frame = page.getByTestId('cover-frame');
@@ -147,7 +149,7 @@ for (const line of [
   'Color 2, Sharpness 1 (both negative)',
   'Grain: Weak\nSize: L',
 ]) {
-  test(`“${line}” holds Save`, async ({ page }) => {
+  test(`“${line.replace('\n', ', ')}” holds Save`, async ({ page }) => {
     await pasteText(page, `${LIST}\n${line}`);
     await expect(page.getByRole('button', { name: /^Next to check/ })).toBeVisible();
     await expect(button(page, 'Save')).toBeDisabled();

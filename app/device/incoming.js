@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { copyToScratch } from './scratchFiles.js';
 
 /** expo-sharing opens the app with this link, which names no page. */
-export const isShareLink = (url) => /^[\w+.-]+:\/\/expo-sharing$/.test(url ?? '');
+export const isShareLink = (url) => /^[\w+.-]+:\/+expo-sharing$/.test(url ?? '');
 
 // Android calls a shared CSV file text too, and gives its address in place of words.
 const isFile = ({ value, shareType }) => /^content:\/\/\S+$/.test(value) || !['text', 'url'].includes(shareType);

@@ -1,7 +1,15 @@
 // Whatever was pasted, picked, shared or dropped, as the recipes in it and a reason for each part that gave none.
 import { linksIn } from '../recipe/captions.js';
-import { MAX_FILE_BYTES, MAX_RECIPES, readPhotoFile, readRecipeFile, readRecipeText } from '../recipe/index.js';
-import { makeReading } from '../recipe/reading.js';
+import {
+  MAX_FILE_BYTES,
+  MAX_RECIPES,
+  parseRecipeTexts,
+  readPhotoFile,
+  readRecipeFile,
+  readRecipeText,
+} from '../recipe/index.js';
+import { makeReading, settingsOf } from '../recipe/reading.js';
+import { decodeFile } from '../recipe/tables/decode.js';
 import { MAX_PAGES, refusePictures } from '../scan/limits.js';
 import { recipesOnPages } from '../scan/pages.js';
 import { loneLinkIn, withCodes, withinRanges } from './texts.js';
@@ -50,10 +58,10 @@ function findingOf(result, details) {
 
 async function readText(text, options) {
   const readings = await readRecipeText(text, options);
-  // A link's words, as in /classic-chrome-dr400, are no recipe.
   const link = loneLinkIn(text);
-  const words = link ? await readRecipeText(text.replace(link, '')) : readings;
-  const results = withCodes(text, words.length > 0 ? readings : []);
+  // A link's words, as in /classic-chrome-dr400, and a title that names a film, are no recipe.
+  const isOnlyLink = link && parseRecipeTexts(text.replace(link, '')).every((rest) => settingsOf(rest).length <= 1);
+  const results = await withCodes(text, isOnlyLink ? [] : readings, { signal: options.signal });
   if (results.length === 0 && !link) throw refusal(PROBLEMS.noRecipeInText);
   return { findings: results.map((result) => findingOf(result)), link: results.length === 0 ? link : undefined };
 }
@@ -69,7 +77,8 @@ async function readFile(file, { measurePicture, ...options }) {
   if (/\.zip$/i.test(fileName)) throw refusal(PROBLEMS.archive);
   if (size > MAX_FILE_BYTES) throw refusal(PROBLEMS.tooLarge);
   const bytes = size > 0 ? await file.read(0, size) : new Uint8Array();
-  const results = withCodes(new TextDecoder().decode(bytes), await readRecipeFile(bytes, fileName, options));
+  const readings = await readRecipeFile(bytes, fileName, options);
+  const results = await withCodes(decodeFile(bytes), readings, { signal: options.signal });
   if (results.length === 0) throw refusal(PROBLEMS.noRecipe);
   return { findings: results.map((result) => findingOf(result, { fileName })) };
 }

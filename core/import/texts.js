@@ -7,6 +7,7 @@ import {
   clampToField,
   classifyPastedText,
   findShareCode,
+  readRecipeText,
   readShareCode,
 } from '../recipe/index.js';
 import { makeReading, settingsOf } from '../recipe/reading.js';
@@ -39,7 +40,7 @@ export function withinRanges(reading) {
 }
 
 /** A reading for each recipe of a code. Throws for one from a newer release. */
-export function readingsOfCode(shareCode) {
+function readingsOfCode(shareCode) {
   const { recipe, palette } = readShareCode(shareCode);
   return (palette?.slots ?? [recipe]).filter(Boolean).map((fields) => {
     const values = Object.fromEntries(Object.entries(fields).filter(([, value]) => (value ?? null) !== null));
@@ -51,20 +52,25 @@ const isFullRecipe = (reading) => reading.values.baseSim && settingsOf(reading).
 const describes = (words, coded) =>
   SETTINGS.every(({ id }) => !(id in words.values) || words.values[id] === coded.values[id]);
 
+const isDamagedCode = (text) => classifyPastedText(text).kind === 'damaged';
+const withoutCode = (text, code) => text.replace(new RegExp([...code].join('[^0-9A-Z]*'), 'gi'), '');
+
 /**
- * The recipes of a text, given the `readings` of its words. A code is exact, so it wins over words that describe it.
- * Throws when the text was meant as a code that is damaged, whose symbols must not pass for settings.
+ * The recipes of a text, given the `readings` of its words. A code's symbols can pass for settings ("…NC54K8092…"), so the
+ * words are read again without them, and a damaged code is refused. A code in a recipe's notes is only a note.
  */
-export function withCodes(text, readings) {
-  const coded = findShareCodes(text).flatMap(readingsOfCode);
-  if (coded.length > 0)
-    return [
-      ...coded,
-      ...readings.filter((words) => isFullRecipe(words) && !coded.some((own) => describes(words, own))),
-    ];
-  if (!readings.some(isFullRecipe) && classifyPastedText(text).kind === 'damaged')
-    throw new RecipeInputError('Code damaged or incomplete.');
-  return readings;
+export async function withCodes(text, readings, options) {
+  const notes = readings.filter(isFullRecipe).flatMap(({ values }) => values.notes ?? []);
+  const noted = new Set(notes.flatMap(findShareCodes));
+  const codes = findShareCodes(text).filter((code) => !noted.has(code));
+  if (codes.length === 0) {
+    if (isDamagedCode(text) && !notes.some(isDamagedCode)) throw new RecipeInputError('Code damaged or incomplete.');
+    return readings;
+  }
+  const coded = codes.flatMap(readingsOfCode);
+  const worded = await readRecipeText(codes.reduce(withoutCode, text), options);
+  // A code is exact, so it wins over words that describe it.
+  return [...coded, ...worded.filter((words) => isFullRecipe(words) && !coded.some((own) => describes(words, own)))];
 }
 
 /** The link in a text that holds little else. */

@@ -13,7 +13,6 @@ export default function GroupTabs({ groups, shown, onShow }) {
           <GroupTab
             key={group}
             role="tab"
-            aria-label={`${label}: ${count}`}
             aria-selected={group === shown}
             on={group === shown}
             disabled={isEmpty}

@@ -66,6 +66,9 @@ export default function ImportScreen({ navigation }) {
     const outcome = await read(sources);
     if (!outcome) return;
     unfinished.current = null;
+    // A browser shows a scanned picture from its file.
+    const shown = new Set(outcome.pages.map(({ picture }) => picture.uri));
+    for (const file of sources.files) if (!shown.has(file.uri)) file.discard();
     const allProblems = [...sources.problems, ...outcome.problems];
     if (outcome.findings.length > 0) return open({ ...outcome, problems: allProblems }, { replace });
     if (!outcome.link || sources.files.length > 0) return setProblems(allProblems);

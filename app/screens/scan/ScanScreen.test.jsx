@@ -59,7 +59,8 @@ test('a gap in a picture’s list holds Save, another page adds to the review, a
   TextRecognition.recognize.mockResolvedValueOnce({ blocks: [{ lines: lines.filter((_, row) => row !== 3) }] });
   await press('Screenshots');
   await userEvent.press(await screen.findByRole('button', { name: 'Next to check (1)' }));
-  await press('Color');
+  // The grid behind the sheet has one too.
+  await userEvent.press(screen.getAllByRole('button', { name: 'Color' }).at(-1));
   await press('Increase Color');
   await press('Done');
   expect(phoneFaults(screen.toJSON())).toEqual([]);
