@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { View } from '@tamagui/core';
 import { space } from '../theme';
@@ -9,6 +9,8 @@ import RecipeCard from './RecipeCard';
 import RecipeRow from './RecipeRow';
 
 const NO_ANCHOR = { disabled: true };
+// FlashList's own 250 would draw twice as many small items as show, at every key of a search.
+const SMALL_ITEM_DRAW_DISTANCE = 140;
 
 /** `narrowest(room)` is the least width of a column. A tile grows with the window, or a desktop would show stamps. */
 export const LAYOUTS = {
@@ -24,17 +26,20 @@ function measureColumns(layout, listWidth) {
   return { columns, gap, itemWidth: room / columns - gap };
 }
 
-function Item({ layout, columns, gap, itemWidth, ...props }) {
+// FlashList asks for every item again at each key or selection, though most are as they were.
+const Item = memo(function Item({ layout, columns, gap, itemWidth, onPress, onLongPress, ...rest }) {
+  const { recipe, photo } = rest;
+  const props = { ...rest, onPress: () => onPress(recipe), onLongPress: onLongPress && (() => onLongPress(recipe)) };
   if (layout === 'list') return <RecipeRow testID="recipe-card" marginRight={columns > 1 ? space.xl : 0} {...props} />;
   const isGrid = layout === 'grid';
   // Alone in its row, a card with no photograph needs no more height than its name.
-  const cardShape = columns === 1 && !props.photo ? 2.4 : 1.25;
+  const cardShape = columns === 1 && !photo ? 2.4 : 1.25;
   return (
     <View padding={gap / 2}>
       <RecipeCard small={isGrid} width={itemWidth} aspectRatio={isGrid ? 0.9 : cardShape} {...props} />
     </View>
   );
-}
+});
 
 /**
  * Recipes in one of `LAYOUTS`, in as many columns as fit. A press opens the recipe's page, unless `onPress(recipe)` is given.
@@ -80,8 +85,8 @@ export default function RecipeList({
       isOpen={item.id === openId}
       role={selectionOf ? 'checkbox' : 'button'}
       aria-checked={selectionOf && Boolean(selectionOf(item))}
-      onPress={() => press(item)}
-      onLongPress={onLongPress && (() => onLongPress(item))}
+      onPress={press}
+      onLongPress={onLongPress}
     />
   );
   // A screen that is behind another measures as zero.
@@ -95,6 +100,7 @@ export default function RecipeList({
         renderItem={renderItem}
         keyExtractor={(recipe) => recipe.id}
         numColumns={grid.columns}
+        drawDistance={layout === 'cards' ? undefined : SMALL_ITEM_DRAW_DISTANCE}
         contentContainerStyle={{ paddingHorizontal: space.lg - grid.gap / 2, paddingBottom: space.md }}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}

@@ -2,8 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 /** A blob, or a `File` with its own name, as a scratch file. */
-export function describeBlob(blob, name = blob.name) {
-  const uri = URL.createObjectURL(blob);
+export function describeBlob(blob, name = blob.name, uri = URL.createObjectURL(blob)) {
   const read = async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
   return { uri, name, size: blob.size, read, discard: () => URL.revokeObjectURL(uri) };
 }
@@ -19,8 +18,7 @@ export function createSink(id, name) {
 
 async function pick(options) {
   const { assets } = await getDocumentAsync({ ...options, base64: false });
-  assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
-  return (assets ?? []).map(({ file }) => describeBlob(file));
+  return (assets ?? []).map(({ file, uri }) => describeBlob(file, file.name, uri));
 }
 
 export const pickFile = async () => (await pick())[0] ?? null;

@@ -13,7 +13,10 @@ const LONGEST_NAME = 40;
 export const usePalettes = createCollection('palette');
 
 export const newestFirst = (palettes) =>
-  [...palettes].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  palettes
+    .map((palette) => ({ palette, time: Date.parse(palette.updatedAt) }))
+    .sort((a, b) => b.time - a.time)
+    .map(({ palette }) => palette);
 
 /** "Palette 1", or the first such name that is free. */
 export function suggestPaletteName() {

@@ -28,6 +28,8 @@ export default function useCameraPhotos() {
   }, [recipes]);
 
   async function read(onRead) {
+    // Read while the user is choosing. A failure shows when they are asked for again, below.
+    loadEarlierVersions().catch(() => {});
     const files = await pickCameraPhotos(MAX_MATCHED_PHOTOS);
     if (files.length === 0) return;
     if (files.length > MAX_MATCHED_PHOTOS) {

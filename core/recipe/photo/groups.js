@@ -27,8 +27,9 @@ export const isShotWith = ({ shotWith, illustration }, recipe) =>
 // A value that was cut to its range, or not understood, is not the one that made the photo.
 const doubtsOf = ({ uncertain, clamped }) => [...uncertain, ...clamped];
 
-/** An older body writes no tag for a setting that it lacks. */
-const unstatedIn = (values) => SETTINGS.filter(({ id }) => !(id in values) && applies(id, values)).map(({ id }) => id);
+/** An older body writes no tag for a setting that it lacks. No body writes D-Range Priority while it is off. */
+const unstatedIn = (values) =>
+  SETTINGS.filter(({ id }) => !(id in values) && id !== 'dRangePriority' && applies(id, values)).map(({ id }) => id);
 
 const keyOf = (settings, ignored) =>
   SETTINGS.map((field) => (ignored.includes(field.id) ? '' : effectiveValue(field, settings))).join();
