@@ -144,7 +144,9 @@ test('a location that is slow to come holds nothing up, and does not replace a p
   await page.goto('/edit-plan');
   await button(page, 'Current location').click();
   await expect(button(page, 'Locating…')).toBeVisible();
-  await enterCoordinates(page, '32.693', '-114.628');
+  await button(page, 'Enter coordinates').click();
+  await field(page, 'Latitude').fill('32.693, -114.628');
+  await button(page, 'Use this place').click();
   await page.evaluate(() => window.giveLocation());
   await button(page, 'Save').click();
   await expect(button(page, 'Edit plan')).toBeVisible();

@@ -60,6 +60,24 @@ test('Sync now shows why a recipe was rejected, and its creator can withdraw it'
   await expect(page.getByText('None yet.')).toBeVisible();
 });
 
+test('a submission that was withdrawn meanwhile leaves an open queue, which says why', async ({
+  page,
+  browser,
+  server,
+}) => {
+  await enter(page, { displayName: 'Test Creator' });
+  await publish(page, 'Fleeting', { clarity: -4 });
+  const curator = await openQueue(browser, server);
+  const entry = curator.getByRole('group', { name: 'Fleeting' });
+  await expect(entry).toBeVisible();
+  await button(page, 'Withdraw Fleeting').click();
+  await button(page.getByRole('dialog'), 'Withdraw').click();
+  await expect(page.getByText('None yet.')).toBeVisible();
+  await button(entry, 'Approve').click();
+  await expect(curator.getByText(/“Fleeting”: .* may have been removed/)).toBeVisible();
+  await expect(entry).toHaveCount(0);
+});
+
 test('a recipe that is taken down on request leaves Discover, and its copy stays whole', async ({
   page,
   browser,

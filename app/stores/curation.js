@@ -32,9 +32,17 @@ export const queueQuery = {
   },
 };
 
+/** Whether a decision failed because the recipe was withdrawn, or another curator came first. */
+export const isOvertaken = ({ field }) => field === 'id';
+
 /** `decision` is approve, reject, takedown or dismiss. */
 export async function decide(id, decision, reason) {
-  await post(`/curator/${encodeURIComponent(id)}/${decision}`, reason ? { reason } : undefined);
+  try {
+    await post(`/curator/${encodeURIComponent(id)}/${decision}`, reason ? { reason } : undefined);
+  } catch (error) {
+    if (isOvertaken(error)) refreshAccountQueries();
+    throw error;
+  }
   if (decision === 'approve') reloadListing();
   if (decision === 'takedown') await forgetLibraryRecipe(id);
   await refreshAccountQueries();

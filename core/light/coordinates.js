@@ -15,6 +15,16 @@ export function readDegrees(axis, text) {
   return isWithin(degrees, limit) ? degrees : null;
 }
 
+// "45.5231, -122.6765" and "33,87° S 151,21° E". Both need decimals, so that "45,52" stays one number.
+const PAIR = /^\(?([^;]*?\d[.,]\d+ ?°? ?[NS]?)(?: ?[,;] ?| )([^\s\d,;]?\d+[.,]\d[^,;)]*)\)?$/i;
+
+/** `{ lat, lng }` from both in one text, as map apps copy them; else null. */
+export function readPoint(text) {
+  const [, first = '', second = ''] = PAIR.exec(text.trim()) ?? [];
+  const point = { lat: readDegrees('lat', first), lng: readDegrees('lng', second) };
+  return point.lat === null || point.lng === null ? null : point;
+}
+
 /** Such as '33.869° S, 151.209° E'. */
 export const describePoint = (point) =>
   Object.entries(AXES)

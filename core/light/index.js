@@ -1,4 +1,4 @@
-export { describePoint, readDegrees } from './coordinates.js';
+export { describePoint, readDegrees, readPoint } from './coordinates.js';
 export { lightAcrossDay, lightPhases } from './phases.js';
 export { describeLight } from './describe.js';
 export * from './plan.js';

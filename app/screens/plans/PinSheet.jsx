@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { PLAN_LIMITS, isKnownZone, readDegrees } from '../../../core/light';
+import { PLAN_LIMITS, isKnownZone, readDegrees, readPoint } from '../../../core/light';
 import { Button, Grow, Row, Sheet, TextField } from '../../components';
 import { HAS_MAP, PinMap } from '../../device/PinMap';
 import { pinAt } from './pins';
 
 export const PIN_TITLE = HAS_MAP ? 'Drop a pin' : 'Enter coordinates';
 
-const DEGREES = { keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric', maxLength: 24 };
+const DEGREES = { keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric', maxLength: 64 };
 
 function pointOf(form) {
   const point = { lat: readDegrees('lat', form.lat), lng: readDegrees('lng', form.lng) };
@@ -33,6 +33,11 @@ export default function PinSheet({ place, onPick, onClose }) {
     const placeName = form.placeName === place?.placeName ? '' : form.placeName;
     setForm({ ...moved, placeName, timeZone: target ? pinAt(target).timeZone : '' });
   }
+  function enterDegrees(axisName, text) {
+    // Only a paste is taken for a pair: one that is typed would be parted before its last digits.
+    const pasted = text.length > form[axisName].length + 1 || !text.startsWith(form[axisName]) ? readPoint(text) : null;
+    move(pasted ? { lat: String(pasted.lat), lng: String(pasted.lng) } : { [axisName]: text });
+  }
   function pick() {
     setTried(true);
     if (point && isKnownZone(timeZone)) {
@@ -47,7 +52,7 @@ export default function PinSheet({ place, onPick, onClose }) {
         value={form[name]}
         error={tried && readDegrees(name, form[name]) === null && `Enter degrees from −${limit} to ${limit}.`}
         hint={name === 'lat' ? 'South is negative' : 'West is negative'}
-        onChangeText={(text) => move({ [name]: text })}
+        onChangeText={(text) => enterDegrees(name, text)}
       />
     </Grow>
   );

@@ -1,4 +1,4 @@
-import { Avatar, Body, Column, EmptyState, FetchState, Grow, RecipeList, Row, Screen, Title } from '../../components';
+import { Avatar, Body, Column, EmptyState, FetchState, Grow, Heading, RecipeList, Row, Screen } from '../../components';
 import useCoverOf from '../../hooks/useCoverOf';
 import useFetched from '../../hooks/useFetched';
 import useListing from '../../hooks/useListing';
@@ -24,7 +24,7 @@ export default function CreatorScreen({ route }) {
       <Row gap={space.lg}>
         <Avatar name={creator.displayName} photo={{ remoteUrl: creator.avatarUrl }} />
         <Grow>
-          <Title aria-level={2}>{creator.displayName}</Title>
+          <Heading>{creator.displayName}</Heading>
         </Grow>
       </Row>
       {creator.bio ? <Body tone="quiet">{creator.bio}</Body> : null}

@@ -14,10 +14,11 @@ import {
   SettingsGrid,
   Sheet,
   TextField,
+  notify,
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import useTask from '../../hooks/useTask';
-import { decide } from '../../stores/curation';
+import { decide, isOvertaken } from '../../stores/curation';
 import { radius } from '../../theme';
 
 const SUBMISSION = { yes: { decision: 'approve', label: 'Approve' }, no: { decision: 'reject', label: 'Reject' } };
@@ -31,7 +32,13 @@ export default function QueueEntry({ recipe }) {
   const { busy, error, run } = useTask();
 
   async function settle({ decision }, reason) {
-    await decide(recipe.id, decision, reason);
+    try {
+      await decide(recipe.id, decision, reason);
+    } catch (failure) {
+      if (!isOvertaken(failure)) throw failure;
+      // This card is about to leave the queue, and would take the message with it.
+      notify(`“${recipe.name}”: ${failure.message}`);
+    }
     setIsAsking(false);
   }
 
