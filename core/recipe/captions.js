@@ -27,6 +27,8 @@ const oneLine = (text) => text.replace(SPACES_OR_CONTROLS, ' ').trim();
 
 export const isPictureAddress = (text) => PICTURE_ADDRESS.test(text);
 
+export const withoutLinks = (text) => text.replace(LINK, '');
+
 /** The addresses of the pages that a text names. */
 export const linksIn = (text) =>
   (text.match(LINK) ?? [])

@@ -1,7 +1,7 @@
 // The one way in for text and files. Data is cut into records first; anything else is running text.
 import { fitCaptions } from './captions.js';
 import { RecipeInputError } from './errors.js';
-import { MAX_FILE_BYTES, MAX_RECIPES, MAX_TEXT_LENGTH } from './limits.js';
+import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, checkCount } from './limits.js';
 import { readWrittenText } from './plainText.js';
 import { makeReading, settingsOf } from './reading.js';
 import { decodeFile } from './tables/decode.js';
@@ -24,11 +24,6 @@ const NOT_TEXT = /^\ufeff|\x1b\[[\d;]{0,20}m/g;
 const LINE_END = /\r\n?/g;
 // "Downloads/" and ".FP1"
 const FOLDER_OR_EXTENSION = /^.*[/\\]|\.\w{1,8}$/g;
-
-function checkCount(count) {
-  if (count > MAX_RECIPES)
-    throw new RecipeInputError('This holds more than 5,000 recipes. Split it, and bring in one part at a time.');
-}
 
 /** What the text around a table says of all its recipes, such as "Noise reduction is always -4", is theirs to look at. */
 function withRemarks(reading, remarks) {

@@ -34,7 +34,7 @@ export function contrastOf(phrase, shades, onPicture) {
 
 /** Whether a phrase stands on a page or a panel, where a photograph's grain cannot pass for a figure. */
 export function isOnPlainGround(phrase, shades, onPicture) {
-  const margin = 1.5 * phrase.size;
+  const margin = 0.7 * phrase.size;
   const ground = groundAround(
     { ...phrase, left: phrase.left - margin, right: phrase.right + margin },
     shades,

@@ -21,6 +21,7 @@ const SMALLEST_HOLE = 1.75;
 const LARGEST_HOLE = 4.5;
 const REGULAR_SHARE = 0.7;
 const FEWEST_ROWS = 4;
+const TITLE_SIZE = 1.3;
 const LABEL_LIKENESS = 0.5;
 // The ": -2" of "Clarity: -2"
 const NOT_LETTERS = /\P{L}/gu;
@@ -98,8 +99,11 @@ export function findGaps({ lines, unreadInk }, sources, { values, uncertain }) {
   const isSpoilt = (line) => line.isGarbled || unreadInk?.some((ink) => isBesideLine(ink, line));
 
   const inList = lines.filter(({ frame }) => isInList(frame));
+  const lineHeight = median(listed.map(({ height }) => height));
+  const isTitle = ({ frame }) => frame.top < box.top && frame.height > TITLE_SIZE * lineHeight;
   const mayBeEntry = (line) =>
-    isSpoilt(line) || missing.some((id) => !uncertain.includes(id) && resemblesLabel(line.text, id));
+    (isSpoilt(line) && !isTitle(line)) ||
+    missing.some((id) => !uncertain.includes(id) && resemblesLabel(line.text, id));
   const garbled = inList.filter((line) =>
     sourcesOn(line).length === 0
       ? mayBeEntry(line) && linesUpWith(listed, line.frame)

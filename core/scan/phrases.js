@@ -122,7 +122,8 @@ function withSmallMarks(phrase, between, taken) {
 
 function join(first, second) {
   const marks = [...first.marks, ...second.marks].sort((a, b) => a.left - b.left);
-  return { ...describe([...first.letters, ...second.letters]), ...boxAround(marks), marks };
+  const isOnPlainGround = first.isOnPlainGround && second.isOnPlainGround;
+  return { ...describe([...first.letters, ...second.letters]), ...boxAround(marks), marks, isOnPlainGround };
 }
 
 // In heights of a capital.

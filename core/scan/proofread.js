@@ -17,7 +17,9 @@ const CUT_NUMBER = /(?:^|[-+])\d\.$/;
 // "DR460", "DRI0O0": a slashed zero passes for a 6, an 8 or a 9, and a round one may be read twice
 const SPOILT_RANGE = /\b(DR ?[124Il])(?:[0689]{2}|[0Oo]{3})\b/;
 // The "<" of "Sharpness: <4", a minus that a speck has touched
-const SPOILT_MINUS = /(?<=: ?)[<«~](?=\d)/;
+const SPOILT_MINUS = /(?<=: ?|\b(?:WC|MG) )[<«~=](?=\d)/g;
+// The "o" of "-o0.5", a short zero that was read twice
+const ZERO_READ_TWICE = /(?<=[-+—:] ?)o(?=0)|(?<=[-+—:] ?0)o/g;
 // The "+0 5" of a half whose point was lost
 const LOST_POINT = /(?<=: ?[-+]?[0-3]) (?=5$)/;
 // "Ri+1" and "Rr +1": the colon after a shift's letter read as an i, or the letter read twice
@@ -157,7 +159,7 @@ const isDoubtful = (word) =>
 export function proofread(recognised, glyphs, { mayHideSign, isPlainlyText }) {
   const words = wordsWithGlyphs(recognised, glyphs);
   const read = words.map(textOf).join(' ');
-  const guessed = read.replace(SPOILT_MINUS, '-').replace(LOST_POINT, '.');
+  const guessed = read.replace(SPOILT_MINUS, '-').replace(LOST_POINT, '.').replace(ZERO_READ_TWICE, '');
   const text = guessed.replace(SPOILT_RANGE, (_, start) => `${start}00`).replace(SPOILT_SHIFT_LETTER, '$1$2:');
   const doubtful = words.some(isDoubtful) || CUT_NUMBER.test(text) || guessed !== read;
   const isNumber = ONLY_A_NUMBER.test(text) && words[0].every(({ glyph }) => glyph);

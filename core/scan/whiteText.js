@@ -74,7 +74,7 @@ function withoutGrain(others, whites) {
     Math.abs(phrase.size - word.size) < 0.2 * word.size &&
     (Math.abs(phrase.baseline - word.baseline) < 0.1 * word.size ||
       Math.abs(phrase.left - word.left) < 0.2 * word.size);
-  return others.filter((phrase) => words.some((word) => isInLine(phrase, word)));
+  return others.filter((phrase) => phrase.isOnPlainGround || words.some((word) => isInLine(phrase, word)));
 }
 
 /** The phrases of a level photograph, with those that are white found again by their colour. */

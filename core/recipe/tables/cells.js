@@ -108,7 +108,8 @@ const SIGNED_NUMBER = /[+-]\d/;
 
 export const isUnstated = (value) => NOT_STATED.test(value);
 
-function inMenuWords(label, value) {
+/** A value as the camera's menu would word it. */
+export function inMenuWords(label, value) {
   if (label === 'wbMode' && ZERO_KELVIN.test(value)) return 'n/a';
   if (label === 'dRangePriority' && PRIORITY_CODE.test(value)) return value === 'P1' ? 'Weak' : 'Strong';
   const [, red, blue] = FINE_TUNE.exec(value) ?? [];

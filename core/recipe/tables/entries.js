@@ -14,7 +14,7 @@ import { isSerialKey, meaningOfPath } from './keys.js';
  */
 
 const FEWEST_IN_BLOCK = 3;
-export const LONGEST_LONE_VALUE = 30;
+const LONGEST_LONE_VALUE = 30;
 // "5500K", "DR400"
 const NAMES_OWN_FIELD = /^(?:\d{4,5} ?k|dr.?\d00)$/i;
 // What stands for an empty cell even where words are expected

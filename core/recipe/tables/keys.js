@@ -98,6 +98,7 @@ function partOf(phrase, wordCount) {
 function mendWord(word, previous) {
   const { words, terms } = getLexicon();
   if (word.length < 4 || words.has(word) || terms.has(word) || partOf(word)) return [word];
+  if (word.endsWith('s') && words.has(word.slice(0, -1))) return [word.slice(0, -1)];
   const whole = completeWord(word, previous);
   if (whole || word.length < 6) return [whole ?? word];
   const parts = splitWord(word, { previous: '', following: '', afterNumber: false, beforeNumber: true });
@@ -169,21 +170,23 @@ function meaningOfParts(parts) {
   return meaning(undefined, { isExact, bound });
 }
 
-/** "Color Chrome Effect / FX Blue" heads two values, though its words also spell the label of the second alone. */
-function namesBothChromes(key) {
-  const [first, second] = key.split(SLASH).map((half) => partsOf(wordsIn(spaceWords(half)).map(foldWord)));
-  return first.some((part) => PLAIN_CHROMES.includes(part)) && BLUES.includes(second?.at(-1));
+/** "Color Chrome / FX Blue" and "S/H" each head two values, though their words also spell one label. */
+function labelOfHalves(key) {
+  const [first, second = []] = key.split(SLASH).map((half) => partsOf(wordsIn(spaceWords(half)).map(foldWord)));
+  if (first.some((part) => PLAIN_CHROMES.includes(part)) && BLUES.includes(second.at(-1))) return 'chromes';
+  return first.at(-1) === 'shadow' && second[0] === 'highlight' ? 'shared' : undefined;
 }
 
 /** @returns {KeyMeaning} */
 export const meaningOfKey = memoise((key) => {
-  if (isSerialKey(key)) return meaning('ignored');
+  if (isSerialKey(key) || key.startsWith('__')) return meaning('ignored');
   if (key.length > LONGEST_KEY || SLOT.test(key)) return meaning(undefined, { isExact: false });
   const words = wordsIn(spaceWords(normalise(key))).map(foldWord);
   if (words.length === 0) return meaning(key.trim() === '#' ? 'ignored' : undefined);
   const whole = wholeKeyOf(words.join(''));
   if (whole) return meaning(whole, { isSecondary: whole === 'name' || whole === 'maker' });
-  if (namesBothChromes(key)) return meaning('chromes');
+  const paired = SLASH.test(key) && labelOfHalves(key);
+  if (paired) return meaning(paired);
   return meaningOfParts(partsOf(words.flatMap((word, at) => mendWord(word, words[at - 1]))));
 });
 

@@ -7,13 +7,15 @@ import { pairPage } from '../text/index.js';
 import { couldFill, missingFields, usedFields } from '../text/judging/unread.js';
 import { fieldsOfLabel } from '../text/labels.js';
 import { getLexicon, keyOf } from '../text/vocabulary/index.js';
-import { LONGEST_LONE_VALUE, NAMES_SIMULATION } from './entries.js';
+import { inMenuWords } from './cells.js';
+import { NAMES_SIMULATION } from './entries.js';
 import { memoise } from './memoise.js';
 
 /** Where two cells disagree, the higher wins without a doubt. */
 const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, general: 5, exact: 6 };
 // ExifTool's DynamicRange tag, which says nothing of the menu's setting
 const EXIF_RANGE = /^standard$/i;
+const LONGEST_VALUE = 80;
 const MAIN_FIELD_FIRST = ['wbMode', 'grain'];
 // "TRUE", "no"
 const YES_OR_NO = /^(?:true|false|yes|no)$/i;
@@ -48,6 +50,10 @@ function chooseCells(entries) {
       const cell = { value: values[field], worth: worthOf(entry, field, entry.reading), doubt, entry };
       const rival = chosen.get(field);
       if (rival && refines(rival, cell)) continue;
+      // A key with an unknown word may name another setting than the plain key that beats it.
+      const loser = rival && (cell.worth < rival.worth ? cell : rival);
+      if (loser?.entry.isExact === false && !loser.entry.bound && cell.value !== rival.value)
+        loser.entry.isRival = true;
       if (!rival || cell.worth > rival.worth || refines(cell, rival)) chosen.set(field, cell);
       else if (cell.worth === rival.worth && cell.value !== rival.value) {
         entry.isRival = entry.key !== rival.entry.key && typeof cell.value === 'number';
@@ -89,11 +95,11 @@ function reconcileWhiteBalance(chosen, entries) {
   if (mode.entry === kelvin.entry && entries.some(isUnreadMode)) mode.doubt = DOUBT.conflict;
 }
 
-const valuesIn = memoise((value) => pairPage(value).tokens.slice(0, -1));
+const valuesIn = memoise((value) => pairPage(inMenuWords(undefined, value)).tokens.slice(0, -1));
 
 /** Whether a cell is nothing but values, one of which a `missing` setting could take. */
 function fillsAny(value, missing) {
-  if (value.length > LONGEST_LONE_VALUE || YES_OR_NO.test(value)) return false;
+  if (value.length > LONGEST_VALUE || YES_OR_NO.test(value)) return false;
   const tokens = valuesIn(value);
   const isValue = (token) => token.kind === 'value' && couldFill(missing, token);
   return tokens.some(isValue) && tokens.every(({ kind }) => kind !== 'word');
@@ -111,7 +117,9 @@ function isUnread(
   if (isSetting && isExact && label !== 'filter') {
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);
     const isOpen = (id) => missing.includes(id);
-    if (settingsOf(reading).length > 0) return reading.unread.length > 0 && fields.some(isOpen);
+    const isOpenChoice = (id) => isOpen(id) && id !== 'wbKelvin';
+    if (settingsOf(reading).length > 0)
+      return (reading.unread.length > 0 && fields.some(isOpen)) || reading.uncertain.some(isOpenChoice);
     const isItsOwnOpen = (MAIN_FIELD_FIRST.includes(label) ? fields.slice(0, 1) : fields).some(isOpen);
     return isItsOwnOpen || (!isSecondary && fillsAny(value, missing));
   }
@@ -124,7 +132,7 @@ function isUnread(
 function dropStale(chosen, staleFields) {
   const values = Object.fromEntries([...chosen].map(([field, { value }]) => [field, value]));
   for (const { id, nullable } of SETTINGS) {
-    const isKnown = id === 'wbKelvin' || 'baseSim' in values;
+    const isKnown = id === 'wbKelvin' || 'baseSim' in values || (nullable && values[id] === 0);
     if (!(nullable || staleFields.includes(id)) || !isKnown || applies(id, values)) continue;
     chosen.delete(id);
     delete values[id];

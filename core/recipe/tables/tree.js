@@ -1,9 +1,11 @@
 // The records in nested data, wherever they lie: JSON, YAML, XML and source code all become such a tree.
 import { RecipeInputError } from '../errors.js';
-import { createLookUp, keyOf } from '../text/vocabulary/index.js';
+import { checkCount } from '../limits.js';
+import { createLookUp } from '../text/vocabulary/index.js';
 import { settingsIn } from './entries.js';
 import { recordsInGrid } from './grid/index.js';
-import { isSimulationName } from './grid/headers.js';
+import { inheritedSimulation, isSimulationName } from './grid/headers.js';
+import { foldPairs, foldTable, isGrid, isGroup, isList, isText } from './groups.js';
 import { SCHEMA_KEYS } from './keyWords.js';
 import { meaningOfKey, meaningOfPath } from './keys.js';
 import { memoise } from './memoise.js';
@@ -14,39 +16,12 @@ const NODES_PER_STEP = 1000;
 const FULL_RECIPE = 4;
 const MOST_VARIANTS = 4;
 const MOST_INHERITED = 60;
-const PAIR_KEYS = 'label name key setting title field param parameter property type id k'.split(' ');
-const PAIR_VALUES = ['value', 'val', 'values', 'displayvalue', 'display', 'text', 'content', 'items', 'v', ''];
+// No recipe has more, and one record is read without a pause.
+const MOST_CELLS = 5000;
 // "$schema", "_comment"
 const PRIVATE_KEY = /^[$_]/;
 
 const schemaKindOf = memoise(createLookUp(SCHEMA_KEYS));
-const nameOf = memoise(keyOf);
-const isList = Array.isArray;
-const isText = (node) => typeof node === 'string';
-const isGroup = (node) => node instanceof Map;
-
-/** `{ label: 'Highlight', value: 1 }`, `['Highlight', 1]` or `{ Highlight: 1 }`, as a key and its value. */
-function asPair(item) {
-  if (isList(item)) return item.length === 2 && isText(item[0]) ? item : undefined;
-  if (!isGroup(item) || item.size > 6) return undefined;
-  const entries = [...item];
-  if (item.size === 1) return entries[0];
-  const byName = new Map(entries.map(([key, value]) => [nameOf(key), value]));
-  const find = (names) => byName.get(names.find((name) => byName.has(name)));
-  const [key, value] = [find(PAIR_KEYS), find(PAIR_VALUES)];
-  return isText(key) && value !== undefined && !entries.some(([other]) => meaningOfKey(other).isSetting)
-    ? [key, value]
-    : undefined;
-}
-
-/** A list of settings, each a pair, is the same as a group. */
-function foldPairs(items) {
-  if (items.length === 0 || !asPair(items[0])) return items;
-  const pairs = items.map(asPair);
-  if (pairs.includes(undefined) || !pairs.some(([key]) => meaningOfKey(key).isSetting)) return items;
-  const group = new Map(pairs);
-  return group.size === pairs.length ? group : items;
-}
 
 /** Parsed data with a Map for each group and a string for each value. YAML's aliases can repeat a part without end. */
 export function* toTree(data, mostNodes) {
@@ -60,7 +35,7 @@ export function* toTree(data, mostNodes) {
       const isLeaf = value === null || typeof value !== 'object';
       entries.push([key, isLeaf ? String(value ?? '').trim() : yield* convert(value, depth + 1)]);
     }
-    return isList(node) ? foldPairs(entries.map(([, item]) => item)) : new Map(entries);
+    return isList(node) ? foldPairs(entries.map(([, item]) => item)) : foldTable(new Map(entries));
   }
   return typeof data === 'string' ? data : yield* convert(data, 0);
 }
@@ -87,6 +62,7 @@ const statesSimulation = ({ fields }) => fields.includes('baseSim');
 
 /** The cells as a list of one record, or of none. One setting is a recipe only with a name, and only when it is the simulation. */
 function asRecord(cells) {
+  if (cells.length > MOST_CELLS) return [];
   const { fields, sure } = settingsIn(cells);
   if (sure.includes('baseSim') && hasName({ cells })) return [{ cells, fields }];
   // Notes on a format give ranges and lists of choices, which read as doubts.
@@ -114,7 +90,8 @@ function handDown(own, children) {
     records.map((record) => {
       const title = record.title ?? (isFiledAlone && records.length === 1 ? key : undefined);
       const isVariant = areVariants && !hasName(record) && !title;
-      return { ...record, title, cells: [...record.cells, ...(isVariant ? shared : forAll)] };
+      const filedUnder = isFiledAlone ? [] : inheritedSimulation(key);
+      return { ...record, title, cells: [...record.cells, ...(isVariant ? shared : forAll), ...filedUnder] };
     }),
   );
 }
@@ -133,7 +110,9 @@ function* findChildren(group) {
     children.some(({ key }) => !isIgnored(key)) || [...group.keys()].some((key) => meaningOfKey(key).isSetting);
   return children.filter(({ key, records }) => {
     if (isIgnored(key) && !isGroup(group.get(key))) return !hasOthers;
-    return !hasList || records.length > 1 || statesSimulation(records[0]);
+    return (
+      !hasList || records.length > 1 || statesSimulation(records[0]) || (isList(group.get(key)) && hasName(records[0]))
+    );
   });
 }
 
@@ -171,11 +150,12 @@ function* recordsInGroup(group) {
 function* findRecords(node) {
   if (isGroup(node)) return yield* recordsInGroup(node);
   if (isText(node)) return [];
-  const isGrid = node.length > 1 && node.every((row) => isList(row) && row.every(isText));
-  if (isGrid) return (recordsInGrid(node)?.records ?? []).map((record) => ({ ...record, fields: ['baseSim'] }));
+  if (node.length > 1 && isGrid(node))
+    return (recordsInGrid(node)?.records ?? []).map((record) => ({ ...record, fields: ['baseSim'] }));
   const records = [];
   for (const item of node) {
     for (const record of yield* findRecords(item)) records.push(record);
+    checkCount(records.length);
     yield;
   }
   return records;

@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 // "<?xml", "<recipes>", "<!-- made by … -->"
 const OPENS_TAG = /^\s*<[?!\p{L}]/u;
 // A web page's source is running text with tags in it.
-const HTML = /<(?:html|body|div|p|span|table|tr|td|ul|li|br|b|strong|h\d)[\s>/]/i;
+const HTML = /<(?:html|body|div|p|span|table|tr|td|ul|dl|li|br|b|strong|h\d)[\s>/]/i;
 const CHUNK_LENGTH = 30000;
 // '<?xml version="1.0"?>'
 const XML_DECLARATION = /^\s*<\?xml/;

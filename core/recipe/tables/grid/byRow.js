@@ -1,14 +1,20 @@
 // A row for each recipe, under a header.
+import { settingsOf } from '../../reading.js';
 import { DOUBT } from '../../text/doubts.js';
 import { fieldsOfLabel } from '../../text/labels.js';
 import { LETTER } from '../../text/patterns.js';
 import { isUnstated, readCell } from '../cells.js';
 import { settingsIn } from '../entries.js';
 import { meaningOfPath } from '../keys.js';
-import { SEARCHED_ROWS, countFilled, isFilled, isHeader, labelsIn, pathsOf } from './headers.js';
+import { SEARCHED_ROWS, countFilled, inheritedSimulation, isFilled, isHeader, labelsIn, pathsOf } from './headers.js';
 
 // A spreadsheet's last row
 const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|summe|average|mean):?$/i;
+
+// "12"
+const WHOLE_NUMBER = /^\d+$/;
+
+const isNoRowNumber = ({ path, value }, column) => column > 0 || path[0] !== '' || !WHOLE_NUMBER.test(value);
 
 /** In a table with no column of names, the first cell that is words and no setting. */
 function titleOf(cells) {
@@ -24,13 +30,13 @@ function titleOf(cells) {
 
 /** Whether most of a row's settings can be read. Under a line that only looks like a header, they cannot. */
 function fitsHeader(cells) {
-  const stated = cells.filter(({ path, value }) => meaningOfPath(path).isSetting && !isUnstated(value));
+  const stated = cells.filter(
+    ({ path, value, isInherited }) => !isInherited && meaningOfPath(path).isSetting && !isUnstated(value),
+  );
   const isRead = ({ path, value }) => {
     const { label } = meaningOfPath(path);
-    return (
-      !value.includes(': ') &&
-      fieldsOfLabel(label).some((id) => readCell(label, path.at(-1), value)?.values[id] !== undefined)
-    );
+    const read = settingsOf(readCell(label, path.at(-1), value));
+    return !value.includes(': ') && read.some((id) => label === 'shared' || fieldsOfLabel(label).includes(id));
   };
   return (
     stated.filter(isRead).length >= stated.length / 2 && (stated.length > 0 || settingsIn(cells).fields.length > 2)
@@ -49,6 +55,7 @@ export function recordsByRow(rows, { countsCells }) {
   let paths;
   let labels;
   let heading;
+  let inherited = [];
   for (let at = 0; at < rows.length; at++) {
     const row = rows[at];
     if (isHeader(row) && (!paths || labelsIn(row).size >= Math.min(3, labels.size || 3))) {
@@ -61,10 +68,15 @@ export function recordsByRow(rows, { countsCells }) {
     } else if (!paths || countFilled(row) < 2) {
       if (row.length === 1 || !paths) outside.push(row.filter(isFilled).join(', '));
       if (!paths) heading = row.find(isFilled) ?? heading;
+      if (countFilled(row) === 1) inherited = inheritedSimulation(row.find(isFilled));
     } else if (!SUMMARY.test(row.find(isFilled))) {
-      const cells = row.map((value, column) => ({ path: paths[column] ?? [''], value }));
+      const cells = row.map((value, column) => ({ path: paths[column] ?? [''], value })).filter(isNoRowNumber);
       const hasSlid = row.slice(paths.length).some(isFilled) || (countsCells && row.length !== paths.length);
-      records.push({ cells, title: titleOf(cells), doubt: hasSlid ? DOUBT.column : undefined });
+      records.push({
+        cells: [...cells, ...inherited],
+        title: titleOf(cells),
+        doubt: hasSlid ? DOUBT.column : undefined,
+      });
     }
   }
   if (records.length > 1 && isHints(records[0])) records.shift();

@@ -15,6 +15,11 @@ const STARTS_VALUE = /^(?:[+-]?\d|https?:)/;
 export const isSimulationName = memoise(
   (cell) => cell.length <= LONGEST_HEADER && Boolean(getLexicon().terms.get(keyOf(cell))?.means.sim),
 );
+
+/** The cells that a heading gives to the recipes under it: its words, if they are a simulation's name. */
+export const inheritedSimulation = (heading) =>
+  isSimulationName(heading) ? [{ path: ['film'], value: heading, isInherited: true }] : [];
+
 export const isFilled = (cell) => Boolean(cell);
 export const countFilled = (row) => row.filter(isFilled).length;
 

@@ -1,5 +1,5 @@
 // The words that travel with a recipe: its name and maker, advice on ISO and exposure, notes, link and tags.
-import { fitCaptions, linksIn, readLink, splitTags } from '../../captions.js';
+import { fitCaptions, linksIn, readLink, splitTags, withoutLinks } from '../../captions.js';
 import { FIELD } from '../../fields.js';
 import { CELL_END, SPACES } from '../patterns.js';
 import { isUnknown } from '../tokens/index.js';
@@ -66,7 +66,7 @@ function labelledCaptions(tokens, text) {
     const opensRow = CELL_END.test(token.gap) && opensCell(token);
     const isStated = ADVICE.includes(field) ? token.pair : field === 'maker' && opensRow;
     if (!isStated && !OPENS_VALUE.test(token.after.gap)) continue;
-    const words = tidy(wordsAfter(token, text).replace(REST_OF_LABEL, ''));
+    const words = tidy(withoutLinks(wordsAfter(token, text)).replace(REST_OF_LABEL, ''));
     if (words) captions[field] = words;
   }
   return captions;

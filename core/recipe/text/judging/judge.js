@@ -120,6 +120,12 @@ export function judge(statements, tokens, text) {
     result.uncertain.push(field);
     result.evidence[field] = { ...evidenceOf([label], text), reason: DOUBT.unread };
   }
+  // In "Color Chrome: Strong, Weak" the second word may be the blue effect.
+  const chrome = result.evidence.colorChromeEffect;
+  if (chrome?.reason === DOUBT.conflict && !result.evidence.colorChromeBlue) {
+    result.uncertain.push('colorChromeBlue');
+    result.evidence.colorChromeBlue = { ...chrome, reason: DOUBT.pairing };
+  }
   if (result.values.wbMode === 'kelvin' && !('wbKelvin' in result.values)) {
     result.uncertain.push('wbKelvin');
     result.evidence.wbKelvin = { ...result.evidence.wbMode, reason: DOUBT.unread, alternatives: [] };

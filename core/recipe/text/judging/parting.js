@@ -81,7 +81,11 @@ function startsAnother(statements, index, stated, lines) {
   }
   if (changes === 0) {
     const isNamedAnew = isName(lines[firstRowOf(statement) - 1]);
-    return isNamedAnew && topics >= FEWEST_REPEATS ? 'sure' : undefined;
+    if (isNamedAnew && topics >= FEWEST_REPEATS) return 'sure';
+    // Two recipes of a list may have the same settings.
+    const between = lines.slice(lastRowOf(statements[index - 1]) + 1, firstRowOf(statement));
+    const isWholeAgain = eachHasSimulation && repeats.length === stated.size && topics > FEWEST_REPEATS;
+    return isWholeAgain && between.some(({ text }) => SECTION_START.test(text)) ? 'guess' : undefined;
   }
   if (topics < FEWEST_REPEATS) {
     const standsApart = strength >= BREAK.blank && stated.size >= 3 && isFirm(stated.get('baseSim') ?? statement);

@@ -25,8 +25,8 @@ const ENTRY_BREAK = /[\n\t,;|•·]| {2}/;
 const AFTER_LABEL = /[:=\t]/;
 // Each Chinese or Japanese character is a token, and about two make a word.
 const UNSPACED = /^[\u3041-\ud7a3]/;
-// The "**: " of "**Punch**: +2"
-const COLON_SOON = /^[^\n]{0,4}[:=]/;
+// The "**: " of "**Punch**: +2", or a table's tab
+const COLON_SOON = /^[^\n]{0,4}[:=\t]/;
 // The " | " of "ISO 400 | Punch +2"
 const ENDS_ADVICE = /[|;\t]/;
 // The "20" of "Porto, 2024"
@@ -62,6 +62,7 @@ export function couldFill(missing, { means }) {
   if (means.range || [100, 200, 400].includes(means.number)) return missing.includes('dynamicRange');
   if (means.auto) return missing.includes('wbMode') || missing.includes('dynamicRange');
   if (means.strength) return missing.some((id) => isEffect(id) && (isUsuallyStated(id) || means.strength !== 'off'));
+  if (means.number === 0 && missing.some((id) => isEffect(id) && isUsuallyStated(id))) return true;
   if (means.size) return missing.includes('grainSize');
   return (Boolean(means.level) || Math.abs(means.number) <= 9) && missing.some((id) => FIELD[id].min < 0);
 }
@@ -90,7 +91,7 @@ const endsEntry = ({ after, cell }) =>
   after.gap.includes('(');
 
 /** "Zorp 2", or "2 Zorp" in a list that puts its values first: a value at one end of a few words that stand by themselves. */
-function isEntry(token, stretch, { place, isValueFirst }) {
+function isEntry(token, stretch, { place, isValueFirst, continuesList }) {
   const [first, last] = [stretch[0], stretch.at(-1)];
   if (place === 'above' || !ENTRY_BREAK.test(first.gap) || token.gap === '-') return false;
   if (isValueFirst && token === first)
@@ -101,13 +102,22 @@ function isEntry(token, stretch, { place, isValueFirst }) {
       stretch.length === 1 &&
       (!token.cell.recognised || token.text === '0' || !DIGIT.test(token.text))
     );
-  return first.kind !== 'value' && endsEntry(token) && (place === 'inside' || token.means.number === undefined);
+  return (
+    first.kind !== 'value' &&
+    endsEntry(token) &&
+    (place === 'inside' || continuesList || token.means.number === undefined)
+  );
 }
 
 function isLooseNumber(token, stretch, context) {
   const { means, signed, cell, after, gap } = token;
   const { missing, place, isWholeLine } = context;
-  if (means.spelt || means.percent || EXPOSURE_AFTER.test(cell.text.slice(token.end - cell.start))) return false;
+  if (
+    means.spelt ||
+    (means.percent && means.number < 200) ||
+    EXPOSURE_AFTER.test(cell.text.slice(token.end - cell.start))
+  )
+    return false;
   // The 4 of "1/4", of "C4" or of "4K"
   if (!signed && (gap === '/' || gap === '' || (after.cell === cell && ['', '/'].includes(after.gap)))) return false;
   const isAnswer = AFTER_LABEL.test(gap) && token !== stretch[0] && endsEntry(token);
@@ -115,7 +125,7 @@ function isLooseNumber(token, stretch, context) {
   const hasSign = signed && Math.abs(means.number) <= 9 && (gap !== '-' || place === 'inside');
   if (hasSign && isAnswer && isWholeLine) return true;
   const isListed = hasSign
-    ? endsEntry(token) || (place !== 'above' && token === stretch[0])
+    ? endsEntry(token) || (AFTER_LABEL.test(gap) && isWholeLine) || (place !== 'above' && token === stretch[0])
     : isAnswer || isEntry(token, stretch, context);
   return isListed && couldFill(missing, token);
 }
@@ -236,6 +246,7 @@ export function findUnread(allLines, statements, values) {
   const last = lines.findLastIndex(({ row }) => listedRows.has(row));
   const missing = missingFields(values);
   const isValueFirst = listed.filter(({ tokens, source }) => source.start < tokens[0].start).length > listed.length / 2;
+  const hasColons = listed.some(({ source }) => source.gap.includes(':'));
   const unread = [];
 
   /** Whether the line is part of the list: it has advice, or something unread. */
@@ -245,12 +256,15 @@ export function findUnread(allLines, statements, values) {
     const isWholeLine = stretches[0]?.length === line.tokens.length;
     const isByUnread = unread.slice(-MOST_NEIGHBOURS).some(({ row }) => Math.abs(row - line.row) <= FURTHEST_FROM_LIST);
     const isInList = place === 'inside' || isByUnread;
-    const context = { values, missing, place, isInList, isWholeLine, isValueFirst };
+    const continuesList = !hasColons && line.row === lines[last]?.row + 1;
+    const context = { values, missing, place, isInList, isWholeLine, isValueFirst, continuesList };
     const above = isWholeLine && isLoneLabel(lines[index - 1], used) ? lines[index - 1] : undefined;
     const isUnder = above && isLooseUnder(above, stretches[0], context);
     const loose = isUnder ? stretches : stretches.filter((stretch) => looksLikeSetting(stretch, line, context));
     for (const stretch of loose) unread.push({ ...quote(stretch, line, isUnder ? above : undefined), row: line.row });
-    return loose.length > 0 || FREE_LABELS.has(line.tokens[0]?.label);
+    return (
+      loose.length > 0 || FREE_LABELS.has(line.tokens[0]?.label) || line.tokens.some(({ means }) => means.unstated)
+    );
   }
 
   for (let index = Math.max(0, first); index <= last; index++) examine(index, 'inside');

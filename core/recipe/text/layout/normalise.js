@@ -54,7 +54,7 @@ const BEFORE_UNICODE_FOLDING = [
 
 const AFTER_UNICODE_FOLDING = [
   // Every kind of line end, "<br>" and an escaped "\n" among them
-  [/\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|\\n/gi, '\n'],
+  [/\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>|<\/(?:p|li|tr|dd|div|h\d)>|\\n/gi, '\n'],
   // A camera's serial number is never kept, not even in the source: "<SerialNumber>5935", "Serial No: 5935".
   [/(serial[ _]?(?:number|no\.?)?["']? {0,40}[:=>] {0,4}["']?)\w[\w /:-]{0,60}/gi, '$1'],
   // A heading that is a link: "### [Harbour](https://example.com)"
@@ -66,7 +66,10 @@ const AFTER_UNICODE_FOLDING = [
   // What is struck through has been taken back.
   [/(^|[^~])~~[^~\s][^~\n]{0,40}~~(?!~)|<(del|s)>[^<\n]{1,40}<\/\2>/gi, '$1'],
   // "<strong>", '<p class="x">'
-  [/<\/?(?:p|li|ul|ol|tr|td|th|div|span|b|i|em|strong|h\d|table|tbody)(?: [a-z-]{1,20}=[^<>\n]{0,200})?>/gi, ' '],
+  [
+    /<\/?(?:[abipu]|li|[uod]l|t[rdh]|d[td]|div|span|em|strong|h\d|table|tbody|thead)(?: [a-z-]{1,20}=[^<>\n]{0,200})?>/gi,
+    ' ',
+  ],
   // "−1", "–1", and the Chinese "一" that is typed for a minus
   [/[\u2010-\u2015\u2043\u2212\u2796\u2500\u2501\u02d7]|\u4e00(?=\d)/g, '-'],
   // The emoji "➕"

@@ -9,7 +9,7 @@ const JOINS_WORDS = /^[ (:=_/.+*-]{0,5}$/;
 // The ": +" of "Red: +2"
 const BEFORE_AMOUNT = /^[ :=+-]*$/;
 // The gaps of "Acros + R" and "Acros [Ye]"
-const JOINS_FILTER = /^[ ([_/+&,*:-]{0,5}$/;
+const JOINS_FILTER = /^[ (['_/+&,*:-]{0,5}$/;
 // The gap between "Acros" and a "+ Red" on the next line
 const JOINS_FILTER_BELOW = /^\s*[:+]?\s*$/;
 // The "+" of "+ Red"

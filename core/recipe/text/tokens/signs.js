@@ -76,6 +76,8 @@ function judgeDash(token, before, spaced, habits) {
   const dash = TWO_DASHES.test(token.gap) ? undefined : dashAfterLabel(before, token);
   if (!dash) return { minus: true, sure: !spaced || SEPARATOR_THEN_DASH.test(token.gap) };
   if (AXES[before.label] && !spaced) return { minus: true, sure: true };
+  // A speck in a picture doubles a dash more often than its writer does.
+  if (habits.beforeMinus.has(dash) && token.cell.recognised && !spaced) return { minus: true, sure: false };
   if (habits.beforeMinus.has(dash)) return { minus: false, sure: !habits.barePlus };
   if (!habits.beforeOthers.has(dash)) return { minus: true, sure: !spaced || habits.barePlus };
   if (habits.barePlus) return { minus: true, sure: !spaced };

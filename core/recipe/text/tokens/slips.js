@@ -1,8 +1,8 @@
 import { lookalikeOf } from './spelling.js';
 
-const DIGITS = { o: '0', l: '1', i: '1', '|': '1', ']': '1', '!': '1', s: '5', t: '+', ':': '.' };
+const DIGITS = { o: '0', l: '1', i: '1', '|': '1', ']': '1', '!': '1', s: '5', g: '9', t: '+', ':': '.' };
 // The keys of DIGITS
-const DIGIT_LOOKALIKES = /[oli|\]!st:]/gi;
+const DIGIT_LOOKALIKES = /[oli|\]!sgt:]/gi;
 // The "0" of "c0lor" and the "8" of "8lue"
 const LETTER_LOOKALIKE = /[015]|^8/;
 // The "lo" of "c0lor"
@@ -21,6 +21,8 @@ const NUMBER_SLIPS = [
   /(^|[^a-z\d])([\dsl][\dolis]{2,3}[o0])(?= ?k\b)/gim,
   // "-l", "R+O"
   /([^a-z\d-][+-]|\b[rbh][+-]|[a-z]\+)([oli|\]!]|s(?! ?[:=+\d-]))(?![a-z\dÀ-ỹ])/gi,
+  // "+g Red", in a face whose 9 hangs below the line
+  /([^a-z\d][+-])(g)(?= ?(?:[Rr]ed|[Bb]lue)\b)/g,
   // "l.5", "0.S"
   /(^|[^a-z\d])([oli][.,][5s]|\d\.s)(?![a-z\dÀ-ỹ])/gim,
   // "Shadow: |"

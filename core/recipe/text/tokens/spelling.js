@@ -64,6 +64,9 @@ export function nearWords(word) {
   const { byRemainder } = getIndex();
   const letters = lettersOf(word);
   const near = withOneLetterLess(letters).flatMap((key) => byRemainder.get(key) ?? []);
+  // "RealarAce": a speck where the space was
+  const term = word.length >= 8 && withOneLetterLess(word).find((key) => getLexicon().terms.get(key)?.means.sim);
+  if (term) return [term];
   const isClose = (known) => isOneSlip(letters, lettersOf(known));
   return [
     ...near.filter((known) => known[0] === word[0] && isClose(known)),
