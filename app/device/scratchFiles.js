@@ -65,6 +65,7 @@ export async function pickOriginalPhotos(limit) {
     allowsEditing: false,
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
+    orderedSelection: true,
     quality: 1,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
   });

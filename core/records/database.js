@@ -1,7 +1,7 @@
 import { createChangeLog } from './changeLog.js';
 import { addConsequences } from './consequences.js';
 import { storing } from './errors.js';
-import { recordKey, splitKey } from './formats.js';
+import { PARKED_PREFIX, recordKey, splitKey } from './formats.js';
 import { KINDS } from './kinds.js';
 import { createLocks } from './locks.js';
 import { createTable } from './table.js';
@@ -105,12 +105,20 @@ export function createDatabase({ storage, tabs, files, newId, now = () => new Da
     tabs?.announce();
   }
 
+  /** A form can stay open while another person signs in, and what it holds must not reach their account. */
+  async function refuseParked(keys) {
+    const parkedKeys = keys.size > 0 ? await storage.keys(PARKED_PREFIX) : [];
+    if (parkedKeys.some((parked) => keys.has(parked.slice(parked.indexOf('record:')))))
+      throw new Error('Not saved: this belongs to another account. Sign in to that one first.');
+  }
+
   /** Runs `work(transaction)`, stores its changes as one, and resolves to its result. */
   const transact = (work) =>
     withLock(async () => {
       await eachTable((table, kind) => KINDS[kind].lazy || table.isReady() || table.readAll());
       const transaction = createTransaction(tables, { newId, now });
       const result = await work(transaction);
+      await refuseParked(transaction.revivedKeys);
       await addConsequences(transaction);
       const changes = transaction.changes();
       await write(changes.map(entryOf));

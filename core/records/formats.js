@@ -5,6 +5,9 @@ export const recordKey = (kind, id) => `record:${kind}:${id}`;
 export const ASIDE_PREFIX = 'damaged:';
 export const asideKey = (kind, id) => `${ASIDE_PREFIX}${kind}:${id}`;
 
+/** Records of an account that is not the present one wait under this prefix, followed by its id and their own key. */
+export const PARKED_PREFIX = 'parked:';
+
 /** The `{ kind, id }` of a record's key, or of one that was set aside. */
 export function splitKey(key) {
   const [, kind, ...id] = key.split(':');

@@ -44,7 +44,8 @@ export function conflictCopy(kind, record, id) {
  */
 export function saveEdit(transaction, kind, opened, edited) {
   const newest = transaction.get(kind, edited.id);
-  const merged = newest ? mergeRecords(kind, opened, edited, newest) : edited;
+  if (!newest) return opened ? transaction.revive(kind, edited) : transaction.put(kind, edited);
+  const merged = mergeRecords(kind, opened, edited, newest);
   if (!merged) transaction.put(kind, conflictCopy(kind, newest, transaction.newId()));
   return transaction.put(kind, merged ?? edited);
 }

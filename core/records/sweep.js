@@ -1,14 +1,11 @@
 // The one place where files are deleted.
 import { dequal } from 'dequal/lite';
 import { markId } from './consequences.js';
-import { ASIDE_PREFIX, splitKey } from './formats.js';
+import { ASIDE_PREFIX, PARKED_PREFIX, splitKey } from './formats.js';
 import { KINDS, kindsThatAre, referencesOf } from './kinds.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 export const DAYS_IN_RECENTLY_DELETED = 30;
-
-/** Records of an account that is not the present one wait under this prefix, followed by its id and their own key. */
-export const PARKED_PREFIX = 'parked:';
 
 const FILES_LOCK = 'files';
 

@@ -13,6 +13,7 @@ import { KINDS, isValidRecord } from './kinds.js';
 /** Changes that are stored together or not at all. Reads see the changes made so far. */
 export function createTransaction(tables, { newId, now }) {
   const changes = new Map();
+  const revivedKeys = new Set();
 
   function note(kind, id, after, isQuiet = false) {
     const { noun } = KINDS[kind];
@@ -31,6 +32,9 @@ export function createTransaction(tables, { newId, now }) {
     return change ? change.after : tables[kind].get(id);
   }
 
+  // A synced record is compared with its copy from the server, so memory must hold exactly what JSON can.
+  const put = (kind, record) => note(kind, record.id, KINDS[kind].synced ? JSON.parse(JSON.stringify(record)) : record);
+
   return {
     newId,
     now,
@@ -38,8 +42,13 @@ export function createTransaction(tables, { newId, now }) {
     isReadable: (kind, id) => tables[kind].isReadable(id),
     /** Needed before a lazy kind's records are read or changed. */
     fetch: (kind, ids) => tables[kind].fetch(ids),
-    // A synced record is compared with its copy from the server, so memory must hold exactly what JSON can.
-    put: (kind, record) => note(kind, record.id, KINDS[kind].synced ? JSON.parse(JSON.stringify(record)) : record),
+    put,
+    /** Puts back a record that went while a form held it. */
+    revive(kind, record) {
+      revivedKeys.add(recordKey(kind, record.id));
+      return put(kind, record);
+    },
+    revivedKeys,
     remove: (kind, id) => void note(kind, id, undefined),
     /** Removes a record from this device only. */
     forget: (kind, id) => void note(kind, id, undefined, true),

@@ -238,6 +238,7 @@ describe('accounts', () => {
     }
     const { deletedRecipe, photo } = phone.collections;
     assert.deepEqual([phone.names(), deletedRecipe.all(), photo.all()], [['Made while signed out'], [], []]);
+    await assert.rejects(staleTab.save({ ...quay, name: 'Renamed' }, { opened: quay }), /another account/);
     await phone.save({ name: 'Same id' }, { id: quay.id });
     await phone.signOut(other);
 

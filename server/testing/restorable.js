@@ -6,11 +6,11 @@ import { clientOf } from './client.js';
 import { POSTGRES_URL, freshStorage, onPostgres } from './servers.js';
 
 /** A server that can be backed up and restored as its operator would: stopped, with its folder and database copied. */
-export async function startRestorableServer(options) {
+export async function startRestorableServer({ keepsPort = false, ...options } = {}) {
   const storage = await freshStorage();
   const database = storage.databaseUrl && new URL(storage.databaseUrl).pathname.slice(1);
   const backupDir = await mkdtemp(join(tmpdir(), 'recipe-backup-'));
-  const start = () => startServer({ ...storage, host: '127.0.0.1', port: 0, rateLimits: false, ...options });
+  const start = (port = 0) => startServer({ ...storage, host: '127.0.0.1', port, rateLimits: false, ...options });
   let server = await start();
 
   async function copy(folders, [fromDatabase, toDatabase]) {
@@ -21,10 +21,14 @@ export async function startRestorableServer(options) {
       await onPostgres(`drop database if exists ${toDatabase}`);
       await onPostgres(`create database ${toDatabase} template ${fromDatabase}`);
     }
-    server = await start();
+    // A browser's storage belongs to its address.
+    server = await start(keepsPort ? Number(new URL(server.url).port) : 0);
   }
 
   return {
+    get url() {
+      return server.url;
+    },
     /** A client that follows the server to its new port. */
     async register() {
       const session = await clientOf(server.url).register();

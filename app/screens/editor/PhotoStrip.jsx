@@ -1,7 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import { MAX_PHOTOS } from '../../../core/recipe';
 import { Caption, Column, FieldNote, Icon, IconButton, RecipePicture, Wrap } from '../../components';
-import { pickPictures, shrinkPicture } from '../../device/pictures';
+import { shrinkPicture } from '../../device/pictures';
+import { pickOriginalPhotos } from '../../device/scratchFiles';
 import useTask from '../../hooks/useTask';
 import { colors } from '../../theme';
 import { AddTile, Corner, Thumb } from './Editor.styles';
@@ -14,14 +15,12 @@ export default function PhotoStrip({ baseSim, photos, onChange, onPreparing }) {
   async function attach(picked) {
     const problems = [];
     let added = 0;
-    for (const [index, { uri, fileName }] of picked.entries()) {
+    for (const { uri, name } of picked) {
       // A browser's picker has no limit of its own.
       if (added === room) return [...problems, `A recipe holds ${MAX_PHOTOS} photos, so the rest were left out.`];
       const picture = await shrinkPicture(uri).catch(() => null);
       if (!picture) {
-        problems.push(
-          `“${fileName ?? `Picture ${index + 1}`}” could not be opened as a picture. Choose a JPEG or PNG.`,
-        );
+        problems.push(`“${name}” could not be opened as a picture. Choose a JPEG or PNG.`);
         continue;
       }
       added += 1;
@@ -33,8 +32,8 @@ export default function PhotoStrip({ baseSim, photos, onChange, onPreparing }) {
   async function add() {
     // From the tap on, since a picker closes long before it hands over large photos.
     onPreparing(true);
-    const problems = await pickPictures(room)
-      .then(attach)
+    const problems = await pickOriginalPhotos(room)
+      .then((picked) => attach(picked).finally(() => picked.forEach((file) => file.discard())))
       .finally(() => onPreparing(false));
     if (problems.length > 0) throw new Error(problems.join(' '));
   }
