@@ -30,8 +30,12 @@ async function begin({ token, account }) {
 function onRefusal({ kind }, refusedToken) {
   const { account, token } = useSession.getState();
   if (refusedToken !== token) return;
-  if (kind === 'forbidden') keepAccount({ ...account, curator: false }).catch(() => {});
-  else useSession.setState({ token: null, wasRefused: true });
+  if (kind === 'forbidden') return void keepAccount({ ...account, curator: false }).catch(() => {});
+  useSession.setState({ token: null, wasRefused: true });
+  // Or every start would open at sign-in. Another tab may have stored a newer one.
+  readSecret(TOKEN)
+    .then((stored) => stored === refusedToken && deleteSecret(TOKEN))
+    .catch(() => {});
 }
 
 connectSession({ token: () => useSession.getState().token, onRefusal });
