@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { LINK_NAMES, cameraName } from '../../../../core/camera';
+import { LINK_NAMES } from '../../../../core/camera';
 import { Body, Button, Caption, Grow, Icon, Notice, Row } from '../../../components';
 import useTask from '../../../hooks/useTask';
 import { cameraManager, useCameraState } from '../../../stores/cameraManager';
@@ -47,7 +47,7 @@ export default function LinkStatus({ link: { camera, can, isConnected, remoteLin
       <Row>
         <Icon name={LINK_ICONS[remoteLinkName]} size={18} color={colors.accent} />
         <Grow>
-          <Body>{cameraName(camera)}</Body>
+          <Body>{camera.demo ? 'Demo camera' : camera.model}</Body>
           <Caption>{`Connected over ${remoteLinkName}`}</Caption>
         </Grow>
         {isWifiOn && <Button kind="plain" label="End Wi-Fi" disabled={isShooting} onPress={wifiRemote.end} />}
