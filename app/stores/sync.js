@@ -6,6 +6,7 @@ import { SYNCED_KINDS, releaseRecords, sendSubmissions, synchronise } from '../.
 import { request } from '../data/api';
 import { refreshAccountQueries } from '../data/queries';
 import { database } from '../data/records';
+import { downloadPhotos } from './photos';
 import { endSession, useSession } from './session';
 
 const AFTER_CHANGE_MS = 1500;
@@ -113,6 +114,9 @@ function noteSession({ account, token }, before) {
   if (token !== before.token) syncIn(0);
 }
 
+// Signed out, all that can wait is a photo that was saved from Discover offline.
+const resume = () => (useSession.getState().token ? syncIn(0) : downloadPhotos());
+
 let isWatching = false;
 
 export function startSync() {
@@ -122,5 +126,5 @@ export function startSync() {
   isWatching = true;
   for (const kind of SYNCED_KINDS) database.collections[kind].subscribe(noteChange);
   useSession.subscribe(noteSession);
-  AppState.addEventListener('change', (state) => state === 'active' && syncIn(0));
+  AppState.addEventListener('change', (state) => state === 'active' && resume());
 }

@@ -5,7 +5,14 @@ import { clockOfRevision } from '../sync/clocks.js';
 import { contentKey, recipeKey } from './identity.js';
 import { isImportableBackup, isImportablePalette, isImportablePhoto, isImportableRecipe } from './importable.js';
 import { mergeLines, mergePositions, mergeSets } from './mergeLists.js';
-import { hasFileNameId, isValidBackup, isValidPalette, isValidPhoto, isValidRecipe } from './validity.js';
+import {
+  hasFileNameId,
+  hasValidVersions,
+  isValidBackup,
+  isValidPalette,
+  isValidPhoto,
+  isValidRecipe,
+} from './validity.js';
 
 /**
  * @typedef {object} Kind
@@ -80,7 +87,8 @@ const TABLE = {
   history: {
     ...SHARED,
     noun: 'version history',
-    isValid: isValidHistory,
+    isValid: hasValidVersions,
+    isImportable: isValidHistory,
     lazy: true,
     attached: true,
     recipeIdOf: ({ id }) => id,

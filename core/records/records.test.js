@@ -50,9 +50,12 @@ describe('formats', () => {
     );
   });
 
-  test('a recipe that today’s form would refuse still opens', async () => {
+  test('a recipe that today’s form would refuse still opens, and so does its version', async () => {
     await tab.collections.recipe.save({ ...quay, name: 'N'.repeat(90), clarity: 9 });
     assert.equal((await device.open()).collections.recipe.get(quay.id).clarity, 9);
+    await tab.collections.recipe.save(quay);
+    const { versions } = await (await device.open()).collections.history.loadOne(quay.id);
+    assert.ok(versions.some(({ settings }) => settings.clarity === 9));
   });
 
   test('migrations run in order from the stored format, also on a record that travelled', async (t) => {

@@ -1,5 +1,5 @@
 // Shapes, not limits: a stored record must still open after a form's rules have been tightened.
-import { FIELD } from '../recipe/fields.js';
+import { FIELD, SETTINGS } from '../recipe/fields.js';
 
 export const PALETTE_POSITIONS = 7;
 
@@ -20,17 +20,24 @@ function typeCheckOf({ kind, options }) {
   return (value) => values.has(value);
 }
 
-const RECIPE_FIELDS = Object.values(FIELD).map((field) => ({
+const shapeOf = (field) => ({
   id: field.id,
   hasType: typeCheckOf(field),
   mayBeAbsent: Boolean(field.optional || field.applies),
-}));
+});
+const RECIPE_SHAPE = Object.values(FIELD).map(shapeOf);
+const SETTINGS_SHAPE = SETTINGS.map(shapeOf);
+
+const hasShape = (shape, values) =>
+  shape.every(({ id, hasType, mayBeAbsent }) => ((values[id] ?? null) === null ? mayBeAbsent : hasType(values[id])));
 
 export const isValidRecipe = (recipe) =>
-  isTextList(recipe.tags) &&
-  isTextList(recipe.photoIds) &&
-  RECIPE_FIELDS.every(({ id, hasType, mayBeAbsent }) =>
-    (recipe[id] ?? null) === null ? mayBeAbsent : hasType(recipe[id]),
+  isTextList(recipe.tags) && isTextList(recipe.photoIds) && hasShape(RECIPE_SHAPE, recipe);
+
+export const hasValidVersions = ({ versions }) =>
+  versions.every(
+    ({ savedAt, settings }) =>
+      isText(savedAt) && Number.isFinite(Date.parse(savedAt)) && hasShape(SETTINGS_SHAPE, settings),
   );
 
 export const isValidPalette = ({ name, slots }) =>
