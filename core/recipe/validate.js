@@ -1,4 +1,4 @@
-import { FIELD, MAX_PHOTOS, MAX_TAGS, MAX_TAG_LENGTH, applies } from './fields.js';
+import { FIELD, MAX_PHOTOS, MAX_TAGS, MAX_TAG_LENGTH, SETTINGS, applies } from './fields.js';
 import { formatValue } from './format.js';
 
 const CONTROL_CHARACTER = /\p{Cc}/u;
@@ -49,6 +49,9 @@ function checkPhotos(photoIds) {
   if (!Array.isArray(photoIds)) return 'Photos must be a list.';
   return photoIds.length > MAX_PHOTOS ? `A recipe can have at most ${MAX_PHOTOS} photos.` : null;
 }
+
+/** Whether every camera setting is valid. It builds no messages, so it suits thousands of stored versions. */
+export const hasValidSettings = (values) => SETTINGS.every((field) => !checkField(field, values));
 
 /** `{ [field]: message }`, empty when the recipe is valid. */
 export function validateRecipe(recipe) {

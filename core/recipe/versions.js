@@ -1,6 +1,6 @@
 import { hasSameSettings, lookKey } from './diff.js';
 import { SETTINGS, completeRecipe } from './fields.js';
-import { validateRecipe } from './validate.js';
+import { hasValidSettings } from './validate.js';
 
 /**
  * @typedef {object} Version
@@ -24,7 +24,7 @@ export function settingsOf(recipe) {
 const isValidVersion = (version) =>
   typeof version?.savedAt === 'string' &&
   !Number.isNaN(Date.parse(version.savedAt)) &&
-  Object.keys(validateRecipe({ ...version.settings, name: 'Version' })).length === 0;
+  hasValidSettings(version.settings ?? {});
 
 export const isValidHistory = (history) => Array.isArray(history?.versions) && history.versions.every(isValidVersion);
 
