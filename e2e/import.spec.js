@@ -92,6 +92,21 @@ test('many files make one checklist, with one maker and tag, and only what is se
   ]);
 });
 
+test('a column that was not understood is settled once for all its rows', async ({ page }) => {
+  await page.goto('/import');
+  const rows = ['Name,Film,Shadow,Punch', 'Dusk,Velvia,+1,+2', 'Noon,Astia,0,-1', 'Quay,Eterna,+2,+3'];
+  await choose(page, [textFile('mine.csv', rows.join('\n'))]);
+  await button(page, 'Check the next').click();
+  await button(page, 'Next to check (1)').click();
+  await button(page, 'Color +2').click();
+  await button(page, 'Done').click();
+  await button(page, 'Take as Color in all').click();
+  await expect(row(page, 'Noon')).toContainText('left at default');
+  await button(page, 'Save 3').click();
+  await expect(page.getByText('Saved 3 recipes to Mine')).toBeVisible();
+  expect(await mine(page)).toMatchObject([{ color: 2 }, { color: -1 }, { color: 3 }]);
+});
+
 test('a text with two recipes opens the checklist, where one can be left out', async ({ page }) => {
   await page.goto('/scan/text');
   await pasteText(

@@ -157,12 +157,13 @@ test('the text reader is fetched on first use, and again after that fails', asyn
   expectedErrors.push(/Failed to load resource/);
   const fetched = [];
   context.on('request', (request) => request.url().includes('/ocr/') && fetched.push(request.url()));
-  await context.route('**/eng.traineddata.gz', (route) => route.abort(), { times: 1 });
+  await context.route('**/eng.traineddata.gz', (route) => route.abort());
   await page.goto('/scan');
   await expect(button(page, 'Screenshots')).toBeVisible();
   expect(fetched).toEqual([]);
   await pick(page, [await screenshotFile(ROWS)]);
   await expect(page.getByRole('alert')).toContainText('The text reader could not be loaded');
+  await context.unrouteAll();
   await button(page, 'Read recipe').click();
   expect(await save(page)).toMatchObject([STATED]);
 });

@@ -2,7 +2,7 @@
 import { counted } from '../counted.js';
 import { fitCaptions } from '../recipe/captions.js';
 import { FIELD, annotationsOf, completeRecipe, lookKey, validateRecipe } from '../recipe/index.js';
-import { reviewOf } from './review.js';
+import { NO_ANSWERS, countDefaults, reviewOf, withDismissedLines, withLineAnswer } from './review.js';
 
 /**
  * @typedef {object} Entry
@@ -11,6 +11,8 @@ import { reviewOf } from './review.js';
  * @property {object} recipe What would be saved.
  * @property {string} toCheck What it waits for, in words; empty when it waits for nothing.
  * @property {string[]} guessed Of name and maker.
+ * @property {object[]} lines Its unread lines, each with any answer.
+ * @property {number} defaults How many of the usual settings its source does not give.
  * @property {string} settingsKey
  * @property {string} contentKey Equal for two entries that say the same throughout.
  * @property {object} [answers] From its review.
@@ -42,24 +44,71 @@ const keysOf = (recipe) => {
 };
 
 /** @returns {Entry} */
-export function makeEntry(finding, index) {
-  const { values, questions } = reviewOf(finding.result);
-  const stated = { ...completeRecipe(values), ...annotationsOf(values), tags: values.tags ?? [] };
+export function makeEntry(finding, index, answers = undefined) {
+  const review = reviewOf(finding.result, answers);
+  const { values, questions, lines } = review;
+  const notes = withDismissedLines(values.notes, lines);
+  const stated = {
+    ...completeRecipe(values),
+    ...annotationsOf(values),
+    ...(notes && { notes }),
+    tags: values.tags ?? [],
+  };
   const recipe = { ...stated, name: stated.name.trim() || `Untitled ${index + 1}` };
   const toCheck = describeQuestions(questions) || (Object.values(validateRecipe(recipe))[0] ?? '');
-  return { index, finding, recipe, toCheck, guessed: finding.result.guessed, ...keysOf(stated) };
+  const guessed = finding.result.guessed.filter((id) => !(id in (answers?.values ?? {})));
+  return {
+    index,
+    finding,
+    answers,
+    recipe,
+    toCheck,
+    guessed,
+    lines,
+    defaults: countDefaults(review),
+    ...keysOf(stated),
+  };
 }
 
 /** The entry after its review gave `recipe`. */
-export const withReview = (entry, { recipe, answers, photos }) => ({
-  ...entry,
+export const withReview = ({ finding, index, isTicked }, { recipe, answers, photos }) => ({
+  ...makeEntry(finding, index, answers),
   recipe,
-  answers,
   photos,
+  isTicked,
   toCheck: '',
-  guessed: entry.finding.result.guessed.filter((id) => !(id in answers.values)),
   ...keysOf(recipe),
 });
+
+// The "Punch" of "Punch: +2"
+const labelOf = ({ text, frame }) => (frame ? undefined : /^([^:]+):/.exec(text)?.[1]);
+
+/**
+ * An answer that the user gave to one recipe's line, and that would fit others with the same label, as a spreadsheet's column
+ * gives every row: `{ label, field, indexes }`, or undefined.
+ */
+export function findSharedAnswer(entries) {
+  const fields = new Map();
+  const waiting = new Map();
+  for (const { index, lines } of entries) {
+    for (const line of lines.filter(labelOf)) {
+      const label = labelOf(line);
+      if (line.answer) fields.set(label, line.answer.field);
+      else waiting.set(label, (waiting.get(label) ?? new Set()).add(index));
+    }
+  }
+  const label = [...fields.keys()].find((each) => waiting.has(each));
+  return label && { label, field: fields.get(label), indexes: [...waiting.get(label)] };
+}
+
+export function withSharedAnswer({ finding, index, lines, answers = NO_ANSWERS }, { label, field }) {
+  const open = lines.filter((line) => !line.answer && labelOf(line) === label);
+  return makeEntry(
+    finding,
+    index,
+    open.reduce((given, line) => withLineAnswer(given, line, field), answers),
+  );
+}
 
 /** Mine by settings, for `groupEntries`. */
 export function indexBySettings(recipes) {

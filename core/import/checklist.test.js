@@ -2,8 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_TAGS, completeRecipe, validateRecipe } from '../recipe/index.js';
 import { makeReading } from '../recipe/reading.js';
-import { groupEntries, indexBySettings, makeEntry, validateBatch, withBatch, withReview } from './checklist.js';
-import { NO_ANSWERS, withValue } from './review.js';
+import {
+  findSharedAnswer,
+  groupEntries,
+  indexBySettings,
+  makeEntry,
+  validateBatch,
+  withBatch,
+  withReview,
+  withSharedAnswer,
+} from './checklist.js';
+import { NO_ANSWERS, withLineAnswer, withValue } from './review.js';
 
 const QUAY = { name: 'Quay', baseSim: 'astia', shadow: 2 };
 const DUSK = { name: 'Dusk', baseSim: 'velvia' };
@@ -65,4 +74,19 @@ test('the batch’s tag fits a recipe that is full of them, whose last goes to t
   });
   assert.deepEqual([recipe.tags[0], recipe.notes, validateRecipe(recipe)], ['moved', 'At dusk\nTags: tag 11', {}]);
   assert.match(validateBatch({ maker: '', tags: ['x'.repeat(25)] }).tags, /at most 24/);
+});
+
+test('an answer to one row’s column is offered for the others, each of which keeps its own value and doubts', () => {
+  const rows = ['Punch: +2', 'Punch: -1', 'Punch: +9', 'Fizz: weak'].map((text, at) => ({
+    values: { ...QUAY, name: `Row ${at}` },
+    unreadLines: [{ text }],
+  }));
+  const entries = entriesOf(...rows);
+  assert.equal(findSharedAnswer(entries), undefined);
+  entries[0] = makeEntry(entries[0].finding, 0, withLineAnswer(NO_ANSWERS, entries[0].lines[0], 'color'));
+  const shared = findSharedAnswer(entries);
+  assert.deepEqual(shared, { label: 'Punch', field: 'color', indexes: [1, 2] });
+  const [second, third] = shared.indexes.map((index) => withSharedAnswer(entries[index], shared));
+  assert.deepEqual([second.recipe.color, second.toCheck, third.toCheck], [-1, '', 'Color']);
+  assert.equal(withSharedAnswer(entries[1], { label: 'Punch', field: null }).recipe.notes, 'Punch: -1');
 });

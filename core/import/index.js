@@ -1,5 +1,5 @@
 export { withPages, withText } from './addPage.js';
-export { groupEntries, indexBySettings, makeEntry, validateBatch, withBatch, withReview } from './checklist.js';
+export * from './checklist.js';
 export { padded, regionOfLine, regionOfList } from './regions.js';
 export * from './review.js';
 export { readSources } from './sources.js';

@@ -114,6 +114,6 @@ export const withDismissedLines = (notes, lines) =>
     .filter(Boolean)
     .join('\n');
 
-/** The settings that the camera would use and that nothing but their default gives. */
-export const defaultedFields = ({ values, doubts }) =>
-  SETTINGS.filter(({ id }) => applies(id, values) && !(id in values) && !(id in doubts)).map(({ id }) => id);
+/** How many of the settings that recipes usually give are left to their defaults. */
+export const countDefaults = ({ values, doubts }) =>
+  SETTINGS.filter(({ id, optional }) => !optional && applies(id, values) && !(id in values) && !(id in doubts)).length;

@@ -42,6 +42,7 @@ const PROBLEMS = {
       'No recipe in this text. Include the settings with their names, such as “Classic Chrome, Highlight -1, Shadow +2”.',
   },
   noRecipe: { kind: 'noRecipe', message: 'No recipe was found in it.' },
+  nothingNew: { kind: 'noRecipe', message: 'No further settings were found in it.' },
   script: { kind: 'script', message: 'Its script cannot be read here. Copy its text, and paste that.' },
   archive: { message: 'This is a ZIP file. An export of this app opens under Account > Export and import.' },
   tooLarge: { message: 'This file is larger than 5 MB. Split it, and import one part at a time.' },
@@ -87,10 +88,11 @@ async function readFile(file, { measurePicture, ...options }) {
 export function readPages(pages, nameOf = () => undefined) {
   const results = recipesOnPages(pages);
   const used = new Set(results.flatMap((result) => result.pages));
+  const nothing = results.length > 0 ? PROBLEMS.nothingNew : PROBLEMS.noRecipe;
   return {
     findings: results.map((result) => findingOf(result.shareCode ? withinRanges(result) : result, { pages })),
     problems: pages.flatMap((page, at) =>
-      used.has(at) ? [] : { name: nameOf(at), ...(page.hasForeignScript ? PROBLEMS.script : PROBLEMS.noRecipe) },
+      used.has(at) ? [] : { name: nameOf(at), ...(page.hasForeignScript ? PROBLEMS.script : nothing) },
     ),
   };
 }

@@ -8,7 +8,7 @@ export default function BatchFields({ checklist: { id, maker, tags }, errors }) 
         <Grow>
           <TextField
             label="Maker"
-            placeholder="Who made them?"
+            placeholder="Add credit"
             value={maker}
             error={errors.maker}
             onChangeText={(text) => reviseChecklist(id, { maker: text })}

@@ -10,6 +10,7 @@ import BatchFields from './BatchFields';
 import EntryRow from './EntryRow';
 import GroupTabs from './GroupTabs';
 import { LIST } from './Import.styles';
+import SharedAnswer from './SharedAnswer';
 import useChecklistActions from './useChecklistActions';
 
 const ADVICE = {
@@ -56,6 +57,7 @@ export default function Checklist({ checklist }) {
       {problems.length > 0 && <Problems title="Left out" problems={problems} />}
       <BatchFields checklist={checklist} errors={errors} />
       <GroupTabs groups={groups} shown={shown} onShow={setChosen} />
+      <SharedAnswer id={checklist.id} entries={entries} />
       <Row minHeight={44}>
         <Grow>
           <Caption>{ADVICE[shown]}</Caption>
@@ -72,20 +74,24 @@ export default function Checklist({ checklist }) {
     </Column>
   );
 
-  const hasNothingToAdd = groups.ready.length + groups.toCheck.length + tickedCount === 0;
+  function mainAction() {
+    if (tickedCount > 0) {
+      const disabled = Boolean(errors.maker || errors.tags);
+      return {
+        label: `Save ${tickedCount.toLocaleString('en')}`,
+        busy: saving.busy,
+        disabled,
+        onPress: saveAndShowRest,
+      };
+    }
+    if (groups.toCheck.length > 0) return { label: 'Check the next', onPress: () => review(groups.toCheck[0].entry) };
+    return groups.ready.length > 0 ? { label: 'Save', disabled: true } : { label: 'Open Mine', onPress: showMine };
+  }
+
   const footer = (
     <>
       {saving.error && <Notice tone="danger" title="Nothing was saved" text={saving.error.message} />}
-      {hasNothingToAdd && <Button kind="primary" label="Open Mine" onPress={showMine} />}
-      {!hasNothingToAdd && (
-        <Button
-          kind="primary"
-          label={tickedCount > 0 ? `Save ${tickedCount.toLocaleString('en')}` : 'Save'}
-          busy={saving.busy}
-          disabled={tickedCount === 0 || Boolean(errors.maker || errors.tags)}
-          onPress={saveAndShowRest}
-        />
-      )}
+      <Button kind="primary" {...mainAction()} />
     </>
   );
   return (

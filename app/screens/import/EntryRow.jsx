@@ -5,7 +5,7 @@ import { colors } from '../../theme';
 import { Line, Tick } from './Import.styles';
 
 function detailOf({ entry, twin, isRepeat }, batch) {
-  const { toCheck, guessed, recipe } = entry;
+  const { toCheck, guessed, defaults, recipe } = entry;
   if (toCheck) return toCheck;
   if (twin) return `Same settings as “${twin.name}”`;
   if (isRepeat) return 'Repeats one above';
@@ -14,6 +14,7 @@ function detailOf({ entry, twin, isRepeat }, batch) {
   return [
     formatValue('baseSim', recipe.baseSim),
     isMakerGuessed ? `${maker} (guessed)` : maker,
+    defaults > 0 && `${defaults} left at default`,
     guessed.includes('name') && 'Name guessed',
   ]
     .filter(Boolean)

@@ -71,7 +71,8 @@ export default function ImportScreen({ navigation }) {
     for (const file of sources.files) if (!shown.has(file.uri)) file.discard();
     const allProblems = [...sources.problems, ...outcome.problems];
     if (outcome.findings.length > 0) return open({ ...outcome, problems: allProblems }, { replace });
-    if (!outcome.link || sources.files.length > 0) return setProblems(allProblems);
+    const isOnlyLink = outcome.link && sources.text && sources.files.length === 0;
+    if (!isOnlyLink || allProblems.some(({ kind }) => kind !== 'noRecipe')) return setProblems(allProblems);
     keepLink(outcome.link);
     navigation.popTo('ScanText');
   }

@@ -35,20 +35,15 @@ export default function ScanScreen({ navigation, route, startWay }) {
     navigation.goBack();
   }
 
-  function show(outcome) {
-    open(outcome);
-    keepLink(null);
-  }
-
   const pictureScan = usePictureScan({
     earlier: draft?.pages.length ?? 0,
-    onFound: show,
+    onFound: open,
     onPages: draft && ((pages) => continueDraft(withPages(draft, pages))),
   });
   const textScan = useTextScan({
     onFound(outcome) {
       rememberWay('text');
-      show(outcome);
+      open(outcome);
     },
     onText: draft && ((text) => continueDraft(withText(draft, text))),
   });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MAX_PAGES, NOT_A_PICTURE, refusePictures } from '../../../core/scan/limits';
 import { pickPictures } from '../../device/pictures';
-import { SCRIPTS } from '../../device/textRecognition';
+import { SCRIPTS, loadRecogniser } from '../../device/textRecognition';
 import useReading from '../../hooks/useReading';
 
 const SCRIPT_HINT = SCRIPTS.length > 1 ? ' For Japanese, Chinese or Korean, choose the script first.' : '';
@@ -54,6 +54,8 @@ export default function usePictureScan({ earlier, onFound, onPages }) {
 
   /** Adds the pictures that `source()` resolves to after `kept`. Resolves to all of them, or to null when none was added. */
   async function add(source, kept = pictures) {
+    // It starts while the user chooses. A failure shows when the reading tries again.
+    loadRecogniser().catch(() => {});
     const added = await source().catch(fail);
     if (!added?.length) return null;
     const all = [...kept, ...added];

@@ -1,13 +1,13 @@
 import { counted } from '../../../../core/counted';
-import { defaultedFields } from '../../../../core/import';
-import { FIELD, SETTINGS, applies } from '../../../../core/recipe';
+import { countDefaults } from '../../../../core/import';
+import { SETTINGS, applies } from '../../../../core/recipe';
 import { Notice } from '../../../components';
 import { absenceOf } from './wording';
 
 /** Green only when nothing waits and nothing that recipes usually give is left to a default. */
 export default function ReadingSummary({ draft, review }) {
   const read = SETTINGS.filter(({ id }) => applies(id, review.form) && id in review.stated).length;
-  const defaulted = defaultedFields(review).filter((id) => !FIELD[id].optional).length;
+  const defaulted = countDefaults(review);
   const waiting = review.questions.length;
   const absence = absenceOf(draft, review).toLowerCase();
   const sentences = [

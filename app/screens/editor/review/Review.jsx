@@ -46,7 +46,7 @@ export default function Review({ draft }) {
         error={review.errors[id]}
         stored={{ source, maker: result.values.maker }}
         onChange={(value) => review.set(id, value)}
-        {...(id === 'maker' && source === 'scan' && { placeholder: 'Who made it?' })}
+        {...(id === 'maker' && source === 'scan' && { placeholder: 'Add credit' })}
         {...(isGuessed(id) && { hint: 'Guessed. Is it right?' })}
       />
     </View>
