@@ -182,6 +182,17 @@ test('5,000 recipes show progress and can be cancelled; more, or over 5 MB, is r
   expect(await page.getByTestId('checklist-row').count()).toBeLessThan(60);
 });
 
+test('a whole collection can be pasted, and stays out of the text box', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/scan/text');
+  await page.getByRole('textbox', { name: 'Recipe text' }).click();
+  await page.evaluate((text) => navigator.clipboard.writeText(text), writeRecipesCsv(sampleCollection(600)));
+  await page.keyboard.press('ControlOrMeta+V');
+  await expect(page.getByText('characters pasted')).toBeVisible();
+  await button(page, 'Read recipe').click();
+  await expect(button(page, 'Save 600')).toBeVisible();
+});
+
 async function drop(page, { text, files = [] }) {
   const dataTransfer = await page.evaluateHandle(
     (dropped) => {

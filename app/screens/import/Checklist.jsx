@@ -74,24 +74,25 @@ export default function Checklist({ checklist }) {
     </Column>
   );
 
-  function mainAction() {
-    if (tickedCount > 0) {
-      const disabled = Boolean(errors.maker || errors.tags);
-      return {
-        label: `Save ${tickedCount.toLocaleString('en')}`,
-        busy: saving.busy,
-        disabled,
-        onPress: saveAndShowRest,
-      };
-    }
-    if (groups.toCheck.length > 0) return { label: 'Check the next', onPress: () => review(groups.toCheck[0].entry) };
-    return groups.ready.length > 0 ? { label: 'Save', disabled: true } : { label: 'Open Mine', onPress: showMine };
-  }
-
+  const otherAction =
+    groups.toCheck.length > 0
+      ? { label: 'Check the next', onPress: () => review(groups.toCheck[0].entry) }
+      : { label: 'Open Mine', onPress: showMine };
+  const offersSave = tickedCount > 0 || (groups.toCheck.length === 0 && groups.ready.length > 0);
   const footer = (
     <>
       {saving.error && <Notice tone="danger" title="Nothing was saved" text={saving.error.message} />}
-      <Button kind="primary" {...mainAction()} />
+      {offersSave ? (
+        <Button
+          kind="primary"
+          label={`Save ${tickedCount.toLocaleString('en')}`}
+          busy={saving.busy}
+          disabled={tickedCount === 0 || Boolean(errors.maker || errors.tags)}
+          onPress={saveAndShowRest}
+        />
+      ) : (
+        <Button kind="primary" {...otherAction} />
+      )}
     </>
   );
   return (

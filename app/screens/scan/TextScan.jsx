@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
+import { useEffect, useEffectEvent } from 'react';
 import {
   Body,
   Button,
@@ -11,6 +13,7 @@ import {
   Strong,
   TextField,
 } from '../../components';
+import { watchLongPastes } from '../../device/longPaste';
 import KeptLink from './KeptLink';
 
 const EXAMPLE = 'Classic Chrome\nWB: Daylight, +2 Red & -4 Blue\nHighlight -1, Shadow +2\nGrain: Weak, Small';
@@ -34,6 +37,10 @@ function LongText({ text, error }) {
 
 export default function TextScan({ title, wayBar, scan }) {
   const { text, isEmpty, error, progress, edit } = scan;
+
+  const isFocused = useIsFocused();
+  const append = useEffectEvent((pasted) => edit(isEmpty ? pasted : `${text}\n${pasted}`));
+  useEffect(() => (isFocused ? watchLongPastes(LONGEST_IN_BOX, (pasted) => append(pasted)) : undefined), [isFocused]);
 
   async function paste() {
     const copied = await getStringAsync().catch(() => '');
