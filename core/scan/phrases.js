@@ -62,13 +62,22 @@ function describe(letters) {
 /** Runs of letters that stand side by side. */
 export const findPhrases = (marks) => chainLetters(marks.filter(isLetter)).map(describe);
 
+/** A typewriter's face gives every letter, and the space, the same room. This is that room, or 0 in any other face. */
+function fixedPitchOf({ letters }) {
+  const steps = letters.slice(1).map((letter, at) => middleX(letter) - middleX(letters[at]));
+  const pitch = median(steps);
+  const even = steps.filter((step) => Math.abs(step - Math.round(step / pitch) * pitch) < 0.07 * pitch);
+  return steps.length >= 4 && even.length >= 0.85 * steps.length ? pitch : 0;
+}
+
 function continues(phrase, last) {
   const size = Math.max(phrase.size, last.size);
   const drop = phrase.baseline - last.baseline;
   const isLevel = Math.abs(drop) < 0.25 * size && alike(phrase.size, last.size, 1.5);
   // An old-style figure is short or hangs below the line, and its hairlines may have cut it into pieces.
   const isFigure = phrase.letters.length <= 2 && phrase.size < 1.2 * last.size && Math.abs(drop) < 0.45 * size;
-  return phrase.left - last.right < 1.5 * size && (isLevel || (isFigure && phrase.isOnPlainGround));
+  if (!isLevel && !(isFigure && phrase.isOnPlainGround)) return false;
+  return phrase.left - last.right < Math.max(1.5 * size, 1.7 * fixedPitchOf(last));
 }
 
 // An icon before a label would be read as a letter or a digit. It is square, and overshoots the line both ways.

@@ -8,10 +8,12 @@ const GAP = 30;
 const LINE_WIDTH = 1100;
 
 // The phrase's own ink with its soft edges, and nothing of its neighbours, at an even strength.
-function cutOut({ marks, peak, layer: { ink } }) {
+function cutOut({ marks, peak, isOnPlainGround, layer: { ink } }) {
+  // On a plain ground, faint ink near a mark can only be its own hairlines.
+  const [reach, floor] = isOnPlainGround ? [3, 0.08] : [1, 0.2];
   const box = boxAround(
     marks.flatMap(({ runs }) =>
-      runs.map(({ y, from, to }) => ({ left: from - 3, right: to + 3, top: y - 3, bottom: y + 4 })),
+      runs.map(({ y, from, to }) => ({ left: from - 5, right: to + 5, top: y - 5, bottom: y + 6 })),
     ),
   );
   const [width, height] = [box.right - box.left, box.bottom - box.top];
@@ -19,9 +21,9 @@ function cutOut({ marks, peak, layer: { ink } }) {
   for (const mark of marks) {
     const strength = Math.max(mark.peak, 0.6 * peak);
     for (const run of mark.runs) {
-      for (let y = run.y - 1; y <= run.y + 1; y++) {
-        for (let x = run.from - 1; x <= run.to; x++) {
-          data[(y - box.top) * width + x - box.left] = (255 * (ink.data[y * ink.width + x] / strength - 0.2)) / 0.7;
+      for (let y = run.y - reach; y <= run.y + reach; y++) {
+        for (let x = run.from - reach; x < run.to + reach; x++) {
+          data[(y - box.top) * width + x - box.left] = (255 * (ink.data[y * ink.width + x] / strength - floor)) / 0.7;
         }
       }
     }
