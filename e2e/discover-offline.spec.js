@@ -5,7 +5,7 @@ import { card, cards, search } from './testing/library.js';
 import { serverFixture } from './testing/server.js';
 
 // This test changes the library, so it gets a server that no other file sees.
-test.use({ server: serverFixture() });
+test.use({ workerServer: serverFixture() });
 
 const cachedNames = async (page) => (await readRecords(page, 'discover'))[0]?.recipes.map(({ name }) => name) ?? [];
 
