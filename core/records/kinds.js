@@ -175,10 +175,12 @@ export function isValidRecord(kind, record) {
 }
 
 /** The ids of one kind that a record points at. */
-export const referencesOf = (kind, record, targetKind) =>
-  Object.entries(KINDS[kind].references).flatMap(([field, target]) =>
-    target === targetKind ? [record[field]].flat().filter(Boolean) : [],
-  );
+export function referencesOf(kind, record, targetKind) {
+  const { references } = KINDS[kind];
+  let ids = [];
+  for (const field in references) if (references[field] === targetKind) ids = ids.concat(record[field]);
+  return ids.filter(Boolean);
+}
 
 /** "“Quay”", "A photo of “Quay”" or "A palette". An attached record, or a part such as a tag, has its recipe's name. */
 export function describeRecord({ kind, name }) {

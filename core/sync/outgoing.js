@@ -13,26 +13,30 @@ export const MAIN_KINDS = SYNCED_KINDS.filter((kind) => !KINDS[kind].attached);
 export const markOf = ({ database, accountId }, kind, id) =>
   database.collections.mark.get(markId(kind, id)) ?? blankMark(kind, id, accountId);
 
-const marksByKind = new WeakMap();
+// A run asks these several times, and mostly of the same marks. Marks and their lists are replaced, never changed.
+const entries = new WeakMap();
+const indexes = new WeakMap();
 
-/** The marks of one kind, each as `{ id, mark }` with the id of its record. */
-export function marksOf({ database }, kind) {
+function indexOf({ database }) {
   const marks = database.collections.mark.all();
-  if (!marksByKind.has(marks)) {
-    const grouped = {};
+  if (!indexes.has(marks)) {
+    const byKind = {};
     for (const mark of marks) {
-      const parts = splitMarkId(mark.id);
-      (grouped[parts.kind] ??= []).push({ id: parts.id, mark });
+      if (!entries.has(mark)) entries.set(mark, { ...splitMarkId(mark.id), mark });
+      const entry = entries.get(mark);
+      (byKind[entry.kind] ??= []).push(entry);
     }
-    marksByKind.set(marks, grouped);
+    indexes.set(marks, { byKind, wanted: {} });
   }
-  return marksByKind.get(marks)[kind] ?? [];
+  return indexes.get(marks);
 }
 
+/** The marks of one kind, each as `{ id, mark }` with the id of its record. */
+export const marksOf = (context, kind) => indexOf(context).byKind[kind] ?? [];
+
 /** What the server should hold in place of what it has: a shared record, null to delete it, or undefined for no change. */
-export function pendingVersion(context, kind, id) {
+export function pendingVersion(context, kind, id, mark = markOf(context, kind, id)) {
   const collection = context.database.collections[kind];
-  const mark = markOf(context, kind, id);
   if (mark.held || !collection.isReadable(id)) return undefined;
   const record = collection.get(id);
   if (record) return mark.doubted || !matchesBase(kind, mark, record) ? toShared(record) : undefined;
@@ -43,19 +47,26 @@ export function pendingVersion(context, kind, id) {
 /** The `{ kind, id }` of each record of a kind that waits to be sent. */
 export function findPending(context, kind) {
   const collection = context.database.collections[kind];
-  const absent = marksOf(context, kind).filter(({ id }) => !collection.get(id));
-  return [...collection.all(), ...absent]
-    .filter(({ id }) => pendingVersion(context, kind, id) !== undefined)
-    .map(({ id }) => ({ kind, id }));
+  const marked = marksOf(context, kind);
+  const changed = marked.filter(({ id, mark }) => pendingVersion(context, kind, id, mark) !== undefined);
+  const areAllMarked = marked.filter(({ id }) => collection.get(id)).length === collection.all().length;
+  const markedIds = areAllMarked ? null : new Set(marked.map(({ id }) => id));
+  const unmarked = markedIds ? collection.all().filter(({ id }) => !markedIds.has(id)) : [];
+  return [...changed, ...unmarked].map(({ id }) => ({ kind, id }));
 }
 
 /** The ids of an attached kind that the server's records refer to. Only those belong on the server. */
-export const wantedOnServer = (context, attachedKind) =>
-  new Set(
-    MAIN_KINDS.flatMap((kind) =>
-      marksOf(context, kind).flatMap(({ mark }) => (mark.base ? referencesOf(kind, mark.base, attachedKind) : [])),
-    ),
-  );
+export function wantedOnServer(context, attachedKind) {
+  const { wanted } = indexOf(context);
+  if (!wanted[attachedKind]) {
+    const ids = new Set();
+    for (const kind of MAIN_KINDS)
+      for (const { mark } of marksOf(context, kind))
+        if (mark.base) referencesOf(kind, mark.base, attachedKind).forEach((id) => ids.add(id));
+    wanted[attachedKind] = ids;
+  }
+  return wanted[attachedKind];
+}
 
 /** Notes a change in its mark before it leaves, since its answer may never come. Returns it as `POST /sync` takes it. */
 function noteChange(context, transaction, kind, id, shared) {

@@ -43,8 +43,9 @@ const retryHeld = (context) =>
 /** Puts back, from its last synced copy, each record that is absent though nobody deleted it. */
 const restoreLost = (context, kind, isWanted) =>
   transactAsOwner(context, (transaction) => {
+    const collection = context.database.collections[kind];
     for (const { id, mark } of marksOf(context, kind)) {
-      if (transaction.get(kind, id) || !transaction.isReadable(kind, id) || !isWanted(id, mark)) continue;
+      if (collection.get(id) || !transaction.isReadable(kind, id) || !isWanted(id, mark)) continue;
       const shared = fromData(kind, mark.base);
       if (shared) transaction.put(kind, toLocal(shared, undefined, context.accountId));
     }

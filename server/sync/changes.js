@@ -1,6 +1,6 @@
 import { KINDS } from '../../core/records/kinds.js';
 import { Refusal } from '../errors.js';
-import { digestOf, keyOf, sizeOf } from './merge.js';
+import { digestOf, sizeOf } from './merge.js';
 
 // Room for the largest plan, notes or history that the app allows, in any script.
 const MAX_RECORD_KB = 256;
@@ -20,7 +20,7 @@ export function prepareChange({ kind, id, baseRevision, data: record, clock }, i
   });
   if (!KINDS[kind]?.synced) return refuse(400, 'This server does not sync that kind of record.', 'kind');
   if (!RECORD_ID.test(id)) return refuse(400, `This ${kind} has an id that cannot be synced.`, 'id');
-  if (all.findIndex((other) => keyOf(other) === keyOf({ kind, id })) < index)
+  if (all.findIndex((other) => other.id === id && other.kind === kind) < index)
     return refuse(400, `This ${kind} is sent twice.`, 'id');
   if (nestsBeyond(record, MAX_DEPTH)) return refuse(400, `This ${kind} nests deeper than ${MAX_DEPTH} levels.`, 'data');
 
