@@ -223,3 +223,12 @@ test('a photo that fails to download, or that a side loses, is named and then re
   await syncDevices([page, tablet]);
   expect(await photoFilesOf(tablet, 'Quay')).toEqual([true]);
 });
+
+test('a sync waits as long as a busy server asks, and goes on', async ({ page }) => {
+  await createRecipe(page, 'Quay', { colours: ['red', 'blue'] });
+  const busy = { status: 429, headers: { 'retry-after': '3' }, json: { message: 'Too many requests.' } };
+  await page.route('**/media', (route) => route.fulfill(busy), { times: 1 });
+  await signIn(page, newcomer());
+  await expect(syncRow(page)).toContainText('2 photos to go');
+  await expect(syncRow(page)).toContainText('Up to date');
+});
