@@ -25,14 +25,11 @@ import { WEB_ROOT } from './testing/server.js';
 const newcomer = () => ({ email: `${randomUUID()}@example.com`, displayName: 'Test Shooter' });
 
 const test = base.extend({
-  server: [
-    async ({}, use) => {
-      const server = await startRestorableServer({ webRoot: WEB_ROOT, keepsPort: true });
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
+  async server({}, use) {
+    const server = await startRestorableServer({ webRoot: WEB_ROOT, keepsPort: true });
+    await use(server);
+    await server.close();
+  },
   async tablet({ browser, server }, use) {
     const tablet = await newDevice(browser, server.url);
     await use(tablet);
