@@ -107,6 +107,17 @@ test('a column that was not understood is settled once for all its rows', async 
   expect(await mine(page)).toMatchObject([{ color: 2 }, { color: -1 }, { color: 3 }]);
 });
 
+test('where the cut between two recipes is a guess, both wait until it is confirmed', async ({ page }) => {
+  await page.goto('/scan/text');
+  await pasteText(page, 'Classic Chrome\nHighlight -1\nShadow +2\nColor +1\nHighlight +1\nShadow 0\nColor -2');
+  await expect(row(page, 'Start and end guessed')).toHaveCount(2);
+  await button(page, 'Check the next').click();
+  await button(page, 'Next to check (1)').click();
+  await button(page, 'Looks right').click();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Save 1')).toBeEnabled();
+});
+
 test('a text with two recipes opens the checklist, where one can be left out', async ({ page }) => {
   await page.goto('/scan/text');
   await pasteText(
