@@ -2,6 +2,7 @@ import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { TEXTS, describeSettings } from '../../core/recipe/model';
 import { colors, space } from '../theme';
+import FittedText from './FittedText';
 import { Column, Row, Wrap } from './Layout.styles';
 import RecipePicture from './RecipePicture';
 import { Name, Print, Rule, SoftPrint, WINDOW_RATIO, Window, paper } from './ShareCard.styles';
@@ -43,7 +44,7 @@ export default function ShareCard({ recipe, photo, code, ref }) {
         {credit ? <SoftPrint fontSize={9}>{credit}</SoftPrint> : null}
       </Column>
       <Column gap={0}>
-        <Name>{recipe.name}</Name>
+        <FittedText type={Name} text={recipe.name} width={innerWidth} largest={22} smallest={9} lines={3} />
         {recipe.maker ? <SoftPrint fontSize={13}>{`By ${recipe.maker}`}</SoftPrint> : null}
       </Column>
       <Wrap columnGap={0} rowGap={space.xs} alignItems="flex-start">

@@ -21,7 +21,7 @@ export const Window = styled(View, {
   backgroundColor: colors.ink,
 });
 
-export const Name = styled(Strong, { fontSize: 22, lineHeight: 1.25, color: colors.ink });
+export const Name = styled(Strong, { lineHeight: 1.25, color: colors.ink });
 export const Print = styled(Body, { fontSize: 11, color: colors.ink });
 export const SoftPrint = styled(Print, { color: colors.inkSoft });
 export const Rule = styled(View, { height: 1, backgroundColor: colors.inkSoft, opacity: 0.3 });

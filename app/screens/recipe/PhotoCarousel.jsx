@@ -7,6 +7,8 @@ import usePhotoUri from '../../hooks/usePhotoUri';
 import { colors } from '../../theme';
 import { PhotoControls, Stage, slides } from './Recipe.styles';
 
+const FILM_BOX = { height: 140 };
+
 function captionOf(photo, recipe) {
   const { illustration, credit } = photo;
   const parts = [
@@ -30,13 +32,15 @@ export default function PhotoCarousel({ recipe, photos, onAddPhotos }) {
   const picture = ({ item, index: at }) => (
     <RecipePicture full baseSim={recipe.baseSim} photo={item} label={labelOf(at)} />
   );
-  const shape = photos[0] ? Math.min(1.25, Math.max(0.8, photos[0].width / photos[0].height || 1)) : 2.4;
+  const shape = photos[0]
+    ? { aspectRatio: Math.min(1.25, Math.max(0.8, photos[0].width / photos[0].height || 1)) }
+    : FILM_BOX;
   const several = photos.length > 1;
   const caption = photos[index] && captionOf(photos[index], recipe);
 
   return (
     <Column gap={6} marginBottom={-8}>
-      <Stage aspectRatio={shape}>
+      <Stage {...shape}>
         {several ? (
           <Carousel
             key={photos.length}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { cameraName } from '../../../../core/camera';
-import { Button, Caption, Grow, Heading, Row } from '../../../components';
+import { Button, Caption, FittedText, Grow, Heading, Row } from '../../../components';
 import { useConnection } from '../../../stores/cameraManager';
 import { useCameras } from '../../../stores/cameras';
 import CameraList from '../CameraList';
@@ -15,7 +15,7 @@ export default function Destination({ name, camera }) {
   return (
     <Row alignItems="flex-start">
       <Grow gap={2}>
-        <Heading fontSize={22}>{name}</Heading>
+        <FittedText type={Heading} text={name} largest={22} smallest={14} lines={3} />
         <Caption>{`To ${camera.demo ? '' : 'your '}${cameraName(camera)}${link}`}</Caption>
         <Caption>
           {camera.readAt ? `Slots as read on ${formatMoment(camera.readAt)}` : 'Its slots have not been read yet'}
