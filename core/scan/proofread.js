@@ -20,6 +20,8 @@ const SPOILT_RANGE = /\b(DR ?[124Il])(?:[0689]{2}|[0Oo]{3})\b/;
 const SPOILT_MINUS = /(?<=: ?|\b(?:WC|MG) )[<«~=](?=\d)/g;
 // The "o" of "-o0.5", a short zero that was read twice
 const ZERO_READ_TWICE = /(?<=[-+—:] ?)o(?=0)|(?<=[-+—:] ?0)o/g;
+// The "'" of "Custom'3" and "Acros'+R", a speck where the space is
+const SPECK_IN_SPACE = /(?<=\p{Ll})['‘’](?=[\d+\p{Lu}])/gu;
 // The "+0 5" of a half whose point was lost
 const LOST_POINT = /(?<=: ?[-+]?[0-3]) (?=5$)/;
 // "Ri+1" and "Rr +1": the colon after a shift's letter read as an i, or the letter read twice
@@ -158,7 +160,7 @@ const isDoubtful = (word) =>
  */
 export function proofread(recognised, glyphs, { mayHideSign, isPlainlyText }) {
   const words = wordsWithGlyphs(recognised, glyphs);
-  const read = words.map(textOf).join(' ');
+  const read = words.map(textOf).join(' ').replace(SPECK_IN_SPACE, ' ');
   const guessed = read.replace(SPOILT_MINUS, '-').replace(LOST_POINT, '.').replace(ZERO_READ_TWICE, '');
   const text = guessed.replace(SPOILT_RANGE, (_, start) => `${start}00`).replace(SPOILT_SHIFT_LETTER, '$1$2:');
   const doubtful = words.some(isDoubtful) || CUT_NUMBER.test(text) || guessed !== read;

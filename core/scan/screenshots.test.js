@@ -6,7 +6,7 @@ import { recipesOnPages } from './pages.js';
 import { startEngine } from './testing/engine.js';
 import { settingsRead } from './testing/results.js';
 import { startScreenshots } from './testing/screenshots.js';
-import { LAYOUTS, heading, phonePage, prose, sideBySide } from './testing/webPages.js';
+import { LAYOUTS, comparison, heading, phonePage, prose, sideBySide } from './testing/webPages.js';
 
 const ROWS = Object.entries({
   'Film Simulation': 'Nostalgic Negative',
@@ -47,15 +47,30 @@ function assertWhole(page) {
   assert.deepEqual(results[0].unread, []);
 }
 
-for (const layout of ['tiles', 'twoColumns', 'twoTables']) {
+for (const layout of ['tiles', 'twoColumns', 'twoTables', 'settingsPanel']) {
   test(`values that wrap in ${layout} are read whole`, async () => assertWhole(await recognise(recipeIn(layout))));
 }
+
+test('labels that are spaced out in a typewriter’s face stay whole', async () => {
+  assertWhole(await recognise(recipeIn('tiles'), { font: 'Liberation Mono', size: 16 }));
+});
 
 test('two recipes side by side are both read', async () => {
   const other = heading('Dunes') + LAYOUTS.list(ROWS.with(6, ['Color', '-3']), {});
   const results = recipesOnPages([await recognise(sideBySide([recipeIn('list'), other]), { size: 12 })]);
   assert.deepEqual(results.map(settingsRead), [VALUES, { ...VALUES, color: -3 }]);
   assert.deepEqual([results[0].values.name, results[1].values.name], ['Harbour', 'Dunes']);
+});
+
+test('a table with a column for each recipe gives each', async () => {
+  const rows = ROWS.with(6, ['Color', '-3']);
+  const page = await recognise(
+    comparison([
+      { title: 'Harbour', rows: ROWS },
+      { title: 'Dunes', rows },
+    ]),
+  );
+  assert.deepEqual(recipesOnPages([page]).map(settingsRead), [VALUES, { ...VALUES, color: -3 }]);
 });
 
 for (const [ground, photo, top] of [

@@ -5,6 +5,9 @@ import { wordCard } from './cardText.js';
 import { seededChoices, seededRecipe } from './seeded.js';
 import { LAYOUTS, SHADOWS, THEMES, heading, phonePage, prose, sideBySide } from './webPages.js';
 
+// Phones' screens are mostly set in a face like Inter.
+const PAGE_FONTS = [...FONTS, 'Inter', 'Inter', 'Inter'];
+
 /** A browser that turns HTML into a phone's JPEG screenshot, 1170 pixels wide. */
 export async function startScreenshots() {
   const browser = await chromium.launch(launchOptions);
@@ -12,6 +15,7 @@ export async function startScreenshots() {
   return {
     async take(html) {
       await page.setContent(html);
+      await page.evaluate('document.fonts.ready.then(() => true)');
       return page.screenshot({ type: 'jpeg', quality: 80, fullPage: true });
     },
     close: () => browser.close(),
@@ -29,9 +33,9 @@ function wordRecipe(seed, choices) {
   return { title: titleFrom(choices.pick), rows, expect };
 }
 
-function plainDesign({ pick, between }, fonts) {
+function plainDesign({ pick, between }) {
   return {
-    font: pick(fonts),
+    font: pick(PAGE_FONTS),
     theme: pick(Object.keys(THEMES)),
     size: Math.round(between(13, 18)),
     leading: between(1.2, 1.7),
@@ -56,15 +60,15 @@ const single = (layout, { title, rows, expect }, design) => ({
 
 /** Seeded pages of each kind, as `{ html, expect, design }`. `expect` has the values of each recipe on the page. */
 export const PAGE_KINDS = {
-  wrapped(seed, fonts = FONTS) {
+  wrapped(seed) {
     const choices = seededChoices(seed);
     const layout = choices.pick([...Object.keys(LAYOUTS), 'tiles', 'twoColumns']);
-    return single(layout, wordRecipe(seed, choices), plainDesign(choices, fonts));
+    return single(layout, wordRecipe(seed, choices), plainDesign(choices));
   },
 
-  sideBySide(seed, fonts = FONTS) {
+  sideBySide(seed) {
     const choices = seededChoices(seed);
-    const design = { ...plainDesign(choices, fonts), width: 100, size: Math.round(choices.between(10, 13)) };
+    const design = { ...plainDesign(choices), width: 100, size: Math.round(choices.between(10, 13)) };
     const layout = choices.pick(['list', 'list', 'table']);
     const recipes = [seed, -seed].map((each) => wordRecipe(each, choices));
     const columns = recipes.map(({ title, rows }) => heading(title) + LAYOUTS[layout](rows, design));
@@ -72,20 +76,20 @@ export const PAGE_KINDS = {
     return { html, expect: recipes.map(({ expect }) => expect), design: { layout, ...design } };
   },
 
-  amongProse(seed, fonts = FONTS) {
+  amongProse(seed) {
     const choices = seededChoices(seed);
     const { title, rows, expect } = wordRecipe(seed, choices);
-    const design = { font: choices.pick(fonts), size: 14, leading: 1.3, top: 0 };
+    const design = { font: choices.pick(PAGE_FONTS), size: 14, leading: 1.3, top: 0 };
     const html = phonePage(heading(title) + prose(7) + LAYOUTS.list(rows, {}) + prose(8), design);
     return { html, expect: [expect], design };
   },
 
-  overPhoto(seed, fonts = FONTS) {
+  overPhoto(seed) {
     const choices = seededChoices(seed);
     const { pick, between } = choices;
     const shadow = pick([...Object.keys(SHADOWS), 'soft']);
     const design = {
-      font: pick(fonts),
+      font: pick(PAGE_FONTS),
       photo: pick(PHOTOS),
       shadow,
       // White with no shadow is only ever set on a darkened photograph.

@@ -1,5 +1,6 @@
 // Recipes as web pages and apps set them. A browser breaks their lines, so values wrap where they really would.
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { PHOTO_FOLDER } from './cards.js';
 
 const escape = (text) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
@@ -27,6 +28,23 @@ function tiles(rows, { across = 2, isValueFirst = false, isBoxed = false, gap = 
     ${each(rows, tile)}</div>`;
 }
 
+/** A phone's own settings screen: grey values at the right edge of a panel. */
+const settingsPanel = (rows) =>
+  `<div class="box" style="padding:0 14px;text-align:left;line-height:1.2">${each(
+    rows,
+    (
+      label,
+      value,
+    ) => `<div style="display:flex;gap:20px;justify-content:space-between;align-items:center;padding:8px 0">
+    <span>${label}</span><span style="text-align:right;opacity:0.55">${value}</span></div>`,
+  )}</div>`;
+
+const chips = (rows) =>
+  `<div style="display:flex;flex-wrap:wrap;gap:8px">${each(
+    rows,
+    (label, value) => `<span class="box" style="border-radius:20px;padding:5px 12px">${label} <b>${value}</b></span>`,
+  )}</div>`;
+
 /** Each takes rows of `[label, value]` and a design, and gives HTML. */
 export const LAYOUTS = {
   list: (rows, { width = 100 }) => `<div style="display:inline-block;width:${width}%">${lines(rows)}</div>`,
@@ -42,6 +60,8 @@ export const LAYOUTS = {
       20,
     )}</div>`,
   tiles,
+  settingsPanel,
+  chips,
 };
 
 export const heading = (title) => `<h2>${escape(title)}</h2>`;
@@ -87,12 +107,18 @@ function photoTheme({ photo, dimming = 0 }) {
   return { ground, box: '#00000033', label: '#ffffff', ink: '#ffffff' };
 }
 
+const interFace = (weight, folder) => {
+  const file = createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${folder}/Inter_${folder}.ttf`);
+  return `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${readFileSync(file, 'base64')}) }`;
+};
+
 /** A phone's screen around some HTML. With `design.photo`, the text is white over that photograph. */
 export function phonePage(content, design = {}) {
   const { font = 'Liberation Sans', size = 15, weight = 400, leading = 1.45, spacing = 0, top = 30 } = design;
   const { align = 'left', shadow = 'none', theme = 'light' } = design;
   const colors = design.photo ? photoTheme(design) : THEMES[theme];
   return `<!doctype html><meta charset="utf-8"><style>
+    ${font === 'Inter' ? interFace(400, '400Regular') + interFace(700, '700Bold') : ''}
     body { margin: 0; padding: 12px 20px; min-height: 820px; background: ${colors.ground}; color: ${colors.ink};
       font: ${weight} ${size}px/${leading} '${font}'; text-align: ${align}; text-shadow: ${SHADOWS[shadow]} }
     h2 { font-size: 1.4em; margin: 10px 0 }

@@ -9,7 +9,7 @@ const JOINS_WORDS = /^[ (:=_/.+*-]{0,5}$/;
 // The ": +" of "Red: +2"
 const BEFORE_AMOUNT = /^[ :=+-]*$/;
 // The gaps of "Acros + R" and "Acros [Ye]"
-const JOINS_FILTER = /^[ (['_/+&,*:-]{0,5}$/;
+const JOINS_FILTER = /^[ ([_/+&,*:-]{0,5}$/;
 // The gap between "Acros" and a "+ Red" on the next line
 const JOINS_FILTER_BELOW = /^\s*[:+]?\s*$/;
 // The "+" of "+ Red"
@@ -51,7 +51,9 @@ function filteredSimulation({ means }, next, second, third) {
     return { count: 2, means: { sim: sim + next.means.filter }, doubt: DOUBT.conflict };
   if (isList && !isAmount(third)) return { count: 2, means: { sim, anyFilter: true } };
   const isShift = next.label && isAmount(second) && !ONLY_A_PLUS.test(next.gap);
-  return isShift ? undefined : { count: 1, means: { sim: sim + next.means.filter } };
+  // In "Monochrome G: -3" the letter may be what is left of a label.
+  const doubt = isAmount(second) && second.gap.includes(':') ? DOUBT.qualified : undefined;
+  return isShift ? undefined : { count: 1, means: { sim: sim + next.means.filter }, doubt };
 }
 
 /** "Film Simulation: Red Acros". Elsewhere the colour may end a white balance shift. */
