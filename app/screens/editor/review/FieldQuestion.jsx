@@ -1,9 +1,13 @@
 import { withValue } from '../../../../core/import';
 import { FIELD, formatValue } from '../../../../core/recipe';
 import { Body, Button, Caption, Column, Pill, Wrap } from '../../../components';
+import GestureRoot from '../../../device/GestureRoot';
 import FieldControl from '../FieldControl';
 import Excerpt from './Excerpt';
 import { absenceOf } from './wording';
+
+// On Android a sheet is a window of its own, so its dial needs a root for gestures, which would fill it by default.
+const UNSTRETCHED = { flexGrow: 0 };
 
 /** The values that one tap can give a number: those that the source allows for, or zero where it gave none. */
 function shortcutsOf(id, { stated, evidence, doubts }) {
@@ -38,7 +42,9 @@ export default function FieldQuestion({ id, draft, review }) {
           ))}
         </Wrap>
       )}
-      <FieldControl id={id} editor={review} onChoose={choose} />
+      <GestureRoot style={UNSTRETCHED}>
+        <FieldControl id={id} editor={review} onChoose={choose} />
+      </GestureRoot>
       {form[id] !== null && (
         <Button
           kind="primary"

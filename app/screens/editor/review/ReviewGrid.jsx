@@ -1,5 +1,6 @@
 import { SETTINGS, formatValue } from '../../../../core/recipe';
 import { SettingsGrid } from '../../../components';
+import { space } from '../../../theme';
 import { absenceOf } from './wording';
 
 const NO_ADVICE = '–';
@@ -10,7 +11,9 @@ function markOf(id, draft, review) {
   if (errors[id]) return { text, tone: 'danger', note: errors[id] };
   if (review.isUnanswered(id)) return { text, tone: 'accent', note: 'To check', isFlagged: true };
   if (id in stated) return stated[id] === form[id] ? {} : { note: `Read as ${formatValue(id, stated[id])}` };
-  return id in answers.values ? { note: 'Set by you' } : { tone: 'quiet', note: absenceOf(draft, review) };
+  return id in answers.values
+    ? { note: 'Set by you' }
+    : { tone: 'quiet', text: `${text} · ${absenceOf(draft, review)}` };
 }
 
 function adviceMarkOf(id, { form, errors, isUnanswered }) {
@@ -32,6 +35,7 @@ export default function ReviewGrid({ draft, review }) {
     <SettingsGrid
       recipe={{ ...review.form, ...advice }}
       marks={marks}
+      rowGap={space.md}
       onPressSetting={(id) => review.ask({ kind: 'field', id })}
     />
   );
