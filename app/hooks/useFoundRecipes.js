@@ -20,21 +20,28 @@ export function recipesThatWorkOn(body, recipes) {
   });
 }
 
-// Each slice is done well within a frame, and the first waits until the list has been drawn.
-const SLICE = 300;
-const FIRST_SLICE_MS = 300;
+// Each run is done within a frame, on a slow phone too, and the first waits until the list has been drawn.
+const SLICE = 50;
+const LONGEST_RUN_MS = 10;
+const FIRST_RUN_MS = 300;
 
-/** Indexes the recipes and fits them to the body while the app is idle, so that no key or chip has to. */
+/** Indexes the recipes, and then fits them to the body, so that no key or chip has to. It yields after each slice. */
+function* prepare(recipes, body) {
+  for (const work of [prepareSearch, (slice) => recipesThatWorkOn(body, slice)]) {
+    for (let start = 0; start < recipes.length; start += SLICE) yield work(recipes.slice(start, start + SLICE));
+  }
+}
+
 function usePreparedSearch(recipes, body) {
   useEffect(() => {
+    const slices = prepare(recipes, body);
     let timer;
-    const prepareFrom = (start) => {
-      const slice = recipes.slice(start, start + SLICE);
-      prepareSearch(slice);
-      recipesThatWorkOn(body, slice);
-      if (start + SLICE < recipes.length) timer = setTimeout(() => prepareFrom(start + SLICE));
-    };
-    timer = setTimeout(() => prepareFrom(0), FIRST_SLICE_MS);
+    function runForAWhile() {
+      const deadline = Date.now() + LONGEST_RUN_MS;
+      while (Date.now() < deadline) if (slices.next().done) return;
+      timer = setTimeout(runForAWhile);
+    }
+    timer = setTimeout(runForAWhile, FIRST_RUN_MS);
     return () => clearTimeout(timer);
   }, [recipes, body]);
 }
