@@ -111,6 +111,16 @@ test('an unread line is read as the setting that the user names', () => {
   assert.deepEqual(readLineAs('Ziarno: mocne', 'grainStrength').values, {});
 });
 
+test('an unknown label in a column of labels puts the column’s values in doubt', () => {
+  const { uncertain } = parseRecipeText('Highlight\nPunch\nShadow\nColor\n-1\n+2\n+1');
+  assert.deepEqual(uncertain, ['highlight', 'shadow', 'color']);
+});
+
+test('a loose filter, or a second strength under Color Chrome, is in doubt', () => {
+  assert.deepEqual(parseRecipeText('Film: Monochrome G: -3\nShadow: +1').uncertain, ['baseSim']);
+  assert.ok(parseRecipeText('Astia\nColor Chrome: Strong, Weak').uncertain.includes('colorChromeBlue'));
+});
+
 test('says which shift is missing', () => {
   const shifts = ['R +2', 'B -1', 'R +2 B -1'].map(
     (shift) => parseRecipeText(`${LIST}\nWB: Auto, ${shift}`).missingShift,

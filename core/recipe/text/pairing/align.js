@@ -2,6 +2,7 @@ import { DOUBT } from '../doubts.js';
 import { FREE_LABELS, WHOLE_OF } from '../labels.js';
 import { linesBetween } from '../layout/frames.js';
 import { GUTTER } from '../patterns.js';
+import { isUnknown } from '../tokens/index.js';
 import { MOST_VALUES, PAIR_SCORE, couldTake, isSamePair, makePair, proposePair } from './pairs.js';
 
 const LEANING = 0.0001;
@@ -71,6 +72,13 @@ const skipsWords = ({ label, values }) =>
     (value, at) => value.cell === label.cell && label.start < value.start && value.before !== (values[at - 1] ?? label),
   );
 
+/** Whether a row of unknown words stands among typed labels. It may be a label too, whose value moves the others. */
+const hasUnknownLabel = (labels) =>
+  labels.some(
+    ({ before, cell }, at) =>
+      at > 0 && !cell.frame && isUnknown(before) && before.cell !== cell && before.cell !== labels[at - 1].cell,
+  );
+
 /** Pairs a run of labels with a run of values, in order, and doubts each pair that could as well be another. */
 export function align(labels, values, way) {
   const options = labels.map((label) => values.map((_, first) => optionsAt(label, values, first)));
@@ -78,7 +86,8 @@ export function align(labels, values, way) {
   const rivals = bestAlignment(options, values.length, -way * LEANING);
   const unanswered = labels.filter((label) => !pairs.some((pair) => pair.label.label === label.label));
   // One missing value may have moved every other that its label could have taken.
-  const couldMove = (pair) => pairs.length > 1 && unanswered.some((label) => couldTake(label, pair));
+  const isUnsteady = hasUnknownLabel(labels);
+  const couldMove = (pair) => pairs.length > 1 && (isUnsteady || unanswered.some((label) => couldTake(label, pair)));
   for (const pair of pairs) {
     const isAgreed = rivals.some((rival) => rival.label.label === pair.label.label && isSamePair(pair, rival));
     if (!isAgreed || couldMove(pair)) pair.doubt = DOUBT.column;

@@ -21,8 +21,9 @@ const NUMBER_SLIPS = [
   /(^|[^a-z\d])([\dsl][\dolis]{2,3}[o0])(?= ?k\b)/gim,
   // "-l", "R+O"
   /([^a-z\d-][+-]|\b[rbh][+-]|[a-z]\+)([oli|\]!]|s(?! ?[:=+\d-]))(?![a-z\dÀ-ỹ])/gi,
-  // "+g Red" and "MG g", in a face whose 9 hangs below the line
+  // "MG g", in a face whose 9 hangs below the line
   /(\b(?:WC|MG|Red|Blue):? [+-]?)(g)(?=,|$)/gm,
+  // "+g Red"
   /([^a-z\d][+-])(g)(?= ?(?:[Rr]ed|[Bb]lue)\b)/g,
   // "l.5", "0.S"
   /(^|[^a-z\d])([oli][.,][5s]|\d\.s)(?![a-z\dÀ-ỹ])/gim,
