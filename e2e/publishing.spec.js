@@ -1,16 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import {
-  PASSWORD,
-  box,
-  button,
-  createRecipe,
-  decide,
-  enter,
-  openQueue,
-  publish,
-  secondDevice,
-  submitForReview,
-} from './testing/accounts.js';
+import { PASSWORD } from '../server/testing/client.js';
+import { button, decide, enter, openQueue, publish, submitForReview } from './testing/accounts.js';
+import { box, createRecipe, newDevice } from './testing/devices.js';
 import { seedCabledDemo } from './testing/cable.js';
 import { expect, readRecords, seedRecords, storedRecipe, test } from './testing/index.js';
 import { jpegFile, pickFiles } from './testing/pictures.js';
@@ -83,7 +74,7 @@ test('a recipe that is taken down on request leaves Discover, and its copy stays
   browser,
   server,
 }) => {
-  const creator = await secondDevice(browser, server.url);
+  const creator = await newDevice(browser, server.url);
   await enter(creator, { displayName: 'Test Creator' });
   await publish(creator, 'Disputed', { clarity: 4 });
   const curator = await openQueue(browser, server);
@@ -112,9 +103,9 @@ test('a recipe that is taken down on request leaves Discover, and its copy stays
 });
 
 test('a recipe and its photo reach a second device, and a deletion comes back', async ({ page, browser, server }) => {
-  await createRecipe(page, 'Travelling', 5);
+  await createRecipe(page, 'Travelling', { clarity: 5 });
   const email = await enter(page, { displayName: 'Test Creator' });
-  const tablet = await secondDevice(browser, server.url);
+  const tablet = await newDevice(browser, server.url);
   await enter(tablet, { email });
   await tablet.getByRole('tab', { name: 'Library' }).click();
   await tablet.getByRole('tab', { name: 'Mine' }).click();
@@ -135,7 +126,7 @@ test('profile, password, sign-out and deletion work, and local recipes outlive t
   expectedErrors,
 }) => {
   expectedErrors.push(/status of 400/);
-  await createRecipe(page, 'Stays', -1);
+  await createRecipe(page, 'Stays', { clarity: -1 });
   const email = await enter(page, { displayName: 'Test Creator' });
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
@@ -169,7 +160,7 @@ test('profile, password, sign-out and deletion work, and local recipes outlive t
 
 test('a submission that is cancelled on a slow link never reaches the curators', async ({ page }) => {
   await enter(page, { displayName: 'Test Creator' });
-  await createRecipe(page, 'Regretted', -2);
+  await createRecipe(page, 'Regretted', { clarity: -2 });
   let releaseUploads;
   const released = new Promise((resolve) => (releaseUploads = resolve));
   await page.route('**/media', (route) => released.then(() => route.continue()));
@@ -220,7 +211,7 @@ test('the demo camera’s drawing is never published as a sample', async ({ page
 
 test('a profile form left open on one device saves only what was changed in it', async ({ page, browser, server }) => {
   const email = await enter(page, { displayName: 'First Name' });
-  const tablet = await secondDevice(browser, server.url);
+  const tablet = await newDevice(browser, server.url);
   await enter(tablet, { email });
   await button(tablet, 'Edit profile').click();
 

@@ -13,7 +13,7 @@ import { photoPath } from './validity.js';
  * @property {object[]} [photos] All its photos: stored records, temporary pictures (`{ uri }`) or Discover's (`{ remoteUrl }`).
  */
 
-const blankRecipe = (id, createdAt) => ({
+export const blankRecipe = (id, createdAt) => ({
   id,
   ownerId: null,
   source: 'scratch',

@@ -1,41 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { doubleTap } from './camera.js';
-import { jpegFile, pickFiles } from './pictures.js';
-import { skipOnboarding } from './records.js';
+import { box, createRecipe, newDevice, signIn, syncRow } from './devices.js';
 
-export const PASSWORD = 'a long password';
 export const button = (page, name) => page.getByRole('button', { name }).last();
-export const box = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export async function enter(page, { email = `${randomUUID()}@example.com`, displayName }) {
-  await page.goto('/you');
-  await button(page, 'Sign in').click();
-  if (displayName) {
-    await button(page, 'I am new here').click();
-    await box(page, 'Display name').fill(displayName);
-  }
-  await box(page, 'E-mail').fill(email);
-  await box(page, 'Password').fill(PASSWORD);
-  await box(page, 'Password').press('Enter');
-  await expect(button(page, 'Sync now')).toContainText('Up to date');
+  await signIn(page, { email, displayName });
+  await expect(syncRow(page)).toContainText('Up to date');
   return email;
-}
-
-export async function secondDevice(browser, baseURL) {
-  const page = await (await browser.newContext({ baseURL })).newPage();
-  await skipOnboarding(page);
-  return page;
-}
-
-export async function createRecipe(page, name, clarity) {
-  await page.goto('/edit');
-  await box(page, 'Name').fill(name);
-  await box(page, 'Clarity').fill(String(clarity));
-  await pickFiles(page, button(page, 'Add photos'), await jpegFile('teal', { width: 900, height: 600 }));
-  await expect(button(page, 'Remove photo 1')).toBeVisible();
-  await button(page, /^Save$/).click();
-  await expect(button(page, 'Send to slot…')).toBeVisible();
 }
 
 /** From a recipe's page. */
@@ -48,13 +21,13 @@ export async function submitForReview(page, { anonymous = false } = {}) {
 }
 
 export async function publish(page, name, { clarity, anonymous }) {
-  await createRecipe(page, name, clarity);
+  await createRecipe(page, name, { clarity });
   await submitForReview(page, { anonymous });
   await expect(button(page, `Withdraw ${name}`)).toBeVisible();
 }
 
 export async function openQueue(browser, server) {
-  const page = await secondDevice(browser, server.url);
+  const page = await newDevice(browser, server.url);
   await server.makeCurator(await enter(page, { displayName: 'Test Curator' }));
   await page.getByRole('tab', { name: 'Library' }).click();
   await page.getByRole('tab', { name: 'Account' }).click();

@@ -1,16 +1,9 @@
 import { completeRecipe } from '../../core/recipe/index.js';
-import { recordKey, toStoredText } from '../../core/records/index.js';
+import { blankRecipe, recordKey, toStoredText } from '../../core/records/index.js';
 
 /** A recipe as Mine stores it. */
 export const storedRecipe = ({ id, ...values }) => ({
-  id,
-  ownerId: null,
-  source: 'scratch',
-  libraryId: null,
-  favourite: false,
-  tags: [],
-  photoIds: [],
-  createdAt: '2027-01-01T00:00:00.000Z',
+  ...blankRecipe(id, '2027-01-01T00:00:00.000Z'),
   updatedAt: '2027-01-01T00:00:00.000Z',
   ...values,
   ...completeRecipe(values),
