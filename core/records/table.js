@@ -6,6 +6,9 @@ import { KINDS } from './kinds.js';
 /** What storage gives in place of the text of a record that it failed to read. */
 export const UNREAD = Symbol('unread');
 
+// Past this, one read of the whole kind is quicker, above all when most of the keys are absent.
+const MOST_READ_BY_KEY = 500;
+
 /**
  * A new state for each change, at a cost that does not grow with the records: `byId` is a fresh view of the one map, and
  * `list` is made when it is first asked for.
@@ -106,7 +109,11 @@ export function createTable(kind, storage) {
     /** False when a record that is absent here may still be in storage. */
     isReadable: (id) => isKnown(id) && (faults.get(id) ?? 'aside') === 'aside',
     /** Reads those of a lazy kind's records that are not in memory yet. */
-    fetch: (ids) => readSome(lazy ? ids.filter((id) => !isKnown(id)) : []),
+    async fetch(ids) {
+      if (!lazy) return;
+      if (status === 'idle' && ids.length > MOST_READ_BY_KEY) await readAll();
+      await readSome(ids.filter((id) => !isKnown(id)));
+    },
     /** Reads records again that were changed elsewhere. */
     refresh: (ids) => readSome(ids.filter(isKnown)),
     /** Drops all that memory holds, and reads what start-up reads. */
