@@ -5,6 +5,8 @@ import { DatabaseSync } from '@photostructure/sqlite';
 import { CompiledQuery, SqliteAdapter, SqliteDriver, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { connect } from './engines.js';
 import { isDiskFull } from './faults.js';
+import { createReadDriver } from './sqliteReaders.js';
+import { decodeRows, encodeValue } from './sqliteValues.js';
 
 const BUSY_TIMEOUT_MS = 5000;
 const MAX_KEPT_STATEMENTS = 300;
@@ -23,29 +25,13 @@ const PRAGMAS = [
   `cache_size = -${64 * 1024}`,
 ];
 
-const DECODERS = { boolean: Boolean, json: JSON.parse, timestamptz: (text) => new Date(text) };
-
-function encode(value) {
-  if (typeof value === 'boolean') return Number(value);
-  if (value instanceof Date) return value.toISOString();
-  return Array.isArray(value) ? JSON.stringify(value) : value;
-}
-
 /** A statement in the shape that Kysely's SQLite driver expects. */
 function prepare(database, text) {
   const statement = database.prepare(text);
   return {
     reader: statement.columns().length > 0,
-    run: (values) => statement.run(...values.map(encode)),
-    all(values) {
-      const rows = statement.all(...values.map(encode));
-      for (const { name, type } of statement.columns()) {
-        const decode = DECODERS[type];
-        if (!decode) continue;
-        for (const row of rows) row[name] = row[name] === null ? null : decode(row[name]);
-      }
-      return rows;
-    },
+    run: (values) => statement.run(...values.map(encodeValue)),
+    all: (values) => decodeRows(statement.all(...values.map(encodeValue)), statement.columns()),
   };
 }
 
@@ -86,8 +72,21 @@ function openFile(path) {
   };
 }
 
-// A transaction takes the file's one write lock as it begins, which does the work of PostgreSQL's row locks.
 class Driver extends SqliteDriver {
+  #reader;
+
+  constructor(config, reader) {
+    super(config);
+    this.#reader = reader;
+  }
+
+  // The readers go first, so that the log can be folded into the file.
+  async destroy() {
+    await this.#reader.destroy();
+    await super.destroy();
+  }
+
+  // A transaction takes the file's one write lock as it begins, which does the work of PostgreSQL's row locks.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -106,12 +105,22 @@ class Adapter extends SqliteAdapter {
   }
 }
 
-export function openSqlite(path) {
-  const config = { database: openFile(path) };
-  return connect({
+const connectThrough = (driver) =>
+  connect({
     createAdapter: () => new Adapter(),
-    createDriver: () => new Driver(config),
+    createDriver: () => driver,
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new CompilerWithoutRowLocks(),
   });
+
+const readers = new WeakMap();
+
+export function openSqlite(path) {
+  const reader = connectThrough(createReadDriver({ path, timeout: BUSY_TIMEOUT_MS }));
+  const db = connectThrough(new Driver({ database: openFile(path) }, reader));
+  readers.set(db, reader);
+  return db;
 }
+
+/** The database for a long read outside a transaction. PostgreSQL has processes of its own for that. */
+export const readerOf = (db) => readers.get(db) ?? db;

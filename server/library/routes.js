@@ -1,4 +1,5 @@
 import { SIMULATIONS } from '../../core/recipe/simulations.js';
+import { readerOf } from '../database/sqlite.js';
 import { Refusal } from '../errors.js';
 import { readCursor, toPage } from '../http/cursor.js';
 import { route } from '../http/route.js';
@@ -54,7 +55,11 @@ export async function libraryRoutes(app, { db, sessions }) {
     response: pageOf(entry),
     async handler({ query: { query = '', baseSim, tags, sort, creator, cursor } }) {
       const filters = { query, baseSims: simulationsIn(baseSim), tags: splitList(tags), creator };
-      const rows = await searchListings(db, { ...filters, sort: sort || 'newest', after: readCursor(cursor) });
+      const rows = await searchListings(readerOf(db), {
+        ...filters,
+        sort: sort || 'newest',
+        after: readCursor(cursor),
+      });
       return toPage(rows, presentEntry);
     },
   });
