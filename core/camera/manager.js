@@ -3,7 +3,7 @@ import { isSameCamera, profileOf } from './cameras.js';
 import { describeConnection } from './capabilities.js';
 import { realClock } from './clock.js';
 import { CameraError } from './errors.js';
-import { tidyAfter } from './jobs/aftermath.js';
+import { settleSend, tidyAfter } from './jobs/aftermath.js';
 import { listUndoCopies } from './jobs/backups.js';
 import { activeJobsOf, isActive, withJob, withoutJobs } from './jobs/board.js';
 import { changesSlots } from './jobs/kinds.js';
@@ -193,6 +193,7 @@ export function createCameraManager({ storage, ports, demoPorts, newId, clock = 
           throw new CameraError('otherCamera');
         if (seen.pairing) record(() => roster.noteSeen(cameraId, seen));
       },
+      beforeEnd: (job) => record(() => settleSend(storage, job)),
       onRead: ({ camera, slots }) => record(() => roster.noteSlots(cameraId, camera, slots)),
     });
     return queues.set(cameraId, queue).get(cameraId);

@@ -5,6 +5,7 @@ import {
   deleteBackup,
   followUps,
   listedBackups,
+  originOf,
   overlappedSends,
   placeRecipes,
   planRestore,
@@ -254,4 +255,15 @@ test('on four slots, recipes keep their places and gaps, and a later one goes wh
   assert.deepEqual(idsOf(), ['-bc-', 'g']);
   assert.deepEqual(idsOf({ 2: 'g', 3: null }), ['-g--', 'bc']);
   assert.deepEqual(idsOf({ 2: 'gone', 4: 'g' }), ['-bcg', '']);
+});
+
+test('a send shows as done only once the app has stored which recipe the slot holds', async (t) => {
+  const [studio, body] = await withCameras(t, 'X-T50');
+  const originsWhenDone = [];
+  studio.manager.subscribe(({ jobs }) => {
+    const isSent = Object.values(jobs).some(({ kind, state }) => kind === 'loadPalette' && state === 'done');
+    if (isSent) originsWhenDone.push(originOf(studio.cameraOf(body), 2));
+  });
+  await studio.send(body, { 2: HARBOUR });
+  assert.ok(originsWhenDone[0]);
 });

@@ -1,9 +1,7 @@
-import { expect } from '@playwright/test';
-import { originOf } from '../../core/camera/index.js';
 import { mediaUrl } from '../../server/media/addresses.js';
 import { STARTERS } from '../../server/starters/catalogue.js';
 import { button } from './camera.js';
-import { readRecords, seedRecords, storedRecipe } from './records.js';
+import { seedRecords, storedRecipe } from './records.js';
 
 const VARIANTS = ['', 'Soft', 'Winter', 'Pushed', 'Monochrome', 'II'];
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -78,10 +76,6 @@ export async function countTaps(page) {
   });
   return () => page.evaluate(() => window.tapCount);
 }
-
-/** Waits until a camera's record says which recipe was sent to this slot, so that a reload will know it. */
-export const expectOriginStored = (page, slot) =>
-  expect.poll(async () => (await readRecords(page, 'camera')).some((camera) => originOf(camera, slot))).toBe(true);
 
 /** From a recipe's page, raises one setting by a step and saves. */
 export async function stepUp(page, label) {

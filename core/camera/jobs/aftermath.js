@@ -24,11 +24,14 @@ function prune(storage, cameraId, activeJobs) {
   });
 }
 
+/** Comes before the outcome is shown, so that a restart right after "Sent" neither forgets the send nor makes it again. */
+export async function settleSend(storage, job) {
+  if (!isSend(job) || !job.report) return;
+  await settleKeptSends(storage.keptSends, job);
+  await noteOrigins(storage, job);
+}
+
 /** `activeJobs` are the camera's other jobs, whose backups must stay. */
 export async function tidyAfter(storage, job, activeJobs) {
-  if (isSend(job) && job.report) {
-    await settleKeptSends(storage.keptSends, job);
-    await noteOrigins(storage, job);
-  }
   if (job.state === 'done' && changesSlots(job)) await prune(storage, job.cameraId, activeJobs);
 }

@@ -24,7 +24,7 @@ function endingOf(error) {
 }
 
 /** A retry that fails is still part of the same change, so it reports what the attempts before it wrote. */
-function outcomeOf({ request, backupId }, { error = null, report = null, result }) {
+function outcomeOf({ request, backupId }, { error = null, report = null, result } = {}) {
   const isFailedRetry = error && request.earlierRows;
   if (!isFailedRetry) return { ...endingOf(error), report, result };
   return {
@@ -34,7 +34,7 @@ function outcomeOf({ request, backupId }, { error = null, report = null, result 
   };
 }
 
-export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, onRead, onConnect, ...rest }) {
+export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, onRead, onConnect, beforeEnd, ...rest }) {
   const { clock = realClock, log = createTransferLog(clock), withCameraLock = (id, work) => work() } = rest;
   const withLock = createLock();
   const controllers = new Map();
@@ -90,14 +90,12 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
 
     const entry = recovers && storage.journal.get(cameraId);
     const found = entry && (await recover(context, entry));
-    if (found)
-      onJob({
-        ...NEW_JOB,
-        cameraId,
-        transport: link.transport,
-        ...found.job,
-        ...outcomeOf(found.job, { error: found.error, report: found.job.report }),
-      });
+    if (found) {
+      const outcome = outcomeOf(found.job, { error: found.error, report: found.job.report });
+      const ended = { ...NEW_JOB, cameraId, transport: link.transport, ...found.job, ...outcome };
+      await beforeEnd?.(ended);
+      onJob(ended);
+    }
     return run({ ...context, recovered: found });
   }
 
@@ -134,6 +132,7 @@ export function createCameraQueue({ cameraId, linkFor, storage, newId, onJob, on
       }
       withLock(async () => {
         const outcome = await withCameraLock(cameraId, takeTurn).catch((cause) => ({ error: asCameraError(cause) }));
+        await beforeEnd?.({ ...job, ...outcomeOf(job, outcome) });
         resolve(end(outcome));
       });
     });
