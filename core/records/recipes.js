@@ -39,12 +39,12 @@ async function storePhotoFile({ files, newId }, recipeId, photo) {
   return { ...details, id, recipeId, localUri: uri ? photoPath(id) : null, remoteUrl };
 }
 
-function putRecipe(transaction, { id, opened, changes, photos }) {
+function putRecipe(transaction, { id, opened, changes, photos }, createdAt) {
   for (const photo of photos ?? []) if (!transaction.get('photo', photo.id)) transaction.put('photo', photo);
   const updatedAt = transaction.now();
   const edit = { ...changes, ...(photos && { photoIds: photos.map((photo) => photo.id) }), updatedAt };
   const newest = transaction.get('recipe', id);
-  if (!opened) return transaction.put('recipe', { ...(newest ?? blankRecipe(id, updatedAt)), ...edit });
+  if (!opened) return transaction.put('recipe', { ...(newest ?? blankRecipe(id, createdAt)), ...edit });
 
   // The form still shows a photo that was removed elsewhere, so saving it adds that photo again.
   const photoIds = opened.photoIds.filter((photoId) => newest?.photoIds.includes(photoId));
@@ -72,7 +72,11 @@ export async function saveRecipes(database, list) {
       item.photos = [];
       for (const photo of given) item.photos.push(await storePhotoFile(database, item.id, photo));
     }
-    return database.transact((transaction) => prepared.map((item) => putRecipe(transaction, item)));
+    return database.transact((transaction) => {
+      // A millisecond apart, so that "Newest first" shows a batch in its own order.
+      const now = Date.parse(transaction.now());
+      return prepared.map((item, index) => putRecipe(transaction, item, new Date(now - index).toISOString()));
+    });
   });
 }
 

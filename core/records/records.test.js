@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { beforeEach, describe, test } from 'node:test';
+import { sortRecipes } from '../recipe/filter.js';
 import {
   KINDS,
   deleteRecipes,
@@ -99,14 +100,28 @@ describe('saving', () => {
     assert.deepEqual(keys, [`record:recipe:${quay.id}`, `record:history:${quay.id}`]);
   });
 
-  test('earlier settings are kept, and are not read at start-up', async () => {
+  test('earlier settings are kept, and are read neither at start-up nor by the sweep', async () => {
     const tuned = await save(tab, { ...quay, shadow: 2 }, { opened: quay });
     await save(tab, { ...tuned, name: 'Renamed' }, { opened: tuned });
-    const { history } = (await device.open()).collections;
+    const restarted = await device.open();
+    await sweep(restarted);
+    const { history } = restarted.collections;
     assert.deepEqual(history.all(), []);
     assert.deepEqual(
       (await history.loadOne(quay.id)).versions.map(({ settings }) => settings.shadow),
       [0],
+    );
+  });
+
+  test('a batch is newest first in its own order', async () => {
+    const names = ['One', 'Two', 'Three'];
+    const saved = await saveRecipes(
+      tab,
+      names.map((name) => ({ values: { name } })),
+    );
+    assert.deepEqual(
+      sortRecipes(saved.toReversed(), 'newest').map(({ name }) => name),
+      names,
     );
   });
 

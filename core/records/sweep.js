@@ -1,7 +1,7 @@
 // The one place where files are deleted.
 import { dequal } from 'dequal/lite';
 import { markId } from './consequences.js';
-import { ASIDE_PREFIX, PARKED_PREFIX, splitKey } from './formats.js';
+import { ASIDE_PREFIX, PARKED_PREFIX, recordKey, splitKey } from './formats.js';
 import { KINDS, kindsThatAre, referencesOf } from './kinds.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -30,7 +30,7 @@ export const daysLeft = ({ deletedAt }, now) =>
 const REFERRING_KINDS = Object.keys(KINDS).filter((kind) =>
   Object.values(KINDS[kind].references).some((target) => KINDS[target].attached),
 );
-const SWEPT_KINDS = [...new Set([...REFERRING_KINDS, ...kindsThatAre('attached'), ...kindsThatAre('files'), 'mark'])];
+const SWEPT_KINDS = [...new Set([...REFERRING_KINDS, ...kindsThatAre('files'), 'mark'])];
 
 function isReadWhole(collection) {
   const { status, problems } = collection.getState();
@@ -55,12 +55,20 @@ function foundForLong(transaction, preference, keys, days) {
 }
 
 /** The records of an attached kind that nothing refers to, and that nothing can come to refer to. */
-function findUnwanted({ collections }, transaction, attachedKind, asideIds) {
-  const { recipeIdOf } = KINDS[attachedKind];
+async function findUnwanted({ collections, storage }, transaction, attachedKind, asideIds) {
+  const { recipeIdOf, lazy } = KINDS[attachedKind];
   const remaining = (kind) => collections[kind].all().filter(({ id }) => transaction.get(kind, id));
   const wantedIds = new Set(
     REFERRING_KINDS.flatMap((kind) => remaining(kind).flatMap((record) => referencesOf(kind, record, attachedKind))),
   );
+  // Histories are many times the library's size, so only those that may go are read.
+  if (lazy) {
+    const storedIds = (await storage.keys(recordKey(attachedKind, ''))).map((key) => splitKey(key).id);
+    await transaction.fetch(
+      attachedKind,
+      storedIds.filter((id) => !wantedIds.has(id)),
+    );
+  }
   const unlisted = remaining(attachedKind).filter(
     (record) => !wantedIds.has(record.id) && !asideIds.has(recipeIdOf(record)),
   );
@@ -76,16 +84,19 @@ function findUnwanted({ collections }, transaction, attachedKind, asideIds) {
 }
 
 /** Removes expired recipes and unwanted attachments. Returns the paths of their files. */
-function removeUnwantedRecords(database, transaction, asideIds) {
+async function removeUnwantedRecords(database, transaction, asideIds) {
   const now = transaction.now();
   for (const deleted of database.collections.deletedRecipe.all())
     if (daysLeft(deleted, now) <= 0) transaction.remove('deletedRecipe', deleted.id);
 
-  return kindsThatAre('attached').flatMap((kind) => {
-    const unwanted = findUnwanted(database, transaction, kind, asideIds);
-    for (const { id } of unwanted) transaction.forget(kind, id);
-    return unwanted.flatMap((record) => KINDS[kind].files?.pathsOf(record) ?? []);
-  });
+  const paths = [];
+  for (const kind of kindsThatAre('attached')) {
+    for (const record of await findUnwanted(database, transaction, kind, asideIds)) {
+      transaction.forget(kind, record.id);
+      paths.push(...(KINDS[kind].files?.pathsOf(record) ?? []));
+    }
+  }
+  return paths;
 }
 
 const namedPaths = ({ collections }) =>
