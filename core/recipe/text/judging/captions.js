@@ -18,6 +18,8 @@ const BYLINE = / (?:[-|] )?\(?[Bb][Yy] (?!(?:the|a|an|my|night|day|moonlight|can
 const AFTER_NAME = / \| .*$|(?: -|:) (?:an? |my )?(?:fuji\w* )?(?:\S+ ){0,4}recipe\b.*$/i;
 // "#night", but neither "#1" nor the "#top" of a link
 const HASHTAG = /(?<![^\s(,])#(\p{L}[\p{L}\p{N}\p{M}_]*)/gu;
+// The " #night #rain" of "Harbour #night #rain"
+const HASHTAGS_AT_END = /(?: #\p{L}\S*)+ *$/u;
 // "#Harbour at dusk"
 const HEADING_WITH_NO_SPACE = /^#\p{Lu}\S* [^#]+$/u;
 // The emphasis, quotes and emoji of "**Harbour** ✨"
@@ -99,7 +101,9 @@ function tagsIn({ annotation, text }) {
 export function findCaptions({ lines, tokens, firstSetting, usedRows, unreadRows }, text) {
   const labelled = labelledCaptions(tokens, text);
   const readLines = lines.filter(({ row }) => !unreadRows.has(row));
-  const title = (labelled.name ? '' : (findTitle(readLines, firstSetting) ?? '')).replace(NUMBERING, '');
+  const title = (labelled.name ? '' : (findTitle(readLines, firstSetting) ?? ''))
+    .replace(NUMBERING, '')
+    .replace(HASHTAGS_AT_END, '');
   const fromTitle = {
     name: tidy(title.replace(BYLINE, '').replace(AFTER_NAME, '')),
     maker: tidy(BYLINE.exec(title)?.[1] ?? ''),

@@ -23,7 +23,7 @@ const NO_TITLE = [
   // "Home > Recipes > Harbour", "| Setting | Value |", a status bar's "9:41" or "87%"
   /[>»›].*[>»›]|\|.*\||%|\d:\d\d/,
   // "https://example.com", "#night #rain"
-  /https?:|www\.|#\p{L}+ +#/u,
+  /https?:|www\.|^\W*#\p{L}+ +#/u,
   // "Here are my settings:", "Thanks for looking!"
   /^\W*(?:here (?:are|is)|here's|these are|thanks|hi|hello|hey)\b/i,
 ];

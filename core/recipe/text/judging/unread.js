@@ -18,7 +18,7 @@ const COLON_THEN_WORD = /^[^\p{L}]*[:=] *[\p{L}?]/u;
 // The "+1" of "+1/3", "+1 EV", "+1 stop"
 const EXPOSURE_AFTER = /^(?:\/\d| ?\d\/\d| ?ev\b| stops?\b|[^,;|]{0,12}expos)/i;
 // The ", " and "| " that part a stretch from its neighbours
-const SEPARATORS_AT_ENDS = /^(?:[\s,;|•·*]|[-/] )+|[\s,;|•·/]+$/g;
+const SEPARATORS_AT_ENDS = /^(?:[\s,;|•·*]|[-/.] )+|[\s,;|•·/]+$/g;
 // What parts one entry from the next, and a label from its value
 const ENTRY_BREAK = /[\n\t,;|•·]| {2}/;
 // The ": " of "Punch: +2"

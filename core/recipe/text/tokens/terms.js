@@ -93,9 +93,18 @@ function classify(token, behind, after) {
   return { kind: mark && !(filter && isMono(before?.means.sim)) ? 'mark' : 'value' };
 }
 
+/** "Both color chromes" is read as "Color Chrome & FX Blue". */
+function spellOutChromes(term) {
+  if (term.means.label !== 'chromes') return term;
+  return [
+    { ...term, means: { label: 'colorChromeEffect' }, end: term.end - 1 },
+    { ...term, means: { label: 'colorChromeBlue' }, start: term.end - 1, gap: ' & ' },
+  ];
+}
+
 /** Words become labels and values. Small words such as "and" turn into punctuation in the next token's gap. */
 export function findTerms(words) {
-  const terms = mergeWords(words);
+  const terms = mergeWords(words).flatMap(spellOutChromes);
   const tokens = [];
   terms.forEach((token, index) => {
     const after = terms[index + 1];

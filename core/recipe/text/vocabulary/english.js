@@ -25,6 +25,7 @@ export default {
     grain: '(film|) grain (effect|effects|efx|fx|) (roughness|)|roughness|grains|graininess|gr',
     grainSize: '(grain|grain effect|) size',
     colorChromeEffect: `(${CHROME}|cc) (effect|effects|eff|)|(color|colour) effect|cce|ccr|ch|(${CHROME}) red`,
+    chromes: '(color|colour) chromes|both (chromes|(color|colour) (chromes|chrome effects|chrome settings))',
     chromeFx: `(${CHROME}|color|colour|cc) (fx|efx|efex)|cfx`,
     colorChromeBlue: `(${CHROME}|cc) (effect|eff|fx|efx|efex|effect fx|) (blue|blu|bl)|(color|colour|) (fx|effect) blue|blue (fx|chrome|effect)|(${CHROME}|cc) blue (effect|fx)|(${CHROME}|cc|) fx b|cc b|cceb|ccrb|ccf b|cfx b|chb|cb`,
     mono: '(monochromatic|monochrome|mono) (color|colour|shift|tone|toning)|monochromatic|toning|(b&w|bw|black and white|black & white) (adj|adjustment|toning)|mc',
