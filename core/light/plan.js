@@ -18,7 +18,7 @@ const isChecklist = (list, mark) =>
     (item) => isText(item?.text, PLAN_LIMITS.itemText) && typeof item[mark] === 'boolean',
   );
 
-export const isWholePlan = (plan) =>
+export const isValidPlan = (plan) =>
   isText(plan?.title, PLAN_LIMITS.title) &&
   isText(plan.placeName, PLAN_LIMITS.placeName) &&
   isWithin(plan.lat, 90) &&

@@ -5,7 +5,7 @@ import { SEEDED } from '../testing/arbitraries.js';
 import * as light from './index.js';
 import { storedPlan } from './testing/plans.js';
 
-const { describePoint, describeZone, draftOf, instantAt, isWholePlan, leaveTime, planOf } = light;
+const { describePoint, describeZone, draftOf, instantAt, isValidPlan, leaveTime, planOf } = light;
 const { readDegrees, shownZone, validateDraft, wallClock } = light;
 
 const draft = (values) => ({ ...draftOf(storedPlan()), ...values });
@@ -46,7 +46,7 @@ test('zones are described by their offset on the day', () => {
 
 test('a plan in a zone that this device lacks stays whole and keeps its start', () => {
   const plan = storedPlan({ timeZone: 'America/Not_Yet' });
-  assert.ok(isWholePlan(plan));
+  assert.ok(isValidPlan(plan));
   assert.deepEqual(planOf(draftOf(plan)), plan);
 });
 
@@ -54,10 +54,10 @@ test('a damaged plan is not whole, and no value makes the check throw', () => {
   const damage = { title: ' ', lat: '51', lng: 181, timeZone: '', start: '2027-02-30T00:00:00.000Z', travelMin: 1.5 };
   Object.assign(damage, { remind: 1, shots: [null], gear: [{ text: 'Tripod', done: true }], recipeIds: [3] });
   for (const [key, value] of Object.entries(damage))
-    assert.equal(isWholePlan(storedPlan({ [key]: value })), false, key);
+    assert.equal(isValidPlan(storedPlan({ [key]: value })), false, key);
   const anyChange = fc.property(fc.constantFrom(...Object.keys(storedPlan())), fc.jsonValue(), (key, value) => {
     const plan = storedPlan({ [key]: value });
-    return !isWholePlan(plan) || isWholePlan(planOf(draftOf(plan)));
+    return !isValidPlan(plan) || isValidPlan(planOf(draftOf(plan)));
   });
   fc.assert(anyChange, SEEDED);
 });

@@ -1,5 +1,5 @@
 // The one table of what is stored. docs/architecture.md says how to add a kind, a field or a migration.
-import { isWholePlan } from '../light/plan.js';
+import { isValidPlan } from '../light/plan.js';
 import { isValidHistory, mergeHistories } from '../recipe/versions.js';
 import { clockOfRevision } from '../sync/clocks.js';
 import { contentKey, recipeKey } from './identity.js';
@@ -78,7 +78,7 @@ const TABLE = {
   plan: {
     ...SHARED,
     noun: 'shoot plan',
-    isValid: isWholePlan,
+    isValid: isValidPlan,
     identityOf: contentKey,
     nameField: 'title',
     references: { paletteId: 'palette', recipeIds: 'recipe' },
