@@ -1,8 +1,8 @@
 // Keeps the web app's files for use offline, and receives what is shared to it. scripts/build-service-worker.js bundles it.
-import { createStore, set } from 'idb-keyval';
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { registerRoute } from 'workbox-routing';
+import { leaveShare } from './device/shareInbox';
 import { PAGES, TABS } from './navigation/routes';
 
 const SEE_OTHER = 303;
@@ -21,7 +21,7 @@ async function receiveShare({ request }) {
     url: form.get('url'),
     files: form.getAll('files'),
   };
-  await set('shared', shared, createStore('camera-film-recipe-inbox', 'inbox'));
+  await leaveShare(shared);
   return Response.redirect('/import?shared=1', SEE_OTHER);
 }
 

@@ -1,6 +1,6 @@
 // What is dropped on the page, or shared to the installed web app.
-import { createStore, del, get } from 'idb-keyval';
 import { describeBlob } from './scratchFiles';
+import { takeShare } from './shareInbox';
 
 export const isShareLink = () => false;
 
@@ -9,11 +9,8 @@ let wasOpenedByShare = new URLSearchParams(location.search).has('shared');
 
 const describeFiles = (files) => [...files].map((file) => describeBlob(file));
 
-/** The service worker leaves a share here, then opens /import?shared=1. */
-async function takeShared() {
-  const inbox = createStore('camera-film-recipe-inbox', 'inbox');
-  const shared = await get('shared', inbox);
-  await del('shared', inbox);
+async function readShare() {
+  const shared = await takeShare();
   if (!shared) return null;
   const { title, text, url, files = [] } = shared;
   // A page's title says nothing without its text, and would pass for a recipe when it names a film.
@@ -24,7 +21,7 @@ async function takeShared() {
 /** Calls `onArrival({ text, link, files })` for a share and for each drop, and `onHover(isOver)` while one is dragged. */
 export function watchIncoming({ onArrival, onHover }) {
   if (wasOpenedByShare) {
-    takeShared().then(
+    readShare().then(
       (arrival) => arrival && onArrival(arrival),
       () => onArrival({ files: [] }),
     );
