@@ -7,7 +7,7 @@ import { skipOnboarding } from '../e2e/testing/records.js';
 import { startThrowawayServer } from '../e2e/testing/server.js';
 
 const TEXT =
-  'Summer Walk\nClassic Neg\nGrain: Strong (X-Trans IV), Weak (X-Trans V), Small\nColor Chrome: Strong\nFX Blue: Weak\nWB Auto R+2 B-4';
+  'Summer Walk\nClassic Neg, DR400\nGrain: Strong or Weak, Small\nColor Chrome: Strong, FX Blue: Weak\nWB Auto R+2 B-4\nH -1, S +1, Color +2, Sharp 0, NR -4, Clarity 0';
 const GAP = 16;
 
 const server = await startThrowawayServer();
@@ -23,6 +23,7 @@ async function capture() {
 await skipOnboarding(page);
 await pairDemoCamera(page);
 await page.goto('/');
+await page.getByRole('radio', { name: 'Grid' }).click();
 await capture();
 
 await page.getByRole('tab', { name: 'Palettes' }).click();
@@ -41,7 +42,7 @@ await page.goto('/scan');
 await button(page, 'Paste text').click();
 await page.getByRole('textbox').fill(TEXT);
 await button(page, 'Read recipe').click();
-await button(page, /^Next to check/).click();
+await button(page, /^Next to check/).waitFor();
 await capture();
 
 await browser.close();
