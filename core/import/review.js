@@ -109,10 +109,12 @@ export function withLineAnswer(answers, line, field) {
 }
 
 /** The notes to save: a dismissed line is kept in them. */
-export const withDismissedLines = (notes, lines) =>
-  [notes, ...lines.filter((line) => line.answer?.field === null && hasWords(line)).map(({ text }) => text)]
-    .filter(Boolean)
-    .join('\n');
+export function withDismissedLines(notes, lines) {
+  const dismissed = lines.filter((line) => line.answer?.field === null && hasWords(line)).map(({ text }) => text);
+  // A note that seemed to state a setting is among the notes already.
+  const isNote = (text) => notes?.split('\n').some((note) => text.endsWith(`: ${note}`));
+  return [notes, ...dismissed.filter((text) => !isNote(text))].filter(Boolean).join('\n');
+}
 
 /** How many of the settings that recipes usually give are left to their defaults. */
 export const countDefaults = ({ values, doubts }) =>

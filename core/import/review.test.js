@@ -67,4 +67,5 @@ test('dismissed words go to the notes, and a dismissed gap does not', () => {
   const reading = makeReading({ unreadLines: [{ text: 'Fizz: strong' }, { text: UNREAD_INK, frame: FRAME }] });
   const answers = reviewOf(reading).lines.reduce((given, line) => withLineAnswer(given, line, null), NO_ANSWERS);
   assert.equal(withDismissedLines('At dusk', reviewOf(reading, answers).lines), 'At dusk\nFizz: strong');
+  assert.equal(withDismissedLines('strong', reviewOf(reading, answers).lines), 'strong', 'a note is kept once');
 });

@@ -36,7 +36,7 @@ export function readRecord({ cells, title, isCutGuessed = false, ...rules }) {
     Object.keys(judged.values).length > 0 || unreadEntries.filter(({ isSetting }) => isSetting).length > 1;
   if (!hasSettings || isDesktopPreset(judged)) return undefined;
   const captions = findRecordCaptions(
-    entries.filter((entry) => !unreadEntries.includes(entry)),
+    entries.filter((entry) => entry.label === 'notes' || !unreadEntries.includes(entry)),
     title,
   );
   const unreadInBlocks = entries.flatMap(({ isBlock, reading }) => (isBlock ? reading.unread : []));

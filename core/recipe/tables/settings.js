@@ -7,7 +7,7 @@ import { pairPage } from '../text/index.js';
 import { couldFill, missingFields, usedFields } from '../text/judging/unread.js';
 import { fieldsOfLabel } from '../text/labels.js';
 import { getLexicon, keyOf } from '../text/vocabulary/index.js';
-import { inMenuWords } from './cells.js';
+import { inMenuWords, readLooseCell } from './cells.js';
 import { NAMES_SIMULATION } from './entries.js';
 import { memoise } from './memoise.js';
 
@@ -16,6 +16,7 @@ const WORTH = { inherited: 0, loose: 1, qualified: 2, aside: 3, secondary: 4, ge
 // ExifTool's DynamicRange tag, which says nothing of the menu's setting
 const EXIF_RANGE = /^standard$/i;
 const LONGEST_VALUE = 80;
+const LONGEST_NOTE = 300;
 const MAIN_FIELD_FIRST = ['wbMode', 'grain'];
 // "TRUE", "no"
 const YES_OR_NO = /^(?:true|false|yes|no)$/i;
@@ -105,6 +106,13 @@ function fillsAny(value, missing) {
   return tokens.some(isValue) && tokens.every(({ kind }) => kind !== 'word');
 }
 
+/** Whether a note plainly states a `missing` setting, as where a sheet has no column for it. */
+function noteStatesAny(note, missing) {
+  if (note.length > LONGEST_NOTE) return false;
+  const reading = readLooseCell(note);
+  return settingsOf(reading).some((id) => missing.includes(id) && !reading.uncertain.includes(id));
+}
+
 /** Whether a cell may hold a setting that the recipe is still missing. */
 function isUnread(
   { label, isSetting, isExact, isUsed, isInherited, isRival, isSecondary, reading, value },
@@ -113,6 +121,7 @@ function isUnread(
 ) {
   // Two keys that were taken for one setting may be two settings.
   if (isRival && isSetting) return valuesIn(value).some((token) => couldFill(missing, token));
+  if (label === 'notes' && !isUsed && !isInherited) return noteStatesAny(value, missing);
   if (isUsed || isInherited || (label && !isSetting)) return false;
   if (isSetting && isExact && label !== 'filter') {
     const fields = label === 'shared' ? missing : fieldsOfLabel(label === 'priority' ? 'dRangePriority' : label);

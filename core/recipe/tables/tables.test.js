@@ -266,3 +266,17 @@ test('exported recipes import back equal, and no cell can run as a formula', asy
   await fc.assert(property, SEEDED);
   assert.deepEqual(settingsIn(parseRecipeTexts(writeRecipesCsv([PLAIN]))[0]), statedBy(PLAIN));
 });
+
+test('a note that states a setting with no column is unread, and stays a note', () => {
+  const notes = ['grain large', 'Clarity -2 indoors', 'Strong sun suits it', 'Was Shadow +2'];
+  const rows = notes.map((note, index) => `Recipe ${index},Astia,Weak,-1,+1,${note}`);
+  const readings = parseRecipeTexts(['Name,Simulation,Grain,Highlight,Shadow,Notes', ...rows].join('\n'));
+  assert.deepEqual(
+    readings.map(({ values }) => values.notes),
+    notes,
+  );
+  assert.deepEqual(
+    readings.map(({ unread }) => unread.length),
+    [1, 1, 0, 0],
+  );
+});

@@ -73,7 +73,7 @@ function startsAnother(statements, index, stated, lines) {
   const eachHasSimulation = ahead.has('baseSim') && stated.has('baseSim');
   const strength = breakBefore(statements, index, lines);
   const isNewPage = statement.source.cell.page !== stated.get(statement.field).source.cell.page;
-  const opensWithOtherSimulation = isSimulation(statement) && changed.includes(statement) && ahead.size >= 3;
+  const opensWithOtherSimulation = isSimulation(statement) && changed.includes(statement);
   const restartsList = isSimulation(statement) && isFirm(statement) && !statement.doubt && changes > 0;
   if (isNewPage && !restartsList) {
     const isOverlap = changes < Math.max(FEWEST_REPEATS, repeats.length / 3);
@@ -88,7 +88,9 @@ function startsAnother(statements, index, stated, lines) {
     return isWholeAgain && between.some(({ text }) => SECTION_START.test(text)) ? 'guess' : undefined;
   }
   if (topics < FEWEST_REPEATS) {
-    const standsApart = strength >= BREAK.blank && stated.size >= 3 && isFirm(stated.get('baseSim') ?? statement);
+    // Under a heading of its own, a simulation and one setting are enough.
+    const isLongEnough = Math.min(stated.size, ahead.size) >= (strength === BREAK.both ? 2 : 3);
+    const standsApart = strength >= BREAK.blank && isLongEnough && isFirm(stated.get('baseSim') ?? statement);
     return opensWithOtherSimulation && standsApart ? 'guess' : undefined;
   }
   if (eachHasSimulation) return 'sure';
