@@ -62,8 +62,6 @@ export async function deleteRecipes(ids) {
   return { undo: () => restoreRecipes(ids) };
 }
 
-export const deleteRecipe = (recipe) => deleteRecipes([recipe.id]);
-
 /** Deletes recipes of Recently deleted for good, with their photos. */
 export async function eraseRecipes(ids) {
   await records.eraseRecipes(database, ids);

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { completeRecipe } from '../../../core/recipe';
 import { shareFile } from '../../device/sharing';
-import { deleteRecipe, saveRecipe, useRecipes } from '../../stores/recipes';
+import { deleteRecipes, saveRecipe, useRecipes } from '../../stores/recipes';
 import { renderApp, resetApp } from '../../testing/renderApp';
 
 jest.mock('../../device/sharing', () => ({ ...jest.requireActual('../../device/sharing'), shareFile: jest.fn() }));
@@ -26,7 +26,7 @@ test('a card and a code go to the system’s sheet, and the code saves as the or
   const [{ message }] = share.mock.lastCall;
 
   screen.unmount();
-  await deleteRecipe(recipe);
+  await deleteRecipes([recipe.id]);
   await renderApp('paste-code');
   fireEvent.changeText(screen.getByLabelText('Code'), message.slice(0, -1));
   expect(screen.getByText('Code damaged or incomplete.')).toBeOnTheScreen();
