@@ -1,3 +1,4 @@
+import { nextTurn } from '../../core/nextTurn';
 import { findShareCodeInPixels } from '../../core/recipe';
 import { NOT_A_PICTURE, readingSize } from '../../core/scan/limits';
 import { TESSERACT_PARAMETERS, readWithTesseract } from '../../core/scan/tesseract';
@@ -70,7 +71,7 @@ export async function recognisePicture({ uri }, { onProgress }) {
   // The search for a QR code runs on this thread while the worker reads.
   const [{ size, ...text }, shareCode] = await Promise.all([
     readWithTesseract(source, worker),
-    new Promise((resolve) => setTimeout(resolve)).then(() => findShareCodeInPixels(source.decode(readingSize(source)))),
+    nextTurn().then(() => findShareCodeInPixels(source.decode(readingSize(source)))),
   ]).catch((cause) => {
     throw new Error('Text recognition failed in this browser. Try again, or paste the text.', { cause });
   });

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { nextTurn } from '../../core/nextTurn';
 import { exportLibrary, exportSharedRecipe, prepareImport } from '../../core/archive';
 import { listedBackups } from '../../core/camera';
 import { newId } from '../data/ids';
@@ -16,7 +17,7 @@ function painting(onProgress) {
   return async (fraction) => {
     if (Date.now() - paintedAt < PAINT_EVERY_MS) return;
     onProgress?.(fraction);
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     paintedAt = Date.now();
   };
 }

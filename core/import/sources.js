@@ -1,4 +1,5 @@
 // Whatever was pasted, picked, shared or dropped, as the recipes in it and a reason for each part that gave none.
+import { nextTurn } from '../nextTurn.js';
 import { linksIn } from '../recipe/captions.js';
 import {
   MAX_FILE_BYTES,
@@ -121,7 +122,7 @@ export async function readSources({ text = '', link, files = [], pictures = [] }
     if (Date.now() - paintedAt > PAINT_EVERY_MS) {
       onProgress?.(progressAt(0));
       // A phone reads files without ever giving the screen a turn.
-      await new Promise((resolve) => setTimeout(resolve));
+      await nextTurn();
       paintedAt = Date.now();
     }
     try {

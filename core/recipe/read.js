@@ -1,4 +1,5 @@
 // The one way in for text and files. Data is cut into records first; anything else is running text.
+import { nextTurn } from '../nextTurn.js';
 import { fitCaptions } from './captions.js';
 import { RecipeInputError } from './errors.js';
 import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, checkCount } from './limits.js';
@@ -84,7 +85,7 @@ async function runInSlices(steps, { onProgress, signal } = {}) {
     progress = Math.max(progress, value ?? 0);
     if (Date.now() - sliceStart < SLICE_MS) continue;
     onProgress?.(progress);
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     sliceStart = Date.now();
   }
   throw Object.assign(new Error('Reading was cancelled.'), { name: 'AbortError' });

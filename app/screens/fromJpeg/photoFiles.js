@@ -1,3 +1,4 @@
+import { nextTurn } from '../../../core/nextTurn';
 import { createLock } from '../../../core/lock';
 import { readPhotoFile, shotWithOf } from '../../../core/recipe';
 import { newId } from '../../data/ids';
@@ -40,7 +41,7 @@ export async function readPhotos(files, onProgress) {
   for (let at = 0; at < files.length; at += READ_AT_ONCE) {
     onProgress(at / files.length);
     // A phone reads synchronously, and would never draw the progress.
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     read.push(...(await Promise.all(files.slice(at, at + READ_AT_ONCE).map(readOne))));
   }
   const namesOf = (test) => read.filter(test).map(({ file }) => file.name);
